@@ -1,0 +1,69 @@
+import { z } from 'zod';
+import type { Rows } from '../books/collections';
+import type { Draft } from '../books/draft';
+import { fields } from '../books/fields';
+import { refuse } from '../books/refusal';
+import { defineRule } from '../books/rule';
+import type { Purchase } from '../models';
+import { addToDay } from '../reports/dailyTotals';
+import { applyDrawerMove } from '../shifts/drawer';
+import type { StockEvent } from '../stock/movements';
+import { undoStockReceipt } from '../stock/receipts';
+import { mergeByProduct } from '../stock/recordPurchase';
+import { postToCustomer, postToSupplier } from './ledgers';
+
+type Reversible = 'purchases' | 'supplierEntries' | 'customerEntries' | 'expenses' | 'drawerMoves';
+
+function markReversed<C extends Reversible>(
+  draft: Draft,
+  collection: C,
+  id: string,
+  reason: string,
+): Rows[C] | undefined {
+  const record = draft.get(collection, id);
+  if (record?.voidReason) refuse('ALREADY_VOIDED');
+  if (record) draft.put(collection, { ...record, voidReason: reason });
+  return record;
+}
+
+function undoPurchase(draft: Draft, purchase: Purchase, reason: string): void {
+  const { id: refId, branchId, supplierId } = purchase;
+  for (const { productId, qty, costMinor } of mergeByProduct(purchase.lines)) {
+    const event: StockEvent = {
+      branchId,
+      product: draft.require('products', productId),
+      kind: 'purchase',
+      refId,
+      reason,
+    };
+    undoStockReceipt(draft, event, qty, costMinor, purchase.day);
+  }
+  if (supplierId) postToSupplier(draft, supplierId, 'reversal', 0 - purchase.totalMinor, { refId });
+}
+
+export const reverseEntry = defineRule({
+  schema: z.object({ id: fields.id, refId: fields.id, reason: fields.reason }),
+  creates: 'reversals',
+  apply(draft, { id, refId, reason }) {
+    const purchase = markReversed(draft, 'purchases', refId, reason);
+    if (purchase) undoPurchase(draft, purchase, reason);
+
+    const payment = markReversed(draft, 'supplierEntries', refId, reason);
+    const paid = payment?.kind === 'payment';
+    if (paid) postToSupplier(draft, payment.supplierId, 'reversal', payment.amountMinor, { refId });
+
+    const repayment = markReversed(draft, 'customerEntries', refId, reason);
+    const repaid = repayment?.kind === 'repayment';
+    if (repaid) postToCustomer(draft, repayment.customerId, 'reversal', repayment.amountMinor, { refId });
+
+    const expense = markReversed(draft, 'expenses', refId, reason);
+    if (expense) addToDay(draft, expense, { expensesMinor: expense.amountMinor }, -1);
+
+    // A payment, repayment or expense made from a drawer has a drawer move under the same id.
+    const move = markReversed(draft, 'drawerMoves', refId, reason);
+    if (move) applyDrawerMove(draft, move, -1);
+
+    if (!purchase && !paid && !repaid && !expense && !move) refuse('NOT_FOUND', { id: refId });
+    draft.put('reversals', { id, refId, reason, ...draft.stamp });
+  },
+});

@@ -1,0 +1,48 @@
+import type * as models from '../models';
+
+/** Every kind of row in one business's books. */
+export interface Rows {
+  business: models.Business;
+  settings: models.Settings;
+  branches: models.Branch;
+  members: models.Member;
+  products: models.Product;
+  suppliers: models.Party;
+  customers: models.Party;
+  stockLevels: models.StockLevel;
+  cutLists: models.CutList;
+  shifts: models.Shift;
+  alerts: models.Alert;
+  rejections: models.Rejection;
+  sales: models.Sale;
+  returns: models.SaleReturn;
+  expenses: models.Expense;
+  drawerMoves: models.DrawerMove;
+  batches: models.SlaughterBatch;
+  conversions: models.Conversion;
+  purchases: models.Purchase;
+  adjustments: models.Adjustment;
+  supplierEntries: models.SupplierEntry;
+  customerEntries: models.CustomerEntry;
+  dayTotals: models.DayTotals;
+  sellerDays: models.SellerDay;
+  movements: models.StockMovement;
+  receipts: models.StockReceipt;
+  reversals: models.Reversal;
+  productDays: models.ProductDay;
+  pastTerms: models.PastTerms;
+  saleCounters: models.SaleCounter;
+  strayTotals: models.StrayTotals;
+}
+
+export type Collection = keyof Rows;
+export type Write = { [C in Collection]: { collection: C; row: Rows[C] } }[Collection];
+
+/** What the rules may ask of the books. The server answers from its database, a phone from its local copy. */
+export interface BooksView {
+  get<C extends Collection>(collection: C, id: string): Rows[C] | undefined;
+  openShifts(): models.Shift[];
+  members(): models.Member[];
+  /** Whether an active membership of any business holds the address. */
+  isEmailInUse(email: string): boolean;
+}

@@ -1,0 +1,55 @@
+import type { z } from 'zod';
+import { recordExpense } from '../accounts/recordExpense';
+import { saveCustomer, saveSupplier } from '../accounts/saveParty';
+import { paySupplier, takeRepayment } from '../accounts/payments';
+import { reverseEntry } from '../accounts/reverseEntry';
+import { resolveAlert } from '../alerts/resolveAlert';
+import { deleteProduct, saveProduct } from '../catalog/productRules';
+import { recordSale } from '../sales/recordSale';
+import { returnSale } from '../sales/returnSale';
+import { voidSale } from '../sales/voidSale';
+import { closeShift } from '../shifts/closeShift';
+import { moveDrawerCash } from '../shifts/moveDrawerCash';
+import { openShift } from '../shifts/openShift';
+import { recordBatch, voidBatch } from '../slaughter/batchRules';
+import { convertStock } from '../slaughter/convertStock';
+import { countStock, transferStock, wasteStock } from '../stock/adjustmentRules';
+import { recordPurchase } from '../stock/recordPurchase';
+import { resolveRejection } from '../sync/resolveRejection';
+import { saveBranch } from '../team/saveBranch';
+import { inviteMember, removeMember } from '../team/memberRules';
+import { updateSettings } from '../team/settingsRules';
+
+export const RULES = {
+  'branch.save': saveBranch,
+  'member.invite': inviteMember,
+  'member.remove': removeMember,
+  'settings.update': updateSettings,
+  'product.save': saveProduct,
+  'product.delete': deleteProduct,
+  'supplier.save': saveSupplier,
+  'customer.save': saveCustomer,
+  'purchase.record': recordPurchase,
+  'supplier.pay': paySupplier,
+  'customer.repay': takeRepayment,
+  'batch.record': recordBatch,
+  'batch.void': voidBatch,
+  'stock.convert': convertStock,
+  'stock.waste': wasteStock,
+  'stock.count': countStock,
+  'stock.transfer': transferStock,
+  'shift.open': openShift,
+  'shift.close': closeShift,
+  'drawer.move': moveDrawerCash,
+  'expense.record': recordExpense,
+  'sale.record': recordSale,
+  'sale.void': voidSale,
+  'sale.return': returnSale,
+  'entry.reverse': reverseEntry,
+  'alert.resolve': resolveAlert,
+  'rejection.resolve': resolveRejection,
+};
+
+export type CommandType = keyof typeof RULES;
+export type Payload<Type extends CommandType> = z.output<(typeof RULES)[Type]['schema']>;
+export type Command = { [Type in CommandType]: { type: Type; payload: Payload<Type> } }[CommandType];

@@ -1,0 +1,36 @@
+import type { Member, Shift } from '../models';
+import type { BooksView, Collection, Rows, Write } from './collections';
+
+/** Books held in memory: a phone's view, and the rows that the server has loaded for one push. */
+export class MemoryBooks implements BooksView {
+  private readonly tables = new Map<Collection, Map<string, unknown>>();
+
+  table<C extends Collection>(collection: C): Map<string, Rows[C]> {
+    if (!this.tables.has(collection)) this.tables.set(collection, new Map());
+    return this.tables.get(collection) as Map<string, Rows[C]>;
+  }
+
+  all<C extends Collection>(collection: C): Rows[C][] {
+    return [...this.table(collection).values()];
+  }
+
+  get<C extends Collection>(collection: C, id: string): Rows[C] | undefined {
+    return this.table(collection).get(id);
+  }
+
+  openShifts(): Shift[] {
+    return this.all('shifts').filter((shift) => shift.status === 'open');
+  }
+
+  members(): Member[] {
+    return this.all('members');
+  }
+
+  isEmailInUse(email: string): boolean {
+    return this.members().some((member) => member.email === email && member.status === 'active');
+  }
+
+  apply(writes: Write[]): void {
+    for (const { collection, row } of writes) this.table(collection).set(row.id, row);
+  }
+}

@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { isCurrency } from '../money/currency';
+import { defaultSettings } from '../team/settingsRules';
+import { isTimeZone } from '../time/businessDay';
+import type { Write } from './collections';
+import { fields } from './fields';
+
+export const businessSetupSchema = z.object({
+  name: fields.name,
+  currency: z.string().trim().toUpperCase().refine(isCurrency, 'Not an ISO 4217 currency code'),
+  timeZone: z.string().trim().max(64).refine(isTimeZone, 'Not an IANA time zone'),
+  branchName: fields.name,
+});
+export type BusinessSetup = z.output<typeof businessSetupSchema>;
+
+interface Founding {
+  businessId: string;
+  branchId: string;
+  userId: string;
+  email: string;
+  now: string;
+}
+
+/** The rows that a new business starts with. */
+export function openingBooks({ branchName, ...business }: BusinessSetup, founding: Founding): Write[] {
+  const { businessId, branchId, userId, email, now } = founding;
+  return [
+    {
+      collection: 'business',
+      row: { id: businessId, ...business, ownerId: userId, createdAt: now, deletionRequestedAt: null },
+    },
+    { collection: 'settings', row: defaultSettings(businessId, business.currency) },
+    { collection: 'branches', row: { id: branchId, name: branchName, archived: false } },
+    { collection: 'saleCounters', row: { id: branchId, lastNumber: 0 } },
+    {
+      collection: 'members',
+      row: {
+        id: userId,
+        userId,
+        email,
+        role: 'owner',
+        branchIds: [],
+        status: 'active',
+        invitedAt: now,
+        removedAt: null,
+      },
+    },
+  ];
+}

@@ -1,0 +1,18 @@
+import type { z } from 'zod';
+import type { Collection } from './collections';
+import type { Draft } from './draft';
+
+export interface Rule<Schema extends z.ZodType = z.ZodType> {
+  schema: Schema;
+  /** Commands are the owner's unless they say otherwise. */
+  cashierMay?: true;
+  /** Where `payload.id` must still be free. */
+  creates?: Collection;
+  /** The app sends it only when connected, and never queues it. */
+  connectedOnly?: true;
+  apply(draft: Draft, payload: z.output<Schema>): void;
+}
+
+export function defineRule<Schema extends z.ZodType>(rule: Rule<Schema>): Rule<Schema> {
+  return rule;
+}

@@ -1,0 +1,24 @@
+import type { Draft } from '../books/draft';
+import type { PastTerms } from '../models';
+import { DAY_MS } from '../time/businessDay';
+
+const HONOURED_FOR_MS = 30 * DAY_MS;
+
+function stillHonoured(terms: PastTerms | undefined, now: string): PastTerms['values'] {
+  return (terms?.values ?? []).filter(({ until }) => Date.parse(now) - Date.parse(until) <= HONOURED_FOR_MS);
+}
+
+/** The terms once `value` has stopped being in force at `now`. */
+export function withRetiredValue(terms: PastTerms | undefined, id: string, value: number, now: string): PastTerms {
+  return { id, values: [...stillHonoured(terms, now).filter((past) => past.value !== value), { value, until: now }] };
+}
+
+export function retireTerm(draft: Draft, id: string, value: number): void {
+  draft.put('pastTerms', withRetiredValue(draft.get('pastTerms', id), id, value, draft.circumstances.arrivedAt));
+}
+
+/** The earlier values on which this command may still rest: none, unless it happened offline. */
+export function earlierTerms(draft: Draft, id: string): number[] {
+  if (!draft.offline) return [];
+  return stillHonoured(draft.get('pastTerms', id), draft.circumstances.arrivedAt).map((past) => past.value);
+}

@@ -1,0 +1,44 @@
+import type { Stamp, Voidable } from './common';
+import type { CostedQty } from './purchase';
+
+export const ANIMAL_TYPES = ['cattle', 'sheep', 'goat', 'camel', 'poultry'] as const;
+export type AnimalType = (typeof ANIMAL_TYPES)[number];
+
+export interface BatchCut {
+  productId: string;
+  weightG: number;
+  pieces: number | null;
+  byProduct: boolean;
+  /** The product's price on the day, by which the cost was shared. */
+  priceMinor: number;
+  allocatedCostMinor: number;
+}
+
+export interface SlaughterBatch extends Stamp, Voidable {
+  id: string;
+  branchId: string;
+  supplierId: string;
+  animalType: AnimalType;
+  headCount: number;
+  liveWeightG: number;
+  carcassWeightG: number;
+  costMinor: number;
+  cuts: BatchCut[];
+  photoFileId: string | null;
+  notes: string;
+  status: 'completed' | 'voided';
+}
+
+/** The cuts of an animal's latest batch, from which its next one starts. */
+export interface CutList {
+  /** The animal type. */
+  id: string;
+  cuts: Pick<BatchCut, 'productId' | 'byProduct'>[];
+}
+
+export interface Conversion extends Stamp {
+  id: string;
+  branchId: string;
+  inputs: CostedQty[];
+  outputs: CostedQty[];
+}

@@ -1,0 +1,10 @@
+import type { Stamp, Voidable } from './common';
+
+export interface Expense extends Stamp, Voidable {
+  id: string;
+  branchId: string;
+  shiftId: string | null;
+  category: string;
+  amountMinor: number;
+  note: string;
+}

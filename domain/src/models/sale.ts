@@ -1,0 +1,73 @@
+import type { Stamp, Voidable } from './common';
+
+export const TENDER_METHODS = ['cash', 'card', 'credit'] as const;
+export type TenderMethod = (typeof TENDER_METHODS)[number];
+
+export interface Tender {
+  method: TenderMethod;
+  amountMinor: number;
+}
+
+export interface PricedLine {
+  id: string;
+  productId: string;
+  qty: number;
+  unitPriceMinor: number;
+  listPriceMinor: number;
+  amountMinor: number;
+}
+
+export interface SaleLine extends PricedLine {
+  unitCostMinor: number;
+  costMinor: number;
+  returnedQty: number;
+}
+
+export interface Sale extends Stamp, Voidable {
+  id: string;
+  branchId: string;
+  shiftId: string;
+  /** Given by the server; 0 on a phone until then. */
+  number: number;
+  code: string;
+  lines: SaleLine[];
+  tenders: Tender[];
+  roundingMinor: number;
+  totalMinor: number;
+  refundedMinor: number;
+  method: TenderMethod;
+  customerId: string | null;
+  status: 'completed' | 'voided';
+  /** It arrived after its shift had closed. */
+  late: boolean;
+  voidedBy: string | null;
+  voidedAt: string | null;
+  clientId: string;
+}
+
+export interface SaleCounter {
+  /** The branch's id. */
+  id: string;
+  lastNumber: number;
+}
+
+export interface ReturnLine {
+  saleLineId: string;
+  productId: string;
+  qty: number;
+  restock: boolean;
+  refundMinor: number;
+  costMinor: number;
+}
+
+export interface SaleReturn extends Stamp {
+  id: string;
+  saleId: string;
+  branchId: string;
+  shiftId: string;
+  lines: ReturnLine[];
+  method: TenderMethod;
+  refundMinor: number;
+  reason: string;
+  late: boolean;
+}

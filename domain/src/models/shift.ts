@@ -1,0 +1,71 @@
+import type { Stamp, Voidable } from './common';
+
+/** Running sums of a shift. Cash sales include the voided ones; card and credit sales do not. */
+export interface ShiftTotals {
+  cashSalesMinor: number;
+  voidedCashMinor: number;
+  cardSalesMinor: number;
+  creditSalesMinor: number;
+  cashRepaymentsMinor: number;
+  cashExpensesMinor: number;
+  cashRefundsMinor: number;
+  paidInMinor: number;
+  paidOutMinor: number;
+  /** The parts of repayments and expenses that someone other than the shift's cashier recorded. */
+  othersRepaymentsMinor: number;
+  othersExpensesMinor: number;
+  refundsMinor: number;
+  discountMinor: number;
+  soldG: number;
+  /** Voided sales included. */
+  saleCount: number;
+  voidCount: number;
+  returnCount: number;
+}
+
+export interface Denomination {
+  valueMinor: number;
+  count: number;
+}
+
+/** Closed with a null count means *uncounted*: a second opening closed it. */
+export interface Shift {
+  id: string;
+  branchId: string;
+  cashierId: string;
+  day: string;
+  openedAt: string;
+  openingFloatMinor: number;
+  status: 'open' | 'closed';
+  totals: ShiftTotals;
+  closedAt: string | null;
+  closedDay: string | null;
+  closedBy: string | null;
+  countedCashMinor: number | null;
+  expectedCashMinor: number | null;
+  varianceMinor: number | null;
+  closeNote: string | null;
+  denominations: Denomination[];
+  lateCashMinor: number;
+}
+
+/** Totals of records whose shift the server has not seen, held for when its opening arrives. */
+export interface StrayTotals {
+  /** The shift's id. */
+  id: string;
+  totals: ShiftTotals;
+}
+
+/** Cash in or out of a drawer other than by a sale or return. It shares the id of the expense or entry behind it. */
+export interface DrawerMove extends Stamp, Voidable {
+  id: string;
+  branchId: string;
+  shiftId: string;
+  /** Whose drawer it is. */
+  cashierId: string;
+  kind: 'payIn' | 'payOut' | 'expense' | 'repayment' | 'supplierPayment';
+  amountMinor: number;
+  /** The typed reason, the expense's category or the party's name. */
+  reason: string;
+  late: boolean;
+}

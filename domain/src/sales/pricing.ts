@@ -1,0 +1,29 @@
+import type { PricedLine, Tender, TenderMethod, Unit } from '../models';
+import { basisPoints, mulDiv, sumBy } from '../money/arithmetic';
+import { amountFor, SCALE } from '../money/quantity';
+
+/** Rounded up, so a price exactly at the limit passes and none below it does. */
+export function lowestAllowedPrice(listPriceMinor: number, maxDiscountPct: number): number {
+  return listPriceMinor - Number((BigInt(listPriceMinor) * BigInt(basisPoints(maxDiscountPct))) / 10_000n);
+}
+
+/** By weight, an amount may be off by half a gram's price, so that "100 worth" comes to exactly 100. */
+export function amountFitsLine(line: Pick<PricedLine, 'qty' | 'unitPriceMinor' | 'amountMinor'>, unit: Unit): boolean {
+  if (line.amountMinor === amountFor(line.qty, line.unitPriceMinor, unit)) return true;
+  const price = BigInt(line.unitPriceMinor);
+  const twiceTheGap = 2n * (BigInt(line.amountMinor) * BigInt(SCALE.kg) - BigInt(line.qty) * price);
+  return unit === 'kg' && twiceTheGap <= price && -twiceTheGap <= price;
+}
+
+export function roundToCashStep(amountMinor: number, cashStepMinor: number): number {
+  return mulDiv(amountMinor, 1, cashStepMinor) * cashStepMinor;
+}
+
+export function tenderedBy(tenders: Tender[], method: TenderMethod): number {
+  return sumBy(tenders, (tender) => (tender.method === method ? tender.amountMinor : 0));
+}
+
+/** The receipt's code comes from the id, so it is the same offline. */
+export function saleCode(saleId: string): string {
+  return saleId.slice(-8);
+}

@@ -1,0 +1,111 @@
+import { z } from 'zod';
+import { postToCustomer } from '../accounts/ledgers';
+import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
+import type { Draft } from '../books/draft';
+import { fields, linesOf } from '../books/fields';
+import { refuse, requireDistinct } from '../books/refusal';
+import { defineRule } from '../books/rule';
+import { claimProduct } from '../catalog/claimProduct';
+import { TENDER_METHODS, type Sale, type SaleLine } from '../models';
+import { sumBy } from '../money/arithmetic';
+import { enterOwnShift } from '../shifts/shiftAccess';
+import { takeStockOut } from '../stock/stockFlow';
+import { saleCode, tenderedBy } from './pricing';
+import { checkLine, checkTenders } from './saleTerms';
+import { postSaleTotals } from './saleTotals';
+
+/** Only the server holds the counter, so a sale has no number until it arrives there. */
+function takeSaleNumber(draft: Draft, branchId: string): number {
+  const counter = draft.get('saleCounters', branchId);
+  if (!counter) return 0;
+  draft.put('saleCounters', { id: branchId, lastNumber: counter.lastNumber + 1 });
+  return counter.lastNumber + 1;
+}
+
+function checkBelowCost(draft: Draft, subject: AlertSubject, lines: SaleLine[]): void {
+  const line = lines.find(({ unitPriceMinor, unitCostMinor }) => unitPriceMinor < unitCostMinor);
+  if (!line) return;
+  const { productId, unitPriceMinor, unitCostMinor } = line;
+  raiseAlert(draft, 'belowCost', subject, 'low', { productId, unitPriceMinor, unitCostMinor });
+}
+
+export const recordSale = defineRule({
+  schema: z.object({
+    id: fields.id,
+    branchId: fields.id,
+    shiftId: fields.id,
+    lines: linesOf(
+      z.object({
+        id: fields.id,
+        productId: fields.id,
+        qty: fields.qty,
+        unitPriceMinor: fields.money,
+        listPriceMinor: fields.money,
+        amountMinor: fields.money,
+      }),
+    ),
+    tenders: linesOf(z.object({ method: z.enum(TENDER_METHODS), amountMinor: fields.money })),
+    roundingMinor: fields.signedMoney.optional(),
+    customerId: fields.id.nullish(),
+  }),
+  cashierMay: true,
+  creates: 'sales',
+  apply(draft, { id, branchId, shiftId, lines: pricedLines, tenders, roundingMinor = 0, customerId = null }) {
+    const subject: AlertSubject = { branchId, refType: 'sale', refId: id };
+    draft.requireBranch(branchId);
+    requireDistinct(
+      'lines',
+      pricedLines.map((line) => line.id),
+    );
+    const { late } = enterOwnShift(draft, shiftId, subject);
+
+    const totalMinor = sumBy(pricedLines, (line) => line.amountMinor) + roundingMinor;
+    const staleTerm = [
+      ...pricedLines.map((line) => checkLine(draft, line, claimProduct(draft, line.productId))),
+      checkTenders(draft, tenders, totalMinor, roundingMinor),
+    ].find(Boolean);
+
+    const creditMinor = tenderedBy(tenders, 'credit');
+    if (customerId) draft.require('customers', customerId);
+    if (creditMinor > 0)
+      postToCustomer(draft, customerId ?? refuse('CUSTOMER_REQUIRED'), 'credit', creditMinor, { refId: id, shiftId });
+
+    const lines = pricedLines.map((line): SaleLine => {
+      const product = draft.require('products', line.productId);
+      return {
+        ...line,
+        ...takeStockOut(draft, { branchId, product, kind: 'sale', refId: id }, line.qty),
+        returnedQty: 0,
+      };
+    });
+    const { method } = tenders.reduce((largest, tender) =>
+      tender.amountMinor > largest.amountMinor ? tender : largest,
+    );
+    const sale: Sale = {
+      id,
+      branchId,
+      shiftId,
+      number: takeSaleNumber(draft, branchId),
+      code: saleCode(id),
+      lines,
+      tenders,
+      roundingMinor,
+      totalMinor,
+      refundedMinor: 0,
+      method,
+      customerId,
+      status: 'completed',
+      late,
+      voidReason: null,
+      voidedBy: null,
+      voidedAt: null,
+      clientId: draft.circumstances.clientId,
+      ...draft.stamp,
+    };
+    draft.put('sales', sale);
+    postSaleTotals(draft, sale, 1);
+
+    checkBelowCost(draft, subject, lines);
+    if (staleTerm) raiseAlert(draft, 'staleTerms', subject, 'low', staleTerm);
+  },
+});

@@ -1,0 +1,52 @@
+import type { Draft } from '../books/draft';
+import { refuse } from '../books/refusal';
+import { earlierTerms } from '../catalog/pastTerms';
+import type { Facts, PricedLine, Product, Tender } from '../models';
+import { sumBy } from '../money/arithmetic';
+import { amountFitsLine, lowestAllowedPrice, roundToCashStep, tenderedBy } from './pricing';
+
+/** The outdated term on which an offline sale rests, or null if it meets today's. */
+export type StaleTerm = (Facts & { term: 'product' | 'price' | 'discount' | 'cashStep' }) | null;
+
+function checkListPrice(draft: Draft, { listPriceMinor }: PricedLine, product: Product): StaleTerm {
+  const { id: productId, priceMinor } = product;
+  if (product.archived && !draft.offline) refuse('PRODUCT_ARCHIVED', { productId });
+  if (listPriceMinor === priceMinor) return product.archived ? { term: 'product', productId } : null;
+  if (!earlierTerms(draft, productId).includes(listPriceMinor)) refuse('PRICE_CHANGED', { productId, priceMinor });
+  return { term: 'price', productId, listPriceMinor, priceMinor };
+}
+
+function checkCashierPrice(draft: Draft, { productId, unitPriceMinor, listPriceMinor }: PricedLine): StaleTerm {
+  if (unitPriceMinor > listPriceMinor) refuse('PRICE_ABOVE_LIST', { productId, listPriceMinor });
+  const limitPct = draft.settings.maxDiscountPct;
+  const lowestPriceMinor = lowestAllowedPrice(listPriceMinor, limitPct);
+  if (unitPriceMinor >= lowestPriceMinor) return null;
+
+  const allowedEarlier = earlierTerms(draft, 'maxDiscountPct').some(
+    (pct) => unitPriceMinor >= lowestAllowedPrice(listPriceMinor, pct),
+  );
+  if (!allowedEarlier) refuse('DISCOUNT_TOO_HIGH', { productId, limitPct, lowestPriceMinor });
+  return { term: 'discount', productId, unitPriceMinor, limitPct };
+}
+
+export function checkLine(draft: Draft, line: PricedLine, product: Product): StaleTerm {
+  const staleList = checkListPrice(draft, line, product);
+  const staleDiscount = draft.byOwner ? null : checkCashierPrice(draft, line);
+  if (!amountFitsLine(line, product.unit)) refuse('AMOUNT_MISMATCH', { field: 'lines', productId: product.id });
+  return staleList ?? staleDiscount;
+}
+
+export function checkTenders(draft: Draft, tenders: Tender[], totalMinor: number, roundingMinor: number): StaleTerm {
+  if (sumBy(tenders, (tender) => tender.amountMinor) !== totalMinor) refuse('AMOUNT_MISMATCH', { field: 'tenders' });
+  if (roundingMinor === 0) return null;
+
+  const cashMinor = tenderedBy(tenders, 'cash');
+  const cashDueMinor = cashMinor - roundingMinor;
+  const roundsTo = (stepMinor: number): boolean =>
+    cashDueMinor > 0 && roundToCashStep(cashDueMinor, stepMinor) === cashMinor;
+  const hasCashTender = tenders.some((tender) => tender.method === 'cash');
+  if (hasCashTender && roundsTo(draft.settings.cashStepMinor)) return null;
+  if (!hasCashTender || !earlierTerms(draft, 'cashStepMinor').some(roundsTo))
+    refuse('AMOUNT_MISMATCH', { field: 'roundingMinor' });
+  return { term: 'cashStep', roundingMinor };
+}

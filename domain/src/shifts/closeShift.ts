@@ -1,0 +1,68 @@
+import { z } from 'zod';
+import { raiseAlert } from '../alerts/raiseAlert';
+import { fields } from '../books/fields';
+import { LIMITS } from '../books/limits';
+import { refuse } from '../books/refusal';
+import { defineRule } from '../books/rule';
+import type { Denomination } from '../models';
+import { sumBy } from '../money/arithmetic';
+import { addToDay } from '../reports/dailyTotals';
+import { exceedsVarianceLimit, expectedCash } from './expectedCash';
+import { checkVoidCount } from './voidAlert';
+
+export function denominationsTotal(denominations: Denomination[]): number {
+  return sumBy(denominations, ({ valueMinor, count }) => valueMinor * count);
+}
+
+export const closeShift = defineRule({
+  schema: z.object({
+    id: fields.id,
+    countedCashMinor: fields.money,
+    closeNote: fields.note.nullish(),
+    denominations: z
+      .array(z.object({ valueMinor: fields.positiveMoney, count: fields.qtyOrZero }))
+      .max(LIMITS.lines)
+      .nullish(),
+  }),
+  cashierMay: true,
+  apply(draft, { id, countedCashMinor, closeNote, denominations }) {
+    const shift = draft.require('shifts', id);
+    if (!draft.byOwner && shift.cashierId !== draft.actor.userId) refuse('FORBIDDEN');
+    draft.requireBranch(shift.branchId);
+    if (shift.countedCashMinor !== null) refuse('SHIFT_CLOSED');
+    if (denominations?.length && denominationsTotal(denominations) !== countedCashMinor)
+      refuse('AMOUNT_MISMATCH', { field: 'denominations' });
+
+    const expectedCashMinor = expectedCash(shift);
+    const varianceMinor = countedCashMinor - expectedCashMinor;
+    const limitMinor = draft.settings.cashVarianceMinor;
+    const overLimit = exceedsVarianceLimit(varianceMinor, limitMinor);
+    if (overLimit && !closeNote && !draft.offline) refuse('NOTE_REQUIRED', { varianceMinor, limitMinor });
+
+    draft.notBefore(shift.openedAt);
+    const { createdAt: closedAt, day: closedDay, createdBy: closedBy } = draft.stamp;
+    draft.put('shifts', {
+      ...shift,
+      status: 'closed',
+      closedAt,
+      closedDay,
+      closedBy,
+      countedCashMinor,
+      expectedCashMinor,
+      varianceMinor,
+      closeNote: closeNote || null,
+      denominations: denominations ?? [],
+    });
+    addToDay(draft, { branchId: shift.branchId, day: closedDay }, { cashVarianceMinor: varianceMinor });
+
+    checkVoidCount(draft, shift);
+    if (overLimit) {
+      const subject = { branchId: shift.branchId, refType: 'shift', refId: id } as const;
+      raiseAlert(draft, 'cashVariance', subject, varianceMinor < 0 ? 'high' : 'low', {
+        userId: shift.cashierId,
+        varianceMinor,
+        limitMinor,
+      });
+    }
+  },
+});

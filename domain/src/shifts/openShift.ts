@@ -1,0 +1,49 @@
+import { z } from 'zod';
+import { raiseAlert } from '../alerts/raiseAlert';
+import type { Draft } from '../books/draft';
+import { fields } from '../books/fields';
+import { refuse } from '../books/refusal';
+import { defineRule } from '../books/rule';
+import type { Shift } from '../models';
+import { EMPTY_SHIFT_TOTALS } from './expectedCash';
+
+function closeUncounted(draft: Draft, earlier: Shift, later: Shift): void {
+  draft.put('shifts', { ...earlier, status: 'closed', closedAt: later.openedAt, closedDay: later.day });
+  const subject = { branchId: earlier.branchId, refType: 'shift', refId: earlier.id } as const;
+  raiseAlert(draft, 'outsideShift', subject, 'high', { shiftId: earlier.id, event: 'uncounted' });
+}
+
+export const openShift = defineRule({
+  schema: z.object({ id: fields.id, branchId: fields.id, openingFloatMinor: fields.money }),
+  cashierMay: true,
+  creates: 'shifts',
+  apply(draft, { id, branchId, openingFloatMinor }) {
+    draft.requireBranch(branchId);
+    const { createdBy: cashierId, createdAt: openedAt, day } = draft.stamp;
+    const other = draft.books.openShifts().find((open) => open.branchId === branchId && open.cashierId === cashierId);
+    if (other && !draft.offline) refuse('SHIFT_ALREADY_OPEN');
+
+    const shift: Shift = {
+      id,
+      branchId,
+      cashierId,
+      day,
+      openedAt,
+      openingFloatMinor,
+      status: 'open',
+      totals: draft.get('strayTotals', id)?.totals ?? EMPTY_SHIFT_TOTALS,
+      closedAt: null,
+      closedDay: null,
+      closedBy: null,
+      countedCashMinor: null,
+      expectedCashMinor: null,
+      varianceMinor: null,
+      closeNote: null,
+      denominations: [],
+      lateCashMinor: 0,
+    };
+    draft.put('shifts', shift);
+    if (other && other.openedAt <= openedAt) closeUncounted(draft, other, shift);
+    else if (other) closeUncounted(draft, shift, other);
+  },
+});

@@ -1,0 +1,114 @@
+import { z } from 'zod';
+import { postToSupplier } from '../accounts/ledgers';
+import type { Draft } from '../books/draft';
+import { fields, linesOf } from '../books/fields';
+import { refuse, refuseField, requireDistinct } from '../books/refusal';
+import { defineRule } from '../books/rule';
+import { claimProduct } from '../catalog/claimProduct';
+import { ANIMAL_TYPES, type BatchCut, type SlaughterBatch } from '../models';
+import type { StockEvent } from '../stock/movements';
+import { receiveStock, undoStockReceipt } from '../stock/receipts';
+import { shareCostByValue } from './costShares';
+import { weightFaults } from './weights';
+import { checkYields } from './yieldAlerts';
+
+const cutSchema = z.object({
+  productId: fields.id,
+  weightG: fields.qty,
+  pieces: fields.qty.nullish(),
+  byProduct: z.boolean().optional(),
+});
+
+export function stockedQty(cut: { weightG: number; pieces?: number | null }): number {
+  return cut.pieces ?? cut.weightG;
+}
+
+function costCuts(draft: Draft, cuts: z.output<typeof cutSchema>[], costMinor: number): BatchCut[] {
+  const goods = cuts.map((cut, index) => {
+    const product = claimProduct(draft, cut.productId);
+    if (product.unit === 'piece' && !cut.pieces) refuseField(`cuts.${index}.pieces`, 'piecesNeeded');
+    if (product.unit === 'kg' && cut.pieces) refuseField(`cuts.${index}.pieces`, 'piecesUnwanted');
+    return { cut, product, qty: stockedQty(cut), fallbackWeight: cut.weightG };
+  });
+  const shares = shareCostByValue(costMinor, goods);
+  return goods.map(({ cut, product }, index) => ({
+    productId: product.id,
+    weightG: cut.weightG,
+    pieces: cut.pieces ?? null,
+    byProduct: cut.byProduct ?? false,
+    priceMinor: product.priceMinor,
+    allocatedCostMinor: shares[index] ?? 0,
+  }));
+}
+
+function cutEvent(draft: Draft, batch: SlaughterBatch, cut: BatchCut): StockEvent {
+  return {
+    branchId: batch.branchId,
+    product: draft.require('products', cut.productId),
+    kind: 'batch',
+    refId: batch.id,
+  };
+}
+
+export const recordBatch = defineRule({
+  schema: z.object({
+    id: fields.id,
+    branchId: fields.id,
+    supplierId: fields.id,
+    animalType: z.enum(ANIMAL_TYPES),
+    headCount: fields.qty,
+    liveWeightG: fields.qty,
+    carcassWeightG: fields.qty,
+    costMinor: fields.money,
+    cuts: linesOf(cutSchema),
+    photoFileId: fields.id.nullish(),
+    notes: fields.note.nullish(),
+  }),
+  creates: 'batches',
+  apply(draft, input) {
+    draft.requireBranch(input.branchId);
+    requireDistinct(
+      'cuts',
+      input.cuts.map((cut) => cut.productId),
+    );
+    for (const fault of weightFaults(input)) refuse(fault.code, fault.details);
+
+    const cuts = costCuts(draft, input.cuts, input.costMinor);
+    const batch: SlaughterBatch = {
+      ...input,
+      cuts,
+      photoFileId: input.photoFileId ?? null,
+      notes: input.notes ?? '',
+      status: 'completed',
+      voidReason: null,
+      ...draft.stamp,
+    };
+    draft.put('batches', batch);
+    draft.put('cutLists', {
+      id: batch.animalType,
+      cuts: cuts.map(({ productId, byProduct }) => ({ productId, byProduct })),
+    });
+    for (const cut of cuts) receiveStock(draft, cutEvent(draft, batch, cut), stockedQty(cut), cut.allocatedCostMinor);
+    postToSupplier(draft, batch.supplierId, 'purchase', batch.costMinor, { refId: batch.id });
+    checkYields(draft, batch);
+  },
+});
+
+export const voidBatch = defineRule({
+  schema: z.object({ id: fields.id, reason: fields.reason }),
+  apply(draft, { id, reason }) {
+    const batch = draft.require('batches', id);
+    if (batch.status === 'voided') refuse('ALREADY_VOIDED');
+    draft.put('batches', { ...batch, status: 'voided', voidReason: reason });
+    for (const cut of batch.cuts) {
+      undoStockReceipt(
+        draft,
+        { ...cutEvent(draft, batch, cut), reason },
+        stockedQty(cut),
+        cut.allocatedCostMinor,
+        batch.day,
+      );
+    }
+    postToSupplier(draft, batch.supplierId, 'reversal', 0 - batch.costMinor, { refId: id });
+  },
+});

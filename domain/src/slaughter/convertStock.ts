@@ -1,0 +1,48 @@
+import { z } from 'zod';
+import { fields, linesOf } from '../books/fields';
+import { defineRule } from '../books/rule';
+import { claimProduct } from '../catalog/claimProduct';
+import { sumBy } from '../money/arithmetic';
+import { receiveStock } from '../stock/receipts';
+import { mergeByProduct } from '../stock/recordPurchase';
+import { takeStockOut } from '../stock/stockFlow';
+import { shareCostByValue } from './costShares';
+
+const goodsSchema = linesOf(z.object({ productId: fields.id, qty: fields.qty }));
+
+export const convertStock = defineRule({
+  schema: z.object({ id: fields.id, branchId: fields.id, inputs: goodsSchema, outputs: goodsSchema }),
+  creates: 'conversions',
+  apply(draft, conversion) {
+    const { id, branchId } = conversion;
+    draft.requireBranch(branchId);
+    const inputs = conversion.inputs.map(({ productId, qty }) => {
+      const product = claimProduct(draft, productId);
+      return {
+        productId,
+        qty,
+        costMinor: takeStockOut(draft, { branchId, product, kind: 'convertOut', refId: id }, qty).costMinor,
+      };
+    });
+
+    const goods = conversion.outputs.map(({ productId, qty }) => ({
+      product: claimProduct(draft, productId),
+      qty,
+      fallbackWeight: qty,
+    }));
+    const shares = shareCostByValue(
+      sumBy(inputs, (input) => input.costMinor),
+      goods,
+    );
+    const outputs = conversion.outputs.map((output, index) => ({ ...output, costMinor: shares[index] ?? 0 }));
+    for (const { productId, qty, costMinor } of mergeByProduct(outputs)) {
+      receiveStock(
+        draft,
+        { branchId, product: draft.require('products', productId), kind: 'convertIn', refId: id },
+        qty,
+        costMinor,
+      );
+    }
+    draft.put('conversions', { id, branchId, inputs, outputs, ...draft.stamp });
+  },
+});

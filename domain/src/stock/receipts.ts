@@ -1,0 +1,68 @@
+import type { Draft } from '../books/draft';
+import type { StockLevel, StockReceipt } from '../models';
+import { gramsOf, perUnit } from '../money/quantity';
+import { addToDay } from '../reports/dailyTotals';
+import { receive, undoReceipt } from './costing';
+import { stockLevelOf } from './levels';
+import { moveLevel, type StockEvent } from './movements';
+
+function receiptId({ refId, kind, product }: StockEvent): string {
+  return `${refId}:${kind}:${product.id}`;
+}
+
+/** A record receives each product once, so that the receipt can be undone as one. */
+export function receiveStock(draft: Draft, event: StockEvent, qty: number, costMinor: number): void {
+  const { branchId, product } = event;
+  const level = stockLevelOf(draft, branchId, product.id);
+  const id = receiptId(event);
+  const unitCostMinor = perUnit(costMinor, qty, product.unit);
+  draft.put('receipts', {
+    id,
+    previousId: level.lastReceiptId,
+    unitCostMinor,
+    avgBeforeMinor: level.avgCostMinor,
+    undone: false,
+  });
+
+  const linked = { ...level, lastReceiptId: id, undoneSinceReceipt: false };
+  moveLevel(draft, event, linked, receive(level, qty, costMinor, product.unit), unitCostMinor);
+  if (event.kind !== 'convertIn')
+    addToDay(draft, { branchId, day: draft.stamp.day }, { receivedG: gramsOf(qty, product.unit) });
+}
+
+function averageWithout(draft: Draft, level: StockLevel, undone: StockReceipt): number {
+  if (level.lastReceiptId === undone.id && !level.undoneSinceReceipt) return undone.avgBeforeMinor;
+  let id = level.lastReceiptId;
+  while (id !== null) {
+    const receipt = draft.require('receipts', id);
+    if (!receipt.undone && id !== undone.id) return receipt.unitCostMinor;
+    id = receipt.previousId;
+  }
+  return 0;
+}
+
+/** Takes back the whole of the receipt that `event` made on `receivedDay`, even if it has been sold. */
+export function undoStockReceipt(
+  draft: Draft,
+  event: StockEvent,
+  qty: number,
+  costMinor: number,
+  receivedDay: string,
+): void {
+  const { branchId, product } = event;
+  const level = stockLevelOf(draft, branchId, product.id);
+  // Phones hold no receipts, and show the old average until the server answers.
+  const receipt = draft.get('receipts', receiptId(event));
+  const avgCostMinor = receipt ? averageWithout(draft, level, receipt) : level.avgCostMinor;
+  if (receipt) draft.put('receipts', { ...receipt, undone: true });
+
+  const costed = undoReceipt(level, qty, costMinor, avgCostMinor, product.unit);
+  moveLevel(
+    draft,
+    { ...event, kind: 'reversal' },
+    { ...level, undoneSinceReceipt: true },
+    costed,
+    perUnit(costMinor, qty, product.unit),
+  );
+  addToDay(draft, { branchId, day: receivedDay }, { receivedG: gramsOf(qty, product.unit) }, -1);
+}

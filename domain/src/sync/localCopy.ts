@@ -1,0 +1,40 @@
+/** A phone holds every row of these. */
+export const STATE_COLLECTIONS = [
+  'business',
+  'settings',
+  'branches',
+  'members',
+  'products',
+  'suppliers',
+  'customers',
+  'stockLevels',
+  'cutLists',
+] as const;
+
+/** Of these, the open rows and the recent ones. */
+export const OPEN_COLLECTIONS = ['shifts', 'alerts', 'rejections'] as const;
+
+/** Of these, the rows of open shifts and the recent ones. */
+export const SHIFT_COLLECTIONS = ['sales', 'returns', 'expenses', 'drawerMoves', 'customerEntries'] as const;
+
+/** Of these, the recent rows alone. */
+export const RECENT_COLLECTIONS = ['batches', 'conversions', 'purchases', 'adjustments', 'supplierEntries'] as const;
+
+/** Of these, yesterday's rows and later. */
+export const DAY_COLLECTIONS = ['dayTotals', 'sellerDays'] as const;
+
+export const SYNCED_COLLECTIONS = [
+  ...STATE_COLLECTIONS,
+  ...OPEN_COLLECTIONS,
+  ...SHIFT_COLLECTIONS,
+  ...RECENT_COLLECTIONS,
+  ...DAY_COLLECTIONS,
+] as const;
+export type SyncedCollection = (typeof SYNCED_COLLECTIONS)[number];
+
+/** How many of a business's latest commands count as recent. It bounds the local copy, however old the shop. */
+export const RECENT_COMMANDS = 300;
+
+export function isOneOf<Name extends string>(names: readonly Name[], name: string): name is Name {
+  return (names as readonly string[]).includes(name);
+}

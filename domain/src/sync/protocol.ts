@@ -1,0 +1,55 @@
+import { z } from 'zod';
+import type { Rows } from '../books/collections';
+import { fields } from '../books/fields';
+import type { Problem, Role } from '../models';
+import type { SyncedCollection } from './localCopy';
+
+export const pushItemSchema = z.object({
+  clientId: fields.id,
+  type: fields.name,
+  // One spelling for every time, so that times compare as text.
+  at: z.iso
+    .datetime({ offset: true })
+    .refine((at) => at >= '1970' && at < '9999', 'Out of range')
+    .transform((at) => new Date(at).toISOString()),
+  offline: z.boolean(),
+  /** If this online attempt is refused, a copy of it that the network delivers later must be refused too. */
+  once: z.boolean().optional(),
+  payload: z.unknown(),
+});
+export type PushItem = z.output<typeof pushItemSchema>;
+
+export type PushResult =
+  | { clientId: string; status: 'applied' | 'duplicate' }
+  /** `kept`: the server holds the item for the owner to retry or discard. */
+  | { clientId: string; status: 'rejected'; error: Problem; kept?: boolean };
+
+export type Changes = { [C in SyncedCollection]?: Rows[C][] };
+
+export interface PullPage {
+  cursor: string;
+  hasMore: boolean;
+  reset: boolean;
+  /** The first page of a reset: pages gathered before it, even of an earlier reset, no longer count. */
+  resetBegins: boolean;
+  serverTime: string;
+  /** A cashier's rows lack the hidden fields. */
+  changes: Changes;
+  removed: Partial<Record<SyncedCollection, string[]>>;
+  /** The caller's branches now, which may have changed since sign-in. */
+  branchIds: string[];
+}
+
+export interface SignedIn {
+  token: string;
+  expiresAt: string;
+  userId: string;
+  role: Role | null;
+  businessId: string | null;
+  branchIds: string[];
+}
+
+export interface ListPage<Row> {
+  data: Row[];
+  next: string | null;
+}

@@ -1,0 +1,63 @@
+import { z } from 'zod';
+import { fields } from '../books/fields';
+import { defineRule } from '../books/rule';
+import { retireTerm } from '../catalog/pastTerms';
+import { ANIMAL_TYPES, type Settings } from '../models';
+import { currencyDecimals } from '../money/currency';
+
+export function defaultSettings(businessId: string, currency: string): Settings {
+  return {
+    id: businessId,
+    maxDiscountPct: 5,
+    cashVarianceMinor: 5 * 10 ** currencyDecimals(currency),
+    minYieldPct: 55,
+    maxVoidsPerShift: 3,
+    wasteAlertPct: 5,
+    minYieldPctByAnimal: {},
+    minCutYieldPct: null,
+    cashStepMinor: 1,
+    dayStartHour: 0,
+    blindCount: false,
+    scaleLabels: [],
+  };
+}
+
+export const scaleLabelLayoutSchema = z
+  .object({
+    prefix: z.string().regex(/^\d{1,3}$/, 'A prefix has one to three digits'),
+    itemDigits: z.int().min(1).max(10),
+    skipDigits: z.int().min(0).max(10),
+    value: z.enum(['weight', 'price']),
+  })
+  .refine(
+    (layout) => layout.prefix.length + layout.itemDigits + layout.skipDigits < 12,
+    'No digits are left for the value',
+  );
+
+export const settingsSchema = z.object({
+  maxDiscountPct: fields.percent,
+  cashVarianceMinor: fields.money,
+  minYieldPct: fields.percent,
+  maxVoidsPerShift: z.int().min(0).max(10_000),
+  wasteAlertPct: fields.percent,
+  minYieldPctByAnimal: z.partialRecord(z.enum(ANIMAL_TYPES), fields.percent),
+  minCutYieldPct: fields.percent.nullable(),
+  cashStepMinor: fields.positiveMoney,
+  dayStartHour: z.int().min(0).max(23),
+  blindCount: z.boolean(),
+  scaleLabels: z.array(scaleLabelLayoutSchema).max(20),
+});
+
+export const SALE_TERM_SETTINGS = ['maxDiscountPct', 'cashStepMinor'] as const;
+
+export const updateSettings = defineRule({
+  schema: settingsSchema.partial(),
+  connectedOnly: true,
+  apply(draft, changes) {
+    const settings = { ...draft.settings, ...changes };
+    for (const term of SALE_TERM_SETTINGS) {
+      if (settings[term] !== draft.settings[term]) retireTerm(draft, term, draft.settings[term]);
+    }
+    draft.put('settings', settings);
+  },
+});

@@ -1,0 +1,2 @@
+export * from './commandBuilders';
+export * from './testShop';
