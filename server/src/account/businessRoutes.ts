@@ -1,0 +1,37 @@
+import { businessSetupSchema, openingBooks } from '@butcher/domain';
+import { randomUUID } from 'node:crypto';
+import { requireMember, requireToken } from '../auth/caller';
+import { bindTokens, findMembership } from '../auth/signIn';
+import type { ServerContext } from '../context';
+import { LockedBooks } from '../db/lockedBooks';
+import type { Api } from '../http/api';
+import { HttpProblem } from '../http/errors';
+
+export function businessRoutes(api: Api, context: ServerContext): void {
+  api.post('/business', { schema: { body: businessSetupSchema } }, async (request, reply) => {
+    const holder = await requireToken(context, request);
+    // A removed member hears that they were removed, here as everywhere.
+    if (holder.businessId) await requireMember(context, request);
+
+    const { userId } = holder;
+    const businessId = randomUUID();
+    const branchId = randomUUID();
+    await context.database.write(async (tx) => {
+      // Updating the user's row locks it, so that a double tap makes one business.
+      const { email } = await tx
+        .updateTable('users')
+        .set({ id: userId })
+        .where('id', '=', userId)
+        .returning('email')
+        .executeTakeFirstOrThrow();
+      if (await findMembership(tx, email, 'active'))
+        throw new HttpProblem('ALREADY_EXISTS', 'This user already belongs to a business');
+
+      await tx.insertInto('heads').values({ businessId, version: 0, epoch: 0 }).execute();
+      const founding = { businessId, branchId, userId, email, now: context.now().toISOString() };
+      await LockedBooks.change(tx, businessId, async (books) => books.commit(openingBooks(request.body, founding)));
+      await bindTokens(tx, userId, businessId);
+    });
+    return reply.status(201).send({ businessId, branchId });
+  });
+}

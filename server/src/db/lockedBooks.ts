@@ -1,0 +1,144 @@
+import {
+  MemoryBooks,
+  type BooksView,
+  type Collection,
+  type Member,
+  type Rows,
+  type Shift,
+  type Write,
+} from '@butcher/domain';
+import { findRows, inChunks, upsertRows, type BookQuery } from './bookRows';
+import { encodeRow } from './rowCodec';
+import type { Queries } from './schema';
+
+/** Thrown through a rule that asks for something not yet read. It is no `Error`, since a stack trace would be wasted. */
+class NotLoaded {
+  constructor(readonly load: () => Promise<void>) {}
+}
+
+interface ChangedRow {
+  row: object;
+  seq: number;
+  version: number;
+}
+
+/** One business's books under its write lock: read as needed, changed in memory, then written together. */
+export class LockedBooks implements BooksView {
+  private readonly loaded = new MemoryBooks();
+  /** Keys of the rows that the database does not have, and of the searches already made. */
+  private readonly asked = new Set<string>();
+  private readonly emailsInUse = new Map<string, boolean>();
+  private readonly changed = new Map<Collection, Map<string, ChangedRow>>();
+
+  private constructor(
+    readonly tx: Queries,
+    readonly businessId: string,
+    private version: number,
+  ) {}
+
+  /** Versions are handed out under the lock, so commit order is version order and no pull can skip a row. */
+  static async change<Result>(
+    tx: Queries,
+    businessId: string,
+    work: (books: LockedBooks) => Promise<Result>,
+  ): Promise<Result> {
+    const head = tx.updateTable('heads').where('businessId', '=', businessId);
+    const { version } = await head
+      .set((row) => ({ version: row.ref('version') }))
+      .returning('version')
+      .executeTakeFirstOrThrow();
+    const books = new LockedBooks(tx, businessId, version);
+    const result = await work(books);
+
+    for (const [collection, rows] of books.changed) {
+      await upsertRows(
+        tx,
+        collection,
+        [...rows.values()].map(({ row, ...versions }) => encodeRow(collection, row, { businessId, ...versions })),
+      );
+    }
+    if (books.version !== version) await head.set({ version: books.version }).execute();
+    return result;
+  }
+
+  /** Runs pure code over the books, reading whatever it turns out to need and running it again. */
+  async consult<Result>(question: () => Result): Promise<Result> {
+    for (;;) {
+      try {
+        return question();
+      } catch (thrown) {
+        if (!(thrown instanceof NotLoaded)) throw thrown;
+        await thrown.load();
+      }
+    }
+  }
+
+  async load(collection: Collection, ids: Iterable<string>): Promise<void> {
+    const table = this.loaded.table(collection);
+    const wanted = [...new Set(ids)].filter((id) => !table.has(id) && !this.asked.has(`${collection} ${id}`));
+    for (const chunk of inChunks(wanted)) await this.loadWhere(collection, (query) => query.where('id', 'in', chunk));
+    for (const id of wanted) if (!table.has(id)) this.asked.add(`${collection} ${id}`);
+  }
+
+  get<C extends Collection>(collection: C, id: string): Rows[C] | undefined {
+    const row = this.loaded.get(collection, id);
+    if (row || this.asked.has(`${collection} ${id}`)) return row;
+    throw new NotLoaded(() => this.load(collection, [id]));
+  }
+
+  openShifts(): Shift[] {
+    this.search('shifts', (query) => query.where('status', '=', 'open'));
+    return this.loaded.openShifts();
+  }
+
+  members(): Member[] {
+    this.search('members', (query) => query);
+    return this.loaded.members();
+  }
+
+  isEmailInUse(email: string): boolean {
+    if (this.emailsInUse.has(email))
+      return (
+        this.emailsInUse.get(email) ||
+        this.members().some((member) => member.email === email && member.status === 'active')
+      );
+    throw new NotLoaded(async () => {
+      const elsewhere = await this.tx
+        .selectFrom('members')
+        .select('id')
+        .where('email', '=', email)
+        .where('status', '=', 'active')
+        .where('businessId', '!=', this.businessId)
+        .executeTakeFirst();
+      this.emailsInUse.set(email, elsewhere !== undefined);
+    });
+  }
+
+  /** The writes share one new version, so that a pull never gets half of a command. */
+  commit(writes: Write[]): void {
+    const version = ++this.version;
+    this.loaded.apply(writes);
+    for (const { collection, row } of writes) {
+      const rows = this.changed.get(collection) ?? new Map<string, ChangedRow>();
+      this.changed.set(collection, rows.set(row.id, { row, version, seq: rows.get(row.id)?.seq ?? version }));
+    }
+  }
+
+  /** The matching stored rows as they stand now, with this transaction's changes. */
+  async loadWhere<C extends Collection>(collection: C, narrow: (query: BookQuery) => BookQuery): Promise<Rows[C][]> {
+    const table = this.loaded.table(collection);
+    return (await findRows(this.tx, this.businessId, collection, narrow)).map((stored) => {
+      const row = table.get(stored.id) ?? stored;
+      table.set(row.id, row);
+      return row;
+    });
+  }
+
+  private search(collection: Collection, narrow: (query: BookQuery) => BookQuery): void {
+    if (this.asked.has(collection)) return;
+    throw new NotLoaded(async () => {
+      await this.loadWhere(collection, narrow);
+      this.asked.add(collection);
+    });
+  }
+}

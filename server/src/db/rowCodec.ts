@@ -1,0 +1,66 @@
+import type { Collection, Rows } from '@butcher/domain';
+
+type Encodings<Row> = {
+  [Field in keyof Row as Row[Field] extends string | number | null ? never : Field]: Row[Field] extends boolean
+    ? 'flag'
+    : 'json';
+};
+
+/** The fields that are not plain text or numbers. The compiler holds this list to the models. */
+const ENCODINGS: { [C in Collection]: Encodings<Rows[C]> } = {
+  business: {},
+  settings: { minYieldPctByAnimal: 'json', scaleLabels: 'json', blindCount: 'flag' },
+  branches: { archived: 'flag' },
+  members: { branchIds: 'json' },
+  products: { archived: 'flag', used: 'flag', deleted: 'flag' },
+  pastTerms: { values: 'json' },
+  suppliers: {},
+  customers: {},
+  supplierEntries: {},
+  customerEntries: {},
+  reversals: {},
+  stockLevels: { undoneSinceReceipt: 'flag' },
+  receipts: { undone: 'flag' },
+  movements: {},
+  adjustments: {},
+  purchases: { lines: 'json' },
+  batches: { cuts: 'json' },
+  cutLists: { cuts: 'json' },
+  conversions: { inputs: 'json', outputs: 'json' },
+  sales: { lines: 'json', tenders: 'json', late: 'flag' },
+  saleCounters: {},
+  returns: { lines: 'json', late: 'flag' },
+  shifts: { totals: 'json', denominations: 'json' },
+  strayTotals: { totals: 'json' },
+  drawerMoves: { late: 'flag' },
+  expenses: {},
+  alerts: { facts: 'json' },
+  rejections: { payload: 'json', error: 'json' },
+  dayTotals: { wasteAlerted: 'flag' },
+  productDays: {},
+  sellerDays: {},
+};
+
+export const COLLECTIONS = Object.keys(ENCODINGS) as Collection[];
+
+export type Columns = Record<string, unknown>;
+
+export function encodeRow(
+  collection: Collection,
+  row: object,
+  keys: { businessId: string; version: number; seq: number },
+): Columns {
+  const columns: Columns = { ...row, ...keys };
+  for (const [field, encoding] of Object.entries(ENCODINGS[collection])) {
+    columns[field] = encoding === 'flag' ? Number(columns[field]) : JSON.stringify(columns[field] ?? null);
+  }
+  return columns;
+}
+
+export function decodeRow<C extends Collection>(collection: C, columns: Columns): Rows[C] {
+  const { version: _version, seq: _seq, ...row } = columns;
+  for (const [field, encoding] of Object.entries(ENCODINGS[collection])) {
+    row[field] = encoding === 'flag' ? row[field] === 1 : JSON.parse(String(row[field]));
+  }
+  return row as unknown as Rows[C];
+}

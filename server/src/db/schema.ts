@@ -1,0 +1,39 @@
+import type { Collection, Rows } from '@butcher/domain';
+import type { Kysely } from 'kysely';
+
+/** A row as a table holds it: flags as 0 or 1, and lists and objects as JSON text. */
+export type Stored<Row> = {
+  [Field in keyof Row]: Row[Field] extends boolean
+    ? number
+    : Row[Field] extends string | number | null
+      ? Row[Field]
+      : string;
+} & {
+  businessId: string;
+  /** The business's version when the row last changed. */
+  version: number;
+  /** Its version when first written, which keeps rows of the same instant in order of arrival. */
+  seq: number;
+};
+
+type BookTables = { [C in Collection]: Stored<Rows[C]> };
+
+export interface Tables extends BookTables {
+  /** The row that writers lock. A new epoch tells phones to start a fresh copy. */
+  heads: { businessId: string; version: number; epoch: number };
+  appliedCommands: { businessId: string; clientId: string; userId: string; appliedAt: string };
+  /** Online attempts marked `once` that were refused, with the error as JSON. */
+  refusedAttempts: { businessId: string; clientId: string; error: string; refusedAt: string };
+  users: { id: string; email: string; createdAt: string };
+  signInCodes: {
+    id: string;
+    email: string;
+    networkAddress: string;
+    codeHash: string;
+    triesLeft: number;
+    createdAt: string;
+  };
+  tokens: { tokenHash: string; userId: string; businessId: string | null; lastUsedAt: string };
+}
+
+export type Queries = Kysely<Tables>;

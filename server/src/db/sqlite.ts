@@ -1,0 +1,38 @@
+import Sqlite from 'better-sqlite3';
+import {
+  CompiledQuery,
+  Kysely,
+  SqliteDialect,
+  SqliteDriver,
+  type DatabaseConnection,
+  type TransactionSettings,
+} from 'kysely';
+import { LRUCache } from 'lru-cache';
+import type { Queries, Tables } from './schema';
+
+/** With a plain `begin`, a writer that meets another process's write fails at once instead of waiting its turn. */
+class EagerLockDriver extends SqliteDriver {
+  override async beginTransaction(connection: DatabaseConnection, settings?: TransactionSettings): Promise<void> {
+    await connection.executeQuery(
+      CompiledQuery.raw(settings?.accessMode === 'read only' ? 'begin' : 'begin immediate'),
+    );
+  }
+}
+
+export function openSqlite(file: string): Queries {
+  const sqlite = new Sqlite(file);
+  sqlite.pragma('journal_mode = WAL');
+  // Anything less lets an acknowledged sale vanish in a power cut.
+  sqlite.pragma('synchronous = FULL');
+  sqlite.pragma('fullfsync = ON');
+
+  const statements = new LRUCache<string, Sqlite.Statement>({
+    maxSize: 500_000,
+    sizeCalculation: (_statement, sql) => sql.length,
+    memoMethod: (sql) => sqlite.prepare(sql),
+  });
+  const config = { database: { prepare: (sql: string) => statements.memo(sql), close: () => void sqlite.close() } };
+  const dialect = new SqliteDialect(config);
+  dialect.createDriver = () => new EagerLockDriver(config);
+  return new Kysely<Tables>({ dialect });
+}

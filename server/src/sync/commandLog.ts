@@ -1,0 +1,63 @@
+import type { Problem, PushItem } from '@butcher/domain';
+import { inChunks } from '../db/bookRows';
+import type { Queries, Tables } from '../db/schema';
+
+/** Which clientIds have had their answer. It is written in the books' own transaction, so nothing applies twice. */
+export class CommandLog {
+  private readonly applied = new Set<string>();
+  private readonly refused = new Map<string, Problem>();
+  private readonly newlyApplied: Tables['appliedCommands'][] = [];
+
+  constructor(
+    private readonly tx: Queries,
+    private readonly businessId: string,
+    private readonly now: string,
+  ) {}
+
+  async load(items: Pick<PushItem, 'clientId' | 'once'>[]): Promise<void> {
+    if (items.length === 0) return;
+    const ids = items.map((item) => item.clientId);
+    const applied = await this.tx
+      .selectFrom('appliedCommands')
+      .select('clientId')
+      .where('businessId', '=', this.businessId)
+      .where('clientId', 'in', ids)
+      .execute();
+    for (const { clientId } of applied) this.applied.add(clientId);
+
+    if (!items.some((item) => item.once)) return;
+    const refused = await this.tx
+      .selectFrom('refusedAttempts')
+      .selectAll()
+      .where('businessId', '=', this.businessId)
+      .where('clientId', 'in', ids)
+      .execute();
+    for (const { clientId, error } of refused) this.refused.set(clientId, JSON.parse(error) as Problem);
+  }
+
+  wasApplied(clientId: string): boolean {
+    return this.applied.has(clientId);
+  }
+
+  earlierRefusal(clientId: string): Problem | undefined {
+    return this.refused.get(clientId);
+  }
+
+  noteApplied(clientId: string, userId: string): void {
+    this.applied.add(clientId);
+    this.newlyApplied.push({ businessId: this.businessId, clientId, userId, appliedAt: this.now });
+  }
+
+  async noteRefused(clientId: string, error: Problem): Promise<void> {
+    this.refused.set(clientId, error);
+    await this.tx
+      .insertInto('refusedAttempts')
+      .values({ businessId: this.businessId, clientId, error: JSON.stringify(error), refusedAt: this.now })
+      .execute();
+  }
+
+  async save(): Promise<void> {
+    for (const chunk of inChunks(this.newlyApplied))
+      await this.tx.insertInto('appliedCommands').values(chunk).execute();
+  }
+}

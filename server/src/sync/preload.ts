@@ -1,0 +1,72 @@
+import {
+  businessDay,
+  dayTotalsId,
+  productDayId,
+  RULES,
+  sellerDayId,
+  stockLevelId,
+  type Actor,
+  type Collection,
+  type Command,
+  type PushItem,
+  type ParsedCommand,
+  type Rule,
+} from '@butcher/domain';
+import type { LockedBooks } from '../db/lockedBooks';
+
+type Want = (collection: Collection, id: string | null | undefined) => void;
+
+function productsNamed({ payload }: Command): string[] {
+  const lines =
+    'cuts' in payload
+      ? payload.cuts
+      : 'inputs' in payload
+        ? [...payload.inputs, ...payload.outputs]
+        : 'lines' in payload
+          ? payload.lines
+          : [payload];
+  return lines.flatMap((line) => ('productId' in line ? [line.productId] : []));
+}
+
+function wantRowsOf(command: Command, day: string, actor: Actor, want: Want): void {
+  const { payload } = command;
+  const { creates }: Rule = RULES[command.type];
+  if (creates && 'id' in payload) want(creates, payload.id);
+  if ('shiftId' in payload) want('shifts', payload.shiftId);
+  if ('customerId' in payload) want('customers', payload.customerId);
+  if (!('branchId' in payload)) return;
+
+  const { branchId } = payload;
+  const isSale = command.type === 'sale.record';
+  want('branches', branchId);
+  want('dayTotals', dayTotalsId({ branchId, day }));
+  for (const productId of productsNamed(command)) {
+    want('products', productId);
+    want('stockLevels', stockLevelId(branchId, productId));
+    if (isSale) want('productDays', productDayId({ branchId, day }, productId));
+  }
+  if (!isSale) return;
+  want('saleCounters', branchId);
+  want('sellerDays', sellerDayId({ branchId, day }, actor.userId));
+}
+
+/** Reads in bulk what the items will likely touch. It only saves queries: a rule gets anything else by asking. */
+export async function preload(
+  books: LockedBooks,
+  actor: Actor,
+  submissions: { item: PushItem; parsed: ParsedCommand }[],
+): Promise<void> {
+  const [business, settings] = await books.consult(
+    () => [books.get('business', actor.businessId), books.get('settings', actor.businessId)] as const,
+  );
+  const wanted = new Map<Collection, Set<string>>();
+  const want: Want = (collection, id) => {
+    if (id) wanted.set(collection, (wanted.get(collection) ?? new Set<string>()).add(id));
+  };
+  for (const { item, parsed } of submissions) {
+    want('rejections', item.clientId);
+    if (parsed.ok && business && settings)
+      wantRowsOf(parsed.command, businessDay(item.at, business.timeZone, settings.dayStartHour), actor, want);
+  }
+  for (const [collection, ids] of wanted) await books.load(collection, ids);
+}

@@ -1,0 +1,126 @@
+import {
+  addDays,
+  DAY_COLLECTIONS,
+  isOneOf,
+  maySeeCollection,
+  OPEN_COLLECTIONS,
+  SHIFT_COLLECTIONS,
+  STATE_COLLECTIONS,
+  SYNCED_COLLECTIONS,
+  visibleRow,
+  type Actor,
+  type PullPage,
+  type SyncedCollection,
+} from '@butcher/domain';
+import { sql } from 'kysely';
+import type { ServerContext } from '../context';
+import { selectBook, type BookQuery } from '../db/bookRows';
+import { decodeRow, type Columns } from '../db/rowCodec';
+import type { Queries } from '../db/schema';
+import { readCursor, writeCursor, type Position } from './cursor';
+
+/** Per collection. It is above what one command can write, so that every page gets somewhere. */
+const PAGE_ROWS = 1000;
+/** Enough to suggest a float from the last count. */
+const CLOSED_SHIFT_DAYS = 7;
+
+/** The queries for the older rows that a fresh copy still needs. */
+function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, today: string): BookQuery[] {
+  const all = selectBook(tx, actor.businessId, collection);
+  if (isOneOf(STATE_COLLECTIONS, collection)) return [all];
+  // Ids start with the day. Two days back covers yesterday in every time zone.
+  if (isOneOf(DAY_COLLECTIONS, collection)) return [all.where('id', '>=', addDays(today, -2))];
+  if (isOneOf(SHIFT_COLLECTIONS, collection)) {
+    const openShifts = tx
+      .selectFrom('shifts')
+      .select('id')
+      .where('businessId', '=', actor.businessId)
+      .where('status', '=', 'open');
+    return [
+      all.where(
+        'shiftId',
+        'in',
+        actor.role === 'owner' ? openShifts : openShifts.where('cashierId', '=', actor.userId),
+      ),
+    ];
+  }
+  const open = isOneOf(OPEN_COLLECTIONS, collection) ? [all.where('status', '=', 'open')] : [];
+  if (collection !== 'shifts') return open;
+  return [...open, all.where('status', '!=', 'open').where('day', '>=', addDays(today, -CLOSED_SHIFT_DAYS))];
+}
+
+function queriesFor(
+  tx: Queries,
+  actor: Actor,
+  collection: SyncedCollection,
+  { version, resetFloor }: Position,
+  today: string,
+): BookQuery[] {
+  const floor = Math.max(version, resetFloor ?? 0);
+  const changed = selectBook(tx, actor.businessId, collection).where('version', '>', floor).orderBy('version');
+  if (floor === version) return [changed];
+  // As a sum, so that the database narrows by the query's own index rather than walk every version.
+  const unindexed = sql<number>`version + 0`;
+  const standing = standingRows(tx, actor, collection, today);
+  return [
+    changed,
+    ...standing.map((query) => query.where(unindexed, '>', version).where(unindexed, '<=', floor).orderBy(unindexed)),
+  ];
+}
+
+function sortIntoPage(
+  actor: Actor,
+  found: [SyncedCollection, Columns[]][],
+  upTo: number,
+): Pick<PullPage, 'changes' | 'removed'> {
+  const changes: Record<string, object[]> = {};
+  const removed: PullPage['removed'] = {};
+  for (const [collection, stored] of found) {
+    for (const columns of stored) {
+      if (Number(columns.version) > upTo) break;
+      const row = decodeRow(collection, columns);
+      const visible = visibleRow(actor, collection, row);
+      if ('deleted' in row && row.deleted) (removed[collection] ??= []).push(row.id);
+      else if (visible) (changes[collection] ??= []).push(visible);
+    }
+  }
+  return { changes, removed };
+}
+
+export function pull({ database, now }: ServerContext, actor: Actor, since: string | undefined): Promise<PullPage> {
+  return database.read(async (tx) => {
+    const serverTime = now().toISOString();
+    const head = await tx
+      .selectFrom('heads')
+      .selectAll()
+      .where('businessId', '=', actor.businessId)
+      .executeTakeFirstOrThrow();
+    const from = readCursor(since, actor, head);
+    const collections =
+      from.version < head.version ? SYNCED_COLLECTIONS.filter((collection) => maySeeCollection(actor, collection)) : [];
+
+    let upTo = head.version;
+    const found: [SyncedCollection, Columns[]][] = [];
+    for (const collection of collections) {
+      for (const query of queriesFor(tx, actor, collection, from, serverTime.slice(0, 10))) {
+        const stored = await query.limit(PAGE_ROWS + 1).execute();
+        const firstLeftOut = stored[PAGE_ROWS];
+        if (firstLeftOut) upTo = Math.min(upTo, Number(firstLeftOut.version) - 1);
+        found.push([collection, stored]);
+      }
+    }
+
+    const hasMore = upTo < head.version;
+    const cursor = writeCursor({ scope: from.scope, version: upTo, resetFloor: hasMore ? from.resetFloor : null });
+    const { resetBegins } = from;
+    return {
+      cursor,
+      hasMore,
+      reset: from.resetFloor !== null,
+      resetBegins,
+      serverTime,
+      branchIds: actor.branchIds,
+      ...sortIntoPage(actor, found, upTo),
+    };
+  });
+}

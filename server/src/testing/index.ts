@@ -1,0 +1,3 @@
+export * from './apiClient';
+export * from './testDatabase';
+export * from './testServer';

@@ -1,0 +1,65 @@
+import { randomUUID } from 'node:crypto';
+import { buildApp } from '../app';
+import type { ServerContext } from '../context';
+import { Database, type DatabaseLocation } from '../db/database';
+import type { Api } from '../http/api';
+import { ApiClient } from './apiClient';
+import { emptyDatabase } from './testDatabase';
+
+/** The real server in this process, with a clock that tests move and a mailbox that they read. */
+export class TestServer {
+  api!: Api;
+  context!: ServerContext;
+  time = Date.parse('2027-01-06T08:00:00.000Z');
+  readonly codes = new Map<string, string>();
+
+  static async start(location?: DatabaseLocation): Promise<TestServer> {
+    const server = new TestServer();
+    server.context = {
+      database: await Database.open(location ?? (await emptyDatabase())),
+      mailer: { sendSignInCode: async (email, code) => void server.codes.set(email, code) },
+      now: () => new Date(server.time),
+    };
+    server.api = await buildApp(server.context, { logger: { level: 'error' } });
+    return server;
+  }
+
+  client(): ApiClient {
+    return new ApiClient(async (method, url, payload, token) => {
+      const response = await this.api.inject({
+        method,
+        url,
+        payload,
+        headers: token ? { authorization: `Bearer ${token}` } : {},
+      });
+      return { status: response.statusCode, body: response.body ? response.json<unknown>() : null };
+    }, this.context.now);
+  }
+
+  signIn(email: string): Promise<ApiClient> {
+    return this.client().signIn(email, () => this.codes.get(email) ?? '');
+  }
+
+  async hire(owner: ApiClient, branchIds: string[]): Promise<{ cashier: ApiClient; memberId: string }> {
+    const { id, email } = await owner.run('member.invite', {
+      id: randomUUID(),
+      email: `${randomUUID()}@example.com`,
+      branchIds,
+    });
+    return { cashier: await this.signIn(email), memberId: id };
+  }
+
+  /** A new business with one branch and one cashier. */
+  async openShop(
+    setup?: object,
+  ): Promise<{ owner: ApiClient; cashier: ApiClient; memberId: string; businessId: string; branchId: string }> {
+    const owner = await this.signIn(`${randomUUID()}@example.com`);
+    const business = await owner.setUpBusiness(setup);
+    return { owner, ...business, ...(await this.hire(owner, [business.branchId])) };
+  }
+
+  async stop(): Promise<void> {
+    await this.api.close();
+    await this.context.database.close();
+  }
+}
