@@ -20,6 +20,7 @@ const NOT_THE_APP = {
 const APP_FLOORS = ['app', 'components', 'hooks', 'services', 'stores', 'utils', 'locales', 'styles'];
 const floorsAbove = (floor) => ({
   regex: `^(@|[./]+)/(${APP_FLOORS.slice(0, APP_FLOORS.indexOf(floor)).join('|') || 'testing'})(/|$)`,
+  allowTypeImports: true,
   message: `Imports run down: ${APP_FLOORS.join(', ')}.`,
 });
 

@@ -30,6 +30,12 @@ export class MemoryBooks implements BooksView {
     return this.members().some((member) => member.email === email && member.status === 'active');
   }
 
+  clone(): MemoryBooks {
+    const copy = new MemoryBooks();
+    for (const [collection, rows] of this.tables) copy.tables.set(collection, new Map(rows));
+    return copy;
+  }
+
   apply(writes: Write[]): void {
     for (const { collection, row } of writes) this.table(collection).set(row.id, row);
   }

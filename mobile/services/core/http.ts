@@ -1,0 +1,41 @@
+import type { Problem } from '@butcher/domain';
+import axios, { type AxiosRequestConfig } from 'axios';
+import { useSessionStore } from '@/stores/sessionStore';
+import { RequestFailure } from '../sync/surroundings';
+import type { Failure } from '../sync/syncEngine';
+
+const TIMEOUT_MS = 15_000;
+
+export interface Connection {
+  serverUrl: string;
+  token?: string;
+}
+
+function currentConnection(): Connection {
+  const { serverUrl, session } = useSessionStore.getState();
+  return { serverUrl, token: session?.token };
+}
+
+/** The app's only way onto the network. Every failure comes out as a `RequestFailure`. */
+export async function request<Answer>(
+  config: AxiosRequestConfig,
+  { serverUrl, token }: Connection = currentConnection(),
+): Promise<Answer> {
+  // axios's own timeout may only count idle time on iOS.
+  const deadline = new AbortController();
+  const timer = setTimeout(() => deadline.abort(), config.timeout ?? TIMEOUT_MS);
+  try {
+    const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    return (await axios.request<Answer>({ ...config, baseURL: serverUrl, headers, signal: deadline.signal })).data;
+  } catch (error) {
+    const response = axios.isAxiosError<{ error?: Problem } | null>(error) ? error.response : undefined;
+    // A proxy's 413 has no body of ours.
+    throw new RequestFailure(response?.data?.error?.code ?? (response?.status === 413 ? 'TOO_LARGE' : 'NO_CONNECTION'));
+  } finally {
+    clearTimeout(timer);
+  }
+}
+
+export function failureOf(error: unknown): Failure {
+  return { code: error instanceof RequestFailure ? error.code : 'UNEXPECTED' };
+}

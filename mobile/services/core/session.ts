@@ -1,0 +1,67 @@
+import type { BusinessSetup, SignedIn } from '@butcher/domain';
+import { currentLanguage } from '@/locales';
+import { useSessionStore } from '@/stores/sessionStore';
+import { builtInServer } from '../device/builtInServer';
+import { secureStorage } from '../device/secureStorage';
+import type { Ending } from '../sync/syncLoop';
+import { historyCache } from './historyCache';
+import { request } from './http';
+import { closeBooks, openBooks } from './openBooks';
+
+const SESSION_KEY = 'session';
+const SERVER_KEY = 'server';
+
+async function enter(session: SignedIn): Promise<void> {
+  useSessionStore.setState({ session, started: true, ending: null });
+  const { businessId, userId, role, branchIds } = session;
+  if (!businessId || !role) return;
+  await openBooks(
+    useSessionStore.getState().serverUrl,
+    session,
+    { businessId, userId, role, branchIds },
+    (ending) => void leave(ending),
+  );
+}
+
+function remember(session: SignedIn): Promise<void> {
+  // The secure store is meant for small values, and each pull brings the branches anyway.
+  secureStorage.set(SESSION_KEY, JSON.stringify({ ...session, branchIds: [] }));
+  return enter(session);
+}
+
+/** The queue stays on the device for when this user signs in again. */
+async function leave(ending: Ending | null): Promise<void> {
+  await secureStorage.remove(SESSION_KEY);
+  useSessionStore.setState({ session: null, ending });
+  historyCache.clear();
+  await closeBooks();
+}
+
+/** Starts from the cached sign-in, so it needs no connection. */
+export async function resumeSession(): Promise<void> {
+  useSessionStore.setState({ serverUrl: builtInServer ?? secureStorage.get(SERVER_KEY) ?? '' });
+  const cached = secureStorage.get(SESSION_KEY);
+  if (cached) await enter(JSON.parse(cached) as SignedIn);
+  else useSessionStore.setState({ started: true });
+}
+
+export async function requestSignInCode(serverUrl: string, email: string): Promise<void> {
+  await request({ method: 'POST', url: '/auth/request', data: { email, language: currentLanguage() } }, { serverUrl });
+  secureStorage.set(SERVER_KEY, serverUrl);
+  useSessionStore.setState({ serverUrl });
+}
+
+export async function signIn(email: string, code: string): Promise<void> {
+  await remember(await request<SignedIn>({ method: 'POST', url: '/auth/verify', data: { email, code } }));
+}
+
+export async function setUpBusiness(session: SignedIn, setup: BusinessSetup): Promise<void> {
+  const { businessId } = await request<{ businessId: string }>({ method: 'POST', url: '/business', data: setup });
+  await remember({ ...session, businessId, role: 'owner' });
+}
+
+export async function signOut(): Promise<void> {
+  // Offline the token cannot be revoked, but it is forgotten here and lapses by itself.
+  request({ method: 'POST', url: '/auth/sign-out', data: {} }).catch(() => undefined);
+  await leave(null);
+}

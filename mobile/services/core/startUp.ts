@@ -1,0 +1,5 @@
+// Hermes has no Intl.PluralRules, which i18next needs for Arabic's six forms.
+import 'intl-pluralrules';
+import { startLanguage } from './language';
+
+startLanguage();

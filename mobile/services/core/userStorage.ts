@@ -1,0 +1,16 @@
+import type { SignedIn } from '@butcher/domain';
+import { deviceStorage } from '../device/deviceStorage';
+import type { KeyValueStore } from '../sync/surroundings';
+
+/** The part of the device's storage that belongs to one user, business and server. */
+export function userStorage(serverUrl: string, { businessId, userId }: SignedIn): KeyValueStore {
+  const prefix = `${serverUrl} ${businessId} ${userId} `;
+  const prefixed = (keys: string[]): string[] => keys.map((key) => prefix + key);
+  return {
+    keys: async () =>
+      (await deviceStorage.keys()).flatMap((key) => (key.startsWith(prefix) ? [key.slice(prefix.length)] : [])),
+    getMany: (keys) => deviceStorage.getMany(prefixed(keys)),
+    set: (key, value) => deviceStorage.set(prefix + key, value),
+    remove: (keys) => deviceStorage.remove(prefixed(keys)),
+  };
+}

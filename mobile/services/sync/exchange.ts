@@ -1,0 +1,139 @@
+import { LIMITS, type Problem, type PullPage, type PushItem, type PushResult } from '@butcher/domain';
+import type { QueuedCommand } from './commandQueue';
+import type { PhoneBooks } from './phoneBooks';
+import { RequestFailure, type Surroundings } from './surroundings';
+
+/** After this long without an answer the server counts as unreachable, though the request goes on. */
+const SLOW_AFTER_MS = 3000;
+const CLOCK_TOLERANCE_MS = 500;
+
+/** A form that is still waiting to hear whether the server takes its command. */
+export interface Waiter {
+  clientId: string;
+  finish(refusal: Problem | null): void;
+}
+
+/** The requests themselves. The loop makes sure that only one runs at a time. */
+export class Exchange {
+  reachable = true;
+  waiter: Waiter | null = null;
+  private batchSize: number = LIMITS.pushItems;
+
+  constructor(
+    private readonly surroundings: Surroundings,
+    private readonly phone: PhoneBooks,
+    private readonly onChange: () => void,
+  ) {}
+
+  setReachable(reachable: boolean): void {
+    this.reachable = reachable;
+    if (!reachable) this.releaseWaiter();
+    this.onChange();
+  }
+
+  /** From here on the command counts as done, whatever the server says. */
+  releaseWaiter(): void {
+    this.waiter?.finish(null);
+    this.waiter = null;
+  }
+
+  /** Pushes until every command is answered, then pulls to the end. */
+  async synchronise(): Promise<void> {
+    await this.pushAll();
+    // A command saved since the last push stays out of this pull, with all that follow it.
+    const { queue } = this.phone;
+    const firstPendingSeq = queue.pending()[0]?.seq ?? Infinity;
+    const answeredSeq = queue.items.findLast((item) => item.seq < firstPendingSeq)?.seq ?? 0;
+
+    let pages: PullPage[] = [];
+    let page: PullPage | undefined;
+    do {
+      page = await this.pullPage(page?.cursor ?? this.phone.copy.pointer.cursor);
+      pages = page.resetBegins ? [page] : [...pages, page];
+    } while (page.hasMore);
+    await this.phone.adopt(pages, page, answeredSeq);
+    this.onChange();
+  }
+
+  async pushAll(): Promise<void> {
+    for (let pending = this.phone.queue.pending(); pending.length > 0; pending = this.phone.queue.pending()) {
+      const batch = pending.slice(0, this.batchSize);
+      try {
+        await this.pushBatch(batch);
+      } catch (error) {
+        if (!(error instanceof RequestFailure && error.code === 'TOO_LARGE' && batch.length > 1)) throw error;
+        this.batchSize = Math.ceil(batch.length / 2);
+      }
+    }
+    this.batchSize = LIMITS.pushItems;
+  }
+
+  async push(items: PushItem[]): Promise<PushResult[]> {
+    const results = await this.request(() => this.surroundings.api.push(items));
+    // A Wi-Fi sign-in page can answer 200 with anything.
+    if (!items.every((item, index) => results?.[index]?.clientId === item.clientId))
+      throw new RequestFailure('NO_CONNECTION');
+    return results;
+  }
+
+  private async pushBatch(batch: QueuedCommand[]): Promise<void> {
+    const awaitedId = this.waiter?.clientId;
+    const results = await this.push(
+      batch.map(({ clientId, at, command }) => ({
+        clientId,
+        at,
+        ...command,
+        ...(clientId === awaitedId ? { offline: false, once: true } : { offline: true }),
+      })),
+    );
+
+    const { queue } = this.phone;
+    let anyRejected = false;
+    for (const [index, item] of batch.entries()) {
+      const result = results[index];
+      if (result?.status !== 'rejected') queue.acknowledge(item);
+      else if (item.clientId === awaitedId && !result.kept) await this.refuseIfAwaited(item, result.error);
+      else {
+        await queue.reject(item, { error: result.error, kept: result.kept ?? false });
+        anyRejected = true;
+      }
+      if (this.waiter?.clientId === item.clientId) this.releaseWaiter();
+    }
+    if (anyRejected) this.phone.rebuildView();
+    this.onChange();
+  }
+
+  /** A refusal that comes after the form stopped waiting is ignored, and the command goes again as offline. */
+  private async refuseIfAwaited(item: QueuedCommand, error: Problem): Promise<void> {
+    const { waiter } = this;
+    if (waiter?.clientId !== item.clientId) return;
+    this.waiter = null;
+    const withdrawn = await this.phone.queue.withdraw(item).then(
+      () => true,
+      () => false,
+    );
+    this.phone.rebuildView();
+    this.onChange();
+    waiter.finish(withdrawn ? error : null);
+  }
+
+  private async pullPage(since: string | null): Promise<PullPage> {
+    const askedAt = this.surroundings.now();
+    const page = await this.request(() => this.surroundings.api.pull(since));
+    if (!page?.cursor) throw new RequestFailure('NO_CONNECTION');
+
+    // The server read its clock somewhere within the round trip, so only a larger difference is ours.
+    const halfTripMs = (this.surroundings.now() - askedAt) / 2;
+    const offsetMs = Math.round(Date.parse(page.serverTime) - askedAt - halfTripMs);
+    if (Math.abs(offsetMs - this.phone.clockOffsetMs) > halfTripMs + CLOCK_TOLERANCE_MS)
+      this.phone.clockOffsetMs = offsetMs;
+    return page;
+  }
+
+  private async request<Answer>(send: () => Promise<Answer>): Promise<Answer> {
+    const cancelSlowTimer = this.surroundings.after(SLOW_AFTER_MS, () => this.setReachable(false));
+    const answer = await send().finally(cancelSlowTimer);
+    if (!this.reachable) this.setReachable(true);
+    return answer;
+  }
+}

@@ -1,0 +1,81 @@
+import {
+  decide,
+  isOneOf,
+  MemoryBooks,
+  SYNCED_COLLECTIONS,
+  withBlankCosts,
+  type Actor,
+  type BooksView,
+  type Circumstances,
+  type Collection,
+  type Outcome,
+  type Rows,
+  type SyncedCollection,
+  type Write,
+} from '@butcher/domain';
+import type { QueuedCommand } from './commandQueue';
+
+/** The wrapper is new whenever the rows change, which tells React without copying them. */
+export type Tables = { [C in SyncedCollection]: { rows: ReadonlyMap<string, Rows[C]> } };
+
+type Entry = Pick<QueuedCommand, 'clientId' | 'at' | 'command' | 'lookedUp'>;
+
+/** What the screens show: the local copy with each queued command decided on top. */
+export class LiveView {
+  tables: Tables;
+  private readonly books: MemoryBooks;
+
+  constructor(
+    copy: MemoryBooks,
+    readonly actor: Actor,
+    queued: QueuedCommand[],
+  ) {
+    this.books = copy.clone();
+    this.tables = Object.fromEntries(
+      SYNCED_COLLECTIONS.map((collection) => [collection, { rows: this.books.table(collection) }]),
+    ) as unknown as Tables;
+    for (const item of queued) if (!item.rejection) this.take(item);
+  }
+
+  /** Applies the online rules, as the server would, and changes nothing. */
+  check(entry: Entry, waiveStock: boolean): Outcome {
+    return this.decide(entry, { offline: false, waiveStock });
+  }
+
+  /** A command that no longer fits is left out, and still sent: the server has the last word. */
+  take(entry: Entry): void {
+    const outcome = this.decide(entry, { offline: true });
+    if (!outcome.ok) return;
+    const writes = outcome.writes.filter(({ collection }) => isOneOf(SYNCED_COLLECTIONS, collection));
+    this.books.apply(writes);
+    this.tables = {
+      ...this.tables,
+      ...Object.fromEntries(writes.map(({ collection }) => [collection, { rows: this.books.table(collection) }])),
+    };
+  }
+
+  private decide(
+    { clientId, at, command, lookedUp = [] }: Entry,
+    mode: Pick<Circumstances, 'offline' | 'waiveStock'>,
+  ): Outcome {
+    let issued = 0;
+    const newId = (): string => `${clientId}:${++issued}`;
+    return decide(this.rulesView(lookedUp), this.actor, command, { clientId, at, arrivedAt: at, newId, ...mode });
+  }
+
+  private rulesView(lookedUp: Write[]): BooksView {
+    const { books, actor } = this;
+    return {
+      get<C extends Collection>(collection: C, id: string): Rows[C] | undefined {
+        const row =
+          books.get(collection, id) ??
+          (lookedUp.find((found) => found.collection === collection && found.row.id === id)?.row as
+            Rows[C] | undefined);
+        return row && actor.role === 'cashier' ? withBlankCosts(collection, row) : row;
+      },
+      openShifts: () => books.openShifts(),
+      members: () => books.members(),
+      isEmailInUse: (email) => books.isEmailInUse(email),
+    };
+  }
+}

@@ -1,0 +1,191 @@
+import {
+  parseCommand,
+  RULES,
+  type Actor,
+  type Command,
+  type CommandType,
+  type Facts,
+  type Payload,
+  type Write,
+} from '@butcher/domain';
+import type { QueuedCommand } from './commandQueue';
+import { Exchange } from './exchange';
+import type { Tables } from './liveView';
+import { PhoneBooks } from './phoneBooks';
+import { RequestFailure, type Surroundings } from './surroundings';
+import { SyncLoop, type Ending } from './syncLoop';
+import { Turns } from './turns';
+
+/** How long a form waits for the server before its command counts as done. */
+const WAIT_MS = 1000;
+
+/** A refusal from the rules or the server, or NOT_SAVED or NO_CONNECTION from the phone itself. */
+export interface Failure {
+  code: string;
+  details?: Facts;
+}
+
+export type SaveResult = { ok: true } | { ok: false; failure: Failure };
+
+export interface SyncState {
+  actor: Actor;
+  tables: Tables;
+  queue: QueuedCommand[];
+  pendingCount: number;
+  reachable: boolean;
+  syncedAt: string | null;
+}
+
+export interface SyncListener {
+  onChange(state: SyncState): void;
+  /** The engine has stopped, and has wiped whatever the phone may no longer hold. */
+  onEnded(ending: Ending): void;
+}
+
+const SAVED: SaveResult = { ok: true };
+const failed = (failure: Failure): SaveResult => ({ ok: false, failure });
+
+/** One user's books on this phone. Every change goes through `save`. */
+export class SyncEngine {
+  private readonly exchange: Exchange;
+  private readonly loop: SyncLoop;
+  private readonly saves = new Turns();
+  private ended: Failure | null = null;
+
+  private constructor(
+    private readonly surroundings: Surroundings,
+    private readonly phone: PhoneBooks,
+    private readonly listener: SyncListener,
+  ) {
+    this.exchange = new Exchange(surroundings, phone, () => this.publish());
+    this.loop = new SyncLoop(surroundings, this.exchange, (ending) => void this.end(ending));
+  }
+
+  static async open(surroundings: Surroundings, actor: Actor, listener: SyncListener): Promise<SyncEngine> {
+    const engine = new SyncEngine(surroundings, await PhoneBooks.open(surroundings, actor), listener);
+    engine.publish();
+    void engine.sync();
+    return engine;
+  }
+
+  /** The time by the server's clock. */
+  now(): string {
+    return this.phone.now();
+  }
+
+  /** `ok` means that the command is on disk, and will be applied exactly once or shown as rejected. */
+  save<Type extends CommandType>(type: Type, payload: Payload<Type>, lookedUp?: Write[]): Promise<SaveResult> {
+    const parsed = parseCommand(type, payload);
+    if (!parsed.ok) return Promise.resolve(failed(parsed.refusal));
+    if (RULES[type].connectedOnly) return this.sendUnqueued(parsed.command);
+    return this.saves.take(async () => (this.ended ? failed(this.ended) : this.enqueue(parsed.command, lookedUp)));
+  }
+
+  /** Resolves to whether the phone and the server now agree. */
+  sync(): Promise<boolean> {
+    return this.loop.run();
+  }
+
+  setInFront(inFront: boolean): void {
+    this.loop.setInFront(inFront);
+  }
+
+  noteDisconnected(): void {
+    this.exchange.setReachable(false);
+  }
+
+  async stop(): Promise<void> {
+    this.ended ??= { code: 'UNAUTHENTICATED' };
+    await this.saves.take(() => this.loop.stop());
+  }
+
+  private async enqueue(command: Command, lookedUp: Write[] | undefined): Promise<SaveResult> {
+    const entry = { clientId: this.surroundings.newId(), at: this.now(), command, lookedUp };
+    let outcome = this.phone.view.check(entry, !this.exchange.reachable);
+    if (!outcome.ok && outcome.refusal.code === 'NOT_ENOUGH_STOCK') {
+      // Stock may have come in since the last pull, or the connection may just have gone.
+      const fresh = await this.syncWithin(WAIT_MS);
+      if (!fresh) this.noteDisconnected();
+      outcome = this.phone.view.check(entry, !fresh);
+    }
+    if (!outcome.ok) return failed(outcome.refusal);
+
+    const viewBefore = this.phone.view;
+    const item = await this.phone.queue.add(entry).catch(() => null);
+    if (!item) return failed({ code: 'NOT_SAVED' });
+    if (this.phone.view === viewBefore) viewBefore.take(item);
+    else this.phone.rebuildView();
+
+    const refusal = this.exchange.reachable ? this.awaitAnswer(item) : null;
+    this.publish();
+    void this.sync();
+    return refusal ?? SAVED;
+  }
+
+  private awaitAnswer({ clientId }: QueuedCommand): Promise<SaveResult> {
+    return new Promise((resolve) => {
+      const cancelTimer = this.surroundings.after(WAIT_MS, () => this.noteDisconnected());
+      this.exchange.waiter = {
+        clientId,
+        finish(refusal) {
+          cancelTimer();
+          resolve(refusal ? failed(refusal) : SAVED);
+        },
+      };
+    });
+  }
+
+  private syncWithin(limitMs: number): Promise<boolean> {
+    return new Promise((resolve) => {
+      const cancelTimer = this.surroundings.after(limitMs, () => resolve(false));
+      void this.sync().then(resolve).finally(cancelTimer);
+    });
+  }
+
+  private async sendUnqueued(command: Command): Promise<SaveResult> {
+    try {
+      const [result] = await this.loop.inTurn(async () => {
+        await this.exchange.pushAll();
+        return this.exchange.push([
+          { clientId: this.surroundings.newId(), at: this.now(), offline: false, once: true, ...command },
+        ]);
+      });
+      await this.sync();
+      return result?.status === 'rejected' ? failed(result.error) : SAVED;
+    } catch (error) {
+      return failed({ code: error instanceof RequestFailure ? error.code : 'NOT_SAVED' });
+    }
+  }
+
+  private async end(ending: Ending): Promise<void> {
+    if (this.ended) return;
+    this.ended = { code: ending };
+    await this.stop();
+    if (ending !== 'UNAUTHENTICATED') await this.handInAndWipe(ending).catch(() => undefined);
+    this.listener.onEnded(ending);
+  }
+
+  /** A removed member's phone is wiped only once the owner has everything that it held. */
+  private async handInAndWipe(ending: Ending): Promise<void> {
+    if (ending === 'MEMBER_REMOVED') {
+      await this.exchange.pushAll();
+      if (this.phone.queue.items.some(({ rejection }) => rejection && !rejection.kept)) return;
+    }
+    const { store } = this.surroundings;
+    await store.remove(await store.keys());
+  }
+
+  private publish(): void {
+    if (this.ended) return;
+    const { view, queue, syncedAt } = this.phone;
+    const { reachable } = this.exchange;
+    this.listener.onChange({
+      actor: view.actor,
+      tables: view.tables,
+      queue: queue.items,
+      pendingCount: queue.pending().length,
+      reachable,
+      syncedAt,
+    });
+  }
+}

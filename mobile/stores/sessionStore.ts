@@ -1,0 +1,19 @@
+import type { SignedIn } from '@butcher/domain';
+import { create } from 'zustand';
+import type { Ending } from '@/services/sync/syncLoop';
+
+interface SessionState {
+  /** The cached sign-in has been looked for. */
+  started: boolean;
+  serverUrl: string;
+  session: SignedIn | null;
+  /** Why the server ended the last sign-in, to tell the user. */
+  ending: Ending | null;
+}
+
+export const useSessionStore = create<SessionState>(() => ({
+  started: false,
+  serverUrl: '',
+  session: null,
+  ending: null,
+}));
