@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { SignOutRow } from '@/components/auth/SignOutRow';
+import { MenuRow } from '@/components/buttons/MenuRow';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useBranchChoice } from '@/hooks/core/useStage';
+import { t } from '@/locales';
+
+export default function BranchPicker(): ReactElement {
+  const { branches, chosen, choose } = useBranchChoice();
+  const enter = (id: string): void => {
+    choose(id);
+    router.dismissTo('/');
+  };
+  return (
+    <Screen root={!chosen} title={t('auth.chooseBranch')} footer={!chosen && <SignOutRow />}>
+      <Section>
+        {branches.map(({ id, name }) => (
+          <MenuRow
+            key={id}
+            icon={id === chosen?.id ? 'check-circle' : 'storefront-outline'}
+            label={name}
+            onPress={() => enter(id)}
+          />
+        ))}
+      </Section>
+      {branches.length === 0 && <EmptyState icon="storefront-outline" message={t('auth.noBranches')} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import { Tabs } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CrashBoundary } from '@/components/layout/CrashBoundary';
+import { Icon, type IconName } from '@/components/ui/Icon';
+import { t } from '@/locales';
+import { color, font, fontSize } from '@/styles/tokens';
+
+// Taller than the default, since Cairo's line would be clipped.
+const BAR_HEIGHT = 60;
+
+export default function TabsLayout(): ReactElement {
+  const { bottom } = useSafeAreaInsets();
+  const tabs: [route: string, title: string, icon: IconName][] = [
+    ['index', t('home.title'), 'home'],
+    ['sale', t('menu.sale'), 'cart'],
+    ['shift', t('menu.shift'), 'cash-register'],
+    ['more', t('menu.more'), 'menu'],
+  ];
+  return (
+    <Tabs
+      screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+      screenOptions={{
+        headerShown: false,
+        tabBarHideOnKeyboard: true,
+        tabBarActiveTintColor: color.brand,
+        tabBarInactiveTintColor: color.secondary,
+        tabBarLabelStyle: styles.label,
+        tabBarStyle: { height: BAR_HEIGHT + bottom },
+      }}
+    >
+      {tabs.map(([route, title, icon]) => (
+        <Tabs.Screen
+          key={route}
+          name={route}
+          options={{ title, tabBarIcon: (tint) => <Icon name={icon} color={tint.color} /> }}
+        />
+      ))}
+    </Tabs>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { fontFamily: font.bold, fontWeight: 'normal', fontSize: fontSize.caption, lineHeight: fontSize.section },
+});

@@ -1,0 +1,83 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { ActionButton } from '@/components/buttons/ActionButton';
+import { MenuRow } from '@/components/buttons/MenuRow';
+import { Headline } from '@/components/data/Headline';
+import { TotalsStrip } from '@/components/data/TotalsStrip';
+import { ShortcutTile } from '@/components/home/ShortcutTile';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import type { PillProps } from '@/components/ui/Pill';
+import { useOpenShift, useShop } from '@/hooks/core/useShop';
+import { useHomeFigures } from '@/hooks/home/useHomeFigures';
+import { t } from '@/locales';
+
+const countPill = (count: number, tone: PillProps['tone']): PillProps => ({
+  label: String(count),
+  tone: count > 0 ? tone : 'neutral',
+});
+
+export default function Home(): ReactElement {
+  const { branch, isOwner, formats } = useShop();
+  const shift = useOpenShift();
+  const figures = useHomeFigures();
+  const shiftPill: PillProps = shift
+    ? { label: t('home.shiftOpen', { time: formats.time(shift.openedAt) }), tone: 'success' }
+    : { label: t('home.noShift'), tone: 'neutral' };
+
+  return (
+    <Screen
+      title={branch.name}
+      actions={[
+        { icon: 'storefront-outline', label: t('menu.switchBranch'), onPress: () => router.push('/branch-picker') },
+      ]}
+    >
+      <Headline
+        label={t(isOwner ? 'home.branchSales' : 'home.ownSales')}
+        value={formats.money(figures.revenueMinor)}
+        pills={[shiftPill]}
+      />
+      <TotalsStrip
+        totals={[
+          { label: t('home.saleCount'), value: String(figures.saleCount) },
+          { label: t('home.weightSold'), value: formats.weight(figures.soldG) },
+        ]}
+      />
+      <ActionButton icon="cart-plus" label={t('home.newSale')} onPress={() => router.navigate('/sale')} />
+      <Section>
+        {isOwner && figures.productCount === 0 && (
+          <MenuRow
+            icon="tag-plus-outline"
+            label={t('home.firstProduct')}
+            onPress={() => router.push('/products/create')}
+          />
+        )}
+        <MenuRow
+          icon="trending-down"
+          label={t('home.lowStock')}
+          pill={countPill(figures.lowStockCount, 'warning')}
+          onPress={() => router.push('/inventory?show=low')}
+        />
+        {isOwner && (
+          <MenuRow
+            icon="bell-outline"
+            label={t('home.openAlerts')}
+            pill={countPill(figures.openAlertCount, 'danger')}
+            onPress={() => router.push('/alerts')}
+          />
+        )}
+      </Section>
+      <Row wrap>
+        {isOwner && (
+          <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.push('/batches/create')} />
+        )}
+        <ShortcutTile icon="fridge-outline" label={t('menu.inventory')} onPress={() => router.push('/inventory')} />
+        <ShortcutTile icon="cash-register" label={t('menu.shift')} onPress={() => router.navigate('/shift')} />
+        {isOwner && (
+          <ShortcutTile icon="chart-line" label={t('menu.reports')} onPress={() => router.push('/reports')} />
+        )}
+      </Row>
+    </Screen>
+  );
+}

@@ -1,0 +1,17 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { t } from '@/locales';
+
+export default function MissingPage(): ReactElement {
+  return (
+    <Screen title={t('common.appName')}>
+      <EmptyState
+        icon="map-marker-question-outline"
+        message={t('common.notFound')}
+        action={{ label: t('common.goHome'), onPress: () => router.dismissTo('/') }}
+      />
+    </Screen>
+  );
+}

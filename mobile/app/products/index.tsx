@@ -1,0 +1,54 @@
+import { searchIn } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { byId, CardList } from '@/components/data/CardList';
+import { RecordCard } from '@/components/data/RecordCard';
+import { SearchBox } from '@/components/form/TextBox';
+import { Screen } from '@/components/layout/Screen';
+import { Chips } from '@/components/ui/Chips';
+import { useShop } from '@/hooks/core/useShop';
+import { useProducts } from '@/hooks/products/useProducts';
+import { t } from '@/locales';
+
+export default function ProductList(): ReactElement {
+  const { formats } = useShop();
+  const [query, setQuery] = useState('');
+  const [shown, setShown] = useState<'active' | 'archived'>('active');
+  const products = useProducts().filter((product) => product.archived === (shown === 'archived'));
+  const whenEmpty = query ? 'common.noMatches' : shown === 'active' ? 'products.empty' : 'products.noneArchived';
+
+  return (
+    <Screen fixed title={t('products.title')}>
+      <CardList
+        items={searchIn(products, query, (product) => `${product.name} ${product.plu ?? ''}`)}
+        keyOf={byId}
+        header={
+          <>
+            <SearchBox value={query} onChangeText={setQuery} />
+            <Chips
+              choices={[
+                { value: 'active', label: t('products.active') },
+                { value: 'archived', label: t('common.archived') },
+              ]}
+              selected={shown}
+              onPress={setShown}
+            />
+          </>
+        }
+        renderCard={({ id, name, unit, priceMinor, plu }) => (
+          <RecordCard
+            title={name}
+            figure={formats.price(priceMinor, unit)}
+            facts={[
+              { icon: unit === 'kg' ? 'scale' : 'numeric', text: t(`products.units.${unit}`) },
+              plu !== null && { icon: 'barcode', text: plu },
+            ]}
+            onPress={() => router.push(`/products/${id}`)}
+          />
+        )}
+        empty={{ icon: 'tag-outline', message: t(whenEmpty) }}
+        add={{ label: t('products.add'), onPress: () => router.push('/products/create') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import { useState, type ReactElement } from 'react';
+import { t } from '@/locales';
+import { signOut } from '@/services/core/session';
+import { useBooksStore } from '@/stores/booksStore';
+import { MenuRow } from '../buttons/MenuRow';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+
+export function SignOutRow(): ReactElement {
+  const count = useBooksStore(({ books }) => books?.pendingCount ?? 0);
+  const [warning, setWarning] = useState(false);
+  return (
+    <>
+      <MenuRow
+        danger
+        icon="logout"
+        label={t('auth.signOut')}
+        onPress={() => (count > 0 ? setWarning(true) : void signOut())}
+      />
+      {warning && (
+        <ConfirmDialog
+          danger
+          icon="cloud-off-outline"
+          message={t('auth.signOutPending', { count })}
+          confirmLabel={t('auth.signOut')}
+          onConfirm={signOut}
+          onClose={() => setWarning(false)}
+        />
+      )}
+    </>
+  );
+}

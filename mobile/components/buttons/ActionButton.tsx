@@ -1,0 +1,80 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { color, radius, size, space, tones } from '@/styles/tokens';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Touchable } from './Touchable';
+
+const KINDS = {
+  primary: { ground: color.brand, ink: color.surface },
+  secondary: { ground: color.brandTint, ink: color.brandDark },
+  quiet: { ground: tones.neutral.tint, ink: color.text },
+  danger: { ground: tones.danger.tint, ink: tones.danger.ink },
+};
+
+export interface Action {
+  label: string;
+  onPress(): void;
+  icon?: IconName;
+}
+
+export interface ActionButtonProps extends Action {
+  kind?: keyof typeof KINDS;
+  busy?: boolean;
+  disabled?: boolean;
+  /** Its share of a row's width. */
+  grow?: number;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function ActionButton({
+  label,
+  onPress,
+  icon,
+  kind = 'primary',
+  busy,
+  disabled,
+  grow,
+  style,
+}: ActionButtonProps): ReactElement {
+  const { ground, ink } = KINDS[kind];
+  return (
+    <Touchable
+      onPress={() => onPress()}
+      disabled={disabled}
+      aria-busy={busy}
+      style={[styles.button, { backgroundColor: ground, flex: grow }, style]}
+    >
+      {busy ? (
+        <ActivityIndicator size={size.smallIcon} color={ink} aria-hidden />
+      ) : (
+        icon && <Icon name={icon} color={ink} />
+      )}
+      <AppText bold centred style={[styles.label, { color: ink }]}>
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** An icon alone. The label is for screen readers. */
+export function IconAction({ label, onPress, icon, tint }: Required<Action> & { tint?: string }): ReactElement {
+  return (
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.iconOnly}>
+      <Icon name={icon} color={tint} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingHorizontal: space.md,
+    borderRadius: radius.card,
+  },
+  label: { flexShrink: 1 },
+  iconOnly: { width: size.target, alignItems: 'center' },
+});

@@ -1,0 +1,63 @@
+import type { ReactElement, ReactNode } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import type { PagedRows } from '@/hooks/core/useHistory';
+import { t } from '@/locales';
+import { space } from '@/styles/tokens';
+import type { Action } from '../buttons/ActionButton';
+import { ADD_BUTTON_SIZE, AddButton } from '../buttons/AddButton';
+import { Spinner } from '../layout/Screen';
+import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+
+interface CardListProps<Item> {
+  /** Rows on this phone, or what `useHistory` returns. */
+  items: Item[] | PagedRows<Item>;
+  renderCard(item: Item): ReactElement;
+  keyOf(item: NoInfer<Item>): string;
+  /** Totals, search and chips. It scrolls with the list. */
+  header?: ReactNode;
+  empty: EmptyStateProps;
+  add?: Action;
+}
+
+export const byId = ({ id }: { id: string }): string => id;
+
+/** The one list of cards. It goes in a `fixed` screen. */
+export function CardList<Item>({ items, renderCard, keyOf, header, empty, add }: CardListProps<Item>): ReactElement {
+  const paged = Array.isArray(items) ? null : items;
+  const rows = Array.isArray(items) ? items : items.rows;
+  const whenEmpty = paged?.error
+    ? {
+        icon: 'cloud-off-outline' as const,
+        message: paged.error,
+        action: { label: t('common.retry'), onPress: paged.reload },
+      }
+    : empty;
+  return (
+    <>
+      <FlatList
+        data={rows}
+        keyExtractor={keyOf}
+        renderItem={({ item }) => renderCard(item)}
+        ListHeaderComponent={
+          <View style={styles.header}>
+            {header}
+            <Notice tone="warning" message={rows.length > 0 && !!paged?.error && t('common.recentOnly')} />
+          </View>
+        }
+        ListEmptyComponent={paged?.loading ? <Spinner /> : <EmptyState {...whenEmpty} />}
+        onEndReached={paged?.loadMore}
+        keyboardShouldPersistTaps="handled"
+        tabIndex={0}
+        contentContainerStyle={[styles.content, add && styles.clearOfButton]}
+      />
+      {add && <AddButton {...add} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, gap: space.sm, padding: space.lg },
+  header: { gap: space.sm },
+  clearOfButton: { paddingBottom: ADD_BUTTON_SIZE + space.xxxl },
+});

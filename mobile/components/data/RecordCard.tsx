@@ -1,0 +1,80 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, radius, size, space, type Tone } from '@/styles/tokens';
+import { Touchable } from '../buttons/Touchable';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
+import { Pill, type PillProps } from '../ui/Pill';
+
+type Maybe<Item> = Item | false | null | undefined;
+
+interface RecordCardProps {
+  title: string;
+  /** The card's main figure, at the end of the title's line. */
+  figure?: string;
+  figureTone?: Tone;
+  pills?: Maybe<PillProps>[];
+  facts?: Maybe<{ icon: IconName; text: string }>[];
+  onPress?(): void;
+  children?: ReactNode;
+}
+
+export function RecordCard({
+  title,
+  figure,
+  figureTone = 'brand',
+  pills = [],
+  facts = [],
+  onPress,
+  children,
+}: RecordCardProps): ReactElement {
+  const Frame = onPress ? Touchable : View;
+  return (
+    <Frame onPress={onPress} style={styles.card}>
+      <Row>
+        <AppText bold numberOfLines={2} style={styles.title}>
+          {title}
+        </AppText>
+        {figure !== undefined && (
+          <AppText bold tone={figureTone}>
+            {figure}
+          </AppText>
+        )}
+      </Row>
+      <Row>
+        <Row wrap style={styles.facts}>
+          {facts.map(
+            (fact) =>
+              fact && (
+                <Row key={fact.icon + fact.text} style={styles.fact}>
+                  <Icon name={fact.icon} size={size.smallIcon} />
+                  <AppText size="small" tone="neutral" numberOfLines={2} style={styles.factText}>
+                    {fact.text}
+                  </AppText>
+                </Row>
+              ),
+          )}
+        </Row>
+        {pills.map((pill) => pill && <Pill key={pill.label} {...pill} />)}
+      </Row>
+      {children}
+    </Frame>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {
+    gap: space.xs,
+    paddingHorizontal: space.md,
+    paddingVertical: space.sm,
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.card,
+    backgroundColor: color.surface,
+  },
+  title: { flex: 1 },
+  facts: { flex: 1, rowGap: 0, columnGap: space.md },
+  fact: { gap: space.xs, maxWidth: '100%' },
+  factText: { flexShrink: 1 },
+});

@@ -1,0 +1,33 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, radius, space, type Tone } from '@/styles/tokens';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+
+export interface Total {
+  label: string;
+  value: string;
+  tone?: Tone;
+}
+
+export function TotalsStrip({ totals }: { totals: Total[] }): ReactElement {
+  return (
+    <Row wrap style={styles.strip}>
+      {totals.map(({ label, value, tone = 'brand' }) => (
+        <View key={label} accessible role="group" aria-label={`${label}: ${value}`} style={styles.total}>
+          <AppText size="large" bold centred tone={tone}>
+            {value}
+          </AppText>
+          <AppText size="caption" centred tone="neutral">
+            {label}
+          </AppText>
+        </View>
+      ))}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { alignItems: 'flex-start', padding: space.md, borderRadius: radius.card, backgroundColor: color.brandTint },
+  total: { flexGrow: 1 },
+});

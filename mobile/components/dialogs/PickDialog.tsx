@@ -1,0 +1,80 @@
+import { searchIn } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { FlatList, StyleSheet } from 'react-native';
+import { t } from '@/locales';
+import { color, space } from '@/styles/tokens';
+import { ActionButton } from '../buttons/ActionButton';
+import { Touchable } from '../buttons/Touchable';
+import { SearchBox } from '../form/TextBox';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+import type { Choice } from '../ui/Chips';
+import { Popup } from './Popup';
+
+export interface PickDialogProps {
+  title: string;
+  options: (Choice<string> & { detail?: string })[];
+  /** Shown when there are no options at all. */
+  emptyMessage?: string;
+  onPick(value: string): void;
+  /** Offers to add one in place, starting from what was searched for. */
+  onAdd?(name: string): void;
+  onClose(): void;
+}
+
+export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClose }: PickDialogProps): ReactElement {
+  const [query, setQuery] = useState('');
+  const name = query.trim();
+  const closeThen = (action: () => void) => () => {
+    onClose();
+    action();
+  };
+  const footer = (
+    <Row>
+      <ActionButton kind="quiet" grow={onAdd ? undefined : 1} label={t('common.cancel')} onPress={onClose} />
+      {onAdd && (
+        <ActionButton
+          kind="secondary"
+          grow={1}
+          icon="plus"
+          label={name ? t('common.addNamed', { name }) : t('common.add')}
+          onPress={closeThen(() => onAdd(name))}
+        />
+      )}
+    </Row>
+  );
+  return (
+    <Popup fixed title={title} onClose={onClose} footer={footer}>
+      <SearchBox value={query} onChangeText={setQuery} />
+      <FlatList
+        data={searchIn(options, query, (option) => option.label)}
+        keyExtractor={(option) => option.value}
+        keyboardShouldPersistTaps="handled"
+        ListEmptyComponent={
+          <AppText tone="neutral" centred>
+            {options.length > 0 ? t('common.noMatches') : emptyMessage}
+          </AppText>
+        }
+        renderItem={({ item }) => (
+          <Touchable onPress={closeThen(() => onPick(item.value))} style={styles.option}>
+            <AppText style={styles.label}>{item.label}</AppText>
+            <AppText size="small" tone="neutral">
+              {item.detail}
+            </AppText>
+          </Touchable>
+        )}
+      />
+    </Popup>
+  );
+}
+
+const styles = StyleSheet.create({
+  option: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    borderBottomWidth: 1,
+    borderBottomColor: color.border,
+  },
+  label: { flex: 1 },
+});

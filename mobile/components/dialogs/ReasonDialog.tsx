@@ -1,0 +1,38 @@
+import { fields } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { z } from 'zod';
+import { useSavingForm } from '@/hooks/core/useSavingForm';
+import { t } from '@/locales';
+import type { SaveResult } from '@/services/sync/syncEngine';
+import { TextField } from '../form/fields';
+import { AppText } from '../ui/AppText';
+import { FormDialog } from './FormDialog';
+
+interface ReasonDialogProps {
+  /** Also the button's label, such as "Void sale". */
+  title: string;
+  /** Says what will happen. */
+  message: string;
+  save(reason: string): Promise<SaveResult>;
+  onSaved?(): void;
+  onClose(): void;
+}
+
+/** Asks why, before a void, a reversal or a dismissal. */
+export function ReasonDialog({ title, message, save, onSaved, onClose }: ReasonDialogProps): ReactElement {
+  const form = useSavingForm({
+    schema: z.object({ reason: fields.reason }),
+    defaults: { reason: '' },
+    save: ({ reason }) => save(reason),
+    onSaved() {
+      onClose();
+      onSaved?.();
+    },
+  });
+  return (
+    <FormDialog form={form} title={title} saveLabel={title} kind="danger" onClose={onClose}>
+      <AppText tone="neutral">{message}</AppText>
+      <TextField control={form.control} name="reason" label={t('common.reason')} required multiline autoFocus />
+    </FormDialog>
+  );
+}

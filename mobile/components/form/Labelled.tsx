@@ -1,0 +1,70 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, radius, size, space, tones } from '@/styles/tokens';
+import { AppText } from '../ui/AppText';
+
+export interface LabelledProps {
+  label: string;
+  required?: boolean;
+  hint?: string;
+  error?: string;
+  /** Shares a `Row` with other fields. */
+  grow?: boolean;
+  /** The label is then for screen readers alone. */
+  hideLabel?: boolean;
+}
+
+/** A label above an input, and its error or hint under it. */
+export function Labelled({
+  label,
+  required,
+  hint,
+  error,
+  grow,
+  hideLabel,
+  children,
+}: LabelledProps & { children: ReactNode }): ReactElement {
+  return (
+    <View style={[styles.field, grow && styles.grow]}>
+      {!hideLabel && (
+        <AppText size="small" bold>
+          {label}
+          {required && (
+            <AppText size="small" tone="danger">
+              {' '}
+              *
+            </AppText>
+          )}
+        </AppText>
+      )}
+      {children}
+      {error ? (
+        <AppText role="alert" size="small" tone="danger">
+          {error}
+        </AppText>
+      ) : hint ? (
+        <AppText size="caption" tone="neutral">
+          {hint}
+        </AppText>
+      ) : null}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({ field: { gap: space.xs }, grow: { flex: 1, alignSelf: 'flex-start' } });
+
+export const inputBox = StyleSheet.create({
+  box: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    minHeight: size.target,
+    paddingHorizontal: space.md,
+    borderWidth: 1,
+    borderColor: color.outline,
+    borderRadius: radius.card,
+    backgroundColor: color.input,
+  },
+  focused: { borderColor: color.brand, boxShadow: `0 0 0 1px ${color.brand}` },
+  faulty: { borderColor: tones.danger.fill, boxShadow: `0 0 0 1px ${tones.danger.fill}` },
+});

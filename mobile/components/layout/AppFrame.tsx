@@ -1,0 +1,44 @@
+import { QueryClientProvider } from '@tanstack/react-query';
+import { StatusBar } from 'expo-status-bar';
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { PaperProvider } from 'react-native-paper';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { StageContext } from '@/hooks/core/useShop';
+import { useStage } from '@/hooks/core/useStage';
+import { historyCache } from '@/services/core/historyCache';
+import { paperTheme } from '@/styles/paperTheme';
+import { color, space } from '@/styles/tokens';
+import { DIRECTION } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+
+const TOASTS: ToastConfig = {
+  notice: ({ text1, isVisible }) => <Notice tone="success" message={isVisible && text1} />,
+};
+
+export function AppFrame({ children }: { children: ReactNode }): ReactElement {
+  const stage = useStage();
+  const { top } = useSafeAreaInsets();
+  return (
+    <StageContext value={stage}>
+      <QueryClientProvider client={historyCache}>
+        <GestureHandlerRootView style={styles.root}>
+          <View style={styles.root} {...DIRECTION}>
+            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+            <View style={styles.toasts}>
+              <Toast config={TOASTS} topOffset={top + space.xs} swipeable={false} />
+            </View>
+          </View>
+          <StatusBar style="dark" />
+        </GestureHandlerRootView>
+      </QueryClientProvider>
+    </StageContext>
+  );
+}
+
+const styles = StyleSheet.create({
+  root: { flex: 1, backgroundColor: color.surface },
+  toasts: { ...StyleSheet.absoluteFillObject, pointerEvents: 'none' },
+});

@@ -1,0 +1,23 @@
+import { Component, type ReactNode } from 'react';
+import { t } from '@/locales';
+import { EmptyState } from '../ui/EmptyState';
+import { Screen } from './Screen';
+
+/** Keeps a crash inside its own screen. The queue and the drafts live outside React, so nothing is lost. */
+export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
+  override state = { crashed: false };
+
+  static getDerivedStateFromError(): { crashed: boolean } {
+    return { crashed: true };
+  }
+
+  override render(): ReactNode {
+    if (!this.state.crashed) return this.props.children;
+    const retry = { label: t('common.retry'), onPress: () => this.setState({ crashed: false }) };
+    return (
+      <Screen title={t('common.appName')}>
+        <EmptyState icon="alert-circle-outline" message={t('common.crashed')} action={retry} />
+      </Screen>
+    );
+  }
+}

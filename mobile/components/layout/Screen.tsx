@@ -1,0 +1,110 @@
+import { router, useSegments } from 'expo-router';
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ActivityIndicator } from 'react-native-paper';
+import { SafeAreaView } from 'react-native-safe-area-context';
+import type { Loadable } from '@/hooks/core/useHistory';
+import { t } from '@/locales';
+import { color, size, space } from '@/styles/tokens';
+import { IconAction, type Action } from '../buttons/ActionButton';
+import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
+import { Row } from './Row';
+import { SyncBanner } from './SyncBanner';
+
+export interface ScreenProps {
+  title: string;
+  /** Icon buttons at the end of the header. */
+  actions?: Required<Action>[];
+  /** While it is loading or has failed, that shows in place of the children. */
+  source?: Loadable;
+  /** The children scroll unless they bring their own list. */
+  fixed?: boolean;
+  /** Lifts the limit on width, for layouts that use a tablet's. */
+  wide?: boolean;
+  /** Stays above the keyboard. */
+  footer?: ReactNode;
+  /** There is nowhere to go back to. */
+  root?: boolean;
+  children?: ReactNode;
+}
+
+export function goBack(): void {
+  if (router.canGoBack()) router.back();
+  else router.replace('/');
+}
+
+export function Spinner(): ReactElement {
+  return <ActivityIndicator aria-label={t('common.loading')} size="large" style={styles.spinner} />;
+}
+
+function Body({ source, fixed, children }: ScreenProps): ReactNode {
+  if (source?.error)
+    return (
+      <EmptyState
+        icon="alert-circle-outline"
+        message={source.error}
+        action={{ label: t('common.retry'), onPress: source.reload }}
+      />
+    );
+  if (source?.loading) return <Spinner />;
+  if (fixed) return children;
+  return (
+    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+      {children}
+    </ScrollView>
+  );
+}
+
+/** The frame of every screen: safe areas, header, offline banner, loading and error. */
+export function Screen(props: ScreenProps): ReactElement {
+  const { title, actions = [], wide, footer, root } = props;
+  // The segments follow the screen in front, so they are read as this one opens.
+  const [inTabs] = useState(useSegments()[0] === '(tabs)');
+  return (
+    <SafeAreaView edges={inTabs ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
+      <Row style={styles.header}>
+        {!inTabs && !root && (
+          <IconAction icon="arrow-left" label={t('common.back')} tint={color.text} onPress={goBack} />
+        )}
+        <AppText role="heading" aria-level={1} size="section" bold numberOfLines={1} style={styles.title}>
+          {title}
+        </AppText>
+        {actions.map((action) => (
+          <IconAction key={action.label} {...action} />
+        ))}
+      </Row>
+      <SyncBanner />
+      {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
+      <KeyboardAvoidingView behavior="padding" style={[styles.body, !wide && styles.narrow]}>
+        <View style={styles.body}>
+          <Body {...props} />
+        </View>
+        {footer && <View style={styles.footer}>{footer}</View>}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: color.surface },
+  header: {
+    minHeight: size.target + space.xs,
+    gap: 0,
+    paddingHorizontal: space.xs,
+    borderBottomWidth: 1,
+    borderBottomColor: color.border,
+  },
+  title: { flex: 1, paddingHorizontal: space.md },
+  body: { flex: 1 },
+  narrow: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  scrolled: { flexGrow: 1, gap: space.lg, padding: space.lg },
+  footer: {
+    gap: space.sm,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.md,
+    borderTopWidth: 1,
+    borderTopColor: color.border,
+  },
+  spinner: { flexGrow: 1, padding: space.xxl },
+});

@@ -1,0 +1,38 @@
+import type { ReactElement, ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { color, radius, space } from '@/styles/tokens';
+import { AppText } from '../ui/AppText';
+
+/** A headed group. As a `card` it has a border. */
+export function Section({
+  title,
+  card,
+  children,
+}: {
+  title?: string;
+  card?: boolean;
+  children: ReactNode;
+}): ReactElement {
+  return (
+    <View style={[styles.section, card && styles.card]}>
+      {title && (
+        <AppText role="heading" aria-level={2} size={card ? 'large' : 'section'} bold style={styles.title}>
+          {title}
+        </AppText>
+      )}
+      {children}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: space.sm },
+  card: {
+    padding: space.md,
+    borderWidth: 1,
+    borderColor: color.border,
+    borderRadius: radius.card,
+    backgroundColor: color.surface,
+  },
+  title: { paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: color.border },
+});

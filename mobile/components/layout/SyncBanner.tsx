@@ -1,0 +1,32 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
+import { space, tones } from '@/styles/tokens';
+import { Touchable } from '../buttons/Touchable';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+
+export function SyncBanner(): ReactElement | null {
+  const summary = useSyncSummary();
+  if (!summary) return null;
+  const { tint, ink } = tones[summary.tone];
+  return (
+    <Touchable
+      aria-live="polite"
+      onPress={() => router.navigate('/queue')}
+      style={[styles.banner, { backgroundColor: tint }]}
+    >
+      <Icon name={summary.icon} color={ink} />
+      <AppText size="small" bold tone={summary.tone} style={styles.text}>
+        {summary.text}
+      </AppText>
+      <Icon name="chevron-right" color={ink} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  text: { flex: 1 },
+});

@@ -1,0 +1,35 @@
+import type { ReactElement } from 'react';
+import type { Control } from 'react-hook-form';
+import { usePartyForm, type PartyKind, type TypedParty } from '@/hooks/parties/usePartyForm';
+import { t } from '@/locales';
+import { FormDialog } from '../dialogs/FormDialog';
+import { TextField } from '../form/fields';
+
+export function ContactFields({ control }: { control: Control<TypedParty> }): ReactElement {
+  return (
+    <>
+      <TextField control={control} name="name" label={t('common.name')} required />
+      <TextField control={control} name="phone" label={t('parties.phone')} inputMode="tel" />
+    </>
+  );
+}
+
+interface NewPartyDialogProps {
+  kind: PartyKind;
+  name: string;
+  onAdded(id: string): void;
+  onClose(): void;
+}
+
+/** Adds a supplier or customer without leaving the form that needs one. */
+export function NewPartyDialog({ kind, name, onAdded, onClose }: NewPartyDialogProps): ReactElement {
+  const form = usePartyForm(kind, { name }, (id) => {
+    onClose();
+    onAdded(id);
+  });
+  return (
+    <FormDialog form={form} title={t(`parties.${kind}.add`)} onClose={onClose}>
+      <ContactFields control={form.control} />
+    </FormDialog>
+  );
+}

@@ -1,0 +1,52 @@
+import type { ReactElement } from 'react';
+import { I18nManager, StyleSheet, Text, type TextProps, type TextStyle } from 'react-native';
+import { color, font, fontSize, tones, type Tone } from '@/styles/tokens';
+
+export interface AppTextProps extends TextProps {
+  size?: keyof typeof fontSize;
+  bold?: boolean;
+  tone?: Tone;
+  centred?: boolean;
+}
+
+// Cairo's own line is nearly twice its size. Below one and a half, Arabic marks are clipped.
+const sizes = StyleSheet.create(
+  Object.fromEntries(
+    Object.entries(fontSize).map(([name, px]): [string, TextStyle] => [
+      name,
+      { fontSize: px, lineHeight: Math.round(px * 1.5) },
+    ]),
+  ),
+);
+
+export function AppText({ size = 'body', bold, tone, centred, style, ...props }: AppTextProps): ReactElement {
+  return (
+    <Text
+      {...props}
+      style={[
+        styles.text,
+        sizes[size],
+        bold && styles.bold,
+        tone && { color: tones[tone].ink },
+        centred && styles.centred,
+        style,
+      ]}
+      {...DIRECTION}
+    />
+  );
+}
+
+/** On the web each text would otherwise guess its own direction, and a Latin name would jump to the wrong side. */
+export const DIRECTION = { dir: I18nManager.isRTL ? 'rtl' : 'ltr' };
+
+const styles = StyleSheet.create({
+  // React Native reads `left` as the side where lines start.
+  text: {
+    color: color.text,
+    fontFamily: font.regular,
+    textAlign: 'left',
+    writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr',
+  },
+  bold: { fontFamily: font.bold },
+  centred: { textAlign: 'center' },
+});

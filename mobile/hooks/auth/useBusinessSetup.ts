@@ -1,0 +1,24 @@
+import { businessSetupSchema, isCurrency, isTimeZone, type BusinessSetup } from '@butcher/domain';
+import { getCalendars, getLocales } from 'expo-localization';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { setUpBusiness } from '@/services/core/session';
+import { useSessionStore } from '@/stores/sessionStore';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+
+export function useBusinessSetup(): SavingForm<BusinessSetup> {
+  const session = useSessionStore((state) => state.session);
+  return useSavingForm({
+    schema: businessSetupSchema.extend({
+      currency: z.string().trim().toUpperCase().refine(isCurrency, t('auth.currencyInvalid')),
+      timeZone: z.string().trim().refine(isTimeZone, t('auth.timeZoneInvalid')),
+    }),
+    defaults: {
+      name: '',
+      branchName: '',
+      currency: getLocales()[0].currencyCode ?? '',
+      timeZone: getCalendars()[0].timeZone ?? '',
+    },
+    save: async (setup) => (session ? setUpBusiness(session, setup) : undefined),
+  });
+}

@@ -1,0 +1,53 @@
+import { addDays, fields } from '@butcher/domain';
+import { useState } from 'react';
+import { t } from '@/locales';
+import { useToday } from './useShop';
+
+export interface DayRange {
+  from: string;
+  to: string;
+}
+
+export type Preset = 'today' | 'thisWeek' | 'thisMonth';
+
+export interface Period {
+  /** Both days included. While `error` is set it is the last range that was valid. */
+  range: DayRange;
+  typed: DayRange;
+  preset: Preset | null;
+  error: string | undefined;
+  choose(choice: Preset | DayRange): void;
+}
+
+const SATURDAY = 6;
+
+function presetRange(preset: Preset, today: string): DayRange {
+  const daysIntoWeek = (new Date(today).getUTCDay() + 7 - SATURDAY) % 7;
+  return {
+    from: { today, thisWeek: addDays(today, -daysIntoWeek), thisMonth: `${today.slice(0, 8)}01` }[preset],
+    to: today,
+  };
+}
+
+function faultOf({ from, to }: DayRange): string | undefined {
+  if (![from, to].every((day) => fields.day.safeParse(day).success)) return t('common.impossibleDay');
+  return from > to ? t('common.reversedRange') : undefined;
+}
+
+/** The state of a `PeriodPicker`. A week starts on Saturday. */
+export function usePeriod(initial: Preset): Period {
+  const today = useToday();
+  const [{ choice, valid }, setState] = useState<Record<'choice' | 'valid', Preset | DayRange>>({
+    choice: initial,
+    valid: initial,
+  });
+  const rangeOf = (chosen: Preset | DayRange): DayRange =>
+    typeof chosen === 'string' ? presetRange(chosen, today) : chosen;
+  return {
+    range: rangeOf(valid),
+    typed: rangeOf(choice),
+    preset: typeof choice === 'string' ? choice : null,
+    error: faultOf(rangeOf(choice)),
+    choose: (next) => setState({ choice: next, valid: faultOf(rangeOf(next)) ? valid : next }),
+  };
+}

@@ -1,0 +1,52 @@
+import { zodResolver } from '@hookform/resolvers/zod';
+import { useRef, type RefObject } from 'react';
+import { useForm, type Control, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import type { z } from 'zod';
+import type { SaveResult } from '@/services/sync/syncEngine';
+import { describeIssue } from '@/utils/formFields';
+import { useSave } from './useSave';
+
+interface SavingFormOptions<Typed extends FieldValues, Parsed> {
+  /** From what is typed to what the command takes. Build it from the domain's `fields` and utils/formFields. */
+  schema: z.ZodType<Parsed, Typed>;
+  defaults: DefaultValues<Typed>;
+  save(values: Parsed): Promise<SaveResult | void>;
+  onSaved?(values: Parsed): void;
+}
+
+/** What the frame around a form needs. */
+export interface FormProgress {
+  submit(): Promise<void>;
+  busy: boolean;
+  error: string | null;
+  isDirty: boolean;
+  /** A ref, because the screen leaves in the same step as it is set. */
+  wasSaved: RefObject<boolean>;
+}
+
+export type SavingForm<Typed extends FieldValues> = FormProgress &
+  Omit<UseFormReturn<Typed, unknown, unknown>, 'handleSubmit' | 'control'> & { control: Control<Typed> };
+
+/** A form whose field errors show under the fields and whose refusal shows by its button. What was typed stays. */
+export function useSavingForm<Typed extends FieldValues, Parsed>({
+  schema,
+  defaults,
+  save,
+  onSaved,
+}: SavingFormOptions<Typed, Parsed>): SavingForm<Typed> {
+  const form = useForm<Typed, unknown, Parsed>({
+    defaultValues: defaults,
+    resolver: zodResolver(schema, { error: describeIssue }),
+  });
+  const { busy, error, run } = useSave();
+  const wasSaved = useRef(false);
+
+  const submit = (): Promise<void> =>
+    form.handleSubmit(async (values) => {
+      if (!(await run(() => save(values)))) return;
+      wasSaved.current = true;
+      onSaved?.(values);
+    })();
+
+  return { ...form, submit, busy, error, wasSaved, isDirty: form.formState.isDirty } as unknown as SavingForm<Typed>;
+}

@@ -1,0 +1,40 @@
+import type { Branch } from '@butcher/domain';
+import { useMemo } from 'react';
+import { useBooksStore } from '@/stores/booksStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { Formats } from '@/utils/format';
+import { useRow, useRows } from './useBooks';
+import { useDraft } from './useDraft';
+import type { Stage } from './useShop';
+
+export function useBranchChoice(): { branches: Branch[]; chosen: Branch | undefined; choose: (id: string) => void } {
+  const [chosenId, choose] = useDraft<string>('branchId');
+  const isOwner = useSessionStore(({ session }) => session?.role === 'owner');
+  const all = useRows('branches');
+  const open = all.filter((branch) => !branch.archived);
+  // An owner who archived every branch still needs a way in.
+  const branches = [...(isOwner && open.length === 0 ? all : open)].sort((a, b) => a.name.localeCompare(b.name));
+  const onlyBranch = isOwner && branches.length === 1 ? branches[0] : undefined;
+  return { branches, chosen: branches.find(({ id }) => id === chosenId) ?? onlyBranch, choose };
+}
+
+export function useStage(): Stage {
+  const { started, session } = useSessionStore();
+  const actor = useBooksStore(({ books }) => books?.actor);
+  const business = useRow('business', actor?.businessId);
+  const settings = useRow('settings', actor?.businessId);
+  const { chosen: branch } = useBranchChoice();
+
+  return useMemo((): Stage => {
+    if (!started) return { name: 'starting' };
+    if (!session) return { name: 'signedOut' };
+    if (!session.businessId) return { name: 'needsBusiness' };
+    if (!actor) return { name: 'starting' };
+    if (!business || !settings) return { name: 'needsCopy' };
+    if (!branch) return { name: 'needsBranch' };
+    return {
+      name: 'ready',
+      shop: { actor, isOwner: actor.role === 'owner', business, settings, branch, formats: new Formats(business) },
+    };
+  }, [started, session, actor, business, settings, branch]);
+}

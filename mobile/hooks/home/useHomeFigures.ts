@@ -1,0 +1,34 @@
+import { dayTotalsId, sellerDayId } from '@butcher/domain';
+import { useRow, useRows } from '../core/useBooks';
+import { useShop, useToday } from '../core/useShop';
+import { useStockedProducts } from '../products/useProducts';
+
+interface HomeFigures {
+  revenueMinor: number;
+  soldG: number;
+  saleCount: number;
+  productCount: number;
+  lowStockCount: number;
+  openAlertCount: number;
+}
+
+/** An owner's totals are the branch's, and a cashier's are their own. */
+export function useHomeFigures(): HomeFigures {
+  const { actor, isOwner, branch } = useShop();
+  const place = { branchId: branch.id, day: useToday() };
+  const takings = useRow(
+    isOwner ? 'dayTotals' : 'sellerDays',
+    isOwner ? dayTotalsId(place) : sellerDayId(place, actor.userId),
+  );
+  const { revenueMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
+  const stocked = useStockedProducts();
+  const openAlertCount = useRows('alerts').filter((alert) => alert.status === 'open').length;
+  return {
+    revenueMinor,
+    soldG,
+    saleCount,
+    productCount: stocked.length,
+    lowStockCount: stocked.filter(({ low }) => low).length,
+    openAlertCount,
+  };
+}

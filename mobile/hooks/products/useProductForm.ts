@@ -1,0 +1,65 @@
+import {
+  fields,
+  pluSchema,
+  searchKey,
+  UNITS,
+  westernDigits,
+  type Payload,
+  type Product,
+  type Unit,
+} from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { blankOr, qtyOrBlank, typedNumber, typedQty } from '@/utils/formFields';
+import { useRows } from '../core/useBooks';
+import { useNewId } from '../core/useSave';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+
+export type TypedProduct = { name: string; unit: Unit; priceMinor: string; lowStockQty: string; plu: string };
+type ProductValues = Omit<Payload<'product.save'>, 'id'>;
+
+function productSchema(decimals: number, others: Product[]): z.ZodType<ProductValues, TypedProduct> {
+  const plu = z
+    .string()
+    .transform(westernDigits)
+    .superRefine((typed, context) => {
+      const holder = others.find((other) => other.plu === String(Number(typed)));
+      if (!pluSchema.safeParse(typed).success) context.addIssue(t('products.pluInvalid'));
+      else if (holder) context.addIssue(t('products.pluTaken', { name: holder.name }));
+    });
+  const [byWeight, byPiece] = UNITS.map((unit) =>
+    z.object({
+      unit: z.literal(unit),
+      name: fields.name.refine(
+        (name) => !others.some((other) => searchKey(other.name) === searchKey(name)),
+        t('products.nameTaken'),
+      ),
+      priceMinor: typedNumber(decimals, fields.money),
+      lowStockQty: blankOr(typedQty(unit, fields.qtyOrZero)).transform((qty) => qty ?? 0),
+      plu: blankOr(plu),
+    }),
+  );
+  return z.discriminatedUnion('unit', [byWeight!, byPiece!]);
+}
+
+/** Edits `start` if it has an id, and otherwise adds a product that begins with its name. */
+export function useProductForm(start: Partial<Product>, onSaved: (id: string) => void): SavingForm<TypedProduct> {
+  const { formats } = useShop();
+  const newId = useNewId();
+  const { id = newId, name = '', unit = 'kg', priceMinor, lowStockQty, plu } = start;
+  const others = useRows('products').filter((other) => other.id !== id && !other.deleted && !other.archived);
+  return useSavingForm({
+    schema: productSchema(formats.decimals, others),
+    defaults: {
+      name,
+      unit,
+      priceMinor: priceMinor === undefined ? '' : formats.amountText(priceMinor),
+      lowStockQty: qtyOrBlank(lowStockQty, unit),
+      plu: plu ?? '',
+    },
+    save: (values) => saveCommand('product.save', { id, ...values }),
+    onSaved: () => onSaved(id),
+  });
+}

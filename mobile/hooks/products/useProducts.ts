@@ -1,0 +1,37 @@
+import { isLowStock, stockLevelId, type Product, type StockLevel } from '@butcher/domain';
+import { useMemo } from 'react';
+import { useRows, useTable } from '../core/useBooks';
+import { useShop } from '../core/useShop';
+
+/** By name, archived ones included. */
+export function useProducts(): Product[] {
+  const products = useRows('products');
+  return useMemo(
+    () => products.filter((product) => !product.deleted).sort((a, b) => a.name.localeCompare(b.name)),
+    [products],
+  );
+}
+
+export interface StockedProduct {
+  product: Product;
+  /** Missing until the product first moves in this branch. */
+  level: StockLevel | undefined;
+  qty: number;
+  low: boolean;
+}
+
+/** Every product with what the active branch has of it. */
+export function useStockedProducts(): StockedProduct[] {
+  const branchId = useShop().branch.id;
+  const products = useProducts();
+  const levels = useTable('stockLevels');
+  return useMemo(
+    () =>
+      products.map((product) => {
+        const level = levels.rows.get(stockLevelId(branchId, product.id));
+        const qty = level?.qty ?? 0;
+        return { product, level, qty, low: !product.archived && isLowStock(product, qty) };
+      }),
+    [products, levels, branchId],
+  );
+}

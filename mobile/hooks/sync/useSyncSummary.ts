@@ -1,0 +1,26 @@
+import { useShallow } from 'zustand/react/shallow';
+import { t } from '@/locales';
+import { useBooksStore } from '@/stores/booksStore';
+import type { Tone } from '@/styles/tokens';
+
+interface SyncSummary {
+  text: string;
+  tone: Tone;
+  icon: 'cloud-off-outline' | 'cloud-upload-outline' | 'cloud-alert';
+}
+
+/** What the banner says, or null when all is well. */
+export function useSyncSummary(): SyncSummary | null {
+  return useBooksStore(
+    useShallow(({ books }): SyncSummary | null => {
+      if (!books) return null;
+      const pending = books.pendingCount;
+      const rejected = books.tables.rejections.rows.size;
+      if (!books.reachable)
+        return { text: t('banner.offline', { pending }), tone: 'warning', icon: 'cloud-off-outline' };
+      // One command on its way is the usual case, and a banner for it would shift the till under the cashier's thumb.
+      if (pending > 1) return { text: t('banner.sending', { pending }), tone: 'info', icon: 'cloud-upload-outline' };
+      return rejected > 0 ? { text: t('banner.rejected', { rejected }), tone: 'danger', icon: 'cloud-alert' } : null;
+    }),
+  );
+}

@@ -1,0 +1,2 @@
+import './services/core/startUp';
+import 'expo-router/entry';

@@ -1,0 +1,1 @@
+export const parties = { phone: 'الهاتف', supplier: { add: 'إضافة مورد' }, customer: { add: 'إضافة عميل' } };

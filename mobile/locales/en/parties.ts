@@ -1,0 +1,1 @@
+export const parties = { phone: 'Phone', supplier: { add: 'Add supplier' }, customer: { add: 'Add customer' } };

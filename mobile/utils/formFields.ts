@@ -1,0 +1,53 @@
+import { fields, QTY_DECIMALS, readTypedNumber, type Unit } from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { qtyText } from './format';
+
+/** Puts the domain's rules for a field into the user's language. */
+export function describeIssue(issue: z.core.$ZodRawIssue): string {
+  if (issue.input === '' || issue.input == null) return t('fieldErrors.empty');
+  if (issue.code === 'too_big' && issue.origin === 'string') return t('fieldErrors.tooLong', { limit: issue.maximum });
+  if (issue.code === 'too_big' && issue.origin === 'array') return t('fieldErrors.tooMany', { limit: issue.maximum });
+  if (issue.code === 'too_small' && issue.origin === 'array') return t('fieldErrors.chooseOne');
+  if (issue.code === 'invalid_format' && issue.format === 'email') return t('fieldErrors.email');
+  return t('fieldErrors.invalid');
+}
+
+/** Typed text as a whole number of the unit's smallest part, within the bounds of the domain's `rule`. */
+export function typedNumber(decimals: number, rule: z.ZodNumber): z.ZodType<number, string> {
+  return z.string().transform((typed, context) => {
+    const fail = (message: string): never => {
+      context.addIssue({ code: 'custom', message });
+      return z.NEVER;
+    };
+    const read = readTypedNumber(typed, decimals);
+    if (!read.ok) {
+      const fault = read.fault === 'tooManyDecimals' && decimals === 0 ? 'wholeNumber' : read.fault;
+      const readings = { whole: typed.replace(/[,،]/, ''), fraction: typed.replace(/[,،]/, '.') };
+      return fail(t(`fieldErrors.${fault}`, { decimals, ...readings }));
+    }
+    const { minValue, maxValue } = rule;
+    if (minValue !== null && read.value < minValue)
+      return fail(t(minValue > 0 ? 'fieldErrors.aboveZero' : 'fieldErrors.negative'));
+    if (maxValue !== null && read.value > maxValue)
+      return fail(t('fieldErrors.atMost', { limit: maxValue / 10 ** decimals }));
+    return read.value;
+  });
+}
+
+export function typedQty(unit: Unit, rule: z.ZodNumber = fields.qty): z.ZodType<number, string> {
+  return typedNumber(QTY_DECIMALS[unit], rule);
+}
+
+/** A field that may be left blank, which reads as null. */
+export function blankOr<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
+  return z
+    .string()
+    .transform((typed): string | null => typed.trim() || null)
+    .pipe(schema.nullable());
+}
+
+/** What a quantity field starts with. Zero is left blank, to be typed over. */
+export function qtyOrBlank(qty: number | null | undefined, unit: Unit): string {
+  return qty ? qtyText(qty, unit) : '';
+}
