@@ -1,0 +1,34 @@
+import { defineConfig } from '@playwright/test';
+import { execSync } from 'node:child_process';
+
+export default defineConfig({
+  outputDir: '../test-results',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  fullyParallel: true,
+  workers: process.env.CI ? '100%' : 1,
+  reporter: 'line',
+  use: {
+    viewport: { width: 390, height: 844 },
+    hasTouch: true,
+    timezoneId: 'Asia/Riyadh',
+    actionTimeout: 15_000,
+    screenshot: 'only-on-failure',
+    launchOptions: {
+      executablePath:
+        process.env.CHROMIUM ?? execSync('command -v chromium || command -v chromium-browser').toString().trim(),
+      args: [
+        '--disable-gpu',
+        '--disable-quic',
+        '--disable-background-networking',
+        '--disable-component-update',
+        '--disable-sync',
+      ],
+    },
+  },
+  // Every test runs in English. Those tagged @bilingual run again in Arabic.
+  projects: [
+    { name: 'en', use: { locale: 'en-GB' } },
+    { name: 'ar', use: { locale: 'ar-SA' }, grep: /@bilingual/ },
+  ],
+});

@@ -1,0 +1,38 @@
+import { expect, t, test } from './support/fixtures';
+
+test('an owner adds a product offline, typed in Arabic digits, and it reaches the server once @bilingual', async ({
+  shop,
+}) => {
+  const phone = await shop.ownerPhone();
+  await phone.open('/products');
+  await phone.sees(t('products.empty'));
+  await phone.tap(t('products.add'));
+  await phone.fill(t('common.name'), 'Lamb leg');
+  await phone.setOffline(true);
+  await phone.fill(t('products.price.kg'), '1,250');
+  await phone.tap(t('common.save'));
+  await phone.sees(t('fieldErrors.ambiguous', { whole: '1250', fraction: '1.250' }));
+  await phone.snap('product-form');
+
+  await phone.tap(t('common.cancel'));
+  await phone.snap('discard-dialog');
+  await phone.tap(t('common.keepEditing'));
+  await phone.fill(t('products.price.kg'), '٤٠٫٥');
+  await phone.tap(t('common.save'));
+  await phone.sees(t('units.per.kg', { amount: '40.50' }));
+  await phone.sees(t('banner.offline', { pending: 1 }));
+  await phone.snap('products');
+
+  await phone.setOffline(false);
+  await expect
+    .poll(async () => (await shop.owner.pull()).changes.products)
+    .toMatchObject([{ name: 'Lamb leg', priceMinor: 4050 }]);
+
+  await phone.tap(/Lamb leg/);
+  await phone.tap(t('products.archive'));
+  await phone.sees(t('products.unarchive'));
+  await phone.tap(t('common.delete'));
+  await phone.tap(t('common.delete'));
+  await phone.sees(t('products.empty'));
+  await expect.poll(async () => (await shop.owner.pull()).changes.products).toBeUndefined();
+});

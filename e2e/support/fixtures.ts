@@ -1,0 +1,77 @@
+import { test as base, expect } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import { startTranslations, t } from '../../mobile/locales';
+import type { ApiClient } from '../../server/src/testing/apiClient';
+import { Phone } from './phone';
+import { RunningServer } from './runningServer';
+
+export const OWNER = 'owner@example.com';
+export const CASHIER = 'cashier@example.com';
+export const BRANCH = 'Main Street';
+
+/** A business with one branch and an invited cashier, set up through the API. */
+interface Shop {
+  owner: ApiClient;
+  branchId: string;
+  /** Both resolve once Home shows. */
+  ownerPhone(): Promise<Phone>;
+  cashierPhone(): Promise<Phone>;
+}
+
+interface Fixtures {
+  /** Overrides for `POST /business`, such as the currency. */
+  business: object;
+  server: RunningServer;
+  newPhone(): Promise<Phone>;
+  shop: Shop;
+}
+
+export const test = base.extend<Fixtures>({
+  business: [{}, { option: true }],
+
+  async server({ locale }, provide) {
+    startTranslations(locale?.startsWith('ar') ? 'ar' : 'en');
+    const server = await RunningServer.start();
+    await provide(server);
+    await server.stop();
+  },
+
+  /** A test fails if any phone throws, or sends a request to another origin. */
+  async newPhone({ browser, server }, provide) {
+    const faults: string[] = [];
+    const phones: Phone[] = [];
+    await provide(async () => {
+      const context = await browser.newContext();
+      context.on('weberror', (error) => faults.push(String(error.error().stack)));
+      context.on('request', (request) => {
+        const { origin } = new URL(request.url());
+        if (origin !== server.url && origin !== 'null') faults.push(`Request to ${request.url()}`);
+      });
+      const phone = new Phone(await context.newPage(), server);
+      phones.push(phone);
+      await phone.open();
+      return phone;
+    });
+    for (const { page } of phones) await page.context().close();
+    expect(faults).toEqual([]);
+  },
+
+  async shop({ server, newPhone, business }, provide) {
+    const owner = await server.signIn(OWNER);
+    const { branchId } = await owner.setUpBusiness({ branchName: BRANCH, ...business });
+    await owner.run('member.invite', { id: randomUUID(), email: CASHIER, branchIds: [branchId] });
+
+    async function phoneOf(email: string): Promise<Phone> {
+      const phone = await newPhone();
+      await phone.signIn(email);
+      const [home, branch] = [phone.role('button', t('home.newSale')), phone.role('button', BRANCH)];
+      await home.or(branch).waitFor();
+      if (await branch.isVisible()) await branch.click();
+      await home.waitFor();
+      return phone;
+    }
+    await provide({ owner, branchId, ownerPhone: () => phoneOf(OWNER), cashierPhone: () => phoneOf(CASHIER) });
+  },
+});
+
+export { expect, t };

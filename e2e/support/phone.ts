@@ -1,0 +1,62 @@
+import { expect, type Locator, type Page } from '@playwright/test';
+import { currentLanguage, t } from '../../mobile/locales';
+import type { RunningServer } from './runningServer';
+
+/** One person's phone: a browser profile of its own, driven by what is on the screen. */
+export class Phone {
+  constructor(
+    readonly page: Page,
+    private readonly server: RunningServer,
+  ) {}
+
+  /** Loads the app afresh at a route. */
+  async open(route = '/'): Promise<void> {
+    await this.page.goto(`${this.server.url}/app${route}`);
+  }
+
+  /** Roles skip the screens underneath, and an open dialog's element comes last. */
+  role(role: Parameters<Page['getByRole']>[0], name: string | RegExp): Locator {
+    return this.page.getByRole(role, { name, exact: true }).last();
+  }
+
+  tap(name: string | RegExp, role: Parameters<Page['getByRole']>[0] = 'button'): Promise<void> {
+    return this.role(role, name).click();
+  }
+
+  fill(label: string, value: string): Promise<void> {
+    return this.role('textbox', label).fill(value);
+  }
+
+  /** Visible text, ignoring the marks that keep numbers and names in order. */
+  text(text: string): Locator {
+    const characters = [...text.replace(/[\u2066-\u2069]/g, '')].map((character) =>
+      character.replace(/[.*+?^${}()|[\]\\/]/, '\\$&'),
+    );
+    return this.page
+      .getByText(new RegExp(characters.join('[\\u2066-\\u2069]*')))
+      .filter({ visible: true })
+      .last();
+  }
+
+  sees(text: string): Promise<void> {
+    return expect(this.text(text)).toBeVisible();
+  }
+
+  setOffline(offline: boolean): Promise<void> {
+    return this.page.context().setOffline(offline);
+  }
+
+  async signIn(email: string): Promise<void> {
+    await this.fill(t('auth.email'), email);
+    await this.tap(t('auth.sendCode'));
+    await this.fill(t('auth.code'), await this.server.codeFor(email));
+    await this.tap(t('auth.signIn'));
+  }
+
+  /** With `SCREENSHOTS` set to a folder, saves what the screen shows. */
+  async snap(name: string): Promise<void> {
+    const folder = process.env.SCREENSHOTS;
+    if (folder)
+      await this.page.screenshot({ path: `${folder}/${name}-${currentLanguage()}.png`, animations: 'disabled' });
+  }
+}
