@@ -1,9 +1,10 @@
 import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
+import { fileURLToPath } from 'node:url';
 import { startTranslations, t } from '../../mobile/locales';
 import type { ApiClient } from '../../server/src/testing/apiClient';
 import { Phone } from './phone';
-import { RunningServer } from './runningServer';
+import { RunningServer } from '../../server/src/testing/runningServer';
 
 export const OWNER = 'owner@example.com';
 export const CASHIER = 'cashier@example.com';
@@ -31,7 +32,7 @@ export const test = base.extend<Fixtures>({
 
   async server({ locale }, provide) {
     startTranslations(locale?.startsWith('ar') ? 'ar' : 'en');
-    const server = await RunningServer.start();
+    const server = await RunningServer.start(fileURLToPath(new URL('../../dist/cli.js', import.meta.url)));
     await provide(server);
     await server.stop();
   },

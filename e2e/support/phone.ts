@@ -1,6 +1,6 @@
 import { expect, type Locator, type Page } from '@playwright/test';
 import { currentLanguage, t } from '../../mobile/locales';
-import type { RunningServer } from './runningServer';
+import type { RunningServer } from '../../server/src/testing/runningServer';
 
 /** One person's phone: a browser profile of its own, driven by what is on the screen. */
 export class Phone {

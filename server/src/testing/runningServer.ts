@@ -1,29 +1,27 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn, type ChildProcessByStdio } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { expect } from '@playwright/test';
-import { ApiClient } from '../../server/src/testing/apiClient';
+import type { Readable } from 'node:stream';
+import { ApiClient } from './apiClient';
 
-const CLI = fileURLToPath(new URL('../../dist/cli.js', import.meta.url));
-
-/** The built `butcher-shop serve`, on a free port with a data folder of its own. */
+/** `butcher-shop serve` as a process, on a free port with a data folder of its own. */
 export class RunningServer {
   url = '';
   private output = '';
 
   private constructor(
-    private readonly child: ChildProcess,
+    private readonly child: ChildProcessByStdio<null, Readable, null>,
     private readonly dataDir: string,
   ) {
-    child.stdout?.on('data', (chunk: Buffer) => (this.output += chunk.toString()));
+    child.stdout.on('data', (chunk: Buffer) => (this.output += chunk.toString()));
   }
 
-  static async start(): Promise<RunningServer> {
-    const dataDir = await mkdtemp(join(tmpdir(), 'butcher-e2e-'));
-    const child = spawn(process.execPath, [CLI, 'serve'], {
+  /** `nodeArguments` name the command: the built file, or the source with its loader. */
+  static async start(...nodeArguments: string[]): Promise<RunningServer> {
+    const dataDir = await mkdtemp(join(tmpdir(), 'butcher-test-'));
+    const child = spawn(process.execPath, [...nodeArguments, 'serve'], {
       env: { PORT: '0', DATA_DIR: dataDir },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
@@ -56,7 +54,7 @@ export class RunningServer {
   }
 
   private async takeFromOutput(pattern: RegExp): Promise<string> {
-    await expect.poll(() => this.output, { intervals: [25], timeout: 30_000 }).toMatch(pattern);
+    while (!pattern.test(this.output)) await once(this.child.stdout, 'data');
     const found = pattern.exec(this.output)?.[1] ?? '';
     this.output = this.output.replace(pattern, '');
     return found;
