@@ -12,17 +12,22 @@ export class RunningServer {
   private output = '';
 
   private constructor(
-    private readonly child: ChildProcessByStdio<null, Readable, null>,
-    private readonly dataDir: string,
+    readonly child: ChildProcessByStdio<null, Readable, null>,
+    readonly dataDir: string,
   ) {
     child.stdout.on('data', (chunk: Buffer) => (this.output += chunk.toString()));
   }
 
   /** `nodeArguments` name the command: the built file, or the source with its loader. */
-  static async start(...nodeArguments: string[]): Promise<RunningServer> {
-    const dataDir = await mkdtemp(join(tmpdir(), 'butcher-test-'));
+  static start(...nodeArguments: string[]): Promise<RunningServer> {
+    return RunningServer.startWith({}, ...nodeArguments);
+  }
+
+  /** With settings of its own. A `DATA_DIR` among them is deleted at the stop, like any other. */
+  static async startWith(env: Record<string, string>, ...nodeArguments: string[]): Promise<RunningServer> {
+    const dataDir = env.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'butcher-test-')));
     const child = spawn(process.execPath, [...nodeArguments, 'serve'], {
-      env: { PORT: '0', DATA_DIR: dataDir },
+      env: { ...env, PORT: '0', DATA_DIR: dataDir },
       stdio: ['ignore', 'pipe', 'inherit'],
     });
     const server = new RunningServer(child, dataDir);
@@ -35,8 +40,8 @@ export class RunningServer {
     return this.takeFromOutput(new RegExp(`Sign-in code for ${email}: (\\d{8})`));
   }
 
-  signIn(email: string): Promise<ApiClient> {
-    const client = new ApiClient(async (method, path, body, token) => {
+  client(): ApiClient {
+    return new ApiClient(async (method, path, body, token) => {
       const headers = {
         ...(body && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
@@ -44,7 +49,10 @@ export class RunningServer {
       const response = await fetch(this.url + path, { method, headers, body: body && JSON.stringify(body) });
       return { status: response.status, body: JSON.parse((await response.text()) || 'null') as unknown };
     });
-    return client.signIn(email, () => this.codeFor(email));
+  }
+
+  signIn(email: string): Promise<ApiClient> {
+    return this.client().signIn(email, () => this.codeFor(email));
   }
 
   async stop(): Promise<void> {
