@@ -21,6 +21,7 @@ export * from './sales/refunds';
 export * from './shifts/closeShift';
 export * from './shifts/drawer';
 export * from './shifts/expectedCash';
+export * from './shifts/shiftFigures';
 export * from './slaughter/batchRules';
 export * from './slaughter/costShares';
 export * from './slaughter/weights';

@@ -2,10 +2,12 @@ import * as common from './common';
 import * as failures from './failures';
 import * as parties from './parties';
 import * as shell from './shell';
+import * as shifts from './shifts';
 
 export const ar = {
   ...common,
   ...failures,
   ...parties,
   ...shell,
+  ...shifts,
 };

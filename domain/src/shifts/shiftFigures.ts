@@ -1,0 +1,25 @@
+import type { Shift, ShiftTotals } from '../models';
+
+/** What the shift's standing sales came to, by every method. */
+export function shiftTakings(totals: ShiftTotals): number {
+  return cashTakings(totals) + totals.cardSalesMinor + totals.creditSalesMinor;
+}
+
+export function cashTakings(totals: ShiftTotals): number {
+  return totals.cashSalesMinor - totals.voidedCashMinor;
+}
+
+export function isCounted(shift: Pick<Shift, 'countedCashMinor'>): boolean {
+  return shift.countedCashMinor !== null;
+}
+
+/** The variance once late cash is allowed for: a sale that arrives late was already in the drawer that was counted. */
+export function settledVariance({ varianceMinor, lateCashMinor }: Shift): number {
+  return (varianceMinor ?? 0) - lateCashMinor;
+}
+
+/** The latest count among a branch's shifts, which is what the drawer holds unless someone has emptied it. */
+export function lastCount(shifts: Shift[]): number | null {
+  const counted = shifts.filter(isCounted).sort((a, b) => b.openedAt.localeCompare(a.openedAt));
+  return counted[0]?.countedCashMinor ?? null;
+}
