@@ -16,6 +16,8 @@ export * from './money/currency';
 export * from './money/quantity';
 export * from './money/typedNumber';
 export * from './reports/dailyTotals';
+export * from './reports/profitLoss';
+export * from './reports/revenueTrend';
 export * from './sales/pricing';
 export * from './sales/refunds';
 export * from './shifts/closeShift';

@@ -11,6 +11,7 @@ import { historyRoutes } from './history/historyRoutes';
 import type { Api } from './http/api';
 import { HttpProblem, sendError } from './http/errors';
 import { serveWebApp } from './http/webApp';
+import { reportRoutes } from './reports/reportRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 
 export interface AppOptions {
@@ -50,6 +51,7 @@ export async function buildApp(context: ServerContext, { webRoot, logger = false
   businessRoutes(api, context);
   syncRoutes(api, context);
   historyRoutes(api, context);
+  reportRoutes(api, context);
   if (webRoot) serveWebApp(api, webRoot);
   return api;
 }

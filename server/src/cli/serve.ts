@@ -1,19 +1,15 @@
 import { mkdirSync } from 'node:fs';
-import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { buildApp } from '../app';
 import { Database } from '../db/database';
 import { terminalMailer } from '../mail/mailer';
+import { databaseLocation } from './databaseLocation';
 
 export async function serve(): Promise<void> {
-  const { HOST = '127.0.0.1', PORT = '8080', DATA_DIR = './data', DATABASE_URL } = process.env;
+  const { HOST = '127.0.0.1', PORT = '8080', DATA_DIR = './data' } = process.env;
   process.umask(0o077);
   mkdirSync(DATA_DIR, { recursive: true });
-  const database = await Database.open(
-    DATABASE_URL
-      ? { engine: 'postgres', url: DATABASE_URL }
-      : { engine: 'sqlite', file: join(DATA_DIR, 'books.sqlite') },
-  );
+  const database = await Database.open(databaseLocation());
 
   const webRoot = fileURLToPath(new URL('web', import.meta.url));
   const api = await buildApp(

@@ -1,3 +1,4 @@
 export * from './apiClient';
+export * from './bookDifferences';
 export * from './testDatabase';
 export * from './testServer';
