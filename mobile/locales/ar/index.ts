@@ -1,6 +1,7 @@
 import * as common from './common';
 import * as failures from './failures';
 import * as parties from './parties';
+import * as photos from './photos';
 import * as shell from './shell';
 import * as shifts from './shifts';
 
@@ -8,6 +9,7 @@ export const ar = {
   ...common,
   ...failures,
   ...parties,
+  ...photos,
   ...shell,
   ...shifts,
 };

@@ -2,6 +2,7 @@ import type { Actor, CommandType, Payload, PullPage, PushResult, SignedIn, Write
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
+import { keepPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
 import { SyncEngine, type SaveResult } from '../sync/syncEngine';
 import type { Ending } from '../sync/syncLoop';
@@ -40,13 +41,15 @@ export async function openBooks(
 ): Promise<void> {
   const store = userStorage(serverUrl, session);
   const stopDrafts = await keepDrafts(store);
-  const engine = await SyncEngine.open(phoneSurroundings(store, { serverUrl, token: session.token }), actor, {
+  const connection = { serverUrl, token: session.token };
+  const photos = await keepPhotos(store, session, connection);
+  const engine = await SyncEngine.open(phoneSurroundings(store, connection), actor, {
     onChange: (books) => useBooksStore.setState({ books }),
-    onEnded,
+    onEnded: (ending) => void photos.followWipe().finally(() => onEnded(ending)),
   });
   const appState = AppState.addEventListener('change', (state) => engine.setInFront(state === 'active'));
   const stopNetwork = watchNetwork((connected) => (connected ? void engine.sync() : engine.noteDisconnected()));
-  open = { engine, cleanUps: [stopDrafts, stopNetwork, () => appState.remove()] };
+  open = { engine, cleanUps: [stopDrafts, photos.stop, stopNetwork, () => appState.remove()] };
 }
 
 export async function closeBooks(): Promise<void> {

@@ -1,0 +1,43 @@
+import { useQuery } from '@tanstack/react-query';
+import { Image } from 'expo-image';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { t } from '@/locales';
+import { photoSource } from '@/services/photos/userPhotos';
+import { radius, tones } from '@/styles/tokens';
+import { EmptyState } from '../ui/EmptyState';
+
+/** A record's photo: from this phone while it waits to be sent, and from the server after that. */
+export function StoredPhoto({ fileId }: { fileId: string }): ReactElement {
+  const [failed, setFailed] = useState(false);
+  const { data: source, refetch } = useQuery({
+    queryKey: ['photo', fileId],
+    queryFn: () => photoSource(fileId),
+    gcTime: 0,
+  });
+  const retry = { label: t('common.retry'), onPress: () => void refetch().then(() => setFailed(false)) };
+  return (
+    <View style={styles.frame}>
+      {failed ? (
+        <EmptyState icon="image-off-outline" message={t('photos.unavailable')} action={retry} />
+      ) : (
+        source && (
+          <Image
+            accessible
+            alt={t('photos.photo')}
+            source={source}
+            contentFit="contain"
+            // A copy in the disk cache would outlive the wipe of this user's data.
+            cachePolicy="memory"
+            onError={() => setFailed(true)}
+            style={StyleSheet.absoluteFill}
+          />
+        )
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { minHeight: 240, overflow: 'hidden', borderRadius: radius.card, backgroundColor: tones.neutral.tint },
+});

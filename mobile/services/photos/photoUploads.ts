@@ -1,0 +1,90 @@
+import { RequestFailure, type KeyValueStore } from '../sync/surroundings';
+import { Turns } from '../sync/turns';
+
+/** One user's photos that the server does not have yet. */
+export interface PhotoShelf {
+  ids(): Promise<string[]>;
+  put(id: string, picture: { uri: string; base64?: string }): Promise<void>;
+  uriOf(id: string): Promise<string>;
+  uploadPart(id: string): Promise<Blob>;
+  remove(id: string): Promise<void>;
+}
+
+const DUE_PREFIX = 'photo/';
+/** The same bytes would get the same answer. */
+const FINAL_REFUSALS = ['INVALID', 'TOO_LARGE', 'ALREADY_EXISTS'];
+
+/** Holds photos until the server takes them. One becomes due only when a saved record names it. */
+export class PhotoUploads {
+  private readonly refused = new Set<string>();
+  private readonly rounds = new Turns();
+  private stopped = false;
+
+  private constructor(
+    private readonly shelf: PhotoShelf,
+    private readonly store: KeyValueStore,
+    private readonly upload: (id: string, file: Blob) => Promise<unknown>,
+    /** Each held photo, and whether it is due. */
+    private readonly held: Map<string, boolean>,
+  ) {}
+
+  static async open(shelf: PhotoShelf, store: KeyValueStore, upload: PhotoUploads['upload']): Promise<PhotoUploads> {
+    const ids = await shelf.ids();
+    const marks = await store.getMany(ids.map((id) => DUE_PREFIX + id));
+    return new PhotoUploads(shelf, store, upload, new Map(ids.map((id, index) => [id, !!marks[index]])));
+  }
+
+  async hold(id: string, picture: Parameters<PhotoShelf['put']>[1]): Promise<void> {
+    await this.shelf.put(id, picture);
+    this.held.set(id, false);
+  }
+
+  /** Null once the server has it. */
+  async heldUri(id: string): Promise<string | null> {
+    return this.held.has(id) ? this.shelf.uriOf(id) : null;
+  }
+
+  async markDue(isNamed: (id: string) => boolean): Promise<void> {
+    const named = this.heldIds(false).filter(isNamed);
+    for (const id of named) this.held.set(id, true);
+    await Promise.all(named.map((id) => this.store.set(DUE_PREFIX + id, 'due')));
+  }
+
+  /** Drops the photos of forms that were never saved. */
+  async dropUnused(isWanted: (id: string) => boolean): Promise<void> {
+    for (const id of this.heldIds(false)) if (!isWanted(id)) await this.release(id);
+  }
+
+  /** Tries each due photo once. Whatever fails stays for the next call. */
+  sendDue(): Promise<void> {
+    return this.rounds.take(async () => {
+      for (const id of this.heldIds(true)) {
+        if (this.stopped || this.refused.has(id)) continue;
+        try {
+          await this.upload(id, await this.shelf.uploadPart(id));
+          await this.release(id);
+        } catch (error) {
+          if (error instanceof RequestFailure && FINAL_REFUSALS.includes(error.code)) this.refused.add(id);
+        }
+      }
+    });
+  }
+
+  stop(): void {
+    this.stopped = true;
+  }
+
+  async wipe(): Promise<void> {
+    for (const id of [...this.held.keys()]) await this.release(id);
+  }
+
+  private heldIds(due: boolean): string[] {
+    return [...this.held].flatMap(([id, isDue]) => (isDue === due ? [id] : []));
+  }
+
+  private async release(id: string): Promise<void> {
+    if (!this.held.delete(id)) return;
+    await this.shelf.remove(id);
+    await this.store.remove([DUE_PREFIX + id]);
+  }
+}

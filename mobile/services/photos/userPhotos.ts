@@ -1,0 +1,91 @@
+import type { SignedIn } from '@butcher/domain';
+import { randomUUID } from 'expo-crypto';
+import { useBooksStore } from '@/stores/booksStore';
+import { useDraftStore } from '@/stores/draftStore';
+import { useSessionStore } from '@/stores/sessionStore';
+import { request, type Connection } from '../core/http';
+import { photoShelf } from '../device/photoShelf';
+import { shrinkPicture } from '../device/pictures';
+import type { KeyValueStore } from '../sync/surroundings';
+import { PhotoUploads } from './photoUploads';
+
+/** Longer than other requests: this is a few hundred kilobytes over a bad connection. */
+const UPLOAD_TIMEOUT_MS = 90_000;
+
+let current: PhotoUploads | null = null;
+
+function postFile(id: string, file: Blob, connection: Connection): Promise<unknown> {
+  const data = new FormData();
+  data.append('id', id);
+  data.append('file', file);
+  // Without the header, axios on Android labels the body as a URL-encoded form.
+  const headers = { 'Content-Type': 'multipart/form-data' };
+  return request({ method: 'POST', url: '/files', data, headers, timeout: UPLOAD_TIMEOUT_MS }, connection);
+}
+
+function isQueued(id: string): boolean {
+  const queue = useBooksStore.getState().books?.queue ?? [];
+  return queue.some(({ command: { payload } }) => 'photoFileId' in payload && payload.photoFileId === id);
+}
+
+export interface RunningPhotos {
+  stop(): void;
+  /** Call it when the engine ends: the photos go if it has emptied the user's store. */
+  followWipe(): Promise<void>;
+}
+
+/** Sends a user's photos after each good sync, beside the loop and never inside it. Start it before the engine. */
+export async function keepPhotos(
+  store: KeyValueStore,
+  { businessId, userId }: SignedIn,
+  connection: Connection,
+): Promise<RunningPhotos> {
+  const uploads = await PhotoUploads.open(photoShelf(`${businessId}-${userId}`), store, (id, file) =>
+    postFile(id, file, connection),
+  );
+  current = uploads;
+
+  const unsubscribe = useBooksStore.subscribe(({ books }, { books: before }) => {
+    if (!books) return;
+    const work = [uploads.markDue(isQueued)];
+    if (!before) work.push(uploads.dropUnused((id) => JSON.stringify(useDraftStore.getState()).includes(id)));
+    else if (books.syncedAt !== before.syncedAt) work.push(uploads.sendDue());
+    // A failing disk is reported by the save that it stops.
+    void Promise.allSettled(work);
+  });
+
+  return {
+    stop() {
+      unsubscribe();
+      uploads.stop();
+      if (current === uploads) current = null;
+    },
+    async followWipe() {
+      if ((await store.keys()).length === 0) await uploads.wipe();
+    },
+  };
+}
+
+/** Shrinks a picture and holds it on this phone. Resolves to the file id for a command's `photoFileId`. */
+export async function holdPhoto(uri: string): Promise<string> {
+  const id = randomUUID();
+  const picture = await shrinkPicture(uri);
+  if (!current) throw new Error('Nobody is signed in');
+  await current.hold(id, picture);
+  return id;
+}
+
+export interface PhotoSource {
+  uri: string;
+  headers?: Record<string, string>;
+}
+
+export async function photoSource(id: string): Promise<PhotoSource> {
+  const heldUri = await current?.heldUri(id);
+  if (heldUri) return { uri: heldUri };
+  const { serverUrl, session } = useSessionStore.getState();
+  return {
+    uri: `${serverUrl}/files/${encodeURIComponent(id)}`,
+    headers: { Authorization: `Bearer ${session?.token}` },
+  };
+}
