@@ -1,4 +1,5 @@
 export * from './models';
+export * from './accounts/balances';
 export * from './books/collections';
 export * from './books/commands';
 export * from './books/decide';

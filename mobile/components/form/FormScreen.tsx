@@ -2,7 +2,7 @@ import { useNavigation, usePreventRemove, type NavigationAction } from '@react-n
 import { useState, type ReactElement } from 'react';
 import type { FormProgress } from '@/hooks/core/useSavingForm';
 import { t } from '@/locales';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { goBack, Screen, type ScreenProps } from '../layout/Screen';
 import { announce } from '../ui/Notice';
 import { FormActions } from './FormActions';
@@ -29,16 +29,7 @@ export function FormScreen({
   return (
     <Screen {...screen} footer={<FormActions form={form} saveLabel={saveLabel} onCancel={goBack} />}>
       {children}
-      {leaving && (
-        <ConfirmDialog
-          danger
-          message={t('common.discardQuestion')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={async () => navigation.dispatch(leaving)}
-          onClose={() => setLeaving(null)}
-        />
-      )}
+      {leaving && <DiscardDialog onDiscard={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />}
     </Screen>
   );
 }

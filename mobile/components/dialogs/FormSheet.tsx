@@ -1,0 +1,35 @@
+import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import type { FormProgress } from '@/hooks/core/useSavingForm';
+import { FormActions } from '../form/FormActions';
+import { DiscardDialog } from './DiscardDialog';
+import { Popup } from './Popup';
+
+// Loaded on demand, to keep the animation library out of start-up. A browser that has lost its connection by then
+// cannot fetch it, and gets the same form in a dialog.
+const SheetFrame = lazy(() => import('./SheetFrame').catch(() => ({ default: Popup })));
+
+interface FormSheetProps {
+  form: FormProgress;
+  title: string;
+  onClose(): void;
+  children: ReactNode;
+}
+
+/** A short form in a bottom sheet. It asks before typed text is lost. */
+export function FormSheet({ form, title, onClose, children }: FormSheetProps): ReactElement {
+  const [asking, setAsking] = useState(false);
+  const leave = form.isDirty ? () => setAsking(true) : onClose;
+  return (
+    <Suspense>
+      <SheetFrame
+        title={title}
+        keepOpen={form.isDirty}
+        onClose={leave}
+        footer={<FormActions form={form} onCancel={leave} />}
+      >
+        {children}
+        {asking && <DiscardDialog onDiscard={onClose} onClose={() => setAsking(false)} />}
+      </SheetFrame>
+    </Suspense>
+  );
+}

@@ -1,0 +1,63 @@
+import { balanceAfterPaying, fields, PAYMENT_METHODS, type Party, type PaymentMethod } from '@butcher/domain';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { typedNumber } from '@/utils/formFields';
+import { useNewId } from '../core/useSave';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useOpenShift, useShop, useToday } from '../core/useShop';
+import type { PartyKind } from './usePartyForm';
+
+export const NO_DRAWER = 'none';
+type TypedPayment = { amountMinor: string; date: string; method: PaymentMethod; drawer: string };
+
+interface PaymentForm {
+  form: SavingForm<TypedPayment>;
+  /** Null until an amount can be read. */
+  balanceAfterMinor: number | null;
+  choosesDrawer: boolean;
+  needsShift: boolean;
+}
+
+/** A payment to a supplier, or a customer's repayment. */
+export function usePaymentForm(kind: PartyKind, party: Party, onSaved: () => void): PaymentForm {
+  const { formats, isOwner } = useShop();
+  const id = useNewId();
+  const today = useToday();
+  const ownShift = useOpenShift();
+  const amount = typedNumber(formats.decimals, fields.positiveMoney);
+
+  const form = useSavingForm({
+    schema: z.object({
+      amountMinor: amount,
+      date: fields.day.refine((day) => day <= today, t('parties.futureDate')),
+      method: z.enum(PAYMENT_METHODS),
+      drawer: z.string(),
+    }),
+    defaults: {
+      amountMinor: '',
+      date: today,
+      method: 'cash' as PaymentMethod,
+      drawer: (kind === 'customer' && ownShift?.id) || NO_DRAWER,
+    },
+    save({ amountMinor, date, method, drawer }) {
+      const chosenShiftId = method === 'cash' && drawer !== NO_DRAWER ? drawer : null;
+      const payment = { id, amountMinor, method, shiftId: isOwner ? chosenShiftId : ownShift?.id };
+      return kind === 'supplier'
+        ? saveCommand('supplier.pay', { ...payment, supplierId: party.id, date })
+        : saveCommand('customer.repay', { ...payment, customerId: party.id });
+    },
+    onSaved,
+  });
+
+  const [typedAmount, method] = useWatch({ control: form.control, name: ['amountMinor', 'method'] });
+  const paidMinor = amount.safeParse(typedAmount).data;
+  return {
+    form,
+    // While saving, the balance already holds this payment.
+    balanceAfterMinor: paidMinor && !form.busy ? balanceAfterPaying(party, paidMinor) : null,
+    choosesDrawer: isOwner && method === 'cash',
+    needsShift: !isOwner && !ownShift,
+  };
+}
