@@ -1,6 +1,6 @@
 import type { Refusal } from '../books/refusal';
 import type { AnimalType, Settings } from '../models';
-import { sumBy } from '../money/arithmetic';
+import { comparePct, sumBy } from '../money/arithmetic';
 
 export interface BatchWeights {
   liveWeightG: number;
@@ -31,4 +31,11 @@ export function weightFaults(batch: BatchWeights): Refusal[] {
 
 export function minYieldPctFor(settings: Settings, animalType: AnimalType): number {
   return settings.minYieldPctByAnimal[animalType] ?? settings.minYieldPct;
+}
+
+export function isLowYield(
+  batch: Omit<BatchWeights, 'cuts'> & { animalType: AnimalType },
+  settings: Settings,
+): boolean {
+  return comparePct(batch.carcassWeightG, batch.liveWeightG, minYieldPctFor(settings, batch.animalType)) < 0;
 }

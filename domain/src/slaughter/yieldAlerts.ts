@@ -2,7 +2,7 @@ import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import type { SlaughterBatch } from '../models';
 import { comparePct, percentOf } from '../money/arithmetic';
-import { minYieldPctFor, yieldedWeights } from './weights';
+import { isLowYield, minYieldPctFor, yieldedWeights } from './weights';
 
 const SEVERE_SHORTFALL_POINTS = 10;
 
@@ -11,7 +11,7 @@ export function checkYields(draft: Draft, batch: SlaughterBatch): void {
   const subject: AlertSubject = { branchId: batch.branchId, refType: 'batch', refId: batch.id };
 
   const limitPct = minYieldPctFor(draft.settings, animalType);
-  if (comparePct(carcassWeightG, liveWeightG, limitPct) < 0) {
+  if (isLowYield(batch, draft.settings)) {
     const severe = comparePct(carcassWeightG, liveWeightG, limitPct - SEVERE_SHORTFALL_POINTS) <= 0;
     const yieldPct = percentOf(carcassWeightG, liveWeightG);
     raiseAlert(draft, 'lowYield', subject, severe ? 'high' : 'low', { animalType, yieldPct, limitPct });
