@@ -27,13 +27,15 @@ function useOpenDrawers(): Choice<string>[] {
 interface PaymentSheetProps {
   kind: PartyKind;
   party: Party;
+  /** The open shift whose drawer is chosen to begin with. */
+  shiftId?: string;
   onClose(): void;
 }
 
-export function PaymentSheet({ kind, party, onClose }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProps): ReactElement {
   const { formats } = useShop();
   const drawers = useOpenDrawers();
-  const { form, balanceAfterMinor, choosesDrawer, needsShift } = usePaymentForm(kind, party, () => {
+  const { form, balanceAfterMinor, choosesDrawer, needsShift } = usePaymentForm(kind, party, shiftId, () => {
     announce(t('common.saved'));
     onClose();
   });

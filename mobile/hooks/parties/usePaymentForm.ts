@@ -21,7 +21,12 @@ interface PaymentForm {
 }
 
 /** A payment to a supplier, or a customer's repayment. */
-export function usePaymentForm(kind: PartyKind, party: Party, onSaved: () => void): PaymentForm {
+export function usePaymentForm(
+  kind: PartyKind,
+  party: Party,
+  shiftId: string | undefined,
+  onSaved: () => void,
+): PaymentForm {
   const { formats, isOwner } = useShop();
   const id = useNewId();
   const today = useToday();
@@ -39,7 +44,7 @@ export function usePaymentForm(kind: PartyKind, party: Party, onSaved: () => voi
       amountMinor: '',
       date: today,
       method: 'cash' as PaymentMethod,
-      drawer: (kind === 'customer' && ownShift?.id) || NO_DRAWER,
+      drawer: shiftId || (kind === 'customer' && ownShift?.id) || NO_DRAWER,
     },
     save({ amountMinor, date, method, drawer }) {
       const chosenShiftId = method === 'cash' && drawer !== NO_DRAWER ? drawer : null;
