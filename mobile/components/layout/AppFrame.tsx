@@ -2,7 +2,6 @@ import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
@@ -24,15 +23,13 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   return (
     <StageContext value={stage}>
       <QueryClientProvider client={historyCache}>
-        <GestureHandlerRootView style={styles.root}>
-          <View style={styles.root} {...DIRECTION}>
-            <PaperProvider theme={paperTheme}>{children}</PaperProvider>
-            <View style={styles.toasts}>
-              <Toast config={TOASTS} topOffset={top + space.xs} swipeable={false} />
-            </View>
+        <View style={styles.root} {...DIRECTION}>
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <View style={styles.toasts}>
+            <Toast config={TOASTS} topOffset={top + space.xs} swipeable={false} />
           </View>
-          <StatusBar style="dark" />
-        </GestureHandlerRootView>
+        </View>
+        <StatusBar style="dark" />
       </QueryClientProvider>
     </StageContext>
   );
