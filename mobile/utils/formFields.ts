@@ -39,6 +39,11 @@ export function typedQty(unit: Unit, rule: z.ZodNumber = fields.qty): z.ZodType<
   return typedNumber(QTY_DECIMALS[unit], rule);
 }
 
+/** Up to 100, with two decimals. */
+export function typedPercent(): z.ZodType<number, string> {
+  return typedNumber(2, z.int().min(0).max(10_000)).transform((hundredths) => hundredths / 100);
+}
+
 /** A field that may be left blank, which reads as null. */
 export function blankOr<Value>(schema: z.ZodType<Value, string>): z.ZodType<Value | null, string> {
   return z

@@ -16,6 +16,12 @@ function grouped(text: string): string {
   return shown.startsWith('-') ? leftToRight(shown.replace('-', '−')) : shown;
 }
 
+/** A change, with its plus as well as its minus. */
+export function signed(change: number, format: (value: number) => string): string {
+  const text = format(change);
+  return change > 0 ? text.replace(/[\d,.]+/, (digits) => leftToRight(`+${digits}`)) : text;
+}
+
 /** A quantity as it would be typed: kilograms or pieces, without trailing zeros. */
 export function qtyText(qty: number, unit: Unit): string {
   return decimalText(qty, QTY_DECIMALS[unit])

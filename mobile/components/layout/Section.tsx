@@ -11,7 +11,7 @@ export function Section({
 }: {
   title?: string;
   card?: boolean;
-  children: ReactNode;
+  children?: ReactNode;
 }): ReactElement {
   return (
     <View style={[styles.section, card && styles.card]}>

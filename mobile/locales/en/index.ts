@@ -1,15 +1,19 @@
 import * as common from './common';
 import * as failures from './failures';
+import * as inventory from './inventory';
 import * as parties from './parties';
 import * as photos from './photos';
+import * as settings from './settings';
 import * as shell from './shell';
 import * as shifts from './shifts';
 
 export const en = {
   ...common,
   ...failures,
+  ...inventory,
   ...parties,
   ...photos,
+  ...settings,
   ...shell,
   ...shifts,
 };

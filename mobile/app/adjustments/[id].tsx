@@ -1,0 +1,53 @@
+import { router, useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Fact } from '@/components/data/Fact';
+import { Headline } from '@/components/data/Headline';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { StoredPhoto } from '@/components/photos/StoredPhoto';
+import { AppText } from '@/components/ui/AppText';
+import { usePendingIds, useRow } from '@/hooks/core/useBooks';
+import { useRecord } from '@/hooks/core/useHistory';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { signed } from '@/utils/format';
+
+export default function AdjustmentPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { formats, branch: activeBranch } = useShop();
+  const personName = usePersonName();
+  const found = useRecord('adjustments', id);
+  const adjustment = found.record;
+  const product = useRow('products', adjustment?.productId);
+  const branch = useRow('branches', adjustment?.branchId);
+  const toBranch = useRow('branches', adjustment?.toBranchId);
+  const pending = usePendingIds().has(id);
+  if (!adjustment) return <Screen title={t('menu.inventory')} source={found} />;
+
+  const { kind, qty, productId, photoFileId } = adjustment;
+  const inUnits = (amount: number): string => formats.qty(amount, product?.unit ?? 'kg');
+  return (
+    <Screen title={t(`inventory.${kind}.name`)}>
+      <Headline
+        label={kind === 'count' ? t('inventory.difference') : undefined}
+        value={kind === 'count' ? signed(qty, inUnits) : inUnits(qty)}
+        pills={[pending && { label: t('common.pending'), tone: 'warning' }]}
+      />
+      <Section card>
+        <Fact
+          label={t('inventory.product')}
+          value={product?.name}
+          onPress={branch?.id === activeBranch.id ? () => router.push(`/inventory/${productId}`) : undefined}
+        />
+        <Fact label={t('common.branch')} value={branch?.name} />
+        <Fact label={t('inventory.toBranch')} value={toBranch?.name} />
+        <Fact label={t('common.date')} value={formats.dateTime(adjustment.createdAt)} />
+        <Fact label={t('inventory.recordedBy')} value={personName(adjustment.createdBy)} />
+      </Section>
+      <Section title={t('common.reason')}>
+        <AppText>{adjustment.reason}</AppText>
+      </Section>
+      {photoFileId && <StoredPhoto fileId={photoFileId} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,83 @@
+import { useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ActionButton } from '@/components/buttons/ActionButton';
+import { byId, CardList } from '@/components/data/CardList';
+import { Fact } from '@/components/data/Fact';
+import { Headline } from '@/components/data/Headline';
+import { AdjustmentSheet } from '@/components/inventory/AdjustmentSheet';
+import { MovementCard } from '@/components/inventory/MovementCard';
+import { stockPill } from '@/components/inventory/stockPill';
+import { MissingRecord } from '@/components/layout/MissingRecord';
+import { Row } from '@/components/layout/Row';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { useShop } from '@/hooks/core/useShop';
+import { useOtherBranches, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
+import { useMovements } from '@/hooks/inventory/useMovements';
+import { useStockedProducts, type StockedProduct } from '@/hooks/products/useProducts';
+import { t } from '@/locales';
+
+function useAdjustmentKinds(): AdjustmentKind[] {
+  const { isOwner } = useShop();
+  const hasOtherBranch = useOtherBranches().length > 0;
+  if (!isOwner) return ['waste'];
+  return hasOtherBranch ? ['waste', 'count', 'transfer'] : ['waste', 'count'];
+}
+
+function ProductStock({ stocked }: { stocked: StockedProduct }): ReactElement {
+  const { branch, formats, isOwner } = useShop();
+  const { product, level, qty } = stocked;
+  const { unit } = product;
+  const movements = useMovements(stocked);
+  const kinds = useAdjustmentKinds();
+  const [adjusting, setAdjusting] = useState<AdjustmentKind | null>(null);
+  const costed = isOwner ? level : undefined;
+
+  return (
+    <Screen fixed title={product.name}>
+      <CardList
+        items={movements}
+        keyOf={byId}
+        header={
+          <>
+            <Headline
+              label={branch.name}
+              value={formats.qty(qty, unit)}
+              tone={qty < 0 ? 'danger' : 'brand'}
+              pills={[stockPill(stocked)]}
+            />
+            <Section card>
+              <Fact label={t('inventory.avgCost')} value={costed && formats.price(costed.avgCostMinor, unit)} />
+              <Fact label={t('inventory.value')} value={costed && formats.money(costed.valueMinor)} />
+              <Fact label={t('products.lowStock')} value={formats.qty(product.lowStockQty, unit)} />
+            </Section>
+            <Row>
+              {kinds.map((kind) => (
+                <ActionButton
+                  key={kind}
+                  kind="secondary"
+                  grow={1}
+                  label={t(`inventory.${kind}.action`)}
+                  onPress={() => setAdjusting(kind)}
+                />
+              ))}
+            </Row>
+            <Section title={t(isOwner ? 'inventory.movements' : 'parties.ownEntries')} />
+          </>
+        }
+        renderCard={(movement) => <MovementCard movement={movement} unit={unit} />}
+        empty={{
+          icon: 'swap-vertical',
+          message: t(isOwner ? 'inventory.noMovements' : 'inventory.noOwnMovements'),
+        }}
+      />
+      {adjusting && <AdjustmentSheet kind={adjusting} stocked={stocked} onClose={() => setAdjusting(null)} />}
+    </Screen>
+  );
+}
+
+export default function StockPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const stocked = useStockedProducts().find(({ product }) => product.id === id);
+  return stocked ? <ProductStock stocked={stocked} /> : <MissingRecord />;
+}

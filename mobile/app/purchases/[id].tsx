@@ -1,0 +1,81 @@
+import { perUnit, type CostedQty } from '@butcher/domain';
+import { router, useLocalSearchParams } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { ActionButton } from '@/components/buttons/ActionButton';
+import { Fact } from '@/components/data/Fact';
+import { Headline } from '@/components/data/Headline';
+import { RecordCard } from '@/components/data/RecordCard';
+import { ReverseDialog } from '@/components/dialogs/ReverseDialog';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { usePendingIds, useRow } from '@/hooks/core/useBooks';
+import { useRecord } from '@/hooks/core/useHistory';
+import { useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+
+function BoughtLine({ productId, qty, costMinor }: CostedQty): ReactElement {
+  const { formats } = useShop();
+  const { name = '', unit = 'kg' } = useRow('products', productId) ?? {};
+  return (
+    <RecordCard
+      title={name}
+      figure={formats.amount(costMinor)}
+      facts={[
+        { icon: 'scale', text: formats.qty(qty, unit) },
+        { icon: 'tag-outline', text: formats.price(perUnit(costMinor, qty, unit), unit) },
+      ]}
+    />
+  );
+}
+
+export default function PurchasePage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { formats } = useShop();
+  const found = useRecord('purchases', id);
+  const purchase = found.record;
+  const supplier = useRow('suppliers', purchase?.supplierId);
+  const branch = useRow('branches', purchase?.branchId);
+  const pending = usePendingIds().has(id);
+  const [reversing, setReversing] = useState(false);
+  if (!purchase) return <Screen title={t('purchases.one')} source={found} />;
+
+  const { voidReason } = purchase;
+  return (
+    <Screen title={t(supplier ? 'purchases.one' : 'purchases.opening')}>
+      <Headline
+        value={formats.money(purchase.totalMinor)}
+        tone={voidReason ? 'neutral' : 'brand'}
+        pills={[
+          pending && { label: t('common.pending'), tone: 'warning' },
+          !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
+        ]}
+      />
+      <Section card>
+        <Fact
+          label={t('purchases.supplier')}
+          value={supplier?.name}
+          onPress={() => router.push(`/suppliers/${supplier?.id}`)}
+        />
+        <Fact label={t('common.branch')} value={branch?.name} />
+        <Fact label={t('common.date')} value={formats.dateTime(purchase.createdAt)} />
+        <Fact label={t('reversal.reason')} value={voidReason} />
+      </Section>
+      <Section title={t('purchases.goods')}>
+        {purchase.lines.map((line, index) => (
+          <BoughtLine key={index} {...line} />
+        ))}
+      </Section>
+      {!voidReason && (
+        <ActionButton kind="danger" icon="undo" label={t('reversal.reverse')} onPress={() => setReversing(true)} />
+      )}
+      {reversing && (
+        <ReverseDialog
+          refId={id}
+          lookedUp={found.lookedUp}
+          subject={t('purchases.reverseHint')}
+          onClose={() => setReversing(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,45 @@
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { byId, CardList } from '@/components/data/CardList';
+import { RecordCard } from '@/components/data/RecordCard';
+import { Screen } from '@/components/layout/Screen';
+import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
+import { useHistory } from '@/hooks/core/useHistory';
+import { useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+
+export default function PurchaseList(): ReactElement {
+  const { branch, formats } = useShop();
+  const suppliers = useTable('suppliers');
+  const products = useTable('products');
+  const pendingIds = usePendingIds();
+  const local = useRows('purchases').filter((purchase) => purchase.branchId === branch.id);
+  const purchases = useHistory('/purchases', { branchId: branch.id }, local);
+
+  return (
+    <Screen fixed title={t('purchases.title')}>
+      <CardList
+        items={purchases}
+        keyOf={byId}
+        renderCard={({ id, supplierId, lines, totalMinor, createdAt, voidReason }) => (
+          <RecordCard
+            title={suppliers.rows.get(supplierId ?? '')?.name ?? t('purchases.opening')}
+            figure={formats.amount(totalMinor)}
+            figureTone={voidReason ? 'neutral' : 'brand'}
+            facts={[
+              { icon: 'calendar', text: formats.dateTime(createdAt) },
+              { icon: 'tag-outline', text: lines.map((line) => products.rows.get(line.productId)?.name).join(' · ') },
+            ]}
+            pills={[
+              pendingIds.has(id) && { label: t('common.pending'), tone: 'warning' },
+              !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
+            ]}
+            onPress={() => router.push(`/purchases/${id}`)}
+          />
+        )}
+        empty={{ icon: 'basket-outline', message: t('purchases.empty') }}
+        add={{ label: t('purchases.add'), onPress: () => router.push('/purchases/create') }}
+      />
+    </Screen>
+  );
+}

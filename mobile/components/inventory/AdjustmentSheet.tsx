@@ -1,0 +1,60 @@
+import type { ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import { useAdjustmentForm, useOtherBranches, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
+import type { StockedProduct } from '@/hooks/products/useProducts';
+import { t } from '@/locales';
+import { isolate } from '@/utils/format';
+import { FormSheet } from '../dialogs/FormSheet';
+import { ChoiceField, NumberField, TextField } from '../form/fields';
+import { PhotoField } from '../photos/PhotoField';
+import { AppText } from '../ui/AppText';
+import { announce } from '../ui/Notice';
+
+interface AdjustmentSheetProps {
+  kind: AdjustmentKind;
+  stocked: StockedProduct;
+  onClose(): void;
+}
+
+export function AdjustmentSheet({ kind, stocked: { product, qty }, onClose }: AdjustmentSheetProps): ReactElement {
+  const { formats } = useShop();
+  const branches = useOtherBranches();
+  const form = useAdjustmentForm(kind, product, () => {
+    announce(t('common.saved'));
+    onClose();
+  });
+  const { control } = form;
+
+  return (
+    <FormSheet form={form} title={t(`inventory.${kind}.title`)} onClose={onClose}>
+      <AppText tone="neutral">
+        {t('inventory.inBooks', { name: isolate(product.name), qty: formats.qty(qty, product.unit) })}
+      </AppText>
+      {kind === 'transfer' && (
+        <ChoiceField
+          required
+          control={control}
+          name="toBranchId"
+          label={t('inventory.toBranch')}
+          choices={branches.map(({ id, name }) => ({ value: id, label: name }))}
+        />
+      )}
+      <NumberField
+        required
+        control={control}
+        name="qty"
+        label={t(kind === 'count' ? 'inventory.counted' : 'inventory.qty')}
+        hint={kind === 'count' ? t('inventory.countHint') : undefined}
+        suffix={t(`units.short.${product.unit}`)}
+      />
+      <TextField
+        required
+        control={control}
+        name="reason"
+        label={t('common.reason')}
+        placeholder={t(`inventory.${kind}.example`)}
+      />
+      {kind === 'waste' && <PhotoField control={control} name="photoFileId" label={t('inventory.photo')} />}
+    </FormSheet>
+  );
+}

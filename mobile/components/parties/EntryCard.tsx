@@ -1,0 +1,54 @@
+import type { Write } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import type { PartyEntry } from '@/hooks/parties/useParties';
+import { t } from '@/locales';
+import { signed } from '@/utils/format';
+import { RecordCard } from '../data/RecordCard';
+import { ReverseDialog } from '../dialogs/ReverseDialog';
+
+function asWrite(row: PartyEntry): Write {
+  return 'supplierId' in row ? { collection: 'supplierEntries', row } : { collection: 'customerEntries', row };
+}
+
+/** One line of an account. It opens the record behind it; a payment has none, and offers the owner its reversal. */
+export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: boolean }): ReactElement {
+  const { formats, isOwner } = useShop();
+  const [reversing, setReversing] = useState(false);
+  const { id, kind, method, refId, voidReason } = entry;
+  const title = t(`parties.kinds.${kind}`);
+  const day = formats.day(entry.date);
+  const reversible = isOwner && !voidReason && (kind === 'payment' || kind === 'repayment');
+  // A cashier's refund may be of a colleague's sale, which is not theirs to open.
+  const linked = kind === 'purchase' || kind === 'credit' || (kind === 'refund' && isOwner);
+  const open = linked ? () => router.push(`/records/${refId}`) : undefined;
+
+  return (
+    <>
+      <RecordCard
+        title={title}
+        figure={signed(entry.changeMinor, formats.amount)}
+        figureTone={voidReason ? 'neutral' : entry.changeMinor < 0 ? 'success' : 'brand'}
+        facts={[
+          { icon: 'calendar', text: day },
+          method && { icon: 'wallet-outline', text: t(`common.methods.${method}`) },
+          !!voidReason && { icon: 'undo', text: voidReason },
+        ]}
+        pills={[
+          pending && { label: t('common.pending'), tone: 'warning' },
+          !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
+        ]}
+        onPress={reversible ? () => setReversing(true) : open}
+      />
+      {reversing && (
+        <ReverseDialog
+          refId={id}
+          lookedUp={[asWrite(entry)]}
+          subject={`${title} · ${formats.money(entry.amountMinor)} · ${day}`}
+          onClose={() => setReversing(false)}
+        />
+      )}
+    </>
+  );
+}

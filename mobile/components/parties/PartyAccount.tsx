@@ -1,0 +1,72 @@
+import type { Party } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { usePendingIds } from '@/hooks/core/useBooks';
+import { useShop } from '@/hooks/core/useShop';
+import { usePartyEntries } from '@/hooks/parties/useParties';
+import type { PartyKind } from '@/hooks/parties/usePartyForm';
+import { t } from '@/locales';
+import { leftToRight } from '@/utils/format';
+import { ActionButton, type Action } from '../buttons/ActionButton';
+import { byId, CardList } from '../data/CardList';
+import { Fact } from '../data/Fact';
+import { Headline } from '../data/Headline';
+import { Screen } from '../layout/Screen';
+import { Section } from '../layout/Section';
+import { AppText } from '../ui/AppText';
+import { balanceWords } from './balanceWords';
+import { EntryCard } from './EntryCard';
+import { PaymentSheet } from './PaymentSheet';
+
+export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party }): ReactElement {
+  const { formats, isOwner } = useShop();
+  const { id, name, phone } = party;
+  const entries = usePartyEntries(kind, id);
+  const pendingIds = usePendingIds();
+  const [paying, setPaying] = useState(false);
+  const { label, tone, amountMinor } = balanceWords(kind, party.balanceMinor, formats);
+  const edit: Required<Action> = {
+    icon: 'pencil',
+    label: t('common.edit'),
+    onPress: () => router.push(`/${kind}s/edit/${id}`),
+  };
+
+  return (
+    <Screen fixed title={name} actions={isOwner ? [edit] : []}>
+      <CardList
+        items={entries}
+        keyOf={byId}
+        header={
+          <>
+            <Headline value={formats.money(amountMinor)} pills={[{ label, tone }]} />
+            <Fact label={t('parties.phone')} value={phone && leftToRight(phone)} />
+            <ActionButton icon="cash" label={t(`parties.${kind}.pay`)} onPress={() => setPaying(true)} />
+            {kind === 'supplier' && (
+              <ActionButton
+                kind="secondary"
+                icon="basket-plus-outline"
+                label={t('purchases.add')}
+                onPress={() => router.push(`/purchases/create?supplierId=${id}`)}
+              />
+            )}
+            <Section title={t(isOwner ? 'parties.entries' : 'parties.ownEntries')}>
+              {isOwner && entries.rows.length > 0 && (
+                <AppText size="caption" tone="neutral">
+                  {t('parties.entriesHint')}
+                </AppText>
+              )}
+            </Section>
+          </>
+        }
+        renderCard={(entry) => (
+          <EntryCard
+            entry={entry}
+            pending={pendingIds.has(entry.id) || (entry.refId !== null && pendingIds.has(entry.refId))}
+          />
+        )}
+        empty={{ icon: 'book-open-outline', message: t(`parties.${kind}.noEntries`) }}
+      />
+      {paying && <PaymentSheet kind={kind} party={party} onClose={() => setPaying(false)} />}
+    </Screen>
+  );
+}

@@ -1,0 +1,31 @@
+import type { Party } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import { usePartyForm, type PartyKind } from '@/hooks/parties/usePartyForm';
+import { t } from '@/locales';
+import { CheckField, NumberField } from '../form/fields';
+import { FormScreen, leaveSaved } from '../form/FormScreen';
+import { ContactFields } from './NewPartyDialog';
+
+export function PartyForm({ kind, party }: { kind: PartyKind; party?: Party }): ReactElement {
+  const { isOwner, formats } = useShop();
+  const form = usePartyForm(kind, party ?? {}, leaveSaved);
+  const { control } = form;
+  return (
+    <FormScreen form={form} title={t(`parties.${kind}.${party ? 'edit' : 'add'}`)}>
+      <ContactFields control={control} />
+      {isOwner && !party && (
+        <>
+          <NumberField
+            control={control}
+            name="openingBalanceMinor"
+            label={t('parties.opening')}
+            hint={t(`parties.${kind}.openingHint`)}
+            suffix={formats.currency}
+          />
+          <CheckField control={control} name="opensInAdvance" label={t(`parties.${kind}.opensInAdvance`)} />
+        </>
+      )}
+    </FormScreen>
+  );
+}

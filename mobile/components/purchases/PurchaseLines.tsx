@@ -1,0 +1,95 @@
+import { useState, type ReactElement } from 'react';
+import { useFieldArray, useFormState, type Control } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+import { useShop } from '@/hooks/core/useShop';
+import { useProducts } from '@/hooks/products/useProducts';
+import type { TypedPurchase } from '@/hooks/purchases/usePurchaseForm';
+import { t } from '@/locales';
+import { useBooksStore } from '@/stores/booksStore';
+import { color } from '@/styles/tokens';
+import { ActionButton, IconAction } from '../buttons/ActionButton';
+import { PickDialog } from '../dialogs/PickDialog';
+import { NumberField } from '../form/fields';
+import { Labelled } from '../form/Labelled';
+import { Row } from '../layout/Row';
+import { Section } from '../layout/Section';
+import { NewProductDialog } from '../products/ProductForm';
+import { AppText } from '../ui/AppText';
+
+interface PurchaseLinesProps {
+  control: Control<TypedPurchase>;
+  unitCostsMinor: (number | undefined)[];
+}
+
+export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): ReactElement {
+  const { formats } = useShop();
+  const products = useProducts();
+  const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
+  const fault = useFormState({ control, name: 'lines' }).errors.lines;
+  const [picking, setPicking] = useState(false);
+  const [newName, setNewName] = useState<string | null>(null);
+  const unlisted = products.filter(({ id, archived }) => !archived && !lines.some((line) => line.productId === id));
+
+  function addLine(productId: string): void {
+    // From the store, since a product added in place is newer than this render.
+    const product = useBooksStore.getState().books?.tables.products.rows.get(productId);
+    if (product) append({ productId, unit: product.unit, qty: '', costMinor: '' }, { shouldFocus: false });
+  }
+
+  return (
+    <Labelled required label={t('purchases.goods')} error={fault?.message ?? fault?.root?.message}>
+      <Section>
+        {lines.map(({ id, productId, unit }, index) => {
+          const name = products.find((product) => product.id === productId)?.name;
+          const unitCostMinor = unitCostsMinor[index];
+          return (
+            <Section card key={id}>
+              <Row>
+                <AppText bold style={styles.name}>
+                  {name}
+                </AppText>
+                <IconAction
+                  icon="close"
+                  tint={color.secondary}
+                  label={t('purchases.removeLine', { name })}
+                  onPress={() => remove(index)}
+                />
+              </Row>
+              <Row>
+                <NumberField
+                  grow
+                  control={control}
+                  name={`lines.${index}.qty`}
+                  label={t('inventory.qty')}
+                  suffix={t(`units.short.${unit}`)}
+                />
+                <NumberField
+                  grow
+                  control={control}
+                  name={`lines.${index}.costMinor`}
+                  label={t('purchases.cost')}
+                  suffix={formats.currency}
+                  hint={unitCostMinor === undefined ? undefined : formats.price(unitCostMinor, unit)}
+                />
+              </Row>
+            </Section>
+          );
+        })}
+        <ActionButton kind="secondary" icon="plus" label={t('purchases.addLine')} onPress={() => setPicking(true)} />
+      </Section>
+      {picking && (
+        <PickDialog
+          title={t('purchases.addLine')}
+          options={unlisted.map(({ id, name }) => ({ value: id, label: name }))}
+          emptyMessage={t('purchases.noProducts')}
+          onPick={addLine}
+          onAdd={setNewName}
+          onClose={() => setPicking(false)}
+        />
+      )}
+      {newName !== null && <NewProductDialog name={newName} onAdded={addLine} onClose={() => setNewName(null)} />}
+    </Labelled>
+  );
+}
+
+const styles = StyleSheet.create({ name: { flex: 1 } });

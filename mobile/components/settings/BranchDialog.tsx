@@ -1,0 +1,27 @@
+import type { Branch } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { useBranchForm } from '@/hooks/settings/useBranchForm';
+import { t } from '@/locales';
+import { FormDialog } from '../dialogs/FormDialog';
+import { CheckField, TextField } from '../form/fields';
+import { Notice } from '../ui/Notice';
+
+export function BranchDialog({ branch, onClose }: { branch?: Branch; onClose(): void }): ReactElement {
+  const { form, keptOpenBy } = useBranchForm(branch, onClose);
+  return (
+    <FormDialog form={form} title={t(branch ? 'branches.edit' : 'branches.add')} onClose={onClose}>
+      <TextField control={form.control} name="name" label={t('common.name')} required autoFocus={!branch} />
+      {branch &&
+        (keptOpenBy ? (
+          <Notice tone="info" message={t(`branches.${keptOpenBy}`)} />
+        ) : (
+          <CheckField
+            control={form.control}
+            name="archived"
+            label={t('common.archived')}
+            hint={t('branches.archiveHint')}
+          />
+        ))}
+    </FormDialog>
+  );
+}

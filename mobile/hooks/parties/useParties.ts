@@ -1,0 +1,25 @@
+import type { CustomerEntry, Party, SupplierEntry } from '@butcher/domain';
+import { useMemo } from 'react';
+import { useRows } from '../core/useBooks';
+import { useHistory, type PagedRows } from '../core/useHistory';
+import type { PartyKind } from './usePartyForm';
+
+export type PartyEntry = SupplierEntry | CustomerEntry;
+
+/** The largest debts first, then by name. */
+export function useParties(kind: PartyKind): Party[] {
+  const parties = useRows(`${kind}s`);
+  return useMemo(
+    () => [...parties].sort((a, b) => b.balanceMinor - a.balanceMinor || a.name.localeCompare(b.name)),
+    [parties],
+  );
+}
+
+export function usePartyEntries(kind: PartyKind, partyId: string): PagedRows<PartyEntry> {
+  const recent = useRows(`${kind}Entries`);
+  const local = useMemo(
+    () => recent.filter((entry) => ('supplierId' in entry ? entry.supplierId : entry.customerId) === partyId),
+    [recent, partyId],
+  );
+  return useHistory<PartyEntry>(`/${kind}s/${partyId}/entries`, {}, local);
+}

@@ -1,0 +1,44 @@
+import { fields, searchKey, type Branch } from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { useRows } from '../core/useBooks';
+import { useNewId } from '../core/useSave';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+import { useBranchChoice } from '../core/useStage';
+
+interface BranchEntry {
+  form: SavingForm<{ name: string; archived: boolean }>;
+  /** Why the branch has to stay in use, if it does. */
+  keptOpenBy: 'lastBranch' | 'openShift' | null;
+}
+
+export function useBranchForm(branch: Branch | undefined, onSaved: () => void): BranchEntry {
+  const activeId = useShop().branch.id;
+  const { choose } = useBranchChoice();
+  const newId = useNewId();
+  const { id = newId, name = '', archived = false } = branch ?? {};
+  const others = useRows('branches').filter((other) => other.id !== id);
+  const hasOpenShift = useRows('shifts').some((shift) => shift.branchId === id && shift.status === 'open');
+
+  const form = useSavingForm({
+    schema: z.object({
+      name: fields.name.refine(
+        (typed) => !others.some((other) => searchKey(other.name) === searchKey(typed)),
+        t('branches.nameTaken'),
+      ),
+      archived: z.boolean(),
+    }),
+    defaults: { name, archived },
+    save(values) {
+      // An only branch is active without having been chosen, and a second would send the owner to the picker.
+      choose(activeId);
+      return saveCommand('branch.save', { id, ...values });
+    },
+    onSaved,
+  });
+
+  const isLast = others.every((other) => other.archived);
+  return { form, keptOpenBy: archived ? null : isLast ? 'lastBranch' : hasOpenShift ? 'openShift' : null };
+}

@@ -1,0 +1,41 @@
+import { fields, linesOf, type Branch, type Member } from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { useRows } from '../core/useBooks';
+import { useNewId } from '../core/useSave';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+
+interface MemberEntry {
+  form: SavingForm<{ email: string; branchIds: string[] }>;
+  /** Those in use, and any archived one that the member still has. */
+  branches: Branch[];
+}
+
+/** Invites a cashier, changes their branches, or brings them back: one command does all three. */
+export function useMemberForm(member: Member | undefined, onSaved: () => void): MemberEntry {
+  const activeId = useShop().branch.id;
+  const newId = useNewId();
+  const members = useRows('members');
+  const branches = useRows('branches').filter(({ id, archived }) => !archived || member?.branchIds.includes(id));
+  const others = members.filter(({ id }) => id !== (member?.id ?? newId));
+
+  const form = useSavingForm({
+    schema: z.object({
+      email: fields.email.refine(
+        (email) => !others.some((other) => other.email === email && other.status !== 'removed'),
+        t('team.alreadyIn'),
+      ),
+      branchIds: linesOf(z.string()),
+    }),
+    defaults: { email: member?.email ?? '', branchIds: member?.branchIds ?? [activeId] },
+    save(invitation) {
+      // Inviting someone who was removed brings them back, rather than listing them twice.
+      const known = member ?? members.find(({ email }) => email === invitation.email);
+      return saveCommand('member.invite', { id: known?.id ?? newId, ...invitation });
+    },
+    onSaved,
+  });
+  return { form, branches };
+}
