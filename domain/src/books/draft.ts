@@ -74,7 +74,9 @@ export class Draft {
   }
 
   writes(): Write[] {
-    return [...this.changed.values()].flatMap((rows) => [...rows.values()]);
+    const writes: Write[] = [];
+    for (const rows of this.changed.values()) writes.push(...rows.values());
+    return writes;
   }
 
   private stampAt(createdAt: string): Stamp {

@@ -6,8 +6,9 @@ export class MemoryBooks implements BooksView {
   private readonly tables = new Map<Collection, Map<string, unknown>>();
 
   table<C extends Collection>(collection: C): Map<string, Rows[C]> {
-    if (!this.tables.has(collection)) this.tables.set(collection, new Map());
-    return this.tables.get(collection) as Map<string, Rows[C]>;
+    let rows = this.tables.get(collection);
+    if (!rows) this.tables.set(collection, (rows = new Map()));
+    return rows as Map<string, Rows[C]>;
   }
 
   all<C extends Collection>(collection: C): Rows[C][] {

@@ -72,11 +72,9 @@ export const recordSale = defineRule({
 
     const lines = pricedLines.map((line): SaleLine => {
       const product = draft.require('products', line.productId);
-      return {
-        ...line,
-        ...takeStockOut(draft, { branchId, product, kind: 'sale', refId: id }, line.qty),
-        returnedQty: 0,
-      };
+      const cost = takeStockOut(draft, { branchId, product, kind: 'sale', refId: id }, line.qty);
+      // V8 is several times slower to add fields to a literal that starts with a spread.
+      return { returnedQty: 0, ...line, ...cost };
     });
     const { method } = tenders.reduce((largest, tender) =>
       tender.amountMinor > largest.amountMinor ? tender : largest,

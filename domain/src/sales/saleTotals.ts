@@ -18,15 +18,15 @@ export function postSaleTotals(draft: Draft, sale: Sale, sign: 1 | -1): void {
   }
 
   const takings = { revenueMinor: sale.totalMinor, saleCount: 1, soldG };
-  addToDay(draft, sale, { ...takings, cogsMinor: sumBy(sale.lines, (line) => line.costMinor) }, sign);
+  addToDay(draft, sale, { cogsMinor: sumBy(sale.lines, (line) => line.costMinor), ...takings }, sign);
   addToSellerDay(draft, sale, sale.createdBy, takings, sign);
 
   const cashMinor = tenderedBy(sale.tenders, 'cash');
   addToShift(draft, sale.shiftId, {
-    ...(sign === 1 ? { cashSalesMinor: cashMinor, saleCount: 1 } : { voidedCashMinor: cashMinor, voidCount: 1 }),
     cardSalesMinor: sign * tenderedBy(sale.tenders, 'card'),
     creditSalesMinor: sign * tenderedBy(sale.tenders, 'credit'),
     discountMinor: sign * discountMinor,
     soldG: sign * soldG,
+    ...(sign === 1 ? { cashSalesMinor: cashMinor, saleCount: 1 } : { voidedCashMinor: cashMinor, voidCount: 1 }),
   });
 }

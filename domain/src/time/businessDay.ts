@@ -28,10 +28,29 @@ export function isTimeZone(timeZone: string): boolean {
   }
 }
 
+// Today every zone is whole quarter hours from UTC and changes its clocks on one, so a reading serves 15 minutes.
+const QUARTER_HOUR_MS = 15 * 60_000;
+let lastReading = { quarter: NaN, timeZone: '', date: '', hour: 0, minute: 0 };
+
 /** What the calendar and the clock on the shop's wall show at an instant. */
 export function wallClock(at: string, timeZone: string): { date: string; hour: number; minute: number } {
-  const [month, day, year, hour, minute] = formatterFor(timeZone).format(new Date(at)).match(/\d+/g) ?? [];
-  return { date: `${year}-${month}-${day}`, hour: Number(hour) % 24, minute: Number(minute) };
+  const instant = new Date(at);
+  const quarter = Math.floor(instant.getTime() / QUARTER_HOUR_MS);
+  if (quarter !== lastReading.quarter || timeZone !== lastReading.timeZone) {
+    const [month, day, year, hour, minute] =
+      formatterFor(timeZone)
+        .format(quarter * QUARTER_HOUR_MS)
+        .match(/\d+/g) ?? [];
+    lastReading = {
+      quarter,
+      timeZone,
+      date: `${year}-${month}-${day}`,
+      hour: Number(hour) % 24,
+      minute: Number(minute),
+    };
+  }
+  const { date, hour, minute } = lastReading;
+  return { date, hour, minute: minute + (instant.getUTCMinutes() % 15) };
 }
 
 export function addDays(day: string, days: number): string {
