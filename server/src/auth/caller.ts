@@ -1,7 +1,8 @@
 import { DAY_MS, type Actor, type Member } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
-import { findRows } from '../db/bookRows';
+import { findRowsBy } from '../db/bookRows';
+import { runBuiltOnce } from '../db/builtOnce';
 import { HttpProblem } from '../http/errors';
 import { sha256 } from './signInCodes';
 
@@ -28,18 +29,19 @@ export async function requireToken({ database, now }: ServerContext, request: Fa
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw signInAgain();
   const tokenHash = sha256(token);
-  const found = await database.queries
-    .selectFrom('tokens')
-    .leftJoin('business', 'business.businessId', 'tokens.businessId')
-    .select([
-      'tokens.userId',
-      'tokens.businessId',
-      'tokens.lastUsedAt',
-      'business.id as standingId',
-      'business.deletionRequestedAt',
-    ])
-    .where('tokenHash', '=', tokenHash)
-    .executeTakeFirst();
+  const [found] = await runBuiltOnce(database.queries, 'token', [tokenHash], () =>
+    database.queries
+      .selectFrom('tokens')
+      .leftJoin('business', 'business.businessId', 'tokens.businessId')
+      .select([
+        'tokens.userId',
+        'tokens.businessId',
+        'tokens.lastUsedAt',
+        'business.id as standingId',
+        'business.deletionRequestedAt',
+      ])
+      .where('tokenHash', '=', tokenHash),
+  );
   if (!found) throw signInAgain();
   if (found.businessId && (!found.standingId || found.deletionRequestedAt))
     throw new HttpProblem('BUSINESS_DISABLED', 'This business was deleted');
@@ -69,9 +71,7 @@ export function currentMembership(members: Member[], userId: string): Member | u
 export async function requirePusher(context: ServerContext, request: FastifyRequest): Promise<Caller> {
   const { userId, businessId } = await requireToken(context, request);
   if (!businessId) throw new HttpProblem('FORBIDDEN', 'Set up a business first');
-  const members = await findRows(context.database.queries, businessId, 'members', (query) =>
-    query.where('userId', '=', userId),
-  );
+  const members = await findRowsBy(context.database.queries, businessId, 'members', 'userId', [userId]);
   const member = currentMembership(members, userId);
   if (member?.status === 'invited') throw signInAgain();
   if (!member || (member.removedAt && context.now().getTime() - Date.parse(member.removedAt) > HAND_IN_MS))

@@ -7,7 +7,8 @@ import {
   type Shift,
   type Write,
 } from '@butcher/domain';
-import { findRows, inChunks, upsertRows, type BookQuery } from './bookRows';
+import { findRows, findRowsBy, upsertRows, type BookQuery } from './bookRows';
+import { runBuiltOnce } from './builtOnce';
 import { encodeRow } from './rowCodec';
 import type { Queries } from './schema';
 
@@ -22,11 +23,24 @@ interface ChangedRow {
   version: number;
 }
 
+/** Updating the row locks it, even by no steps. Answers with the business's version. */
+async function advanceHead(tx: Queries, businessId: string, steps: number): Promise<number> {
+  const [head] = await runBuiltOnce(tx, 'advance head', [steps, businessId], () =>
+    tx
+      .updateTable('heads')
+      .set((row) => ({ version: row('version', '+', steps) }))
+      .where('businessId', '=', businessId)
+      .returning('version'),
+  );
+  if (!head) throw new Error(`There is no business ${businessId}`);
+  return head.version;
+}
+
 /** One business's books under its write lock: read as needed, changed in memory, then written together. */
 export class LockedBooks implements BooksView {
   private readonly loaded = new MemoryBooks();
-  /** Keys of the rows that the database does not have, and of the searches already made. */
-  private readonly asked = new Set<string>();
+  private readonly absentIds = new Map<Collection, Set<string>>();
+  private readonly searched = new Set<Collection>();
   private readonly emailsInUse = new Map<string, boolean>();
   private readonly changed = new Map<Collection, Map<string, ChangedRow>>();
 
@@ -42,11 +56,7 @@ export class LockedBooks implements BooksView {
     businessId: string,
     work: (books: LockedBooks) => Promise<Result>,
   ): Promise<Result> {
-    const head = tx.updateTable('heads').where('businessId', '=', businessId);
-    const { version } = await head
-      .set((row) => ({ version: row.ref('version') }))
-      .returning('version')
-      .executeTakeFirstOrThrow();
+    const version = await advanceHead(tx, businessId, 0);
     const books = new LockedBooks(tx, businessId, version);
     const result = await work(books);
 
@@ -54,10 +64,10 @@ export class LockedBooks implements BooksView {
       await upsertRows(
         tx,
         collection,
-        [...rows.values()].map(({ row, ...versions }) => encodeRow(collection, row, { businessId, ...versions })),
+        [...rows.values()].map(({ row, version, seq }) => encodeRow(collection, row, { businessId, version, seq })),
       );
     }
-    if (books.version !== version) await head.set({ version: books.version }).execute();
+    if (books.version !== version) await advanceHead(tx, businessId, books.version - version);
     return result;
   }
 
@@ -75,14 +85,16 @@ export class LockedBooks implements BooksView {
 
   async load(collection: Collection, ids: Iterable<string>): Promise<void> {
     const table = this.loaded.table(collection);
-    const wanted = [...new Set(ids)].filter((id) => !table.has(id) && !this.asked.has(`${collection} ${id}`));
-    for (const chunk of inChunks(wanted)) await this.loadWhere(collection, (query) => query.where('id', 'in', chunk));
-    for (const id of wanted) if (!table.has(id)) this.asked.add(`${collection} ${id}`);
+    const absent = this.absentIds.get(collection) ?? new Set<string>();
+    const wanted = [...new Set(ids)].filter((id) => !table.has(id) && !absent.has(id));
+    for (const row of await findRowsBy(this.tx, this.businessId, collection, 'id', wanted)) table.set(row.id, row);
+    for (const id of wanted) if (!table.has(id)) absent.add(id);
+    this.absentIds.set(collection, absent);
   }
 
   get<C extends Collection>(collection: C, id: string): Rows[C] | undefined {
     const row = this.loaded.get(collection, id);
-    if (row || this.asked.has(`${collection} ${id}`)) return row;
+    if (row || this.absentIds.get(collection)?.has(id)) return row;
     throw new NotLoaded(() => this.load(collection, [id]));
   }
 
@@ -135,10 +147,10 @@ export class LockedBooks implements BooksView {
   }
 
   private search(collection: Collection, narrow: (query: BookQuery) => BookQuery): void {
-    if (this.asked.has(collection)) return;
+    if (this.searched.has(collection)) return;
     throw new NotLoaded(async () => {
       await this.loadWhere(collection, narrow);
-      this.asked.add(collection);
+      this.searched.add(collection);
     });
   }
 }

@@ -50,7 +50,8 @@ export function encodeRow(
   row: object,
   keys: { businessId: string; version: number; seq: number },
 ): Columns {
-  const columns: Columns = { ...row, ...keys };
+  // Several times faster than spreading both, in V8.
+  const columns: Columns = Object.assign({}, row, keys);
   for (const [field, encoding] of Object.entries(ENCODINGS[collection])) {
     columns[field] = encoding === 'flag' ? Number(columns[field]) : JSON.stringify(columns[field] ?? null);
   }

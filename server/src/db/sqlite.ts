@@ -25,6 +25,8 @@ export function openSqlite(file: string): Queries {
   // Anything less lets an acknowledged sale vanish in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
+  // Else each multi-row statement writes its undo pages to a scratch file, which no recovery ever reads.
+  sqlite.pragma('temp_store = MEMORY');
 
   const statements = new LRUCache<string, Sqlite.Statement>({
     maxSize: 500_000,

@@ -1,5 +1,6 @@
 import type { Problem, PushItem } from '@butcher/domain';
-import { inChunks } from '../db/bookRows';
+import { insertRows } from '../db/bookRows';
+import { runBuiltOnce } from '../db/builtOnce';
 import type { Queries, Tables } from '../db/schema';
 
 /** Which clientIds have had their answer. It is written in the books' own transaction, so nothing applies twice. */
@@ -17,12 +18,13 @@ export class CommandLog {
   async load(items: Pick<PushItem, 'clientId' | 'once'>[]): Promise<void> {
     if (items.length === 0) return;
     const ids = items.map((item) => item.clientId);
-    const applied = await this.tx
-      .selectFrom('appliedCommands')
-      .select('clientId')
-      .where('businessId', '=', this.businessId)
-      .where('clientId', 'in', ids)
-      .execute();
+    const applied = await runBuiltOnce(this.tx, `applied ${ids.length}`, [this.businessId, ...ids], () =>
+      this.tx
+        .selectFrom('appliedCommands')
+        .select('clientId')
+        .where('businessId', '=', this.businessId)
+        .where('clientId', 'in', ids),
+    );
     for (const { clientId } of applied) this.applied.add(clientId);
 
     if (!items.some((item) => item.once)) return;
@@ -56,8 +58,7 @@ export class CommandLog {
       .execute();
   }
 
-  async save(): Promise<void> {
-    for (const chunk of inChunks(this.newlyApplied))
-      await this.tx.insertInto('appliedCommands').values(chunk).execute();
+  save(): Promise<void> {
+    return insertRows(this.tx, 'appliedCommands', this.newlyApplied);
   }
 }
