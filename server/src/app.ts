@@ -12,6 +12,7 @@ import type { Api } from './http/api';
 import { HttpProblem, sendError } from './http/errors';
 import { serveWebApp } from './http/webApp';
 import { reportRoutes } from './reports/reportRoutes';
+import { supplierYieldRoutes } from './reports/supplierYieldRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 
 export interface AppOptions {
@@ -52,6 +53,7 @@ export async function buildApp(context: ServerContext, { webRoot, logger = false
   syncRoutes(api, context);
   historyRoutes(api, context);
   reportRoutes(api, context);
+  supplierYieldRoutes(api, context);
   if (webRoot) serveWebApp(api, webRoot);
   return api;
 }

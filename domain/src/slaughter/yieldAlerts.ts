@@ -1,29 +1,22 @@
 import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import type { SlaughterBatch } from '../models';
-import { comparePct, percentOf } from '../money/arithmetic';
-import { isLowYield, minYieldPctFor, yieldedWeights } from './weights';
+import { comparePct } from '../money/arithmetic';
+import { batchFigures } from './batchFigures';
 
 const SEVERE_SHORTFALL_POINTS = 10;
 
 export function checkYields(draft: Draft, batch: SlaughterBatch): void {
   const { liveWeightG, carcassWeightG, animalType } = batch;
   const subject: AlertSubject = { branchId: batch.branchId, refType: 'batch', refId: batch.id };
+  const { lowYield, yieldPct, minYieldPct, lowCutYield, cutYieldPct } = batchFigures(batch, draft.settings);
 
-  const limitPct = minYieldPctFor(draft.settings, animalType);
-  if (isLowYield(batch, draft.settings)) {
-    const severe = comparePct(carcassWeightG, liveWeightG, limitPct - SEVERE_SHORTFALL_POINTS) <= 0;
-    const yieldPct = percentOf(carcassWeightG, liveWeightG);
-    raiseAlert(draft, 'lowYield', subject, severe ? 'high' : 'low', { animalType, yieldPct, limitPct });
+  if (lowYield && yieldPct !== null) {
+    const severe = comparePct(carcassWeightG, liveWeightG, minYieldPct - SEVERE_SHORTFALL_POINTS) <= 0;
+    raiseAlert(draft, 'lowYield', subject, severe ? 'high' : 'low', { animalType, yieldPct, limitPct: minYieldPct });
   }
-
-  const { minCutYieldPct } = draft.settings;
-  const { cutsG } = yieldedWeights(batch);
-  if (minCutYieldPct !== null && comparePct(cutsG, carcassWeightG, minCutYieldPct) < 0) {
-    raiseAlert(draft, 'lowCutYield', subject, 'low', {
-      animalType,
-      yieldPct: percentOf(cutsG, carcassWeightG),
-      limitPct: minCutYieldPct,
-    });
+  const limitPct = draft.settings.minCutYieldPct;
+  if (lowCutYield && cutYieldPct !== null && limitPct !== null) {
+    raiseAlert(draft, 'lowCutYield', subject, 'low', { animalType, yieldPct: cutYieldPct, limitPct });
   }
 }

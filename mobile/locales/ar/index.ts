@@ -5,6 +5,7 @@ import * as parties from './parties';
 import * as photos from './photos';
 import * as settings from './settings';
 import * as shell from './shell';
+import * as slaughter from './slaughter';
 import * as shifts from './shifts';
 
 export const ar = {
@@ -15,5 +16,6 @@ export const ar = {
   ...photos,
   ...settings,
   ...shell,
+  ...slaughter,
   ...shifts,
 };

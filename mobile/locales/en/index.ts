@@ -5,6 +5,7 @@ import * as parties from './parties';
 import * as photos from './photos';
 import * as settings from './settings';
 import * as shell from './shell';
+import * as slaughter from './slaughter';
 import * as shifts from './shifts';
 
 export const en = {
@@ -15,5 +16,6 @@ export const en = {
   ...photos,
   ...settings,
   ...shell,
+  ...slaughter,
   ...shifts,
 };

@@ -1,0 +1,17 @@
+import type { Product } from '../models';
+import { sumBy } from '../money/arithmetic';
+import { takeOut, type Holding } from '../stock/costing';
+
+type Goods = { product: Pick<Product, 'unit'>; qty: number };
+
+/** What a conversion would take out of the stock's value. A product is listed once. */
+export function inputsCostMinor(inputs: (Goods & { holding: Holding })[]): number {
+  return sumBy(inputs, ({ holding, qty, product }) => takeOut(holding, qty, product.unit).costMinor);
+}
+
+/** Weight in less weight out. Null when a side is empty or has pieces, whose weight is not known. */
+export function conversionLossG(inputs: Goods[], outputs: Goods[]): number | null {
+  const weighed = (side: Goods[]): boolean => side.length > 0 && side.every(({ product }) => product.unit === 'kg');
+  if (!weighed(inputs) || !weighed(outputs)) return null;
+  return sumBy(inputs, ({ qty }) => qty) - sumBy(outputs, ({ qty }) => qty);
+}

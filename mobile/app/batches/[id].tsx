@@ -1,0 +1,23 @@
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Screen } from '@/components/layout/Screen';
+import { BatchCorrection } from '@/components/slaughter/BatchCorrection';
+import { BatchDetails } from '@/components/slaughter/BatchDetails';
+import { useRecord } from '@/hooks/core/useHistory';
+import { t } from '@/locales';
+
+export default function BatchPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const found = useRecord('batches', id);
+  const { record: batch } = found;
+  return (
+    <Screen title={t('batches.one')} source={found}>
+      {batch && (
+        <>
+          <BatchDetails batch={batch} />
+          <BatchCorrection batch={batch} lookedUp={found.lookedUp} />
+        </>
+      )}
+    </Screen>
+  );
+}

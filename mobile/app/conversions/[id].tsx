@@ -1,0 +1,43 @@
+import { conversionLossG } from '@butcher/domain';
+import { useLocalSearchParams } from 'expo-router';
+import type { ReactElement } from 'react';
+import { Fact } from '@/components/data/Fact';
+import { Headline } from '@/components/data/Headline';
+import { Screen } from '@/components/layout/Screen';
+import { Section } from '@/components/layout/Section';
+import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
+import { CostedCard } from '@/components/slaughter/CostedCard';
+import { usePendingIds } from '@/hooks/core/useBooks';
+import { useRecord } from '@/hooks/core/useHistory';
+import { useShop } from '@/hooks/core/useShop';
+import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
+import { t } from '@/locales';
+
+export default function ConversionPage(): ReactElement {
+  const { id } = useLocalSearchParams<{ id: string }>();
+  const { formats } = useShop();
+  const found = useRecord('conversions', id);
+  const pending = usePendingIds().has(id);
+  const inputs = useCostedGoods(found.record?.inputs ?? []);
+  const outputs = useCostedGoods(found.record?.outputs ?? []);
+  return (
+    <Screen title={t('conversions.one')} source={found}>
+      <Headline
+        label={found.record && formats.dateTime(found.record.createdAt)}
+        value={formats.money(inputs.total.costMinor)}
+        pills={[pending && { label: t('common.pending'), tone: 'info' }]}
+      />
+      <Section card title={t('cutEditor.inputs.title')}>
+        {inputs.goods.map(({ product, qty }, index) => (
+          <Fact key={index} label={product.name} value={formats.qty(qty, product.unit)} />
+        ))}
+      </Section>
+      <Section title={t('cutEditor.outputs.title')}>
+        {outputs.goods.map((output, index) => (
+          <CostedCard key={index} {...output} />
+        ))}
+      </Section>
+      <ConversionOutcome total={outputs.total} lossG={conversionLossG(inputs.goods, outputs.goods)} />
+    </Screen>
+  );
+}

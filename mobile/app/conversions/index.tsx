@@ -1,0 +1,42 @@
+import { sumBy, type CostedQty } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { byId, CardList } from '@/components/data/CardList';
+import { RecordCard } from '@/components/data/RecordCard';
+import { Screen } from '@/components/layout/Screen';
+import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
+import { useHistory } from '@/hooks/core/useHistory';
+import { useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+
+export default function ConversionList(): ReactElement {
+  const { branch, formats } = useShop();
+  const products = useTable('products');
+  const pendingIds = usePendingIds();
+  const local = useRows('conversions').filter(({ branchId }) => branchId === branch.id);
+  const conversions = useHistory('/conversions', { branchId: branch.id }, local);
+  const names = (lines: CostedQty[]): string =>
+    lines.map(({ productId }) => products.rows.get(productId)?.name).join(' · ');
+  return (
+    <Screen fixed title={t('conversions.title')}>
+      <CardList
+        items={conversions}
+        keyOf={byId}
+        renderCard={({ id, inputs, outputs, day }) => (
+          <RecordCard
+            title={names(inputs)}
+            figure={formats.amount(sumBy(inputs, ({ costMinor }) => costMinor))}
+            pills={[pendingIds.has(id) && { label: t('common.pending'), tone: 'info' }]}
+            facts={[
+              { icon: 'calendar', text: formats.day(day) },
+              { icon: 'arrow-right', text: names(outputs) },
+            ]}
+            onPress={() => router.push(`/conversions/${id}`)}
+          />
+        )}
+        empty={{ icon: 'knife', message: t('conversions.empty') }}
+        add={{ label: t('conversions.add'), onPress: () => router.push('/conversions/create') }}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,66 @@
+import { ANIMAL_TYPES } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useShop } from '@/hooks/core/useShop';
+import { useSupplierChoices } from '@/hooks/slaughter/useSupplierChoices';
+import type { BatchForm } from '@/hooks/slaughter/useBatchForm';
+import { t } from '@/locales';
+import { NumberField, SelectField } from '../form/fields';
+import { Labelled } from '../form/Labelled';
+import { Row } from '../layout/Row';
+import { NewPartyDialog } from '../parties/NewPartyDialog';
+import { Chips } from '../ui/Chips';
+import { LiveDressing, WeightFault } from './LiveBatch';
+
+/** What was bought, from whom, and what it weighed before and after slaughter. */
+export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
+  const { control } = form;
+  const { currency } = useShop().formats;
+  const suppliers = useSupplierChoices();
+  const animalType = useWatch({ control, name: 'animalType' });
+  const [newSupplier, setNewSupplier] = useState<string | null>(null);
+  const number = { control, grow: true, required: true };
+  return (
+    <>
+      <SelectField
+        control={control}
+        name="supplierId"
+        label={t('batches.supplier')}
+        options={suppliers}
+        emptyMessage={t('batches.noSuppliers')}
+        onAdd={setNewSupplier}
+        required
+      />
+      <Labelled label={t('batches.animal')} required>
+        <Chips
+          choices={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
+          selected={animalType}
+          onPress={(chosen) => chosen !== animalType && form.chooseAnimal(chosen)}
+        />
+      </Labelled>
+      <Row>
+        <NumberField {...number} name="headCount" label={t('batches.headCount')} inputMode="numeric" />
+        <NumberField {...number} name="costMinor" label={t('batches.cost')} suffix={currency} />
+      </Row>
+      <Row>
+        <NumberField {...number} name="liveWeightG" label={t('batches.liveWeight')} suffix={t('units.short.kg')} />
+        <NumberField
+          {...number}
+          name="carcassWeightG"
+          label={t('batches.carcassWeight')}
+          suffix={t('units.short.kg')}
+        />
+      </Row>
+      <WeightFault code="CARCASS_EXCEEDS_LIVE" />
+      <LiveDressing />
+      {newSupplier !== null && (
+        <NewPartyDialog
+          kind="supplier"
+          name={newSupplier}
+          onAdded={(id) => form.setValue('supplierId', id, { shouldDirty: true, shouldValidate: true })}
+          onClose={() => setNewSupplier(null)}
+        />
+      )}
+    </>
+  );
+}

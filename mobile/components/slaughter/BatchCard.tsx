@@ -1,0 +1,44 @@
+import { batchFigures, type BatchFigures, type SlaughterBatch } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRow } from '@/hooks/core/useBooks';
+import { useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { RecordCard } from '../data/RecordCard';
+import type { PillProps } from '../ui/Pill';
+
+export function batchTitle({ animalType, headCount }: SlaughterBatch): string {
+  return t('batches.heads', { animal: t(`common.animals.${animalType}`), count: headCount });
+}
+
+export function batchPills(batch: SlaughterBatch, figures: BatchFigures, pending: boolean): (PillProps | false)[] {
+  const standing = batch.status === 'completed';
+  return [
+    !standing && { label: t('common.voided'), tone: 'neutral' },
+    pending && { label: t('common.pending'), tone: 'info' },
+    standing && figures.lowYield && { label: t('batches.lowYield'), tone: 'danger' },
+    standing && figures.lowCutYield && { label: t('batches.lowCutYield'), tone: 'warning' },
+  ];
+}
+
+export function BatchCard({ batch, pending }: { batch: SlaughterBatch; pending: boolean }): ReactElement {
+  const { formats, settings } = useShop();
+  const supplier = useRow('suppliers', batch.supplierId);
+  const figures = batchFigures(batch, settings);
+  // The card has room for one pill, and the first is the one that matters most.
+  const pill = batchPills(batch, figures, pending).find(Boolean);
+  return (
+    <RecordCard
+      title={batchTitle(batch)}
+      figure={formats.percent(figures.yieldPct ?? 0)}
+      figureTone={batch.status === 'voided' ? 'neutral' : figures.lowYield ? 'danger' : 'brand'}
+      pills={[pill]}
+      facts={[
+        { icon: 'calendar', text: formats.day(batch.day) },
+        supplier && { icon: 'truck-outline', text: supplier.name },
+        { icon: 'cash', text: formats.price(figures.costPerCarcassKgMinor ?? 0, 'kg') },
+      ]}
+      onPress={() => router.push(`/batches/${batch.id}`)}
+    />
+  );
+}

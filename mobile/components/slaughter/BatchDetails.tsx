@@ -1,0 +1,97 @@
+import { batchFigures, stockedQty, type BatchFigures, type SlaughterBatch } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { usePendingIds, useRow } from '@/hooks/core/useBooks';
+import { useShop } from '@/hooks/core/useShop';
+import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
+import { t } from '@/locales';
+import { ShareBars, type Bar } from '../dashboard/ShareBars';
+import { Fact } from '../data/Fact';
+import { Headline } from '../data/Headline';
+import { Section } from '../layout/Section';
+import { StoredPhoto } from '../photos/StoredPhoto';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+import { batchPills, batchTitle } from './BatchCard';
+import { CostedCard } from './CostedCard';
+import { EarlierYields } from './EarlierYields';
+import { ProfitFacts } from './Margins';
+
+function WeightFlow({ batch, figures }: { batch: SlaughterBatch; figures: BatchFigures }): ReactElement {
+  const { formats } = useShop();
+  const bar = (label: string, value: number, tone?: Bar['tone']): Bar => ({
+    ...{ key: label, label, value, tone },
+    text: formats.weight(value),
+  });
+  const bars = [
+    bar(t('batches.liveWeight'), batch.liveWeightG, 'neutral'),
+    bar(t('batches.carcassWeight'), batch.carcassWeightG),
+    bar(t('cutEditor.cuts.title'), figures.cutsG, 'success'),
+    bar(t('batches.unallocated'), figures.unallocatedG, 'warning'),
+  ];
+  if (figures.byProductsG > 0) bars.push(bar(t('cutEditor.byProducts.title'), figures.byProductsG, 'info'));
+  return (
+    <Section card title={t('batches.weightFlow')}>
+      <ShareBars bars={bars} />
+      <Fact
+        label={t('batches.cutYield')}
+        value={formats.percent(figures.cutYieldPct ?? 0)}
+        tone={figures.lowCutYield ? 'danger' : undefined}
+      />
+    </Section>
+  );
+}
+
+export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement {
+  const { formats, settings } = useShop();
+  const supplier = useRow('suppliers', batch.supplierId);
+  const branch = useRow('branches', batch.branchId);
+  const pending = usePendingIds().has(batch.id);
+  const figures = batchFigures(batch, settings);
+  const { goods, total } = useCostedGoods(
+    batch.cuts.map((cut) => ({ ...cut, qty: stockedQty(cut), costMinor: cut.allocatedCostMinor })),
+  );
+  return (
+    <>
+      <Headline
+        label={t('batches.yieldOf', { batch: batchTitle(batch) })}
+        value={formats.percent(figures.yieldPct ?? 0)}
+        tone={figures.lowYield ? 'danger' : 'brand'}
+        pills={batchPills(batch, figures, pending)}
+      />
+      <Notice tone="neutral" message={batch.voidReason && t('batches.voidedBecause', { reason: batch.voidReason })} />
+      <WeightFlow batch={batch} figures={figures} />
+      <Section card title={t('batches.purchase')}>
+        <Fact
+          label={t('batches.supplier')}
+          value={supplier?.name}
+          onPress={() => router.push(`/suppliers/${batch.supplierId}`)}
+        />
+        <Fact label={t('common.date')} value={formats.dateTime(batch.createdAt)} />
+        <Fact label={t('common.branch')} value={branch?.name} />
+        <Fact label={t('batches.perLiveKg')} value={formats.money(figures.costPerLiveKgMinor ?? 0)} />
+        <Fact label={t('batches.perCarcassKg')} value={formats.money(figures.costPerCarcassKgMinor ?? 0)} />
+        <ProfitFacts total={total} />
+      </Section>
+      {(['cuts', 'byProducts'] as const).map((list) => {
+        const listed = goods.filter(({ byProduct }) => byProduct === (list === 'byProducts'));
+        return (
+          listed.length > 0 && (
+            <Section key={list} title={t(`cutEditor.${list}.title`)}>
+              {listed.map((cut) => (
+                <CostedCard key={cut.productId} {...cut} />
+              ))}
+            </Section>
+          )
+        );
+      })}
+      <EarlierYields batch={batch} />
+      {batch.photoFileId && <StoredPhoto fileId={batch.photoFileId} />}
+      {batch.notes !== '' && (
+        <Section card title={t('batches.notes')}>
+          <AppText>{batch.notes}</AppText>
+        </Section>
+      )}
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import type { SlaughterBatch } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import { useBatchForm } from '@/hooks/slaughter/useBatchForm';
+import { t } from '@/locales';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { TextField } from '../form/fields';
+import { PhotoField } from '../photos/PhotoField';
+import { announce, Notice } from '../ui/Notice';
+import { AnimalFields } from './AnimalFields';
+import { CutEditor } from './CutEditor';
+import { DraftScreen } from './DraftScreen';
+import { LiveBatchProvider, LiveOutcome, LiveStatus, WeightFault } from './LiveBatch';
+import { LiveMargin } from './Margins';
+
+function showSaved(id: string): void {
+  announce(t('common.saved'));
+  router.replace(`/batches/${id}`);
+}
+
+export function BatchEntry({ replaced }: { replaced?: SlaughterBatch }): ReactElement {
+  const { formats } = useShop();
+  const form = useBatchForm(replaced, showSaved);
+  const { control } = form;
+  const [doubtfulHeadG, setDoubtfulHeadG] = useState<number | null>(null);
+
+  async function askThenSubmit(): Promise<void> {
+    const headG = form.doubtfulHeadG();
+    if (headG === null) await form.submit();
+    else setDoubtfulHeadG(headG);
+  }
+
+  return (
+    <LiveBatchProvider control={control}>
+      <DraftScreen
+        title={t(replaced ? 'batches.reenter' : 'batches.add')}
+        form={{ ...form, submit: askThenSubmit }}
+        status={<LiveStatus control={control} />}
+      >
+        <Notice tone="info" message={replaced && t('batches.reenterHint')} />
+        <AnimalFields form={form} />
+        <CutEditor form={form} list="cuts" sibling="byProducts" weighPieces Note={LiveMargin}>
+          <WeightFault code="CUTS_EXCEED_CARCASS" />
+        </CutEditor>
+        <CutEditor form={form} list="byProducts" sibling="cuts" weighPieces Note={LiveMargin}>
+          <WeightFault code="BY_PRODUCTS_EXCEED_LIVE" />
+        </CutEditor>
+        <LiveOutcome />
+        <PhotoField control={control} name="photoFileId" label={t('photos.photo')} />
+        <TextField control={control} name="notes" label={t('batches.notes')} multiline />
+        {doubtfulHeadG !== null && (
+          <ConfirmDialog
+            icon="scale"
+            message={t('batches.doubtfulWeight', {
+              weight: formats.weight(doubtfulHeadG),
+              animal: t(`common.animals.${form.getValues('animalType')}`),
+            })}
+            confirmLabel={t('batches.saveAnyway')}
+            cancelLabel={t('common.keepEditing')}
+            onConfirm={form.submit}
+            onClose={() => setDoubtfulHeadG(null)}
+          />
+        )}
+      </DraftScreen>
+    </LiveBatchProvider>
+  );
+}

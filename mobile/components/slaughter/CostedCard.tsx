@@ -1,0 +1,23 @@
+import type { ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import type { CostedGoods } from '@/hooks/slaughter/useCostedGoods';
+import { t } from '@/locales';
+import { RecordCard } from '../data/RecordCard';
+import { marginText } from './Margins';
+
+export function CostedCard({ product, qty, margin, weightG }: CostedGoods & { weightG?: number }): ReactElement {
+  const { formats } = useShop();
+  const { name, unit } = product;
+  return (
+    <RecordCard
+      title={name}
+      figure={formats.qty(qty, unit)}
+      facts={[
+        unit === 'piece' && weightG !== undefined && { icon: 'scale', text: formats.weight(weightG) },
+        { icon: 'cash', text: formats.amount(margin.costMinor) },
+        { icon: 'calculator', text: t('margins.costs', { price: formats.price(margin.unitCostMinor, unit) }) },
+      ]}
+      pills={[{ label: marginText(margin, formats), tone: margin.profitMinor < 0 ? 'danger' : 'success' }]}
+    />
+  );
+}

@@ -1,0 +1,65 @@
+import { useState, type ReactElement, type ReactNode } from 'react';
+import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import type { DraftForm } from '@/hooks/slaughter/useDraftForm';
+import { t } from '@/locales';
+import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { FormActions } from '../form/FormActions';
+import { goBack, Screen } from '../layout/Screen';
+import { Notice } from '../ui/Notice';
+
+interface DraftScreenProps<Typed extends FieldValues> {
+  title: string;
+  form: DraftForm<Typed>;
+  /** Stays in view over the buttons. */
+  status: ReactNode;
+  children: ReactNode;
+}
+
+/** The frame of a form that keeps a draft: going back keeps it, and only Cancel throws it away. */
+export function DraftScreen<Typed extends FieldValues>({
+  title,
+  form,
+  status,
+  children,
+}: DraftScreenProps<Typed>): ReactElement {
+  const [cancelling, setCancelling] = useState(false);
+  const footer = (
+    <>
+      {status}
+      <FormActions form={form} onCancel={form.isDirty || form.resumed ? () => setCancelling(true) : goBack} />
+    </>
+  );
+  return (
+    <Screen title={title} footer={footer}>
+      <Notice tone="info" message={form.resumed && t('cutEditor.resumed')} />
+      {children}
+      {cancelling && (
+        <ConfirmDialog
+          danger
+          message={t('common.discardQuestion')}
+          confirmLabel={t('common.discard')}
+          cancelLabel={t('common.keepEditing')}
+          onConfirm={async () => {
+            form.discard();
+            goBack();
+          }}
+          onClose={() => setCancelling(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+/** Says why Save did nothing, since the field at fault may be many rows away. */
+export function SaveFault<Typed extends FieldValues>({
+  control,
+  missing,
+}: {
+  control: Control<Typed>;
+  /** What the form as a whole still lacks. */
+  missing: string | false;
+}): ReactElement {
+  const { errors, isSubmitted } = useFormState({ control });
+  const inFields = Object.keys(errors).some((name) => name !== 'whole');
+  return <Notice message={inFields ? t('cutEditor.checkFields') : isSubmitted && missing} />;
+}

@@ -1,0 +1,28 @@
+import { fields } from '@butcher/domain';
+import { randomUUID } from 'expo-crypto';
+import { z } from 'zod';
+import { saveCommand } from '@/services/core/openBooks';
+import { useTable } from '../core/useBooks';
+import { useShop } from '../core/useShop';
+import { WHOLE_FORM } from './batchSchema';
+import { linesSchema, type TypedLine } from './cutLines';
+import { useDraftForm, type DraftForm } from './useDraftForm';
+
+export type TypedConversion = { id: string; branchId: string; inputs: TypedLine[]; outputs: TypedLine[] };
+
+export function useConversionForm(onSaved: (id: string) => void): DraftForm<TypedConversion> {
+  const branchId = useShop().branch.id;
+  const goods = linesSchema(useTable('products').rows, false).transform((lines) =>
+    lines.map(({ product, qty }) => ({ productId: product.id, qty })),
+  );
+  return useDraftForm({
+    draftName: `conversion/${branchId}`,
+    collection: 'conversions',
+    schema: z
+      .object({ id: fields.id, branchId: fields.id, inputs: goods, outputs: goods })
+      .refine(({ inputs, outputs }) => inputs.length > 0 && outputs.length > 0, WHOLE_FORM),
+    fresh: (): TypedConversion => ({ id: randomUUID(), branchId, inputs: [], outputs: [] }),
+    save: (conversion) => saveCommand('stock.convert', conversion),
+    onSaved,
+  });
+}

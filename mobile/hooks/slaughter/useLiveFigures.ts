@@ -1,0 +1,101 @@
+import {
+  batchFigures,
+  conversionLossG,
+  inputsCostMinor,
+  previewMargins,
+  stockLevelId,
+  totalMargin,
+  weightFaults,
+  type BatchFigures,
+  type CutMargin,
+  type Margin,
+  type Refusal,
+} from '@butcher/domain';
+import { useDeferredValue, useMemo } from 'react';
+import { useWatch, type Control, type FieldValues } from 'react-hook-form';
+import { useTable } from '../core/useBooks';
+import { useShop } from '../core/useShop';
+import { cutsOf, type TypedBatch } from './batchSchema';
+import { gramsSoFar, numberSoFar, weighedLines, type WeighedLine } from './cutLines';
+import type { TypedConversion } from './useConversionForm';
+
+export interface LiveMargins {
+  /** By product. Empty until there is a cost to share. */
+  margins: ReadonlyMap<string, CutMargin>;
+  total: Margin | null;
+}
+
+function liveMargins(costMinor: number | null, goods: (WeighedLine & { fallbackWeight: number })[]): LiveMargins {
+  const counted = goods.filter(({ qty, fallbackWeight }) => qty > 0 && fallbackWeight > 0);
+  if (costMinor === null || counted.length === 0) return { margins: new Map(), total: null };
+  const margins = previewMargins(costMinor, counted);
+  return {
+    margins: new Map(counted.map(({ product }, index) => [product.id, margins[index]!])),
+    total: totalMargin(margins),
+  };
+}
+
+/** One key changes every cut's share, so the figures are drawn after the key is, and give way to the next. */
+function useTypedSoFar<Typed extends FieldValues>(control: Control<Typed>): Typed {
+  return useDeferredValue(useWatch({ control })) as Typed;
+}
+
+export interface LiveBatch extends LiveMargins {
+  figures: BatchFigures;
+  hasCost: boolean;
+  hasCuts: boolean;
+  faults: Refusal[];
+}
+
+export function useLiveBatch(control: Control<TypedBatch>): LiveBatch {
+  const { settings, formats } = useShop();
+  const products = useTable('products');
+  const typed = useTypedSoFar(control);
+  return useMemo(() => {
+    const cuts = weighedLines(typed.cuts, products.rows);
+    const byProducts = weighedLines(typed.byProducts, products.rows);
+    const costMinor = numberSoFar(typed.costMinor, formats.decimals);
+    const batch = {
+      animalType: typed.animalType,
+      liveWeightG: gramsSoFar(typed.liveWeightG),
+      carcassWeightG: gramsSoFar(typed.carcassWeightG),
+      costMinor: costMinor ?? 0,
+      cuts: cutsOf(cuts, byProducts),
+    };
+    const goods = [...cuts, ...byProducts].map((line) => ({ ...line, fallbackWeight: line.weightG }));
+    return {
+      ...liveMargins(costMinor, goods),
+      figures: batchFigures(batch, settings),
+      hasCost: costMinor !== null,
+      hasCuts: goods.length > 0,
+      faults: batch.liveWeightG > 0 && batch.carcassWeightG > 0 ? weightFaults(batch) : [],
+    };
+  }, [typed, products, settings, formats]);
+}
+
+export interface LiveConversion extends LiveMargins {
+  lossG: number | null;
+  hasBothSides: boolean;
+}
+
+const NO_STOCK = { qty: 0, valueMinor: 0, avgCostMinor: 0 };
+
+export function useLiveConversion(control: Control<TypedConversion>): LiveConversion {
+  const products = useTable('products');
+  const levels = useTable('stockLevels');
+  const typed = useTypedSoFar(control);
+  return useMemo(() => {
+    const inputs = weighedLines(typed.inputs, products.rows)
+      .filter(({ qty }) => qty > 0)
+      .map((line) => ({
+        ...line,
+        holding: levels.rows.get(stockLevelId(typed.branchId, line.product.id)) ?? NO_STOCK,
+      }));
+    const outputs = weighedLines(typed.outputs, products.rows).map((line) => ({ ...line, fallbackWeight: line.qty }));
+    return {
+      ...liveMargins(inputs.length > 0 ? inputsCostMinor(inputs) : null, outputs),
+      lossG: conversionLossG(inputs, outputs),
+      hasBothSides: inputs.length > 0 && outputs.length > 0,
+    };
+  }, [typed, products, levels]);
+}
