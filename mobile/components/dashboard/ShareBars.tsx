@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { color, radius, space, tones, type Tone } from '@/styles/tokens';
 import { Fact } from '../data/Fact';
+import { AppText } from '../ui/AppText';
 
 export interface Bar {
   key: string;
@@ -9,7 +10,10 @@ export interface Bar {
   value: number;
   /** The value in words. */
   text: string;
+  /** A small line under the bar. */
+  detail?: string;
   tone?: Tone;
+  onPress?(): void;
 }
 
 /** Labelled bars, each as long as its share of `whole`, which is the largest value unless given. */
@@ -22,9 +26,9 @@ export function ShareBars({
 }): ReactElement {
   return (
     <>
-      {bars.map(({ key, label, value, text, tone = 'brand' }) => (
-        <View key={key}>
-          <Fact label={label} value={text} />
+      {bars.map(({ key, label, value, text, detail, tone = 'brand', onPress }) => (
+        <View key={key} style={styles.item}>
+          <Fact label={label} value={text} onPress={onPress} />
           <View style={styles.track}>
             <View
               style={[
@@ -33,6 +37,11 @@ export function ShareBars({
               ]}
             />
           </View>
+          {detail && (
+            <AppText size="caption" tone="neutral">
+              {detail}
+            </AppText>
+          )}
         </View>
       ))}
     </>
@@ -40,6 +49,7 @@ export function ShareBars({
 }
 
 const styles = StyleSheet.create({
+  item: { gap: space.xs },
   track: { height: space.sm, overflow: 'hidden', borderRadius: radius.full, backgroundColor: color.brandTint },
   bar: { height: '100%', borderRadius: radius.full },
 });

@@ -3,6 +3,7 @@ import * as failures from './failures';
 import * as inventory from './inventory';
 import * as parties from './parties';
 import * as photos from './photos';
+import * as reports from './reports';
 import * as settings from './settings';
 import * as shell from './shell';
 import * as slaughter from './slaughter';
@@ -14,6 +15,7 @@ export const en = {
   ...inventory,
   ...parties,
   ...photos,
+  ...reports,
   ...settings,
   ...shell,
   ...slaughter,

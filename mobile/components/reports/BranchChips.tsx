@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { useRows } from '@/hooks/core/useBooks';
+import { t } from '@/locales';
+import { Chips } from '../ui/Chips';
+
+interface BranchChipsProps {
+  /** Null means all of them. */
+  branchId: string | null;
+  onChange(branchId: string | null): void;
+}
+
+/** Archived branches stay, since their past is still part of the books. */
+export function BranchChips({ branchId, onChange }: BranchChipsProps): ReactElement | null {
+  const branches = [...useRows('branches')].sort((a, b) => a.name.localeCompare(b.name));
+  if (branches.length < 2) return null;
+  return (
+    <Chips
+      choices={[
+        { value: '', label: t('common.allBranches') },
+        ...branches.map(({ id, name }) => ({ value: id, label: name })),
+      ]}
+      selected={branchId ?? ''}
+      onPress={(chosen) => onChange(chosen || null)}
+    />
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReportScope } from '@butcher/domain';
+import { useQuery } from '@tanstack/react-query';
+import { useEffect } from 'react';
+import { failureOf } from '@/services/core/http';
+import { fetchReport, type DatedReport } from '@/services/entities/reports';
+import { useBooksStore } from '@/stores/booksStore';
+import { useIsReachable, useTable } from '../core/useBooks';
+import { useDraft } from '../core/useDraft';
+import { useFailureText } from '../core/useFailureText';
+
+interface ShownReport {
+  /** Null while the first answer is on its way, and after a failure with no earlier report. */
+  shown: DatedReport | null;
+  /** The server did not answer, so `shown` is an earlier report, perhaps of other days. */
+  stale: boolean;
+  /** This phone holds records that the server has not seen. */
+  unsent: boolean;
+  error: string | null;
+  reload(): void;
+}
+
+/** The server's report. The last one is kept on the phone for when the server cannot be reached. */
+export function useReport(scope: ReportScope): ShownReport {
+  const failureText = useFailureText();
+  const reachable = useIsReachable();
+  const unsent = useBooksStore(({ books }) => (books?.pendingCount ?? 0) > 0);
+  const [last, keepLast] = useDraft<DatedReport>('lastReport');
+  const { data, error, refetch } = useQuery({ queryKey: ['report', scope], queryFn: () => fetchReport(scope) });
+
+  const dayTotals = useTable('dayTotals');
+  // A sync that changed the totals, or the connection coming back, is the moment to ask again.
+  useEffect(() => void (reachable && refetch({ cancelRefetch: false })), [dayTotals, reachable, refetch]);
+  useEffect(() => void (data && keepLast(data)), [data, keepLast]);
+
+  const stale = error !== null || !reachable;
+  return {
+    shown: data ?? (stale ? last : null),
+    stale,
+    unsent,
+    error: error && failureText(failureOf(error)),
+    reload: () => void refetch(),
+  };
+}

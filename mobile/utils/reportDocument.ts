@@ -1,0 +1,70 @@
+import { t } from '@/locales';
+import { color, tones, type Tone } from '@/styles/tokens';
+import { markup, printable, type Markup, type PrintableDocument } from './html';
+import type { StatementLine, WordedReport } from './reportWording';
+
+const CSS = `
+  @page { margin: 16mm; }
+  body { font: 11pt/1.5 system-ui, sans-serif; color: ${color.text}; -webkit-print-color-adjust: exact; }
+  h1, h2 { margin: 0; color: ${color.brandDark}; }
+  h2 { margin-top: 18pt; font-size: 13pt; break-after: avoid; }
+  p { margin: 2pt 0; }
+  table { width: 100%; border-collapse: collapse; }
+  tr { break-inside: avoid; }
+  th, td { padding: 3pt 6pt; border-bottom: 1px solid ${color.border}; text-align: end; white-space: nowrap; }
+  th:first-child, td:first-child { width: 50%; text-align: start; white-space: normal; overflow-wrap: anywhere; }
+  th, .total { font-weight: bold; background: ${color.brandTint}; }
+  .bar { height: 4pt; border-radius: 2pt; }
+`;
+
+function table(title: string, headings: string[], rows: Markup[]): Markup | false {
+  const head = markup`<thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>`;
+  return rows.length > 0 && markup`<h2>${title}</h2><table>${head}<tbody>${rows}</tbody></table>`;
+}
+
+function statement(lines: StatementLine[]): Markup {
+  return markup`<table>${lines.map(
+    ({ label, amount, total }) => markup`<tr class="${total && 'total'}"><td>${label}</td><td>${amount}</td></tr>`,
+  )}</table>`;
+}
+
+function barRow(name: string, percent: number, tone: Tone, cells: string[]): Markup {
+  const bar = markup`<div class="bar" style="width: ${Math.max(percent, 0)}%; background: ${tones[tone].fill}"></div>`;
+  return markup`<tr><td><bdi>${name}</bdi>${bar}</td>${cells.map((cell) => markup`<td>${cell}</td>`)}</tr>`;
+}
+
+function productTable({ products, rounding }: WordedReport): Markup | false {
+  const largestMinor = Math.max(products[0]?.revenueMinor ?? 0, 1);
+  const rows = products.map(({ name, qty, revenue, cost, profit, revenueMinor }) =>
+    barRow(name, (revenueMinor / largestMinor) * 100, 'brand', [qty, revenue, cost, profit]),
+  );
+  if (rounding) rows.push(barRow(t('reports.rounding'), 0, 'brand', ['', rounding, '', rounding]));
+  const headings = (['product', 'quantity', 'revenue', 'cogs', 'grossProfit'] as const).map((key) =>
+    t(`reports.${key}`),
+  );
+  return table(t('reports.perProduct'), headings, rows);
+}
+
+function batchTable({ batches }: WordedReport): Markup | false {
+  const rows = batches.map((batch) =>
+    barRow(batch.name, batch.yieldPct, batch.low ? 'warning' : 'brand', [batch.live, batch.carcass, batch.yield]),
+  );
+  const headings = (['batch', 'liveWeight', 'carcassWeight', 'yield'] as const).map((key) => t(`reports.${key}`));
+  return table(t('reports.perBatch'), headings, rows);
+}
+
+/** The whole report on paper, with every product and batch. */
+export function reportDocument(report: WordedReport): PrintableDocument {
+  const body = markup`
+    <h1>${t('reports.title')}</h1>
+    <p><b>${report.place}</b></p>
+    <p>${report.range}</p>
+    <p>${t('reports.madeAt', { time: report.madeAt })}</p>
+    <h2>${t('reports.netProfit')}: ${report.net.amount}</h2>
+    ${statement(report.statement)}
+    <h2>${t('reports.corrections')}</h2>
+    ${statement(report.corrections)}
+    ${productTable(report)}
+    ${batchTable(report)}`;
+  return printable(report.fileName, CSS, body);
+}
