@@ -1,15 +1,19 @@
 import { LIMITS } from '@butcher/domain';
 import compress from '@fastify/compress';
+import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
-import Fastify, { type FastifyServerOptions } from 'fastify';
+import Fastify from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
 import { businessRoutes } from './account/businessRoutes';
 import { authRoutes } from './auth/authRoutes';
 import type { ServerContext } from './context';
+import { fileRoutes } from './files/fileRoutes';
 import { historyRoutes } from './history/historyRoutes';
 import type { Api } from './http/api';
 import { HttpProblem, sendError } from './http/errors';
+import { privateLogger } from './http/logging';
+import { secure } from './http/security';
 import { serveWebApp } from './http/webApp';
 import { reportRoutes } from './reports/reportRoutes';
 import { supplierYieldRoutes } from './reports/supplierYieldRoutes';
@@ -18,13 +22,21 @@ import { syncRoutes } from './sync/syncRoutes';
 export interface AppOptions {
   /** The folder of the built web app. Without it only the API is served. */
   webRoot?: string;
-  logger?: FastifyServerOptions['logger'];
+  tls?: { cert: Buffer; key: Buffer };
+  /** The addresses whose word on the client and its protocol is believed. */
+  trustProxy?: string[];
+  logLevel?: string;
 }
 
 /** The whole API, not yet listening. */
-export async function buildApp(context: ServerContext, { webRoot, logger = false }: AppOptions = {}): Promise<Api> {
+export async function buildApp(context: ServerContext, options: AppOptions = {}): Promise<Api> {
+  const { webRoot, tls, trustProxy, logLevel = 'error' } = options;
   const api = Fastify({
-    logger,
+    https: tls ?? null,
+    trustProxy,
+    logger: privateLogger(logLevel),
+    // For receiving a request, so that a stalled upload does not hold its connection for ever.
+    requestTimeout: 120_000,
     bodyLimit: LIMITS.pushBytes,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
@@ -34,6 +46,8 @@ export async function buildApp(context: ServerContext, { webRoot, logger = false
     throw new HttpProblem('NOT_FOUND', 'No such route');
   });
 
+  await secure(api, { httpsOnly: !!trustProxy });
+  await api.register(multipart);
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await api.register(swagger, {
     openapi: {
@@ -54,6 +68,7 @@ export async function buildApp(context: ServerContext, { webRoot, logger = false
   historyRoutes(api, context);
   reportRoutes(api, context);
   supplierYieldRoutes(api, context);
+  fileRoutes(api, context);
   if (webRoot) serveWebApp(api, webRoot);
   return api;
 }

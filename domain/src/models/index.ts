@@ -1,4 +1,5 @@
 export * from './alert';
+export * from './backup';
 export * from './batch';
 export * from './business';
 export * from './common';

@@ -20,7 +20,8 @@ export const pushItemSchema = z.object({
 export type PushItem = z.output<typeof pushItemSchema>;
 
 export type PushResult =
-  | { clientId: string; status: 'applied' | 'duplicate' }
+  /** `warning`: it is booked, but something that should follow it failed. */
+  | { clientId: string; status: 'applied' | 'duplicate'; warning?: Problem }
   /** `kept`: the server holds the item for the owner to retry or discard. */
   | { clientId: string; status: 'rejected'; error: Problem; kept?: boolean };
 

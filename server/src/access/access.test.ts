@@ -3,6 +3,7 @@ import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { subscribe } from 'node:diagnostics_channel';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { TestServer } from '../testing';
+import { photoForm } from '../testing/photoUpload';
 import { CALLERS, openStaffedShop } from '../testing/staffedShop';
 
 // What each caller gets, in the order of CALLERS: owner, cashier, other branch, removed, other business, nobody.
@@ -30,6 +31,8 @@ const ofBranch = ({ branchId }) => ({ query: { branchId } });
 const body = (payload) => () => ({ payload });
 const YEAR = { from: '2027-01-01', to: '2027-12-31' };
 const SETUP = { name: 'Second shop', currency: 'SAR', timeZone: 'UTC', branchName: 'Main' };
+
+const cashiersPhoto = async ({ callers }) => (await callers.cashier.post('/files', photoForm(testId()))).body;
 
 /** A new route is one line: who may call it, and how. `id` fills the path, and the rest goes to Fastify's `inject`. */
 const ROUTES = {
@@ -67,6 +70,8 @@ const ROUTES = {
   'GET /customers/:id/entries': [OUR_STAFF, record('customer')],
   'GET /reports/supplier-yields': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
   'GET /reports/profit-loss': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
+  'POST /files': [ANY_MEMBER, () => ({ payload: photoForm(testId()) })],
+  'GET /files/:id': [OUR_BRANCH, cashiersPhoto],
 };
 
 const kilo = ({ lamb }) => ({ productId: lamb.id, qty: 1000 });

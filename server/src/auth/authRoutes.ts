@@ -3,18 +3,20 @@ import { z } from 'zod';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
+import { LANGUAGES } from '../mail/letters';
+import { languageOf } from '../mail/mailer';
 import { requireToken } from './caller';
 import { signIn } from './signIn';
 import { issueSignInCode, redeemSignInCode } from './signInCodes';
 
-const codeRequestSchema = z.object({ email: fields.email });
+const codeRequestSchema = z.object({ email: fields.email, language: z.enum(LANGUAGES).optional() });
 const verificationSchema = z.object({ email: fields.email, code: z.string().max(64) });
 
 export function authRoutes(api: Api, context: ServerContext): void {
   api.post('/auth/request', { schema: { body: codeRequestSchema } }, async (request, reply) => {
-    const { email } = request.body;
+    const { email, language = languageOf(request) } = request.body;
     const code = await issueSignInCode(context, { email, networkAddress: request.ip });
-    await context.mailer.sendSignInCode(email, code);
+    await context.mailer.sendSignInCode(email, code, language);
     return reply.status(202).send({});
   });
 
@@ -28,7 +30,7 @@ export function authRoutes(api: Api, context: ServerContext): void {
 
   api.post('/auth/sign-out', async (request, reply) => {
     const { tokenHash } = await requireToken(context, request);
-    await context.database.queries.deleteFrom('tokens').where('tokenHash', '=', tokenHash).execute();
+    await context.database.write((tx) => tx.deleteFrom('tokens').where('tokenHash', '=', tokenHash).execute());
     return reply.status(204).send();
   });
 }

@@ -48,12 +48,10 @@ export async function requireToken({ database, now }: ServerContext, request: Fa
 
   const idleMs = now().getTime() - Date.parse(found.lastUsedAt);
   if (idleMs > TOKEN_IDLE_MS) throw signInAgain();
-  if (idleMs > TOUCH_EVERY_MS) {
-    await database.queries
-      .updateTable('tokens')
-      .set({ lastUsedAt: now().toISOString() })
-      .where('tokenHash', '=', tokenHash)
-      .execute();
+  if (idleMs > TOUCH_EVERY_MS && !database.writesMayWait) {
+    await database.write((tx) =>
+      tx.updateTable('tokens').set({ lastUsedAt: now().toISOString() }).where('tokenHash', '=', tokenHash).execute(),
+    );
   }
   return { tokenHash, userId: found.userId, businessId: found.businessId };
 }

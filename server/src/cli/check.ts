@@ -2,10 +2,10 @@ import { program } from 'commander';
 import { existsSync } from 'node:fs';
 import { checkBooks } from '../check/checkBooks';
 import { Database } from '../db/database';
-import { databaseLocation } from './databaseLocation';
+import { storageSettings } from './settings';
 
 export async function check(): Promise<void> {
-  const location = databaseLocation();
+  const location = storageSettings().database;
   // Opening would create an empty database, and a mistyped folder would pass as clean books.
   if (location.engine === 'sqlite' && !existsSync(location.file))
     program.error(`There are no books at ${location.file}. Set DATA_DIR or DATABASE_URL.`, { exitCode: 2 });

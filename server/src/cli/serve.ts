@@ -1,23 +1,27 @@
-import { mkdirSync } from 'node:fs';
 import { fileURLToPath } from 'node:url';
 import { buildApp } from '../app';
-import { Database } from '../db/database';
 import { terminalMailer } from '../mail/mailer';
-import { databaseLocation } from './databaseLocation';
+import { smtpMailer } from '../mail/smtpMailer';
+import { openStorage } from './openStorage';
+import { blaming, serverSettings, storageSettings } from './settings';
 
 export async function serve(): Promise<void> {
-  const { HOST = '127.0.0.1', PORT = '8080', DATA_DIR = './data' } = process.env;
-  process.umask(0o077);
-  mkdirSync(DATA_DIR, { recursive: true });
-  const database = await Database.open(databaseLocation());
+  const { host, port, mail, ...options } = await serverSettings();
+  const storage = await openStorage(storageSettings(), { mayMakeKey: true });
+  const context = { ...storage, mailer: mail ? smtpMailer(mail) : terminalMailer };
 
-  const webRoot = fileURLToPath(new URL('web', import.meta.url));
-  const api = await buildApp(
-    { database, mailer: terminalMailer, now: () => new Date() },
-    { webRoot, logger: { level: 'warn' } },
-  );
-  api.addHook('onClose', () => database.close());
-  const address = await api.listen({ host: HOST, port: Number(PORT) });
+  const api = await buildApp(context, { ...options, webRoot: fileURLToPath(new URL('web', import.meta.url)) });
+  await api.ready();
+  const address = await blaming('HOST or PORT', () => api.listen({ host, port }));
+
+  async function stop(): Promise<void> {
+    // A connection whose request ends after this point would otherwise be kept alive for another minute.
+    setInterval(() => api.server.closeIdleConnections(), 100).unref();
+    await api.close();
+    await context.jobs.finished();
+    await context.database.close();
+  }
+  let stopping: Promise<void> | undefined;
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop()));
   console.log(`Butcher Shop is running. Open ${address}/app/`);
-  for (const signal of ['SIGINT', 'SIGTERM']) process.once(signal, () => void api.close());
 }

@@ -1,32 +1,72 @@
 import { sql } from 'kysely';
+import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import type { Queries } from './schema';
 import { openSqlite } from './sqlite';
-import { migrate } from './migrate';
 
 export type Engine = 'sqlite' | 'postgres';
 export type DatabaseLocation = { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };
 
+type Work<Result> = (tx: Queries) => Promise<Result>;
+
+/** Separate connections, so that a pull waits neither for a restore nor for a backup. */
+export interface Lanes {
+  reads: Queries;
+  longReads: Queries;
+  writes: Queries;
+}
+
+const atOneInstant = <Result>(lane: Queries, work: Work<Result>): Promise<Result> =>
+  lane.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work);
+
 export class Database {
+  /** For single reads. Every change goes through `write`. */
+  readonly queries: Queries;
+  private longWrites = 0;
+
   private constructor(
     readonly engine: Engine,
-    readonly queries: Queries,
-  ) {}
+    private readonly lanes: Lanes,
+  ) {
+    this.queries = lanes.reads;
+  }
 
   static async open(location: DatabaseLocation): Promise<Database> {
-    const queries = location.engine === 'sqlite' ? openSqlite(location.file) : openPostgres(location.url);
-    await migrate(queries, location.engine);
-    return new Database(location.engine, queries);
+    const lanes = location.engine === 'sqlite' ? openSqlite(location.file) : openPostgres(location.url);
+    const database = new Database(location.engine, lanes);
+    try {
+      await migrate(lanes.reads, location.engine);
+    } catch (error) {
+      await database.close();
+      throw error;
+    }
+    return database;
   }
 
   /** Resolves once the work is on disk. */
-  write<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result> {
-    return this.queries.transaction().execute(work);
+  write<Result>(work: Work<Result>): Promise<Result> {
+    return this.lanes.writes.transaction().execute(work);
+  }
+
+  /** A write that may take minutes. */
+  longWrite<Result>(work: Work<Result>): Promise<Result> {
+    this.longWrites += 1;
+    return this.write(work).finally(() => (this.longWrites -= 1));
+  }
+
+  /** Whether a write begun now might wait for minutes, so that one which can be left out should be. */
+  get writesMayWait(): boolean {
+    return this.longWrites > 0;
   }
 
   /** Every query of the work sees the same instant. */
-  read<Result>(work: (tx: Queries) => Promise<Result>): Promise<Result> {
-    return this.queries.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work);
+  read<Result>(work: Work<Result>): Promise<Result> {
+    return atOneInstant(this.lanes.reads, work);
+  }
+
+  /** A read that may take minutes. */
+  longRead<Result>(work: Work<Result>): Promise<Result> {
+    return atOneInstant(this.lanes.longReads, work);
   }
 
   /** Makes transactions that name the same thing run one at a time, across processes. SQLite's writers always do. */
@@ -34,7 +74,25 @@ export class Database {
     if (this.engine === 'postgres') await sql`select pg_advisory_xact_lock(hashtext(${name}))`.execute(tx);
   }
 
-  close(): Promise<void> {
-    return this.queries.destroy();
+  /** Skips the work while another process on the same PostgreSQL is doing it. */
+  async unlessUnderWay(name: string, work: () => Promise<void>): Promise<void> {
+    if (this.engine === 'sqlite') return work();
+    await this.lanes.longReads.transaction().execute(async (tx) => {
+      const { rows } = await sql<{
+        ours: boolean;
+      }>`select pg_try_advisory_xact_lock(hashtext(${name})) as ours`.execute(tx);
+      if (rows[0]?.ours) await work();
+    });
+  }
+
+  /** Rewrites SQLite's files, so that deleted rows leave no bytes behind. PostgreSQL vacuums by itself. */
+  async scrub(): Promise<void> {
+    if (this.engine === 'postgres') return;
+    await sql`vacuum`.execute(this.lanes.writes);
+    await sql`pragma wal_checkpoint(truncate)`.execute(this.lanes.writes);
+  }
+
+  async close(): Promise<void> {
+    for (const lane of new Set<Queries>(Object.values(this.lanes))) await lane.destroy();
   }
 }

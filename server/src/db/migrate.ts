@@ -1,10 +1,22 @@
-import { Migrator } from 'kysely';
+import { Migrator, sql } from 'kysely';
+import { OperatorError } from '../operatorError';
 import type { Engine } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import type { Queries } from './schema';
 
+/** The last migration's name. A backup carries it too. */
+export const SCHEMA = '001-first-release';
+
 export async function migrate(db: Queries, engine: Engine): Promise<void> {
-  const migrations = { '001-first-release': firstRelease(engine) };
-  const { error } = await new Migrator({ db, provider: { getMigrations: async () => migrations } }).migrateToLatest();
+  const migrations = { [SCHEMA]: firstRelease(engine) };
+  const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
+
+  // Kysely takes a lock and a transaction on PostgreSQL only. Without them a kill would leave half the tables.
+  if (engine === 'sqlite') await sql`begin immediate`.execute(db);
+  const { error } = await migrator.migrateToLatest();
+  if (engine === 'sqlite') await sql.raw(error ? 'rollback' : 'commit').execute(db);
+
+  if (/previously executed migration .* is missing/.test(String(error)))
+    throw new OperatorError('the database was written by a newer version. Upgrade butcher-shop.');
   if (error) throw error;
 }

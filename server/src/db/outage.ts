@@ -1,5 +1,5 @@
 const OUTAGE_CODES =
-  /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|NOMEM|CORRUPT)|E[A-Z_]+$|(08|40|53|57|58)\w{3}$|25006$)/;
+  /^(SQLITE_(BUSY|LOCKED|FULL|IOERR|CANTOPEN|READONLY|NOMEM|CORRUPT)|E[A-Z_]+$|(08|40|53|57|58)\w{3}$|(25006|55P03)$)/;
 // pg reports a lost or unobtainable connection without a code.
 const OUTAGE_MESSAGES = /Connection terminated|timeout exceeded when trying to connect|is not queryable/;
 

@@ -1,16 +1,33 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
+import type { Lanes } from './database';
 import type { Queries, Tables } from './schema';
 
-export function openPostgres(url: string): Queries {
+function connect(url: string, options: pg.PoolConfig): Queries {
   // pg returns big integers and sums as text. Ours stay under 2^53.
   const types = new pg.TypeOverrides();
   types.setTypeParser(pg.types.builtins.INT8, Number);
   types.setTypeParser(pg.types.builtins.NUMERIC, Number);
 
-  const pool = new pg.Pool({ connectionString: url, types, connectionTimeoutMillis: 5000 });
+  const pool = new pg.Pool({
+    connectionString: url,
+    types,
+    connectionTimeoutMillis: 5000,
+    keepAlive: true,
+    ...options,
+  });
   // A dropped connection fails its own query, and the pool replaces it. Unheard, the event would end the process.
   const ignore = (): void => undefined;
   pool.on('error', ignore).on('connect', (client) => client.on('error', ignore));
   return new Kysely<Tables>({ dialect: new PostgresDialect({ pool }) });
+}
+
+export function openPostgres(url: string): Lanes {
+  return {
+    reads: connect(url, { max: 8 }),
+    // One holds the lock of the nightly jobs while the other reads for them.
+    longReads: connect(url, { max: 2 }),
+    // Pushes that wait behind one business's restore must give their connections back to the other businesses.
+    writes: connect(url, { max: 10, lock_timeout: 10_000 }),
+  };
 }

@@ -1,4 +1,4 @@
-import type { Collection, Rows } from '@butcher/domain';
+import type { Backup, Collection, Rows } from '@butcher/domain';
 import type { Kysely } from 'kysely';
 
 /** A row as a table holds it: flags as 0 or 1, and lists and objects as JSON text. */
@@ -24,6 +24,18 @@ export interface Tables extends BookTables {
   appliedCommands: { businessId: string; clientId: string; userId: string; appliedAt: string };
   /** Online attempts marked `once` that were refused, with the error as JSON. */
   refusedAttempts: { businessId: string; clientId: string; error: string; refusedAt: string };
+  photos: {
+    businessId: string;
+    id: string;
+    mediaType: string;
+    sizeBytes: number;
+    sha256: string;
+    createdBy: string;
+    createdAt: string;
+  };
+  /** `version` is the business's when it was taken. `clientId` names the request, or the night, that took it. */
+  backups: Omit<Backup, 'fileId'> & { clientId: string; version: number; seq: number };
+  sentInvitations: { businessId: string; id: string; sentAt: string };
   users: { id: string; email: string; createdAt: string };
   signInCodes: {
     id: string;

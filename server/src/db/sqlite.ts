@@ -8,6 +8,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
+import type { Lanes } from './database';
 import type { Queries, Tables } from './schema';
 
 /** With a plain `begin`, a writer that meets another process's write fails at once instead of waiting its turn. */
@@ -19,12 +20,15 @@ class EagerLockDriver extends SqliteDriver {
   }
 }
 
-export function openSqlite(file: string): Queries {
+function connect(file: string): Queries {
   const sqlite = new Sqlite(file);
   sqlite.pragma('journal_mode = WAL');
   // Anything less lets an acknowledged sale vanish in a power cut.
   sqlite.pragma('synchronous = FULL');
   sqlite.pragma('fullfsync = ON');
+  sqlite.pragma('secure_delete = ON');
+  // A restore swells the log, which would otherwise keep that size.
+  sqlite.pragma(`journal_size_limit = ${64 * 2 ** 20}`);
   // Else each multi-row statement writes its undo pages to a scratch file, which no recovery ever reads.
   sqlite.pragma('temp_store = MEMORY');
 
@@ -37,4 +41,11 @@ export function openSqlite(file: string): Queries {
   const dialect = new SqliteDialect(config);
   dialect.createDriver = () => new EagerLockDriver(config);
   return new Kysely<Tables>({ dialect });
+}
+
+export function openSqlite(file: string): Lanes {
+  const reads = connect(file);
+  // A second connection to memory would be a second database.
+  if (file === ':memory:') return { reads, longReads: reads, writes: reads };
+  return { reads, longReads: connect(file), writes: connect(file) };
 }

@@ -11,10 +11,12 @@ const STATUS = {
   BUSINESS_DISABLED: 403,
   NOT_FOUND: 404,
   ALREADY_EXISTS: 409,
+  BACKUP_UNREADABLE: 409,
   TOO_LARGE: 413,
   RATE_LIMITED: 429,
   INTERNAL: 500,
   UNAVAILABLE: 503,
+  MAIL_FAILED: 503,
 } as const;
 
 export class HttpProblem extends Error {
@@ -42,7 +44,7 @@ function asHttpProblem(error: FastifyError): HttpProblem {
   const { statusCode = 500, message } = error as FastifyError;
   if (statusCode === 413) return new HttpProblem('TOO_LARGE', message);
   if (statusCode < 500) return new HttpProblem('INVALID', message);
-  if (isOutage(error)) return new HttpProblem('UNAVAILABLE', 'The database is not available; try again');
+  if (isOutage(error)) return new HttpProblem('UNAVAILABLE', 'The database or disk is not available; try again');
   return new HttpProblem('INTERNAL', 'The server failed');
 }
 

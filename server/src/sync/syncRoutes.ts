@@ -4,6 +4,7 @@ import { requireMember, requirePusher } from '../auth/caller';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
+import { mailInvitations } from '../mail/invitations';
 import { pull } from './pull';
 import { push } from './push';
 
@@ -17,7 +18,8 @@ export function syncRoutes(api: Api, context: ServerContext): void {
     const { items } = request.body;
     if (items.length > LIMITS.pushItems)
       throw new HttpProblem('TOO_LARGE', `A push takes at most ${LIMITS.pushItems} items`);
-    return { results: await push(context, caller, items, request.log) };
+    const results = await push(context, caller, items, request.log);
+    return { results: await mailInvitations(context, request, { businessId: caller.businessId, items, results }) };
   });
 
   api.get('/sync', { schema: { querystring: pullSchema } }, async (request) =>

@@ -1,8 +1,15 @@
+import { generateX25519Identity } from 'age-encryption';
 import { randomUUID } from 'node:crypto';
+import { rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { buildApp } from '../app';
+import { JobQueue } from '../backups/jobQueue';
 import type { ServerContext } from '../context';
 import { Database, type DatabaseLocation } from '../db/database';
+import { FileStore } from '../files/fileStore';
 import type { Api } from '../http/api';
+import { terminalMailer } from '../mail/mailer';
 import { ApiClient } from './apiClient';
 import { emptyDatabase } from './testDatabase';
 
@@ -13,14 +20,18 @@ export class TestServer {
   time = Date.parse('2027-01-06T08:00:00.000Z');
   readonly codes = new Map<string, string>();
 
-  static async start(location?: DatabaseLocation): Promise<TestServer> {
+  static async start(location?: DatabaseLocation, overrides?: Partial<ServerContext>): Promise<TestServer> {
     const server = new TestServer();
     server.context = {
       database: await Database.open(location ?? (await emptyDatabase())),
-      mailer: { sendSignInCode: async (email, code) => void server.codes.set(email, code) },
+      files: new FileStore(join(tmpdir(), `butcher-files-${randomUUID()}`)),
+      backupKey: await generateX25519Identity(),
+      jobs: new JobQueue(),
+      mailer: { ...terminalMailer, sendSignInCode: async (email, code) => void server.codes.set(email, code) },
       now: () => new Date(server.time),
+      ...overrides,
     };
-    server.api = await buildApp(server.context, { logger: { level: 'error' } });
+    server.api = await buildApp(server.context);
     return server;
   }
 
@@ -61,5 +72,6 @@ export class TestServer {
   async stop(): Promise<void> {
     await this.api.close();
     await this.context.database.close();
+    await rm(this.context.files.root, { recursive: true, force: true });
   }
 }

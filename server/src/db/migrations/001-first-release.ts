@@ -25,6 +25,13 @@ const TABLES: Record<string, TableShape> = {
   heads: { text: 'businessId', integer: 'version epoch', key: 'businessId' },
   appliedCommands: { text: 'businessId clientId userId appliedAt', key: 'businessId clientId' },
   refusedAttempts: { text: 'businessId clientId error refusedAt', key: 'businessId clientId' },
+  photos: { text: 'businessId id mediaType sha256 createdBy createdAt', integer: 'sizeBytes', key: 'businessId id' },
+  backups: {
+    text: 'businessId id clientId kind createdBy? createdAt',
+    integer: 'sizeBytes version seq',
+    key: 'businessId id',
+  },
+  sentInvitations: { text: 'businessId id sentAt', key: 'businessId id' },
   users: { text: 'id email createdAt', key: 'email', indexes: ['id'] },
   signInCodes: {
     text: 'id email networkAddress codeHash createdAt',
