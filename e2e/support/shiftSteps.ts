@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { t } from '../../mobile/locales';
 import type { Phone } from './phone';
 
@@ -6,4 +7,28 @@ export async function openShift(phone: Phone, float: string): Promise<void> {
   await phone.fill(t('shifts.float'), float);
   await phone.tap(t('shifts.open'));
   await phone.role('button', t('shifts.open')).waitFor({ state: 'hidden' });
+}
+
+/** Taps a button that asks first, then the same button in its dialog. */
+export async function tapAndConfirm(phone: Phone, label: string): Promise<void> {
+  await phone.tap(label);
+  const dialog = phone.role('dialog', label);
+  await dialog.getByRole('button', { name: label }).click();
+  await dialog.waitFor({ state: 'hidden' });
+}
+
+/** A label with its figure, in a section or a totals strip. */
+export function seesFigure(phone: Phone, label: string, value: string): Promise<void> {
+  const shown = value.startsWith('−') || value.startsWith('+') ? `\u2066${value}\u2069` : value;
+  const name = `${label}: ${shown}`;
+  return expect(phone.role('group', name).or(phone.role('button', name)).last()).toBeVisible();
+}
+
+/** From a shift's screen. */
+export async function moveCash(phone: Phone, kind: 'payIn' | 'payOut', amount: string, reason: string): Promise<void> {
+  await phone.tap(t(`shifts.moves.${kind}`));
+  await phone.fill(t('common.amount'), amount);
+  await phone.fill(t('common.reason'), reason);
+  await phone.tap(t('common.save'));
+  await phone.role('dialog', t(`shifts.moves.${kind}`)).waitFor({ state: 'hidden' });
 }

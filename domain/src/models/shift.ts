@@ -44,6 +44,8 @@ export interface Shift {
   countedCashMinor: number | null;
   expectedCashMinor: number | null;
   varianceMinor: number | null;
+  /** What a blind count first showed, if the count or the drawer's records were changed after it. */
+  firstVarianceMinor: number | null;
   closeNote: string | null;
   denominations: Denomination[];
   lateCashMinor: number;

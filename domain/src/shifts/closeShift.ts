@@ -19,13 +19,14 @@ export const closeShift = defineRule({
     id: fields.id,
     countedCashMinor: fields.money,
     closeNote: fields.note.nullish(),
+    firstVarianceMinor: fields.signedMoney.nullish(),
     denominations: z
       .array(z.object({ valueMinor: fields.positiveMoney, count: fields.qtyOrZero }))
       .max(LIMITS.lines)
       .nullish(),
   }),
   cashierMay: true,
-  apply(draft, { id, countedCashMinor, closeNote, denominations }) {
+  apply(draft, { id, countedCashMinor, closeNote, firstVarianceMinor = null, denominations }) {
     const shift = draft.require('shifts', id);
     if (!draft.byOwner && shift.cashierId !== draft.actor.userId) refuse('FORBIDDEN');
     draft.requireBranch(shift.branchId);
@@ -50,6 +51,7 @@ export const closeShift = defineRule({
       countedCashMinor,
       expectedCashMinor,
       varianceMinor,
+      firstVarianceMinor: firstVarianceMinor === varianceMinor ? null : firstVarianceMinor,
       closeNote: closeNote || null,
       denominations: denominations ?? [],
     });

@@ -38,6 +38,7 @@ export const openShift = defineRule({
       countedCashMinor: null,
       expectedCashMinor: null,
       varianceMinor: null,
+      firstVarianceMinor: null,
       closeNote: null,
       denominations: [],
       lateCashMinor: 0,

@@ -1,4 +1,5 @@
 import type { Shift, ShiftTotals } from '../models';
+import { expectedCash } from './expectedCash';
 
 /** What the shift's standing sales came to, by every method. */
 export function shiftTakings(totals: ShiftTotals): number {
@@ -16,6 +17,10 @@ export function isCounted(shift: Pick<Shift, 'countedCashMinor'>): boolean {
 /** The variance once late cash is allowed for: a sale that arrives late was already in the drawer that was counted. */
 export function settledVariance({ varianceMinor, lateCashMinor }: Shift): number {
   return (varianceMinor ?? 0) - lateCashMinor;
+}
+
+export function countVariance(shift: Shift, countedCashMinor: number): number {
+  return countedCashMinor - expectedCash(shift);
 }
 
 /** The latest count among a branch's shifts, which is what the drawer holds unless someone has emptied it. */

@@ -108,6 +108,7 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
         'countedCashMinor',
         'expectedCashMinor',
         'varianceMinor',
+        'firstVarianceMinor',
         'closeNote',
         'denominations',
         'lateCashMinor',

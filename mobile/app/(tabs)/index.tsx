@@ -35,13 +35,16 @@ export default function Home(): ReactElement {
     >
       <Headline
         label={t(isOwner ? 'home.branchSales' : 'home.ownSales')}
-        value={formats.money(figures.revenueMinor)}
+        value={figures.revenueMinor === null ? t('shifts.hidden') : formats.money(figures.revenueMinor)}
+        tone={figures.revenueMinor === null ? 'neutral' : 'brand'}
         pills={[shiftPill]}
       />
       <TotalsStrip
         totals={[
           { label: t('home.saleCount'), value: String(figures.saleCount) },
-          { label: t('home.weightSold'), value: formats.weight(figures.soldG) },
+          ...(figures.revenueMinor === null
+            ? []
+            : [{ label: t('home.weightSold'), value: formats.weight(figures.soldG) }]),
         ]}
       />
       <ActionButton icon="cart-plus" label={t('home.newSale')} onPress={() => router.navigate('/sale')} />

@@ -2,9 +2,11 @@ import { dayTotalsId, sellerDayId } from '@butcher/domain';
 import { useRow, useRows } from '../core/useBooks';
 import { useShop, useToday } from '../core/useShop';
 import { useStockedProducts } from '../products/useProducts';
+import { useBlindCount } from '../shifts/useBlindCount';
 
 interface HomeFigures {
-  revenueMinor: number;
+  /** Null while a blind count hides it, since it would give the expected cash away. */
+  revenueMinor: number | null;
   soldG: number;
   saleCount: number;
   productCount: number;
@@ -23,8 +25,12 @@ export function useHomeFigures(): HomeFigures {
   const { revenueMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
   const stocked = useStockedProducts();
   const openAlertCount = useRows('alerts').filter((alert) => alert.status === 'open').length;
+  const isBlind = useBlindCount();
+  const hidden = useRows('shifts').some(
+    (shift) => isBlind(shift) && (shift.status === 'open' || shift.day === place.day),
+  );
   return {
-    revenueMinor,
+    revenueMinor: hidden ? null : revenueMinor,
     soldG,
     saleCount,
     productCount: stocked.length,

@@ -1,3 +1,4 @@
+import * as alerts from './alerts';
 import * as common from './common';
 import * as failures from './failures';
 import * as inventory from './inventory';
@@ -10,6 +11,7 @@ import * as slaughter from './slaughter';
 import * as shifts from './shifts';
 
 export const ar = {
+  ...alerts,
   ...common,
   ...failures,
   ...inventory,

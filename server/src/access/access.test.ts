@@ -72,6 +72,7 @@ const ROUTES = {
   'GET /reports/profit-loss': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
   'POST /files': [ANY_MEMBER, () => ({ payload: photoForm(testId()) })],
   'GET /files/:id': [OUR_BRANCH, cashiersPhoto],
+  'GET /reports/cashiers': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
 };
 
 const kilo = ({ lamb }) => ({ productId: lamb.id, qty: 1000 });

@@ -1,8 +1,9 @@
-import { fields } from '@butcher/domain';
+import { cashierFigures, fields } from '@butcher/domain';
+import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireOwner } from '../auth/caller';
 import type { ServerContext } from '../context';
-import { findRow } from '../db/bookRows';
+import { findRow, findRows } from '../db/bookRows';
 import { requireDayOrder } from '../history/listPage';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
@@ -11,14 +12,30 @@ import { readProfitLoss } from './readProfitLoss';
 const scopeSchema = z.object({ from: fields.day, to: fields.day, branchId: fields.id.optional() });
 
 export function reportRoutes(api: Api, context: ServerContext): void {
-  api.get('/reports/profit-loss', { schema: { querystring: scopeSchema } }, async (request) => {
+  const { database } = context;
+
+  /** Resolves to the business whose report may be read. */
+  async function requireScope(request: FastifyRequest, scope: z.output<typeof scopeSchema>): Promise<string> {
     const { businessId } = await requireOwner(context, request);
+    requireDayOrder(scope);
+    if (scope.branchId && !(await findRow(database.queries, businessId, 'branches', scope.branchId)))
+      throw new HttpProblem('NOT_FOUND', 'This business has no such branch');
+    return businessId;
+  }
+
+  api.get('/reports/profit-loss', { schema: { querystring: scopeSchema } }, async (request) => {
+    const businessId = await requireScope(request, request.query);
     const { from, to, branchId = null } = request.query;
-    requireDayOrder({ from, to });
-    return context.database.read(async (tx) => {
-      if (branchId && !(await findRow(tx, businessId, 'branches', branchId)))
-        throw new HttpProblem('NOT_FOUND', 'This business has no such branch');
-      return readProfitLoss(tx, businessId, { from, to, branchId });
+    return database.read((tx) => readProfitLoss(tx, businessId, { from, to, branchId }));
+  });
+
+  api.get('/reports/cashiers', { schema: { querystring: scopeSchema } }, async (request) => {
+    const businessId = await requireScope(request, request.query);
+    const { from, to, branchId } = request.query;
+    const shifts = await findRows(database.queries, businessId, 'shifts', (query) => {
+      const inRange = query.where('day', '>=', from).where('day', '<=', to);
+      return branchId ? inRange.where('branchId', '=', branchId) : inRange;
     });
+    return { cashiers: cashierFigures(shifts) };
   });
 }

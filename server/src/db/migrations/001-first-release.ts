@@ -107,7 +107,7 @@ const TABLES: Record<string, TableShape> = {
   }),
   shifts: book({
     text: 'branchId cashierId day openedAt status totals closedAt? closedDay? closedBy? closeNote? denominations',
-    integer: 'openingFloatMinor countedCashMinor? expectedCashMinor? varianceMinor? lateCashMinor',
+    integer: 'openingFloatMinor countedCashMinor? expectedCashMinor? varianceMinor? firstVarianceMinor? lateCashMinor',
     indexes: [PULLED, 'day openedAt', 'status'],
   }),
   strayTotals: book({ text: 'totals' }),

@@ -1,0 +1,56 @@
+import { sumBy } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
+import { byId, CardList } from '@/components/data/CardList';
+import { RecordCard } from '@/components/data/RecordCard';
+import { TotalsStrip } from '@/components/data/TotalsStrip';
+import { Screen } from '@/components/layout/Screen';
+import { usePendingIds } from '@/hooks/core/useBooks';
+import { usePeriod } from '@/hooks/core/usePeriod';
+import { useShop } from '@/hooks/core/useShop';
+import { useWholeHistory } from '@/hooks/core/useWholeHistory';
+import { t } from '@/locales';
+import { categoryName } from '@/utils/expenseCategories';
+
+export default function ExpenseList(): ReactElement {
+  const { branch, formats } = useShop();
+  const period = usePeriod('thisMonth');
+  const expenses = useWholeHistory('expenses', { ...period.range, branchId: branch.id });
+  const pendingIds = usePendingIds();
+  const totalMinor = sumBy(expenses.rows, ({ amountMinor, voidReason }) => (voidReason ? 0 : amountMinor));
+
+  return (
+    <Screen fixed title={t('menu.expenses')}>
+      <CardList
+        items={expenses}
+        keyOf={byId}
+        header={
+          <>
+            <TotalsStrip totals={[{ label: branch.name, value: formats.money(totalMinor) }]} />
+            <PeriodPicker period={period} />
+          </>
+        }
+        renderCard={({ id, category, amountMinor, createdAt, shiftId, note, voidReason }) => (
+          <RecordCard
+            title={categoryName(category)}
+            figure={formats.amount(amountMinor)}
+            figureTone={voidReason ? 'neutral' : 'brand'}
+            facts={[
+              { icon: 'calendar-outline', text: formats.dateTime(createdAt) },
+              !!shiftId && { icon: 'cash-register', text: t('expenses.fromDrawer') },
+              !!note && { icon: 'text', text: note },
+            ]}
+            pills={[
+              !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
+              pendingIds.has(id) && { label: t('common.pending'), tone: 'neutral' },
+            ]}
+            onPress={() => router.push(`/expenses/${id}`)}
+          />
+        )}
+        empty={{ icon: 'cash-minus', message: t('expenses.empty') }}
+        add={{ label: t('expenses.add'), onPress: () => router.push('/expenses/create') }}
+      />
+    </Screen>
+  );
+}

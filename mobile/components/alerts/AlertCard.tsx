@@ -1,0 +1,50 @@
+import type { Alert } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRow, useRows } from '@/hooks/core/useBooks';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { space } from '@/styles/tokens';
+import { alertLink, alertSentence } from '@/utils/alertWording';
+import { ActionButton } from '../buttons/ActionButton';
+import { Fact } from '../data/Fact';
+import { RecordCard } from '../data/RecordCard';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+
+export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): void }): ReactElement {
+  const { formats } = useShop();
+  const { rule, facts, severity, status } = alert;
+  const personName = usePersonName();
+  const product = useRow('products', facts.productId?.toString());
+  const branches = useRows('branches');
+  const branch = branches.length > 1 && branches.find(({ id }) => id === alert.branchId);
+  return (
+    <RecordCard
+      title={t(`alerts.rules.${rule}.title`)}
+      facts={[
+        { icon: 'clock-outline', text: formats.dateTime(alert.createdAt) },
+        { icon: 'account-outline', text: personName(facts.userId?.toString()) },
+        branch && { icon: 'storefront-outline', text: branch.name },
+      ]}
+      pills={[{ label: t(`alerts.severity.${severity}`), tone: severity === 'high' ? 'danger' : 'warning' }]}
+    >
+      <AppText>{alertSentence(alert, formats, product)}</AppText>
+      <Fact label={t('common.note')} value={alert.note} />
+      <Row style={styles.actions}>
+        <ActionButton
+          grow={1}
+          kind="quiet"
+          label={t('alerts.openRecord')}
+          onPress={() => router.push(alertLink(alert))}
+        />
+        {status === 'open' && (
+          <ActionButton grow={1} kind="secondary" label={t('alerts.resolve')} onPress={onResolve} />
+        )}
+      </Row>
+    </RecordCard>
+  );
+}
+
+const styles = StyleSheet.create({ actions: { paddingVertical: space.xs } });

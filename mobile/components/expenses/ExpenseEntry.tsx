@@ -1,0 +1,59 @@
+import type { Shift } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useRows } from '@/hooks/core/useBooks';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { NO_DRAWER, OTHER_CATEGORY, useExpenseForm } from '@/hooks/expenses/useExpenseForm';
+import { t } from '@/locales';
+import { categoryName, EXPENSE_CATEGORIES } from '@/utils/expenseCategories';
+import { isolate } from '@/utils/format';
+import { ChoiceField, NumberField, TextField } from '../form/fields';
+import { FormScreen, leaveSaved } from '../form/FormScreen';
+import { Notice } from '../ui/Notice';
+
+/** With a `shift` it is paid from that drawer. Without one the owner chooses. */
+export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
+  const { formats, branch } = useShop();
+  const personName = usePersonName();
+  const open = useRows('shifts').filter(({ status, branchId }) => status === 'open' && branchId === branch.id);
+  const form = useExpenseForm(shift ? [shift] : open, shift, leaveSaved);
+  const { control } = form;
+  const category = useWatch({ control, name: 'category' });
+
+  return (
+    <FormScreen form={form} title={t('expenses.add')}>
+      <NumberField control={control} name="amountMinor" label={t('common.amount')} suffix={formats.currency} required />
+      <ChoiceField
+        control={control}
+        name="category"
+        label={t('expenses.category')}
+        required
+        choices={[
+          ...EXPENSE_CATEGORIES.map((value) => ({ value, label: categoryName(value) })),
+          { value: OTHER_CATEGORY, label: t('expenses.other') },
+        ]}
+      />
+      {category === OTHER_CATEGORY && (
+        <TextField control={control} name="ownCategory" label={t('expenses.ownCategory')} required autoFocus />
+      )}
+      {shift ? (
+        <Notice tone="info" message={t('expenses.leavesDrawer')} />
+      ) : (
+        <ChoiceField
+          control={control}
+          name="drawer"
+          label={t('expenses.paidFrom')}
+          required
+          choices={[
+            { value: NO_DRAWER, label: t('expenses.noDrawer') },
+            ...open.map(({ id, cashierId }) => ({
+              value: id,
+              label: t('expenses.drawerOf', { name: isolate(personName(cashierId)) }),
+            })),
+          ]}
+        />
+      )}
+      <TextField control={control} name="note" label={t('common.note')} multiline />
+    </FormScreen>
+  );
+}

@@ -1,0 +1,51 @@
+import type { CashierFigures } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { varianceVerdict } from '@/utils/shiftWording';
+import { TrendChart } from '../dashboard/TrendChart';
+import { Fact } from '../data/Fact';
+import { TotalsStrip } from '../data/TotalsStrip';
+import { Section } from '../layout/Section';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+
+export function CashierCard({ figures }: { figures: CashierFigures }): ReactElement {
+  const { formats } = useShop();
+  const name = usePersonName()(figures.cashierId);
+  const verdict = varianceVerdict(figures.varianceMinor, formats);
+  const points = figures.trend.map(({ day, runningVarianceMinor }) => ({
+    label: `${Number(day.slice(8))}/${Number(day.slice(5, 7))}`,
+    value: runningVarianceMinor,
+  }));
+  return (
+    <Section card title={name}>
+      <Notice tone="warning" message={figures.steadilyShort && t('cashiers.steadilyShort')} />
+      <Fact bold label={t('shifts.variance')} value={verdict.label} tone={verdict.tone} />
+      <Fact
+        label={t('cashiers.shortShifts')}
+        value={t('cashiers.outOf', { part: figures.shortCount, whole: figures.countedCount })}
+      />
+      <Fact label={t('menu.sales')} value={formats.amount(figures.takingsMinor)} />
+      <TotalsStrip
+        totals={[
+          { label: t('cashiers.voidRate'), value: formats.percent(figures.voidPct) },
+          { label: t('cashiers.returnRate'), value: formats.percent(figures.returnPct) },
+          { label: t('cashiers.discountRate'), value: formats.percent(figures.discountPct) },
+        ]}
+      />
+      {points.length > 0 && (
+        <>
+          <AppText size="small" bold>
+            {t('cashiers.chart')}
+          </AppText>
+          <TrendChart
+            description={`${t('cashiers.chart')}: ${verdict.label}`}
+            points={[{ label: '', value: 0 }, ...points]}
+            formatValue={formats.amount}
+          />
+        </>
+      )}
+    </Section>
+  );
+}

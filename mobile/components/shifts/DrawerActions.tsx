@@ -1,0 +1,83 @@
+import type { Party, Shift, Write } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useRows } from '@/hooks/core/useBooks';
+import { useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { color, radius, space } from '@/styles/tokens';
+import type { Action } from '../buttons/ActionButton';
+import { Touchable } from '../buttons/Touchable';
+import { PickDialog } from '../dialogs/PickDialog';
+import { Row } from '../layout/Row';
+import { PaymentSheet } from '../parties/PaymentSheet';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { DrawerMoveDialog } from './DrawerMoveDialog';
+
+function DrawerButton({ icon, label, onPress }: Required<Action>): ReactElement {
+  return (
+    <Touchable onPress={() => onPress()} style={styles.button}>
+      <Icon name={icon} />
+      <AppText size="small" bold centred tone="brand">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}
+
+/** The ways in which cash enters or leaves a drawer, other than at the till. */
+export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
+  const { isOwner, formats } = useShop();
+  const suppliers = useRows('suppliers');
+  const [dialog, setDialog] = useState<'in' | 'out' | 'suppliers' | null>(null);
+  const [payee, setPayee] = useState<Party>();
+  const close = (): void => setDialog(null);
+
+  return (
+    <>
+      <Row style={styles.row}>
+        <DrawerButton
+          icon="receipt-text-minus-outline"
+          label={t('shifts.moves.expense')}
+          onPress={() => router.push(`/expenses/create?shiftId=${shift.id}`)}
+        />
+        <DrawerButton icon="cash-plus" label={t('shifts.moves.payIn')} onPress={() => setDialog('in')} />
+        <DrawerButton icon="cash-minus" label={t('shifts.moves.payOut')} onPress={() => setDialog('out')} />
+        {isOwner && shift.status === 'open' && (
+          <DrawerButton icon="truck-outline" label={t('shifts.paySupplier')} onPress={() => setDialog('suppliers')} />
+        )}
+      </Row>
+      {(dialog === 'in' || dialog === 'out') && (
+        <DrawerMoveDialog shiftId={shift.id} direction={dialog} lookedUp={lookedUp} onClose={close} />
+      )}
+      {dialog === 'suppliers' && (
+        <PickDialog
+          title={t('shifts.paySupplier')}
+          options={suppliers.map(({ id, name, balanceMinor }) => ({
+            value: id,
+            label: name,
+            detail: formats.amount(balanceMinor),
+          }))}
+          emptyMessage={t('shifts.noSuppliers')}
+          onPick={(id) => setPayee(suppliers.find((supplier) => supplier.id === id))}
+          onClose={close}
+        />
+      )}
+      {payee && <PaymentSheet kind="supplier" party={payee} shiftId={shift.id} onClose={() => setPayee(undefined)} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { alignItems: 'stretch' },
+  button: {
+    flex: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    paddingHorizontal: space.xs,
+    paddingVertical: space.sm,
+    borderRadius: radius.card,
+    backgroundColor: color.brandTint,
+  },
+});

@@ -1,0 +1,85 @@
+import { denominationValues, fields, LIMITS } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { z } from 'zod';
+import { useDraft } from '@/hooks/core/useDraft';
+import { useSavingForm } from '@/hooks/core/useSavingForm';
+import { useShop } from '@/hooks/core/useShop';
+import type { ShiftClose } from '@/hooks/shifts/useShiftClose';
+import { t } from '@/locales';
+import { typedNumber } from '@/utils/formFields';
+import { ActionButton } from '../buttons/ActionButton';
+import { FormDialog } from '../dialogs/FormDialog';
+import { NumberField } from '../form/fields';
+import { TextBox } from '../form/TextBox';
+import { Row } from '../layout/Row';
+import { Section } from '../layout/Section';
+import { AppText } from '../ui/AppText';
+
+function AddValueDialog({ onAdd, onClose }: { onAdd(valueMinor: number): void; onClose(): void }): ReactElement {
+  const { formats } = useShop();
+  const form = useSavingForm({
+    schema: z.object({ valueMinor: typedNumber(formats.decimals, fields.positiveMoney) }),
+    defaults: { valueMinor: '' },
+    save: async ({ valueMinor }) => onAdd(valueMinor),
+    onSaved: onClose,
+  });
+  return (
+    <FormDialog form={form} title={t('closing.addValue')} saveLabel={t('common.add')} onClose={onClose}>
+      <NumberField
+        control={form.control}
+        name="valueMinor"
+        label={t('closing.faceValue')}
+        suffix={formats.currency}
+        required
+        autoFocus
+      />
+    </FormDialog>
+  );
+}
+
+/** A row for each note and coin. Values that were added stay for the next count. */
+export function PieceCounter({ closing: { draft, change, count } }: { closing: ShiftClose }): ReactElement {
+  const { formats } = useShop();
+  const [added, setAdded] = useDraft<number[]>('addedDenominations');
+  const [adding, setAdding] = useState(false);
+  const values = denominationValues(formats.currency, added ?? []);
+
+  return (
+    <Section>
+      {values.length === 0 && <AppText tone="neutral">{t('closing.noValues')}</AppText>}
+      {values.map((valueMinor) => {
+        const pieces = count.denominations.find((row) => row.valueMinor === valueMinor)?.count;
+        return (
+          <Row key={valueMinor}>
+            <AppText bold style={styles.side}>
+              {formats.amount(valueMinor)}
+            </AppText>
+            <AppText tone="neutral">×</AppText>
+            <TextBox
+              grow
+              hideLabel
+              label={t('closing.howMany', { value: formats.amount(valueMinor) })}
+              inputMode="numeric"
+              autoComplete="off"
+              value={draft.pieces[valueMinor] ?? ''}
+              error={count.pieceErrors[valueMinor]}
+              onChangeText={(typed) => change({ pieces: { ...draft.pieces, [valueMinor]: typed } })}
+            />
+            <AppText tone="brand" style={[styles.side, styles.sum]}>
+              {pieces ? formats.amount(pieces * valueMinor) : ''}
+            </AppText>
+          </Row>
+        );
+      })}
+      {values.length < LIMITS.lines && (
+        <ActionButton kind="secondary" icon="plus" label={t('closing.addValue')} onPress={() => setAdding(true)} />
+      )}
+      {adding && (
+        <AddValueDialog onAdd={(value) => setAdded([...(added ?? []), value])} onClose={() => setAdding(false)} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({ side: { flex: 1 }, sum: { textAlign: 'right' } });

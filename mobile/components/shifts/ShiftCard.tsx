@@ -1,0 +1,36 @@
+import { shiftTakings, type Shift } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { useRow } from '@/hooks/core/useBooks';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { useBlindCount } from '@/hooks/shifts/useBlindCount';
+import { t } from '@/locales';
+import { leftToRight } from '@/utils/format';
+import { shiftVerdict, signedAmount } from '@/utils/shiftWording';
+import { RecordCard } from '../data/RecordCard';
+
+export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
+  const { formats, isOwner, branch: current } = useShop();
+  const personName = usePersonName();
+  const branch = useRow('branches', shift.branchId);
+  const blind = useBlindCount()(shift);
+  const { openedAt, closedAt, lateCashMinor } = shift;
+  const hours = leftToRight([openedAt, closedAt].flatMap((at) => (at ? [formats.time(at)] : [])).join('–'));
+  return (
+    <RecordCard
+      title={`${formats.day(shift.day)} · ${hours}`}
+      figure={blind ? undefined : formats.amount(shiftTakings(shift.totals))}
+      facts={[
+        isOwner && { icon: 'account-outline', text: personName(shift.cashierId) },
+        branch && (!isOwner || branch.id !== current.id) && { icon: 'storefront-outline', text: branch.name },
+        shift.firstVarianceMinor !== null && { icon: 'refresh', text: t('shifts.recounted') },
+        lateCashMinor !== 0 && {
+          icon: 'clock-alert-outline',
+          text: `${t('shifts.lateCash')} ${signedAmount(lateCashMinor, formats)}`,
+        },
+      ]}
+      pills={[shiftVerdict(shift, formats)]}
+      onPress={() => router.push(`/shifts/${shift.id}`)}
+    />
+  );
+}

@@ -1,0 +1,68 @@
+import type { DrawerMove, ShiftEntry } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useState, type ReactElement } from 'react';
+import { usePendingIds } from '@/hooks/core/useBooks';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { categoryName } from '@/utils/expenseCategories';
+import { ActionButton } from '../buttons/ActionButton';
+import { RecordCard } from '../data/RecordCard';
+import { ReverseDialog } from '../dialogs/ReverseDialog';
+
+function ReverseMoveButton({ move, onReversed }: { move: DrawerMove; onReversed(): void }): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      <ActionButton kind="quiet" icon="undo" label={t('reversal.reverse')} onPress={() => setAsking(true)} />
+      {asking && (
+        <ReverseDialog
+          refId={move.id}
+          lookedUp={[{ collection: 'drawerMoves', row: move }]}
+          onSaved={onReversed}
+          onClose={() => setAsking(false)}
+        />
+      )}
+    </>
+  );
+}
+
+function describe(entry: ShiftEntry): { title: string; detail?: string; saleId?: string } {
+  if (entry.type === 'sale')
+    return { title: t('shifts.saleCode', { code: entry.record.code.toUpperCase() }), saleId: entry.record.id };
+  if (entry.type === 'return')
+    return { title: t('shifts.return'), detail: entry.record.reason, saleId: entry.record.saleId };
+  const { kind, reason } = entry.record;
+  return { title: t(`shifts.moves.${kind}`), detail: kind === 'expense' ? categoryName(reason) : reason };
+}
+
+export function ShiftEntryCard({ entry, onReversed }: { entry: ShiftEntry; onReversed(): void }): ReactElement {
+  const { formats, isOwner } = useShop();
+  const personName = usePersonName();
+  const { record } = entry;
+  const pending = usePendingIds().has(record.id);
+  const { title, detail, saleId } = describe(entry);
+  const voidReason = 'voidReason' in record ? record.voidReason : null;
+  return (
+    <RecordCard
+      title={title}
+      figure={formats.amount(entry.amountMinor)}
+      figureTone={voidReason ? 'neutral' : 'brand'}
+      facts={[
+        { icon: 'clock-outline', text: formats.time(record.createdAt) },
+        !!detail && { icon: 'text', text: detail },
+        !!voidReason && { icon: 'undo', text: voidReason },
+        isOwner && entry.type === 'move' && { icon: 'account-outline', text: personName(record.createdBy) },
+      ]}
+      pills={[
+        !!voidReason && { label: t(entry.type === 'sale' ? 'common.voided' : 'reversal.reversed'), tone: 'danger' },
+        record.late && { label: t('shifts.late'), tone: 'warning' },
+        pending && { label: t('common.pending'), tone: 'neutral' },
+      ]}
+      onPress={saleId ? () => router.push(`/sales/${saleId}`) : undefined}
+    >
+      {isOwner && entry.type === 'move' && !voidReason && (
+        <ReverseMoveButton move={entry.record} onReversed={onReversed} />
+      )}
+    </RecordCard>
+  );
+}

@@ -1,0 +1,94 @@
+import { expectedCash, isCounted, type Shift, type Write } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { usePendingIds } from '@/hooks/core/useBooks';
+import { useSave } from '@/hooks/core/useSave';
+import { useShop } from '@/hooks/core/useShop';
+import { useShiftSections } from '@/hooks/shifts/useShiftSections';
+import { t } from '@/locales';
+import { printDocument, shareDocument } from '@/services/device/documents';
+import { shiftReport } from '@/utils/shiftReport';
+import { shiftVerdict, signedAmount } from '@/utils/shiftWording';
+import { ActionButton } from '../buttons/ActionButton';
+import { MenuRow } from '../buttons/MenuRow';
+import { Headline } from '../data/Headline';
+import { Screen } from '../layout/Screen';
+import { Section } from '../layout/Section';
+import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
+import { DrawerActions } from './DrawerActions';
+import { ShiftLines } from './ShiftLines';
+
+function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): ReactElement {
+  const { formats } = useShop();
+  const verdict = shiftVerdict(shift, formats);
+  const pending = usePendingIds().has(shift.id);
+  const pills = [verdict, pending && { label: t('common.pending'), tone: 'neutral' as const }];
+  if (shift.varianceMinor !== null) {
+    const value = signedAmount(shift.varianceMinor, formats);
+    return <Headline label={t('shifts.variance')} value={value} tone={verdict.tone} pills={pills} />;
+  }
+  const [label, minor] = blind
+    ? [t('shifts.float'), shift.openingFloatMinor]
+    : [t('shifts.expected'), expectedCash(shift)];
+  return <Headline label={label} value={formats.money(minor)} pills={pills} />;
+}
+
+/** One shift, open or closed, with whatever this user can still do to it. */
+export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
+  const { business, isOwner } = useShop();
+  const { details, figures, blind } = useShiftSections(shift);
+  const output = useSave();
+  const open = shift.status === 'open';
+  const send = (deliver: typeof printDocument) => () =>
+    void output.run(() => deliver(shiftReport(business.name, [details, ...figures], shift.closeNote)));
+  const closeButton = (
+    <ActionButton
+      icon="lock-outline"
+      label={t(open ? 'closing.start' : 'closing.countNow')}
+      onPress={() => router.push(`/shifts/close/${shift.id}`)}
+    />
+  );
+  const drawerActions = <DrawerActions shift={shift} lookedUp={lookedUp} />;
+
+  return (
+    <Screen
+      title={t('menu.shift')}
+      actions={
+        blind
+          ? []
+          : [
+              { icon: 'printer-outline', label: t('common.print'), onPress: send(printDocument) },
+              { icon: 'share-variant-outline', label: t('common.share'), onPress: send(shareDocument) },
+            ]
+      }
+      footer={!isCounted(shift) && closeButton}
+    >
+      <ShiftHeadline shift={shift} blind={blind} />
+      <Notice message={output.error} />
+      <Notice tone="warning" message={!open && !isCounted(shift) && t('shifts.uncountedWhy')} />
+      <Notice tone="warning" message={shift.lateCashMinor !== 0 && t('shifts.lateCashWhy')} />
+      <Notice tone="info" message={blind && t('shifts.blindWhy')} />
+      {open && drawerActions}
+      {open && blind && (
+        <MenuRow icon="receipt-text-outline" label={t('menu.sales')} onPress={() => router.push('/sales')} />
+      )}
+      {shift.closeNote && (
+        <Section card title={t('common.note')}>
+          <AppText>{shift.closeNote}</AppText>
+        </Section>
+      )}
+      {[...figures, details].map((section) => (
+        <ShiftLines key={section.title} shiftId={shift.id} section={section} />
+      ))}
+      {!open && isOwner && (
+        <Section title={t('shifts.forgotten')}>
+          <AppText size="small" tone="neutral">
+            {t('shifts.forgottenHint')}
+          </AppText>
+          {drawerActions}
+        </Section>
+      )}
+    </Screen>
+  );
+}

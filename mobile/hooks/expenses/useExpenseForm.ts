@@ -1,0 +1,71 @@
+import { fields, type Shift } from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { typedNumber } from '@/utils/formFields';
+import { useNewId } from '../core/useSave';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+
+export const OTHER_CATEGORY = 'other';
+export const NO_DRAWER = 'none';
+
+type TypedExpense = Record<'amountMinor' | 'category' | 'ownCategory' | 'drawer' | 'note', string>;
+
+/** `drawers` are the shifts that it may be paid from. */
+export function useExpenseForm(
+  drawers: Shift[],
+  chosen: Shift | undefined,
+  onSaved: () => void,
+): SavingForm<TypedExpense> {
+  const { branch, formats } = useShop();
+  const id = useNewId();
+  const schema = z
+    .object({
+      amountMinor: typedNumber(formats.decimals, fields.positiveMoney),
+      category: z.string().min(1, t('expenses.chooseCategory')),
+      ownCategory: z
+        .string()
+        .transform((typed) => typed.trim() || undefined)
+        .pipe(fields.name.optional()),
+      drawer: z
+        .string()
+        .refine(
+          (drawer) => drawer === NO_DRAWER || drawers.some((shift) => shift.id === drawer),
+          t('expenses.chooseSource'),
+        ),
+      note: fields.note,
+    })
+    .refine(({ category, ownCategory }) => category !== OTHER_CATEGORY || ownCategory, {
+      path: ['ownCategory'],
+      message: t('fieldErrors.empty'),
+    });
+
+  return useSavingForm({
+    schema,
+    // With a drawer open, the owner must say where the money came from: a wrong guess would show as a variance.
+    defaults: {
+      amountMinor: '',
+      category: '',
+      ownCategory: '',
+      drawer: chosen?.id ?? (drawers.length > 0 ? '' : NO_DRAWER),
+      note: '',
+    },
+    save({ amountMinor, category, ownCategory = '', drawer, note }) {
+      const shift = drawers.find((candidate) => candidate.id === drawer);
+      return saveCommand(
+        'expense.record',
+        {
+          id,
+          branchId: shift?.branchId ?? branch.id,
+          shiftId: shift?.id,
+          category: category === OTHER_CATEGORY ? ownCategory : category,
+          amountMinor,
+          note,
+        },
+        shift && [{ collection: 'shifts', row: shift }],
+      );
+    },
+    onSaved,
+  });
+}

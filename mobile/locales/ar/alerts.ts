@@ -1,0 +1,63 @@
+export const alerts = {
+  empty: 'لا شيء يحتاج انتباهك. يظهر هنا تلقائيًا انخفاض التصافي وفروق النقد وغيرها.',
+  nonePast: 'لا يوجد شيء بعد. ينتقل التنبيه إلى هنا بعد معالجته.',
+  status: { open: 'مفتوح', reviewed: 'تمت مراجعته', dismissed: 'مستبعد' },
+  severity: { high: 'خطورة عالية', low: 'خطورة منخفضة' },
+  openRecord: 'عرض السجل',
+  resolve: 'معالجة',
+  markAs: 'الحالة',
+  hints: { reviewed: 'اطّلعت عليه وتحققت منه.', dismissed: 'إنذار خاطئ. اذكر السبب.' },
+  notRestocked: 'لم تعد كل البضاعة إلى المخزون.',
+  otherMethod: 'لم تُدفع الفاتورة بهذه الطريقة.',
+  rules: {
+    lowYield: {
+      title: 'نسبة تصافي منخفضة',
+      text: '{{animalType}}: وزن الذبيحة {{yieldPct}} من الوزن القائم، والحد الأدنى {{limitPct}}.',
+    },
+    lowCutYield: {
+      title: 'نسبة قطعيات منخفضة',
+      text: '{{animalType}}: وزن القطعيات {{yieldPct}} من وزن الذبيحة، والحد الأدنى {{limitPct}}.',
+    },
+    cashVariance: {
+      title: 'فرق في النقد',
+      short: 'في الدرج عجز قدره {{gapMinor}} عند الإغلاق، والحد المسموح {{limitMinor}}.',
+      over: 'في الدرج زيادة قدرها {{gapMinor}} عند الإغلاق، والحد المسموح {{limitMinor}}.',
+    },
+    manyVoids: {
+      title: 'إلغاءات كثيرة',
+      text: 'بلغ عدد الفواتير الملغاة في وردية واحدة {{voidCount}}، والحد المسموح {{limit}}.',
+    },
+    belowCost: {
+      title: 'بيع بأقل من التكلفة',
+      text: 'بيع {{product}} بسعر {{unitPriceMinor}}، وتكلفته {{unitCostMinor}}.',
+    },
+    negativeStock: {
+      title: 'مخزون تحت الصفر',
+      text: 'خرج من {{product}} أكثر من المسجّل، فأصبح الرصيد {{leftQty}}.',
+    },
+    highWaste: {
+      title: 'هالك مرتفع',
+      text: 'بلغ الهالك في 7 أيام {{wastedG}} من وارد قدره {{receivedG}}، والحد المسموح {{limitPct}}.',
+      nothingIn: 'بلغ الهالك في 7 أيام {{wastedG}} دون أي وارد، والحد المسموح {{limitPct}} من الوارد.',
+    },
+    outsideShift: {
+      title: 'خارج الوردية',
+      sale: 'وصلت فاتورة وورديتها غير مفتوحة.',
+      return: 'وصل مرتجع وورديته غير مفتوحة.',
+      expense: 'وصل مصروف وورديته غير مفتوحة.',
+      repayment: 'وصل سداد وورديته غير مفتوحة.',
+      drawerMove: 'وصل إيداع أو سحب وورديته غير مفتوحة.',
+      lateVoid: 'أُلغيت فاتورة بعد إغلاق ورديتها.',
+      uncounted: 'أُغلقت وردية دون عدّ، لأن وردية ثانية فُتحت من هاتف آخر.',
+    },
+    staleTerms: {
+      title: 'بيع بشروط سابقة',
+      product: 'بيع {{product}} دون اتصال بعد إيقاف بيعه.',
+      price: 'بيع {{product}} دون اتصال بسعره السابق {{listPriceMinor}}، وكان السعر قد أصبح {{priceMinor}}.',
+      discount: 'بيع {{product}} دون اتصال بسعر {{unitPriceMinor}}، بخصم أكبر من الحد الجديد {{limitPct}}.',
+      cashStep: 'قُرّبت فاتورة دون اتصال بمقدار {{roundingMinor}} وفق تقريب نقدي سابق.',
+    },
+    cashierReturn: { title: 'مرتجع لدى كاشير', text: 'ردّ كاشير مبلغ {{refundMinor}} ({{method}}).' },
+    cashierPayOut: { title: 'سحب من الدرج', text: 'سحب كاشير {{amountMinor}} من الدرج: {{reason}}' },
+  },
+};

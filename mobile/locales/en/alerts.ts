@@ -1,0 +1,66 @@
+export const alerts = {
+  empty: 'Nothing needs your attention. Low yields, cash variances and other warning signs appear here by themselves.',
+  nonePast: 'None yet. An alert moves here when you resolve it.',
+  status: { open: 'Open', reviewed: 'Reviewed', dismissed: 'Dismissed' },
+  severity: { high: 'High', low: 'Low' },
+  openRecord: 'See the record',
+  resolve: 'Resolve',
+  markAs: 'Mark as',
+  hints: { reviewed: 'You have looked into it.', dismissed: 'It was a false alarm. Say why.' },
+  notRestocked: 'Not all the goods went back into stock.',
+  otherMethod: 'The sale was not paid that way.',
+  rules: {
+    lowYield: {
+      title: 'Low yield',
+      text: '{{animalType}}: the carcass was {{yieldPct}} of the live weight, under the minimum of {{limitPct}}.',
+    },
+    lowCutYield: {
+      title: 'Low cutting yield',
+      text: '{{animalType}}: the cuts were {{yieldPct}} of the carcass, under the minimum of {{limitPct}}.',
+    },
+    cashVariance: {
+      title: 'Cash variance',
+      short: 'The drawer was {{gapMinor}} short at the close. The limit is {{limitMinor}}.',
+      over: 'The drawer was {{gapMinor}} over at the close. The limit is {{limitMinor}}.',
+    },
+    manyVoids: {
+      title: 'Many voids',
+      text: 'Voided sales in one shift reached {{voidCount}}. The limit is {{limit}}.',
+    },
+    belowCost: {
+      title: 'Sold below cost',
+      text: '{{product}} was sold at {{unitPriceMinor}}, under its cost of {{unitCostMinor}}.',
+    },
+    negativeStock: {
+      title: 'Stock below zero',
+      text: 'More {{product}} went out than the books held, which left {{leftQty}}.',
+    },
+    highWaste: {
+      title: 'High waste',
+      text: 'In 7 days {{wastedG}} was wasted of {{receivedG}} received, over the limit of {{limitPct}}.',
+      nothingIn:
+        'In 7 days {{wastedG}} was wasted and nothing was received. The limit is {{limitPct}} of what comes in.',
+    },
+    outsideShift: {
+      title: 'Outside a shift',
+      sale: 'A sale arrived when its shift was not open.',
+      return: 'A return arrived when its shift was not open.',
+      expense: 'An expense arrived when its shift was not open.',
+      repayment: 'A repayment arrived when its shift was not open.',
+      drawerMove: 'A pay-in or pay-out arrived when its shift was not open.',
+      lateVoid: 'A sale was voided after its shift had closed.',
+      uncounted: 'A shift closed without a count, because a second one was opened from another phone.',
+    },
+    staleTerms: {
+      title: 'Sold on earlier terms',
+      product: '{{product}} was sold offline after it was taken off sale.',
+      price:
+        '{{product}} was sold offline on its earlier price of {{listPriceMinor}}. The price had changed to {{priceMinor}}.',
+      discount:
+        '{{product}} was sold offline at {{unitPriceMinor}}, a larger discount than the new limit of {{limitPct}}.',
+      cashStep: 'An offline sale was rounded by {{roundingMinor}}, on an earlier cash step.',
+    },
+    cashierReturn: { title: 'Return by a cashier', text: 'A cashier refunded {{refundMinor}} ({{method}}).' },
+    cashierPayOut: { title: 'Cash paid out', text: 'A cashier took {{amountMinor}} from the drawer: {{reason}}' },
+  },
+};
