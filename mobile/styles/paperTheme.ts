@@ -1,14 +1,15 @@
-import { configureFonts, MD3LightTheme, type MD3Theme } from 'react-native-paper';
+import { configureFonts, DefaultTheme, type MD3Theme } from 'react-native-paper';
 import { color, font, radius, tones } from './tokens';
 
+// Imported as MD3LightTheme, the same theme is unknown to Paper's Babel plugin and brings in all of Paper.
 export const paperTheme: MD3Theme = {
-  ...MD3LightTheme,
+  ...DefaultTheme,
   // Paper multiplies this by five for buttons.
   roundness: radius.card / 5,
   // Letter spacing would break the joins of Arabic.
   fonts: configureFonts({ config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {
-    ...MD3LightTheme.colors,
+    ...DefaultTheme.colors,
     primary: color.brand,
     onPrimary: color.surface,
     primaryContainer: color.brandTint,
@@ -25,7 +26,7 @@ export const paperTheme: MD3Theme = {
     error: tones.danger.ink,
     backdrop: color.scrim,
     elevation: {
-      ...MD3LightTheme.colors.elevation,
+      ...DefaultTheme.colors.elevation,
       level1: color.surface,
       level2: color.surface,
       level3: color.surface,
