@@ -10,14 +10,20 @@ import { checkShifts } from './checkShifts';
  */
 export async function checkBooks(database: Database, report: (difference: Difference) => void): Promise<number> {
   const businesses = await database.queries.selectFrom('heads').select('businessId').orderBy('businessId').execute();
-  for (const { businessId } of businesses) {
-    await database.read(async (tx) => {
-      const audit = await Audit.begin(tx, businessId, report);
-      await checkStockLevels(audit);
-      await checkBalances(audit);
-      await checkDays(audit, await checkShifts(audit));
-      await checkMeatIsAccountedFor(audit);
-    });
-  }
+  for (const { businessId } of businesses) await checkBusiness(database, businessId, report);
   return businesses.length;
+}
+
+export function checkBusiness(
+  database: Database,
+  businessId: string,
+  report: (difference: Difference) => void,
+): Promise<void> {
+  return database.read(async (tx) => {
+    const audit = await Audit.begin(tx, businessId, report);
+    await checkStockLevels(audit);
+    await checkBalances(audit);
+    await checkDays(audit, await checkShifts(audit));
+    await checkMeatIsAccountedFor(audit);
+  });
 }
