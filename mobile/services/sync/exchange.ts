@@ -6,6 +6,10 @@ import { RequestFailure, type Surroundings } from './surroundings';
 /** After this long without an answer the server counts as unreachable, though the request goes on. */
 const SLOW_AFTER_MS = 3000;
 const CLOCK_TOLERANCE_MS = 500;
+/** What gets through in 15 s on the worst connection. Batches shrink towards it while pushes fail. */
+const SMALL_BATCH = 10;
+/** Commands that the server had no room to keep are offered again at this interval: about five minutes. */
+const ROUNDS_PER_OFFER = 20;
 
 /** A form that is still waiting to hear whether the server takes its command. */
 export interface Waiter {
@@ -13,11 +17,21 @@ export interface Waiter {
   finish(refusal: Problem | null): void;
 }
 
+const pushItemOf = ({ clientId, at, command }: QueuedCommand): PushItem => ({
+  clientId,
+  at,
+  offline: true,
+  ...command,
+});
+
 /** The requests themselves. The loop makes sure that only one runs at a time. */
 export class Exchange {
   reachable = true;
+  /** The last round failed on the phone's own storage. */
+  storageFailing = false;
   waiter: Waiter | null = null;
   private batchSize: number = LIMITS.pushItems;
+  private roundsDone = 0;
 
   constructor(
     private readonly surroundings: Surroundings,
@@ -31,6 +45,12 @@ export class Exchange {
     this.onChange();
   }
 
+  noteFailure(error: unknown): void {
+    if (error instanceof RequestFailure) return this.setReachable(false);
+    this.storageFailing = true;
+    this.onChange();
+  }
+
   /** From here on the command counts as done, whatever the server says. */
   releaseWaiter(): void {
     this.waiter?.finish(null);
@@ -40,9 +60,10 @@ export class Exchange {
   /** Pushes until every command is answered, then pulls to the end. */
   async synchronise(): Promise<void> {
     await this.pushAll();
+    if (this.roundsDone % ROUNDS_PER_OFFER === 0) await this.offerUnkept();
     // A command saved since the last push stays out of this pull, with all that follow it.
     const { queue } = this.phone;
-    const firstPendingSeq = queue.pending()[0]?.seq ?? Infinity;
+    const firstPendingSeq = queue.pending(1)[0]?.seq ?? Infinity;
     const answeredSeq = queue.items.findLast((item) => item.seq < firstPendingSeq)?.seq ?? 0;
 
     let pages: PullPage[] = [];
@@ -52,20 +73,36 @@ export class Exchange {
       pages = page.resetBegins ? [page] : [...pages, page];
     } while (page.hasMore);
     await this.phone.adopt(pages, page, answeredSeq);
+    this.roundsDone += 1;
+    this.storageFailing = false;
     this.onChange();
   }
 
   async pushAll(): Promise<void> {
-    for (let pending = this.phone.queue.pending(); pending.length > 0; pending = this.phone.queue.pending()) {
-      const batch = pending.slice(0, this.batchSize);
+    const { queue } = this.phone;
+    let largestBatch: number = LIMITS.pushItems;
+    while (queue.pendingCount > 0) {
+      const batch = queue.pending(Math.min(this.batchSize, largestBatch));
       try {
         await this.pushBatch(batch);
+        this.batchSize = Math.min(this.batchSize * 2, LIMITS.pushItems);
       } catch (error) {
+        this.batchSize = Math.max(Math.ceil(this.batchSize / 2), SMALL_BATCH);
         if (!(error instanceof RequestFailure && error.code === 'TOO_LARGE' && batch.length > 1)) throw error;
-        this.batchSize = Math.ceil(batch.length / 2);
+        largestBatch = Math.ceil(batch.length / 2);
       }
     }
-    this.batchSize = LIMITS.pushItems;
+  }
+
+  /** Once the server has such a command, kept or booked, the next pull says which. Stops while it still has no room. */
+  async offerUnkept(): Promise<void> {
+    const { queue } = this.phone;
+    for (const item of queue.unkept()) {
+      const [result] = await this.push([pushItemOf(item)]);
+      const refusal = result?.status === 'rejected' ? result : null;
+      if (refusal && !refusal.kept) return;
+      if (item.rejection) await queue.reject(item, { error: refusal?.error ?? item.rejection.error, kept: true });
+    }
   }
 
   async push(items: PushItem[]): Promise<PushResult[]> {
@@ -79,11 +116,9 @@ export class Exchange {
   private async pushBatch(batch: QueuedCommand[]): Promise<void> {
     const awaitedId = this.waiter?.clientId;
     const results = await this.push(
-      batch.map(({ clientId, at, command }) => ({
-        clientId,
-        at,
-        ...command,
-        ...(clientId === awaitedId ? { offline: false, once: true } : { offline: true }),
+      batch.map((item) => ({
+        ...pushItemOf(item),
+        ...(item.clientId === awaitedId && { offline: false, once: true }),
       })),
     );
 

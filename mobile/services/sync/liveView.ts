@@ -3,6 +3,7 @@ import {
   isOneOf,
   MemoryBooks,
   SYNCED_COLLECTIONS,
+  tenderedBy,
   withBlankCosts,
   type Actor,
   type BooksView,
@@ -19,6 +20,19 @@ import type { QueuedCommand } from './commandQueue';
 export type Tables = { [C in SyncedCollection]: { rows: ReadonlyMap<string, Rows[C]> } };
 
 type Entry = Pick<QueuedCommand, 'clientId' | 'at' | 'command' | 'lookedUp'>;
+
+/** A phone has no past terms, but a queued sale met those of its time. It must not leave the totals when they change. */
+function termsAsSold({ command, at }: Entry): Write[] {
+  if (command.type !== 'sale.record') return [];
+  const { lines, tenders } = command.payload;
+  const terms: [string, number][] = [
+    ...lines.map((line): [string, number] => [line.productId, line.listPriceMinor]),
+    ['maxDiscountPct', 100],
+    // Cash rounded to any step is also rounded to a step of its own size.
+    ['cashStepMinor', Math.max(tenderedBy(tenders, 'cash'), 1)],
+  ];
+  return terms.map(([id, value]) => ({ collection: 'pastTerms', row: { id, values: [{ value, until: at }] } }));
+}
 
 /** What the screens show: the local copy with each queued command decided on top. */
 export class LiveView {
@@ -44,7 +58,10 @@ export class LiveView {
 
   /** A command that no longer fits is left out, and still sent: the server has the last word. */
   take(entry: Entry): void {
-    const outcome = this.decide(entry, { offline: true });
+    const outcome = this.decide(
+      { ...entry, lookedUp: [...(entry.lookedUp ?? []), ...termsAsSold(entry)] },
+      { offline: true },
+    );
     if (!outcome.ok) return;
     const writes = outcome.writes.filter(({ collection }) => isOneOf(SYNCED_COLLECTIONS, collection));
     this.books.apply(writes);

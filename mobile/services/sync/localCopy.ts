@@ -75,10 +75,13 @@ export class LocalCopy {
 
   static async open(store: KeyValueStore): Promise<LocalCopy> {
     const [stored] = await store.getMany([POINTER_KEY]);
-    const pointer = stored ? (JSON.parse(stored) as CopyPointer) : NO_COPY;
+    const found = stored ? (JSON.parse(stored) as CopyPointer) : NO_COPY;
+    const parts = found.format === COPY_FORMAT ? await store.getMany(partKeys(found.parts)) : null;
+    // A wipe that was cut short leaves a pointer without all its parts. The server has it all, so it is pulled afresh.
+    const whole = parts?.every((part) => part !== null) ? parts : null;
+    const pointer = whole ? found : { ...NO_COPY, generation: found.generation };
     const books = new MemoryBooks();
-    for (const part of await store.getMany(partKeys(pointer.parts)))
-      putChanges(books, JSON.parse(part ?? '{}') as Changes);
+    for (const part of whole ?? []) putChanges(books, JSON.parse(part) as Changes);
 
     const copy = new LocalCopy(store, pointer, books);
     await copy.removeUnusedParts(await store.keys());
@@ -108,12 +111,18 @@ export class LocalCopy {
 
     const generation = this.pointer.generation + 1;
     const parts = reset ? {} : { ...this.pointer.parts };
-    for (const [part, rows] of splitIntoParts(books, touched)) {
-      await this.store.set(`${PART_PREFIX}${part}.${generation}`, JSON.stringify(rows));
-      parts[part] = generation;
-    }
     const pointer = { format: COPY_FORMAT, generation, parts, ...update };
-    await this.store.set(POINTER_KEY, JSON.stringify(pointer));
+    try {
+      for (const [part, rows] of splitIntoParts(books, touched)) {
+        parts[part] = generation;
+        await this.store.set(`${PART_PREFIX}${part}.${generation}`, JSON.stringify(rows));
+      }
+      await this.store.set(POINTER_KEY, JSON.stringify(pointer));
+    } catch (error) {
+      // On a full disk, half a copy would take the room that the next sale needs.
+      await this.removeUnusedParts(partKeys(parts));
+      throw error;
+    }
 
     const next = new LocalCopy(this.store, pointer, reset || touched.size > 0 ? books : this.books);
     await next.removeUnusedParts(partKeys(this.pointer.parts));

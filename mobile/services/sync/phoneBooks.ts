@@ -4,9 +4,12 @@ import { LiveView } from './liveView';
 import { LocalCopy } from './localCopy';
 import type { Surroundings } from './surroundings';
 
+const minuteOf = (time: string | null): string | undefined => time?.slice(0, 16);
+
 /** The copy, the queue and the view made of the two, kept in step. */
 export class PhoneBooks {
   view: LiveView;
+  rejectedCount: number;
   clockOffsetMs: number;
   syncedAt: string | null;
 
@@ -19,6 +22,7 @@ export class PhoneBooks {
     this.clockOffsetMs = copy.pointer.clockOffsetMs;
     this.syncedAt = copy.pointer.syncedAt;
     this.view = this.freshView();
+    this.rejectedCount = this.countRejected();
   }
 
   static async open(surroundings: Surroundings, actor: Actor): Promise<PhoneBooks> {
@@ -38,16 +42,23 @@ export class PhoneBooks {
 
   rebuildView(): void {
     this.view = this.freshView();
+    this.rejectedCount = this.countRejected();
   }
 
   /** Takes a finished pull, begun when every command up to `answeredSeq` had its answer. */
-  async adopt(pages: PullPage[], { cursor, branchIds }: PullPage, answeredSeq: number): Promise<void> {
+  async adopt(
+    pages: PullPage[],
+    { cursor, branchIds, serverTime: syncedAt }: PullPage,
+    answeredSeq: number,
+  ): Promise<void> {
     const before = this.copy;
     const { pointer } = before;
     const { clockOffsetMs } = this;
-    const syncedAt = this.now();
     const settledSeq = Math.max(answeredSeq, pointer.settledSeq);
-    if (cursor !== pointer.cursor || settledSeq !== pointer.settledSeq || clockOffsetMs !== pointer.clockOffsetMs) {
+    const changed =
+      cursor !== pointer.cursor || settledSeq !== pointer.settledSeq || clockOffsetMs !== pointer.clockOffsetMs;
+    // The time of the last sync is shown to the minute, also after a restart.
+    if (changed || minuteOf(syncedAt) !== minuteOf(pointer.syncedAt)) {
       this.copy = await before.withPages(
         pages,
         { cursor, settledSeq, branchIds, clockOffsetMs, syncedAt },
@@ -64,6 +75,13 @@ export class PhoneBooks {
     const dropping = this.queue.drop(settled);
     if (books !== before.books || settled.length > 0) this.rebuildView();
     await dropping;
+  }
+
+  private countRejected(): number {
+    const onServer = this.copy.books.table('rejections');
+    return (
+      onServer.size + this.queue.items.filter(({ rejection, clientId }) => rejection && !onServer.has(clientId)).length
+    );
   }
 
   private freshView(): LiveView {

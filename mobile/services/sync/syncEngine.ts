@@ -13,11 +13,12 @@ import { Exchange } from './exchange';
 import type { Tables } from './liveView';
 import { PhoneBooks } from './phoneBooks';
 import { RequestFailure, type Surroundings } from './surroundings';
-import { SyncLoop, type Ending } from './syncLoop';
+import { endingOf, SyncLoop, type Ending } from './syncLoop';
 import { Turns } from './turns';
 
 /** How long a form waits for the server before its command counts as done. */
 const WAIT_MS = 1000;
+const HAND_IN_RETRY_MS = 5000;
 
 /** A refusal from the rules or the server, or NOT_SAVED or NO_CONNECTION from the phone itself. */
 export interface Failure {
@@ -31,8 +32,13 @@ export interface SyncState {
   actor: Actor;
   tables: Tables;
   queue: QueuedCommand[];
+  /** By `seq`, the commands that the server has booked and the next pull will bring. It is changed in place. */
+  acknowledged: ReadonlySet<number>;
   pendingCount: number;
+  /** This phone's, and those on the server that the user may see. */
+  rejectedCount: number;
   reachable: boolean;
+  storageFailing: boolean;
   syncedAt: string | null;
 }
 
@@ -51,6 +57,8 @@ export class SyncEngine {
   private readonly loop: SyncLoop;
   private readonly saves = new Turns();
   private ended: Failure | null = null;
+  private windingUp: Promise<void> | null = null;
+  private closed = false;
 
   private constructor(
     private readonly surroundings: Surroundings,
@@ -58,7 +66,9 @@ export class SyncEngine {
     private readonly listener: SyncListener,
   ) {
     this.exchange = new Exchange(surroundings, phone, () => this.publish());
-    this.loop = new SyncLoop(surroundings, this.exchange, (ending) => void this.end(ending));
+    this.loop = new SyncLoop(surroundings, this.exchange, (ending) => {
+      if (!this.ended) this.windingUp = this.end(ending);
+    });
   }
 
   static async open(surroundings: Surroundings, actor: Actor, listener: SyncListener): Promise<SyncEngine> {
@@ -94,9 +104,12 @@ export class SyncEngine {
     this.exchange.setReachable(false);
   }
 
+  /** Resolves once the engine has made its last write, so that another may open the same store. */
   async stop(): Promise<void> {
+    this.closed = true;
     this.ended ??= { code: 'UNAUTHENTICATED' };
     await this.saves.take(() => this.loop.stop());
+    await this.windingUp;
   }
 
   private async enqueue(command: Command, lookedUp: Write[] | undefined): Promise<SaveResult> {
@@ -158,33 +171,46 @@ export class SyncEngine {
   }
 
   private async end(ending: Ending): Promise<void> {
-    if (this.ended) return;
     this.ended = { code: ending };
-    await this.stop();
-    if (ending !== 'UNAUTHENTICATED') await this.handInAndWipe(ending).catch(() => undefined);
-    this.listener.onEnded(ending);
+    await this.saves.take(() => this.loop.stop());
+    if (ending === 'MEMBER_REMOVED') await this.handIn();
+    if (ending !== 'UNAUTHENTICATED') await this.wipe(ending).catch(() => undefined);
+    if (!this.closed) this.listener.onEnded(ending);
   }
 
-  /** A removed member's phone is wiped only once the owner has everything that it held. */
-  private async handInAndWipe(ending: Ending): Promise<void> {
-    if (ending === 'MEMBER_REMOVED') {
-      await this.exchange.pushAll();
-      if (this.phone.queue.items.some(({ rejection }) => rejection && !rejection.kept)) return;
+  /** A removed member cannot sign in again, so the token is held until the server has the queue or refuses it. */
+  private async handIn(): Promise<void> {
+    while (!this.closed) {
+      try {
+        await this.exchange.pushAll();
+        return await this.exchange.offerUnkept();
+      } catch (error) {
+        if (endingOf(error)) return;
+        await new Promise<void>((resume) => this.surroundings.after(HAND_IN_RETRY_MS, resume));
+      }
     }
+  }
+
+  /** What a removed member could not hand in stays, to be sent if they are invited back. */
+  private async wipe(ending: Ending): Promise<void> {
     const { store } = this.surroundings;
-    await store.remove(await store.keys());
+    const spared = new Set(ending === 'MEMBER_REMOVED' ? this.phone.queue.keysNotHandedIn() : []);
+    await store.remove((await store.keys()).filter((key) => !spared.has(key)));
   }
 
   private publish(): void {
     if (this.ended) return;
     const { view, queue, syncedAt } = this.phone;
-    const { reachable } = this.exchange;
+    const { reachable, storageFailing } = this.exchange;
     this.listener.onChange({
       actor: view.actor,
       tables: view.tables,
       queue: queue.items,
-      pendingCount: queue.pending().length,
+      acknowledged: queue.acknowledged,
+      pendingCount: queue.pendingCount,
+      rejectedCount: this.phone.rejectedCount,
       reachable,
+      storageFailing,
       syncedAt,
     });
   }

@@ -10,6 +10,10 @@ const ENDINGS = ['UNAUTHENTICATED', 'MEMBER_REMOVED', 'BUSINESS_DISABLED'] as co
 /** Why the server will no longer talk to this sign-in. */
 export type Ending = (typeof ENDINGS)[number];
 
+export function endingOf(error: unknown): Ending | undefined {
+  return ENDINGS.find((code) => error instanceof RequestFailure && error.code === code);
+}
+
 /** Decides when to talk to the server, one request at a time. */
 export class SyncLoop {
   private readonly turns = new Turns();
@@ -47,8 +51,8 @@ export class SyncLoop {
         return result;
       } catch (error) {
         this.failures += 1;
-        this.exchange.setReachable(false);
-        const ending = ENDINGS.find((code) => error instanceof RequestFailure && error.code === code);
+        this.exchange.noteFailure(error);
+        const ending = endingOf(error);
         if (ending) this.onEnding(ending);
         throw error;
       } finally {
