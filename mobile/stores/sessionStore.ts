@@ -5,6 +5,8 @@ import type { Ending } from '@/services/sync/syncLoop';
 interface SessionState {
   /** The cached sign-in has been looked for. */
   started: boolean;
+  /** Why the books on this device cannot be opened yet. */
+  obstacle: 'otherTab' | 'storage' | null;
   serverUrl: string;
   session: SignedIn | null;
   /** Why the server ended the last sign-in, to tell the user. */
@@ -13,6 +15,7 @@ interface SessionState {
 
 export const useSessionStore = create<SessionState>(() => ({
   started: false,
+  obstacle: null,
   serverUrl: '',
   session: null,
   ending: null,

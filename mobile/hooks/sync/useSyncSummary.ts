@@ -14,10 +14,10 @@ export function useSyncSummary(): SyncSummary | null {
   return useBooksStore(
     useShallow(({ books }): SyncSummary | null => {
       if (!books) return null;
-      const pending = books.pendingCount;
-      const rejected = books.tables.rejections.rows.size;
+      const { pendingCount: pending, rejectedCount: rejected } = books;
       if (!books.reachable)
         return { text: t('banner.offline', { pending }), tone: 'warning', icon: 'cloud-off-outline' };
+      if (books.storageFailing) return { text: t('queue.storageBanner'), tone: 'danger', icon: 'cloud-alert' };
       // One command on its way is the usual case, and a banner for it would shift the till under the cashier's thumb.
       if (pending > 1) return { text: t('banner.sending', { pending }), tone: 'info', icon: 'cloud-upload-outline' };
       return rejected > 0 ? { text: t('banner.rejected', { rejected }), tone: 'danger', icon: 'cloud-alert' } : null;

@@ -5,6 +5,7 @@ import * as inventory from './inventory';
 import * as parties from './parties';
 import * as photos from './photos';
 import * as reports from './reports';
+import * as queue from './queue';
 import * as settings from './settings';
 import * as shell from './shell';
 import * as slaughter from './slaughter';
@@ -18,6 +19,7 @@ export const ar = {
   ...parties,
   ...photos,
   ...reports,
+  ...queue,
   ...settings,
   ...shell,
   ...slaughter,

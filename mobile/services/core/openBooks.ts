@@ -6,12 +6,16 @@ import { keepPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
 import { SyncEngine, type SaveResult } from '../sync/syncEngine';
 import type { Ending } from '../sync/syncLoop';
+import { Turns } from '../sync/turns';
 import { keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';
 import { userStorage } from './userStorage';
 
-let open: { engine: SyncEngine; cleanUps: (() => void)[] } | null = null;
+let engine: SyncEngine | null = null;
+const cleanUps: (() => void)[] = [];
+/** Two engines on one store would tear its copy, so each makes its last write before the next opens. */
+const handovers = new Turns();
 
 function phoneSurroundings(store: KeyValueStore, connection: Connection): Surroundings {
   return {
@@ -33,31 +37,42 @@ function phoneSurroundings(store: KeyValueStore, connection: Connection): Surrou
 }
 
 /** Loads a user's books from the device and keeps them in step with the server until `closeBooks`. */
-export async function openBooks(
+export function openBooks(
   serverUrl: string,
   session: SignedIn,
   actor: Actor,
   onEnded: (ending: Ending) => void,
 ): Promise<void> {
-  const store = userStorage(serverUrl, session);
-  const stopDrafts = await keepDrafts(store);
-  const connection = { serverUrl, token: session.token };
-  const photos = await keepPhotos(store, session, connection);
-  const engine = await SyncEngine.open(phoneSurroundings(store, connection), actor, {
-    onChange: (books) => useBooksStore.setState({ books }),
-    onEnded: (ending) => void photos.followWipe().finally(() => onEnded(ending)),
+  return handovers.take(async () => {
+    await letGo();
+    const store = userStorage(serverUrl, session);
+    const connection = { serverUrl, token: session.token };
+    cleanUps.push(await keepDrafts(store));
+    const photos = await keepPhotos(store, session, connection);
+    cleanUps.push(photos.stop);
+    const opened = await SyncEngine.open(phoneSurroundings(store, connection), actor, {
+      onChange: (books) => useBooksStore.setState({ books }),
+      onEnded: (ending) => void photos.followWipe().finally(() => onEnded(ending)),
+    });
+    engine = opened;
+    const appState = AppState.addEventListener('change', (state) => opened.setInFront(state === 'active'));
+    cleanUps.push(
+      () => appState.remove(),
+      watchNetwork((connected) => (connected ? void opened.sync() : opened.noteDisconnected())),
+    );
   });
-  const appState = AppState.addEventListener('change', (state) => engine.setInFront(state === 'active'));
-  const stopNetwork = watchNetwork((connected) => (connected ? void engine.sync() : engine.noteDisconnected()));
-  open = { engine, cleanUps: [stopDrafts, photos.stop, stopNetwork, () => appState.remove()] };
 }
 
-export async function closeBooks(): Promise<void> {
-  const closing = open;
-  open = null;
-  closing?.cleanUps.forEach((cleanUp) => cleanUp());
+export function closeBooks(): Promise<void> {
+  return handovers.take(letGo);
+}
+
+async function letGo(): Promise<void> {
+  const stopping = engine?.stop();
+  engine = null;
+  for (const cleanUp of cleanUps.splice(0)) cleanUp();
   useBooksStore.setState({ books: null });
-  await closing?.engine.stop();
+  await stopping;
 }
 
 /** The one way in which the app changes the books. `lookedUp` is any row it names that came from the history. */
@@ -66,14 +81,14 @@ export async function saveCommand<Type extends CommandType>(
   payload: Payload<Type>,
   lookedUp?: Write[],
 ): Promise<SaveResult> {
-  return open ? open.engine.save(type, payload, lookedUp) : { ok: false, failure: { code: 'UNAUTHENTICATED' } };
+  return engine ? engine.save(type, payload, lookedUp) : { ok: false, failure: { code: 'UNAUTHENTICATED' } };
 }
 
 export async function syncNow(): Promise<boolean> {
-  return (await open?.engine.sync()) ?? false;
+  return (await engine?.sync()) ?? false;
 }
 
 /** The time by the server's clock. */
 export function shopTime(): string {
-  return open?.engine.now() ?? new Date().toISOString();
+  return engine?.now() ?? new Date().toISOString();
 }

@@ -3,6 +3,7 @@ import { currentLanguage } from '@/locales';
 import { useSessionStore } from '@/stores/sessionStore';
 import { builtInServer } from '../device/builtInServer';
 import { secureStorage } from '../device/secureStorage';
+import { becomeSoleInstance } from '../device/soleInstance';
 import type { Ending } from '../sync/syncLoop';
 import { historyCache } from './historyCache';
 import { request } from './http';
@@ -10,6 +11,8 @@ import { closeBooks, openBooks } from './openBooks';
 
 const SESSION_KEY = 'session';
 const SERVER_KEY = 'server';
+
+const noteUnreadable = (): void => useSessionStore.setState({ obstacle: 'storage' });
 
 async function enter(session: SignedIn): Promise<void> {
   useSessionStore.setState({ session, started: true, ending: null });
@@ -20,7 +23,7 @@ async function enter(session: SignedIn): Promise<void> {
     session,
     { businessId, userId, role, branchIds },
     (ending) => void leave(ending),
-  );
+  ).catch(noteUnreadable);
 }
 
 function remember(session: SignedIn): Promise<void> {
@@ -37,12 +40,18 @@ async function leave(ending: Ending | null): Promise<void> {
   await closeBooks();
 }
 
-/** Starts from the cached sign-in, so it needs no connection. */
-export async function resumeSession(): Promise<void> {
+async function enterCachedSession(): Promise<void> {
   useSessionStore.setState({ serverUrl: builtInServer ?? secureStorage.get(SERVER_KEY) ?? '' });
   const cached = secureStorage.get(SESSION_KEY);
   if (cached) await enter(JSON.parse(cached) as SignedIn);
   else useSessionStore.setState({ started: true });
+}
+
+/** Starts from the cached sign-in, so it needs no connection. */
+export async function resumeSession(): Promise<void> {
+  await becomeSoleInstance(() => useSessionStore.setState({ obstacle: 'otherTab' }));
+  useSessionStore.setState({ obstacle: null });
+  await enterCachedSession().catch(noteUnreadable);
 }
 
 export async function requestSignInCode(serverUrl: string, email: string): Promise<void> {

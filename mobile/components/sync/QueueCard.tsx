@@ -1,0 +1,72 @@
+import { useState, type ReactElement } from 'react';
+import { useFailureText } from '@/hooks/core/useFailureText';
+import { useSave } from '@/hooks/core/useSave';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { useCommandWords } from '@/hooks/sync/useCommandWords';
+import type { QueueEntry } from '@/hooks/sync/useQueue';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { ActionButton } from '../buttons/ActionButton';
+import { RecordCard } from '../data/RecordCard';
+import { ReasonDialog } from '../dialogs/ReasonDialog';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+import { announce, Notice } from '../ui/Notice';
+
+const TONES = { pending: 'warning', sent: 'success', rejected: 'danger' } as const;
+
+function OwnersChoice({ rejectedClientId }: { rejectedClientId: string }): ReactElement {
+  const { run, busy, error } = useSave();
+  const [discarding, setDiscarding] = useState(false);
+  async function retry(): Promise<void> {
+    if (await run(() => saveCommand('rejection.resolve', { rejectedClientId, action: 'retry' })))
+      announce(t('queue.booked'));
+  }
+  return (
+    <>
+      <Notice tone="warning" message={error && t('queue.retryFailed', { error })} />
+      <Row>
+        <ActionButton grow={1} kind="danger" label={t('queue.discard')} onPress={() => setDiscarding(true)} />
+        <ActionButton grow={1} kind="secondary" label={t('queue.retry')} busy={busy} onPress={retry} />
+      </Row>
+      {discarding && (
+        <ReasonDialog
+          title={t('queue.discard')}
+          message={t('queue.discardWarning')}
+          save={(note) => saveCommand('rejection.resolve', { rejectedClientId, action: 'discard', note })}
+          onClose={() => setDiscarding(false)}
+        />
+      )}
+    </>
+  );
+}
+
+export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
+  const { clientId, at, state, error, kept, createdBy } = entry;
+  const { actor, isOwner, formats } = useShop();
+  const { title, figure, subject } = useCommandWords(entry);
+  const failureText = useFailureText();
+  const personName = usePersonName();
+  return (
+    <RecordCard
+      title={title}
+      figure={figure}
+      pills={[{ label: t(`queue.states.${state}`), tone: TONES[state] }]}
+      facts={[
+        !!subject && { icon: 'text-box-outline', text: subject },
+        { icon: 'clock-outline', text: formats.dateTime(at) },
+        createdBy !== actor.userId && { icon: 'account-outline', text: personName(createdBy) },
+      ]}
+    >
+      <Notice message={error && failureText(error)} />
+      {error &&
+        (kept && isOwner ? (
+          <OwnersChoice rejectedClientId={clientId} />
+        ) : (
+          <AppText size="small" tone="neutral">
+            {t(kept ? 'queue.ownerDecides' : 'queue.notKept')}
+          </AppText>
+        ))}
+    </RecordCard>
+  );
+}
