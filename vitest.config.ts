@@ -1,9 +1,11 @@
 import { defineConfig } from 'vitest/config';
 
+const FOLDERS = { domain: 'domain/src', server: 'server/src', simulation: 'simulation' };
+
 export default defineConfig({
   test: {
-    projects: ['domain', 'server'].map((name) => ({
-      test: { name, include: [`${name}/src/**/*.test.ts`], testTimeout: 60_000, hookTimeout: 60_000 },
+    projects: Object.entries(FOLDERS).map(([name, folder]) => ({
+      test: { name, include: [`${folder}/**/*.test.ts`], testTimeout: 60_000, hookTimeout: 60_000 },
     })),
   },
 });

@@ -3,6 +3,7 @@ import { build } from 'esbuild';
 import { execFileSync } from 'node:child_process';
 import { readdirSync, statSync } from 'node:fs';
 import { join } from 'node:path';
+import { serverBundle } from './serverBundle.js';
 
 const NOT_SOURCE = /^(node_modules|android|ios|\..*|.*\.test\.tsx?|expo-env\.d\.ts)$/;
 
@@ -17,24 +18,26 @@ function needsBuilding(output, folder) {
   return !process.argv.includes('--if-stale') || sources.some((source) => lastChange(source) > lastChange(output));
 }
 
-if (needsBuilding('dist/cli.js', 'server')) {
-  await build({
-    entryPoints: ['server/src/cli/main.ts'],
-    outfile: 'dist/cli.js',
-    bundle: true,
-    platform: 'node',
-    target: 'node20',
-    format: 'esm',
-    external: ['better-sqlite3', 'pg-native'],
-    // The bundled CommonJS packages call require().
-    banner: {
-      js: "#!/usr/bin/env node\nimport { createRequire as requireFrom } from 'node:module';\nconst require = requireFrom(import.meta.url);",
-    },
-  });
-}
+if (needsBuilding('dist/cli.js', 'server')) await build(serverBundle('server/src/cli/main.ts', 'dist/cli.js'));
 
-if (needsBuilding('dist/web/index.html', 'mobile')) {
+if (needsBuilding('dist/web/sw.js', 'mobile')) {
   execFileSync(process.execPath, ['scripts/expo.js', 'export', '--platform', 'web', '--output-dir', '../dist/web'], {
     stdio: 'inherit',
   });
+  // The service worker holds every file of the app, so that it starts without a connection. It never touches the API.
+  const { generateSW } = await import('workbox-build');
+  const { warnings } = await generateSW({
+    globDirectory: 'dist/web',
+    globPatterns: ['**/*'],
+    // Expo keeps the fonts under a folder named node_modules, which is ignored by default.
+    globIgnores: [],
+    maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
+    swDest: 'dist/web/sw.js',
+    navigateFallback: 'index.html',
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    skipWaiting: true,
+    clientsClaim: true,
+  });
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
 }

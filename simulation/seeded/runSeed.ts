@@ -1,0 +1,110 @@
+import { createHash } from 'node:crypto';
+import type { TestServer } from '../../server/src/testing';
+import type { Phone } from '../world/phone';
+import { World } from '../world/world';
+import { LONGEST_DELAY_MS, Mishaps } from './mishaps';
+import { reseedServerIds } from './serverIds';
+import { verdict } from './verdict';
+import { watchPhone } from './watchPhone';
+import { doSomething } from './work';
+
+const STEPS = 50;
+
+export interface SeedReport {
+  seed: number;
+  problems: string[];
+  /** What went wrong on the way, and what became of each command. */
+  events: string[];
+  /** Of every phone's saves and final storage. A replay gives the same. */
+  fingerprint: string;
+}
+
+async function staff(world: World): Promise<void> {
+  const { dice, branchIds } = world;
+  await world.addPhone(world.ownerEmail);
+  await world.hire(branchIds.slice(0, 1));
+  const { email } = await world.hire(dice.pick([branchIds, branchIds.slice(1)]));
+  // A third cashier, or a second phone for the same one.
+  await (dice.chance(0.5) ? world.hire(branchIds.slice(0, 1)) : world.addPhone(email));
+}
+
+async function pickUp(phone: Phone): Promise<void> {
+  if (!phone.session) await phone.signIn();
+  void phone.start();
+}
+
+async function trade(world: World, mishaps: Mishaps): Promise<void> {
+  const { clock, dice, phones } = world;
+  for (const phone of phones) void phone.start();
+  await clock.pass(500);
+  let phone = dice.pick(phones);
+  for (let step = 0; step < STEPS; step++) {
+    if (dice.chance(0.6)) phone = dice.pick(phones);
+    await pickUp(phone);
+    if (dice.chance(0.2)) await mishaps.strike(phone);
+    doSomething(world, phone);
+    await clock.pass(dice.pick([30, 200, 700, 2000]));
+  }
+}
+
+/** Someone removed while signed out has no token to hand in with. Their queue waits until they are invited back. */
+async function inviteBackTheStranded(world: World): Promise<void> {
+  for (const { id, email, branchIds, status } of await world.serverRows('members')) {
+    const isStranded = (phone: Phone): boolean =>
+      phone.email === email && !phone.session && phone.ending !== 'MEMBER_REMOVED';
+    if (status === 'removed' && world.phones.some(isStranded))
+      await world.office.run('member.invite', { id, email, branchIds });
+  }
+}
+
+async function settle(world: World): Promise<void> {
+  const { clock, phones } = world;
+  // Requests still on their way land, and those that were dropped time out.
+  for (const phone of phones) phone.engine?.setInFront(false);
+  await clock.pass(LONGEST_DELAY_MS + 1000);
+  const syncAll = async (): Promise<void> => {
+    for (const phone of phones) await pickUp(phone);
+    await clock.pass(100);
+    for (const phone of phones) void phone.engine?.sync();
+    await clock.pass(2000);
+  };
+  await syncAll();
+  await inviteBackTheStranded(world);
+  await syncAll();
+  await syncAll();
+}
+
+/** What is judged is what each phone has on disk: it is started once more, with no network. */
+async function restartOffline({ clock, phones, standIn }: World): Promise<void> {
+  standIn.switches = () => ({ drop: 'request' });
+  for (const phone of phones) {
+    phone.kill();
+    void phone.start();
+  }
+  await clock.pass(500);
+}
+
+export async function runSeed(server: TestServer, seed: number): Promise<SeedReport> {
+  reseedServerIds(seed);
+  const world = await World.found(server, String(seed));
+  const problems = new Set<string>();
+  const events: string[] = [];
+  const note = (event: string): void => void events.push(event);
+
+  await staff(world);
+  const userIds = world.phones.flatMap(({ session }) => session?.userId ?? []);
+  for (const phone of world.phones) {
+    const others = userIds.filter((id) => id !== phone.session?.userId);
+    watchPhone(phone, others, (problem) => problems.add(problem));
+  }
+
+  const mishaps = new Mishaps(world, note);
+  await trade(world, mishaps);
+  mishaps.heal();
+  await settle(world);
+  await restartOffline(world);
+
+  const history = JSON.stringify(world.phones.map(({ attempts, disk }) => [attempts, [...disk]]));
+  const fingerprint = createHash('sha256').update(history).digest('hex');
+  return { seed, problems: [...problems, ...(await verdict(world, note))], events, fingerprint };
+}

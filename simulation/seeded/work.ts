@@ -1,0 +1,91 @@
+import { amountFor, lowestAllowedPrice, roundToCashStep, sumBy, type Payload, type Shift } from '@butcher/domain';
+import type { Phone } from '../world/phone';
+import type { World } from '../world/world';
+
+/** Something a person may do, and how often. It returns nothing if their screen gives no occasion for it. */
+type Job = [weight: number, start: () => Promise<unknown> | undefined];
+
+function basket({ dice, customerId }: World, phone: Phone, shift: Shift): Payload<'sale.record'> {
+  const { maxDiscountPct = 0, cashStepMinor = 1 } = phone.rows('settings')[0] ?? {};
+  const lines = Array.from({ length: dice.pick([1, 1, 2]) }, () => {
+    const { id: productId, unit, priceMinor } = dice.pick(phone.rows('products'));
+    const qty = unit === 'kg' ? dice.around(1500, 0.9) : dice.pick([1, 2, 3]);
+    const unitPriceMinor = dice.chance(0.3) ? lowestAllowedPrice(priceMinor, maxDiscountPct) : priceMinor;
+    const amountMinor = amountFor(qty, unitPriceMinor, unit);
+    return { id: dice.id(), productId, qty, unitPriceMinor, listPriceMinor: priceMinor, amountMinor };
+  });
+  const method = dice.pick(['cash', 'cash', 'card', 'credit'] as const);
+  const dueMinor = sumBy(lines, (line) => line.amountMinor);
+  const amountMinor = method === 'cash' ? roundToCashStep(dueMinor, cashStepMinor) : dueMinor;
+  return {
+    id: dice.id(),
+    branchId: shift.branchId,
+    shiftId: shift.id,
+    lines,
+    tenders: [{ method, amountMinor }],
+    roundingMinor: amountMinor - dueMinor,
+    customerId: method === 'credit' ? customerId : null,
+  };
+}
+
+function tillJobs(world: World, phone: Phone, shift: Shift): Job[] {
+  const { dice, customerId } = world;
+  const { id: shiftId, branchId } = shift;
+  const id = dice.id();
+  const amountMinor = dice.around(2000, 0.9);
+  const reason = 'Because';
+  const sales = phone.rows('sales').filter((sale) => sale.branchId === branchId && sale.status === 'completed');
+  const sale = sales.length > 0 ? dice.pick(sales) : undefined;
+  const lines = sale?.lines.map((line) => ({ saleLineId: line.id, qty: 1, restock: dice.chance(0.5) })) ?? [];
+  const productId = dice.pick(world.products).id;
+  return [
+    [12, () => phone.save('sale.record', basket(world, phone, shift))],
+    [2, () => sale && phone.save('sale.void', { id: sale.id, reason })],
+    [2, () => sale && phone.save('sale.return', { id, saleId: sale.id, shiftId, lines, method: 'cash', reason })],
+    [1, () => phone.save('customer.repay', { id, customerId, amountMinor, method: 'cash', shiftId })],
+    [1, () => phone.save('expense.record', { id, branchId, shiftId, category: 'Ice', amountMinor })],
+    [1, () => phone.save('drawer.move', { id, shiftId, direction: 'out', amountMinor, reason })],
+    [1, () => phone.save('stock.waste', { id, branchId, productId, qty: 2, reason })],
+    [1, () => phone.save('shift.close', { id: shiftId, countedCashMinor: amountMinor, closeNote: reason })],
+  ];
+}
+
+function ownerJobs({ dice, branchIds, supplierId, products }: World, phone: Phone): Job[] {
+  const product = dice.pick(products);
+  const delivery = { id: dice.id(), branchId: dice.pick(branchIds), supplierId };
+  const costMinor = dice.around(9000, 0.5);
+  const lines = [{ productId: product.id, qty: product.unit === 'kg' ? 3000 : 4, costMinor }];
+  const cuts = products.filter(({ unit }) => unit === 'kg').map(({ id }) => ({ productId: id, weightG: 4000 }));
+  const animal = { animalType: 'goat', headCount: 1, liveWeightG: 9000, carcassWeightG: 4500 } as const;
+  const othersShift = phone.rows('shifts').find(({ status }) => status === 'open');
+  const [rejection] = phone.rows('rejections');
+  const action = dice.pick(['retry', 'discard'] as const);
+  return [
+    [4, () => phone.save('product.save', { ...product, priceMinor: dice.around(product.priceMinor, 0.2) })],
+    [2, () => phone.save('purchase.record', { ...delivery, lines })],
+    [2, () => phone.save('batch.record', { ...delivery, ...animal, costMinor, cuts })],
+    [2, () => phone.save('settings.update', { maxDiscountPct: dice.pick([0, 10]), cashStepMinor: dice.pick([1, 25]) })],
+    [1, () => othersShift && phone.save('shift.close', { id: othersShift.id, countedCashMinor: 0, closeNote: 'Left' })],
+    [
+      rejection ? 40 : 0,
+      () => rejection && phone.save('rejection.resolve', { rejectedClientId: rejection.id, action, note: 'Seen' }),
+    ],
+  ];
+}
+
+/** Starts whatever this person would do next, going by their own screen. */
+export function doSomething(world: World, phone: Phone): void {
+  const { dice } = world;
+  const branches = phone.rows('branches');
+  const actor = phone.state?.actor;
+  if (!actor || !phone.engine || phone.busy || branches.length === 0) return;
+
+  const shift = phone.rows('shifts').find(({ status, cashierId }) => status === 'open' && cashierId === actor.userId);
+  const opening = { id: dice.id(), branchId: dice.pick(branches).id, openingFloatMinor: 10_000 };
+  const jobs: Job[] = [
+    ...(shift ? tillJobs(world, phone, shift) : [[8, () => phone.save('shift.open', opening)] satisfies Job]),
+    ...(actor.role === 'owner' ? ownerJobs(world, phone) : []),
+  ];
+  const [, start] = dice.pick(jobs, ([weight]) => weight);
+  void start();
+}

@@ -1,0 +1,92 @@
+import type { Collection, Payload, Rows } from '@butcher/domain';
+import { Dice } from '../../bench/shop/dice';
+import { signIn } from '../../server/src/auth/signIn';
+import { findRows } from '../../server/src/db/bookRows';
+import type { ApiClient, TestServer } from '../../server/src/testing';
+import { Phone } from './phone';
+import { StandIn } from './standIn';
+import { VirtualClock } from './virtualClock';
+
+export const SUPPLIER_NAME = 'Confidential Farm';
+const OPENING_STOCK = { kg: 8000, piece: 10 };
+
+/** One business with two branches, a small catalogue, and the phones that work in it. */
+export class World {
+  readonly clock = new VirtualClock();
+  readonly dice: Dice;
+  readonly standIn: StandIn;
+  readonly phones: Phone[] = [];
+  /** The owner at a desk with a perfect connection. */
+  readonly office: ApiClient;
+  readonly ownerEmail: string;
+  readonly products: Payload<'product.save'>[];
+  readonly supplierId: string;
+  readonly customerId: string;
+  businessId = '';
+  branchIds: string[] = [];
+
+  private constructor(
+    server: TestServer,
+    private readonly seed: string,
+  ) {
+    this.dice = new Dice(seed);
+    this.standIn = new StandIn(server, this.clock);
+    this.office = server.client();
+    this.ownerEmail = `owner-${seed}@example.com`;
+    this.supplierId = this.dice.id();
+    this.customerId = this.dice.id();
+    this.products = [
+      { id: this.dice.id(), name: 'Lamb leg', unit: 'kg', priceMinor: 4000, lowStockQty: 0 },
+      { id: this.dice.id(), name: 'Chicken', unit: 'piece', priceMinor: 1750, lowStockQty: 0 },
+    ];
+  }
+
+  /** Each branch starts with 8 kg of lamb and 10 chickens. A server takes any number of worlds, one at a time. */
+  static async found(server: TestServer, seed: string): Promise<World> {
+    const world = new World(server, seed);
+    const { office, dice, products, supplierId } = world;
+    office.session = await signIn(server.context, world.ownerEmail);
+    const { businessId, branchId } = await office.setUpBusiness();
+    const secondBranch = { id: dice.id(), name: 'Old Market' };
+    world.businessId = businessId;
+    world.branchIds = [branchId, secondBranch.id];
+
+    const lines = products.map(({ id, unit }) => ({ productId: id, qty: OPENING_STOCK[unit], costMinor: 12_345 }));
+    await office.push(
+      office.item('branch.save', secondBranch),
+      office.item('supplier.save', { id: supplierId, name: SUPPLIER_NAME }),
+      office.item('customer.save', { id: world.customerId, name: 'Corner Grill' }),
+      ...products.map((product) => office.item('product.save', product)),
+      ...world.branchIds.map((id) =>
+        office.item('purchase.record', { id: dice.id(), branchId: id, supplierId, lines }),
+      ),
+    );
+    return world;
+  }
+
+  async hire(branchIds: string[]): Promise<Phone> {
+    const email = `cashier-${this.seed}-${this.phones.length}@example.com`;
+    await this.office.run('member.invite', { id: this.dice.id(), email, branchIds });
+    return this.addPhone(email);
+  }
+
+  /** Signed in, with the app not yet started. */
+  async addPhone(email: string): Promise<Phone> {
+    const phone = new Phone(this, email);
+    await phone.signIn();
+    this.phones.push(phone);
+    return phone;
+  }
+
+  serverRows<C extends Collection>(collection: C): Promise<Rows[C][]> {
+    return findRows(this.standIn.server.context.database.queries, this.businessId, collection);
+  }
+
+  async expireTokens(userId: string): Promise<void> {
+    await this.standIn.server.context.database.queries
+      .updateTable('tokens')
+      .set({ lastUsedAt: '2020-01-01T00:00:00.000Z' })
+      .where('userId', '=', userId)
+      .execute();
+  }
+}
