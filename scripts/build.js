@@ -29,14 +29,12 @@ if (needsBuilding('dist/web/sw.js', 'mobile')) {
   const { warnings } = await generateSW({
     globDirectory: 'dist/web',
     globPatterns: ['**/*'],
-    // Expo keeps the fonts under a folder named node_modules, which is ignored by default.
-    globIgnores: [],
     maximumFileSizeToCacheInBytes: 20 * 1024 * 1024,
     swDest: 'dist/web/sw.js',
     navigateFallback: 'index.html',
     inlineWorkboxRuntime: true,
     sourcemap: false,
-    skipWaiting: true,
+    // No skipWaiting: a new version waits until the tab is closed, so an open till keeps the files that it may yet load.
     clientsClaim: true,
   });
   if (warnings.length > 0) throw new Error(warnings.join('\n'));
