@@ -15,6 +15,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 const FIRST_BARS = 10;
+const MORE_BARS = 40;
 
 function Statement({ title, lines }: { title: string; lines: StatementLine[] }): ReactElement {
   return (
@@ -28,17 +29,17 @@ function Statement({ title, lines }: { title: string; lines: StatementLine[] }):
 
 function BarCard(props: { title: string; bars: Bar[]; whole?: number; children?: ReactNode }): ReactElement | null {
   const { title, bars, whole, children } = props;
-  const [open, setOpen] = useState(false);
+  const [shown, setShown] = useState(FIRST_BARS);
   if (bars.length === 0) return null;
   return (
     <Section card title={title}>
-      <ShareBars bars={open ? bars : bars.slice(0, FIRST_BARS)} whole={whole} />
+      <ShareBars bars={bars.slice(0, shown)} whole={whole} />
       {children}
-      {!open && bars.length > FIRST_BARS && (
+      {bars.length > shown && (
         <ActionButton
           kind="secondary"
-          label={t('reports.showAll', { total: bars.length })}
-          onPress={() => setOpen(true)}
+          label={t('reports.showMore', { left: bars.length - shown })}
+          onPress={() => setShown(shown + MORE_BARS)}
         />
       )}
     </Section>

@@ -8,6 +8,9 @@ import { useIsReachable, useTable } from '../core/useBooks';
 import { useDraft } from '../core/useDraft';
 import { useFailureText } from '../core/useFailureText';
 
+// Drafts are read at every start, and Android cannot read back a value of about 2 MB.
+const MOST_KEPT_CHARACTERS = 250_000;
+
 interface ShownReport {
   /** Null while the first answer is on its way, and after a failure with no earlier report. */
   shown: DatedReport | null;
@@ -30,7 +33,9 @@ export function useReport(scope: ReportScope): ShownReport {
   const dayTotals = useTable('dayTotals');
   // A sync that changed the totals, or the connection coming back, is the moment to ask again.
   useEffect(() => void (reachable && refetch({ cancelRefetch: false })), [dayTotals, reachable, refetch]);
-  useEffect(() => void (data && keepLast(data)), [data, keepLast]);
+  useEffect(() => {
+    if (data && JSON.stringify(data).length <= MOST_KEPT_CHARACTERS) keepLast(data);
+  }, [data, keepLast]);
 
   const stale = error !== null || !reachable;
   return {

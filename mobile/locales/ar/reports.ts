@@ -33,7 +33,7 @@ export const reports = {
   carcassWeight: 'وزن الذبيحة',
   yield: 'نسبة التصافي',
   lowYield: '{{percent}} (منخفضة)',
-  showAll: 'عرض الكل ({{total}})',
+  showMore: 'عرض المزيد (بقي {{left}})',
   empty: 'لم يُسجَّل شيء في هذه الأيام. اختر أيامًا أخرى، أو سجّل فاتورة أو مصروفًا.',
   madeAt: 'آخر تحديث {{time}}',
   stale: 'غير محدَّث. هذا آخر تقرير، بتاريخ {{time}}.',

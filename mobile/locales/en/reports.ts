@@ -29,7 +29,7 @@ export const reports = {
   carcassWeight: 'Carcass weight',
   yield: 'Yield',
   lowYield: '{{percent}} (low)',
-  showAll: 'Show all {{total}}',
+  showMore: 'Show more ({{left}} left)',
   empty: 'Nothing was recorded in these days. Choose other days, or record a sale or an expense.',
   madeAt: 'As of {{time}}',
   stale: 'Not up to date. This is the last report, as of {{time}}.',
