@@ -1,4 +1,5 @@
-import { testId } from '@butcher/domain/testing';
+import { sumBy } from '@butcher/domain';
+import { salePayload, testId } from '@butcher/domain/testing';
 import { afterAll, beforeAll, beforeEach, expect, test } from 'vitest';
 import { TestServer } from '../server/src/testing';
 import { Counter, OFFLINE } from './world/counter';
@@ -127,7 +128,19 @@ test('5,000 sales queued all load after a restart, and all sync', async () => {
   await counter.reconnect();
   expect(counter.figures()).toMatchObject({ lambG: 3000, drawerMinor: 20_000, pending: 0 });
   expect(await booked('sales')).toHaveLength(5000);
-  expect(Math.max(...[...counter.phone.disk.values()].map((value) => value.length))).toBeLessThan(200_000);
+});
+
+test("no stored value nears Android's 2 MB, even on an owner's phone with an alert for every sale", async () => {
+  const { world, branchId } = counter;
+  const shift = await world.office.run('shift.open', { id: testId(), branchId, openingFloatMinor: 0 });
+  const oversold = () =>
+    world.office.item('sale.record', salePayload(shift, [[world.products[0], 9000]]), { offline: true });
+  for (let push = 0; push < 6; push++) await world.office.push(...Array.from({ length: 200 }, oversold));
+  const owner = await world.addPhone(world.ownerEmail);
+  await counter.restart(owner);
+  expect(owner.rows('alerts')).toHaveLength(1200);
+  const sizes = [...owner.disk.values()].map((value) => value.length);
+  expect(Math.max(...sizes)).toBeLessThan(sumBy(sizes, Number) / 30);
 });
 
 test('3 kg sold offline are not taken off again after the owner has counted them gone', async () => {

@@ -33,8 +33,11 @@ const NO_COPY: CopyPointer = {
   syncedAt: null,
 };
 
+/** Goes by the whole id, since many share a beginning or an end. Changing it changes the format. */
 function partOf(id: string): number {
-  return (parseInt(id.slice(-3), 36) || 0) % PART_COUNT;
+  let sum = 0;
+  for (let index = 0; index < id.length; index++) sum = (sum * 31 + id.charCodeAt(index)) % 65_521;
+  return sum % PART_COUNT;
 }
 
 const partKeys = (parts: CopyPointer['parts']): string[] =>
