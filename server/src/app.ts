@@ -6,7 +6,9 @@ import Fastify from 'fastify';
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fastify-type-provider-zod';
 import { version } from '../../package.json';
 import { businessRoutes } from './account/businessRoutes';
+import { deletionRoutes } from './account/deletionRoutes';
 import { authRoutes } from './auth/authRoutes';
+import { backupRoutes } from './backups/backupRoutes';
 import type { ServerContext } from './context';
 import { fileRoutes } from './files/fileRoutes';
 import { historyRoutes } from './history/historyRoutes';
@@ -69,6 +71,8 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
   reportRoutes(api, context);
   supplierYieldRoutes(api, context);
   fileRoutes(api, context);
+  backupRoutes(api, context);
+  deletionRoutes(api, context);
   if (webRoot) serveWebApp(api, webRoot);
   return api;
 }

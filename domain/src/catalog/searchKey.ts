@@ -22,3 +22,9 @@ export function searchIn<Item>(items: Item[], query: string, textOf: (item: Item
     return words.every((word) => key.includes(word));
   });
 }
+
+/** Whether what was typed is that very name, as far as a keyboard can be expected to match it. */
+export function confirmsName(typed: string, name: string): boolean {
+  const plain = (text: string): string => searchKey(text).replace(/\s/g, '').replace(/[‘’]/g, "'");
+  return plain(typed) === plain(name);
+}

@@ -32,6 +32,7 @@ const body = (payload) => () => ({ payload });
 const YEAR = { from: '2027-01-01', to: '2027-12-31' };
 const SETUP = { name: 'Second shop', currency: 'SAR', timeZone: 'UTC', branchName: 'Main' };
 
+const ownersBackup = async ({ callers }) => ({ id: (await callers.owner.post('/backups')).body.id });
 const cashiersPhoto = async ({ callers }) => (await callers.cashier.post('/files', photoForm(testId()))).body;
 
 /** A new route is one line: who may call it, and how. `id` fills the path, and the rest goes to Fastify's `inject`. */
@@ -73,6 +74,12 @@ const ROUTES = {
   'POST /files': [ANY_MEMBER, () => ({ payload: photoForm(testId()) })],
   'GET /files/:id': [OUR_BRANCH, cashiersPhoto],
   'GET /reports/cashiers': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
+  'POST /backups': [ANY_OWNER],
+  'GET /backups': [ANY_OWNER],
+  'GET /backups/progress': [ANY_OWNER],
+  'GET /backups/:id': [OUR_OWNER, ownersBackup],
+  'POST /backups/:id/restore': [OUR_OWNER, ownersBackup],
+  'POST /account/deletion': [ANY_MEMBER, body({ confirm: 'Al Noor Butchers' })],
 };
 
 const kilo = ({ lamb }) => ({ productId: lamb.id, qty: 1000 });

@@ -6,7 +6,7 @@ import { HttpProblem } from '../http/errors';
 const MINUTE_MS = 60_000;
 const CODE_LIFE_MS = 10 * MINUTE_MS;
 const TRIES = 5;
-const LIMIT_WINDOW_MS = 15 * MINUTE_MS;
+export const LIMIT_WINDOW_MS = 15 * MINUTE_MS;
 const CODES_PER_WINDOW = { email: 5, networkAddress: 60 };
 
 export function sha256(text: string): string {

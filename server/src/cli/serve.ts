@@ -2,6 +2,7 @@ import { fileURLToPath } from 'node:url';
 import { buildApp } from '../app';
 import { terminalMailer } from '../mail/mailer';
 import { smtpMailer } from '../mail/smtpMailer';
+import { scheduleUpkeep } from '../upkeep/upkeep';
 import { openStorage } from './openStorage';
 import { blaming, serverSettings, storageSettings } from './settings';
 
@@ -13,11 +14,12 @@ export async function serve(): Promise<void> {
   const api = await buildApp(context, { ...options, webRoot: fileURLToPath(new URL('web', import.meta.url)) });
   await api.ready();
   const address = await blaming('HOST or PORT', () => api.listen({ host, port }));
+  const stopUpkeep = scheduleUpkeep(context, api.log);
 
   async function stop(): Promise<void> {
     // A connection whose request ends after this point would otherwise be kept alive for another minute.
     setInterval(() => api.server.closeIdleConnections(), 100).unref();
-    await api.close();
+    await Promise.all([api.close(), stopUpkeep()]);
     await context.jobs.finished();
     await context.database.close();
   }

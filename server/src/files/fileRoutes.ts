@@ -1,9 +1,10 @@
 import { fields, type Actor } from '@butcher/domain';
 import { createReadStream, existsSync } from 'node:fs';
 import { z } from 'zod';
+import { changeStandingBooks } from '../account/standingBooks';
 import { requireMember } from '../auth/caller';
+import { backupPath, findBackup } from '../backups/backupList';
 import type { ServerContext } from '../context';
-import { LockedBooks } from '../db/lockedBooks';
 import type { Queries } from '../db/schema';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
@@ -28,7 +29,7 @@ function keepPhoto(context: ServerContext, actor: Actor, photo: ReceivedPhoto, d
   const { database, files, now } = context;
   const { businessId, userId } = actor;
   return database.write((tx) =>
-    LockedBooks.change(tx, businessId, async () => {
+    changeStandingBooks(tx, businessId, async () => {
       const earlier = await tx
         .selectFrom('photos')
         .select('sha256')
@@ -47,7 +48,7 @@ function keepPhoto(context: ServerContext, actor: Actor, photo: ReceivedPhoto, d
   );
 }
 
-/** The owner sees every photo, and a cashier their own. */
+/** The owner sees every photo and backup, and a cashier their own photos. */
 async function findFile(
   { database, files }: ServerContext,
   { businessId, userId, role }: Actor,
@@ -61,7 +62,9 @@ async function findFile(
     .executeTakeFirst();
   if (photo && role !== 'owner' && photo.createdBy !== userId)
     throw new HttpProblem('FORBIDDEN', "That is someone else's file");
-  return photo && { ...photo, path: files.pathOf(businessId, 'photos', id) };
+  if (photo) return { ...photo, path: files.pathOf(businessId, 'photos', id) };
+  const backup = role === 'owner' ? await findBackup(database.queries, businessId, 'id', id) : undefined;
+  return backup && { ...backup, path: backupPath(files, backup), mediaType: 'application/octet-stream' };
 }
 
 export function fileRoutes(api: Api, context: ServerContext): void {

@@ -1,0 +1,78 @@
+import { businessDay, DAY_MS, ERASED_AFTER_DAYS, type Business } from '@butcher/domain';
+import { Cron } from 'croner';
+import type { FastifyBaseLogger } from 'fastify';
+import { eraseBusiness } from '../account/eraseBusiness';
+import { backupPath, findBackup, selectBackups } from '../backups/backupList';
+import { takeBackup } from '../backups/takeBackup';
+import type { ServerContext } from '../context';
+import { sweep } from './sweep';
+
+/** By the shop's own clock. */
+const BACKUP_HOUR = 3;
+/** After a start, the phones that were waiting get to hand in their queues before the books are backed up. */
+const SETTLING_MS = 5 * 60_000;
+
+async function backUpIfDue(context: ServerContext, { id: businessId, timeZone, createdAt }: Business): Promise<void> {
+  const { database, files, now } = context;
+  const night = businessDay(now().toISOString(), timeZone, BACKUP_HOUR);
+  const clientId = `night ${night}`;
+  if (businessDay(createdAt, timeZone, BACKUP_HOUR) >= night) return;
+  if (await findBackup(database.queries, businessId, 'clientId', clientId)) return;
+
+  // By the real clock, as the files' own times are.
+  const yesterday = new Date(Date.now() - DAY_MS);
+  const listed = (await selectBackups(database.queries, businessId).execute()).map((backup) =>
+    backupPath(files, backup),
+  );
+  await files.dropStrays(businessId, 'incoming', yesterday);
+  await files.dropStrays(businessId, 'backups', yesterday, listed);
+  await takeBackup(context, { businessId, clientId, kind: 'nightly', createdBy: null });
+}
+
+/**
+ * Does whatever has come due. What is due is read from the database and not from the time of the last run, so a server
+ * that was off at night catches up, and running twice does nothing twice.
+ */
+export function runUpkeep(
+  context: ServerContext,
+  log: FastifyBaseLogger,
+  { backups = true, signal }: { backups?: boolean; signal?: AbortSignal } = {},
+): Promise<void> {
+  const { database, now } = context;
+  async function lookAfter(business: Business): Promise<void> {
+    const { id, deletionRequestedAt } = business;
+    if (!deletionRequestedAt) return backups ? backUpIfDue(context, business) : undefined;
+    if (now().getTime() - Date.parse(deletionRequestedAt) >= ERASED_AFTER_DAYS * DAY_MS)
+      await eraseBusiness(context, id);
+  }
+
+  return database
+    .unlessUnderWay('upkeep', async () => {
+      await sweep(context);
+      for (const business of await database.queries.selectFrom('business').selectAll().execute()) {
+        if (signal?.aborted) return;
+        // One business's trouble must not cost the others their backup.
+        await lookAfter(business).catch((error: unknown) =>
+          log.error(error, `Upkeep failed for business ${business.id}`),
+        );
+      }
+    })
+    .catch((error: unknown) => log.error(error, 'Upkeep failed'));
+}
+
+/** Returns a function that ends the schedule once the business in hand is done. */
+export function scheduleUpkeep(context: ServerContext, log: FastifyBaseLogger): () => Promise<void> {
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  let running = runUpkeep(context, log, { backups: false, signal });
+  const schedule = new Cron(
+    '*/10 * * * *',
+    { protect: true, startAt: new Date(Date.now() + SETTLING_MS) },
+    () => (running = running.then(() => runUpkeep(context, log, { signal }))),
+  );
+  return () => {
+    schedule.stop();
+    stopping.abort();
+    return running;
+  };
+}
