@@ -1,5 +1,5 @@
 /** Has the browser keep the app's files, and not clear the queue when the disk runs low. It may refuse either. */
 export function prepareOfflineStart(): void {
-  // scripts/build.js writes the worker, so the development server has none. Nor has Firefox in a private window.
-  if (!__DEV__) void Promise.allSettled([navigator.serviceWorker?.register('/app/sw.js'), navigator.storage.persist()]);
+  // scripts/build.js writes the worker. A private window may have no service workers at all.
+  void Promise.allSettled([navigator.serviceWorker?.register('/app/sw.js'), navigator.storage.persist()]);
 }
