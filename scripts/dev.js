@@ -1,4 +1,5 @@
-// Serves the API and the web app, and rebuilds whichever has changed. Reload the page to see a change.
+// Serves the API and the web app, and rebuilds whichever has changed.
+// To see a change, reload with Shift held, which passes by the service worker.
 import { spawn, spawnSync } from 'node:child_process';
 import { watch } from 'node:fs';
 
