@@ -1,9 +1,11 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
 import { t } from '@/locales';
+import { syncNow } from '@/services/core/openBooks';
 import { signOut } from '@/services/core/session';
 import '@/services/core/startUp';
+import { appRoutes, fillShop, withSampleId } from '../../e2e/support/fullShop';
 import { RunningServer } from '../../server/src/testing/runningServer';
 
 const OWNER = 'owner@example.com';
@@ -35,6 +37,22 @@ test('an owner signs in to their own server, sets up, and every route renders', 
   await fill(t('auth.branchName'), 'Old Market');
   await tap(t('auth.create'));
   expect(await screen.findByText('0.00 SAR', {}, PATIENT)).toBeOnTheScreen();
-  act(() => router.push('/products'));
-  expect(await screen.findByText(t('products.empty'), {}, PATIENT)).toBeOnTheScreen();
+
+  const owner = await server.signIn(OWNER);
+  const ids = await fillShop(owner, owner.session.branchIds[0]);
+  await syncNow();
+  for (const route of appRoutes('./app')) {
+    const path = withSampleId(route, ids);
+    await act(async () => router.navigate(path));
+    await waitFor(() => expect(screen.queryByLabelText(t('common.loading'))).toBeNull(), PATIENT);
+    const broken = [t('common.crashed'), t('common.notFound'), t('failures.NOT_FOUND')].filter((text) =>
+      screen.queryByText(text),
+    );
+    expect({ route, broken, titled: screen.queryAllByRole('heading').length > 0 }).toEqual({
+      route,
+      broken: [],
+      titled: true,
+    });
+    await act(async () => router.canDismiss() && router.dismissAll());
+  }
 });
