@@ -1,3 +1,4 @@
+import type { Refusal } from '../books/refusal';
 import type { PricedLine, Tender, TenderMethod, Unit } from '../models';
 import { basisPoints, mulDiv, sumBy } from '../money/arithmetic';
 import { amountFor, SCALE } from '../money/quantity';
@@ -5,6 +6,18 @@ import { amountFor, SCALE } from '../money/quantity';
 /** Rounded up, so a price exactly at the limit passes and none below it does. */
 export function lowestAllowedPrice(listPriceMinor: number, maxDiscountPct: number): number {
   return listPriceMinor - Number((BigInt(listPriceMinor) * BigInt(basisPoints(maxDiscountPct))) / 10_000n);
+}
+
+/** Why a cashier may not ask this price, or null if they may. */
+export function priceRefusal(
+  { productId, unitPriceMinor, listPriceMinor }: PricedLine,
+  limitPct: number,
+): Refusal | null {
+  if (unitPriceMinor > listPriceMinor) return { code: 'PRICE_ABOVE_LIST', details: { productId, listPriceMinor } };
+  const lowestPriceMinor = lowestAllowedPrice(listPriceMinor, limitPct);
+  return unitPriceMinor < lowestPriceMinor
+    ? { code: 'DISCOUNT_TOO_HIGH', details: { productId, limitPct, lowestPriceMinor } }
+    : null;
 }
 
 /** By weight, an amount may be off by half a gram's price, so that "100 worth" comes to exactly 100. */

@@ -15,3 +15,11 @@ export function refundDue(sale: Sale, lines: Pick<ReturnLine, 'refundMinor'>[]):
     sale.totalMinor - sale.refundedMinor,
   );
 }
+
+/** What a return of each line at most once would pay out. It needs no costs, which a cashier's phone lacks. */
+export function refundFor(sale: Sale, wanted: Pick<ReturnLine, 'saleLineId' | 'qty'>[]): number {
+  const shares = sale.lines.map((line) =>
+    returnShares({ ...line, costMinor: 0 }, wanted.find(({ saleLineId }) => saleLineId === line.id)?.qty ?? 0),
+  );
+  return refundDue(sale, shares);
+}

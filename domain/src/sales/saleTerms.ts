@@ -3,7 +3,7 @@ import { refuse } from '../books/refusal';
 import { earlierTerms } from '../catalog/pastTerms';
 import type { Facts, PricedLine, Product, Tender } from '../models';
 import { sumBy } from '../money/arithmetic';
-import { amountFitsLine, lowestAllowedPrice, roundToCashStep, tenderedBy } from './pricing';
+import { amountFitsLine, priceRefusal, roundToCashStep, tenderedBy } from './pricing';
 
 /** The outdated term on which an offline sale rests, or null if it meets today's. */
 export type StaleTerm = (Facts & { term: 'product' | 'price' | 'discount' | 'cashStep' }) | null;
@@ -16,17 +16,13 @@ function checkListPrice(draft: Draft, { listPriceMinor }: PricedLine, product: P
   return { term: 'price', productId, listPriceMinor, priceMinor };
 }
 
-function checkCashierPrice(draft: Draft, { productId, unitPriceMinor, listPriceMinor }: PricedLine): StaleTerm {
-  if (unitPriceMinor > listPriceMinor) refuse('PRICE_ABOVE_LIST', { productId, listPriceMinor });
+function checkCashierPrice(draft: Draft, line: PricedLine): StaleTerm {
   const limitPct = draft.settings.maxDiscountPct;
-  const lowestPriceMinor = lowestAllowedPrice(listPriceMinor, limitPct);
-  if (unitPriceMinor >= lowestPriceMinor) return null;
-
-  const allowedEarlier = earlierTerms(draft, 'maxDiscountPct').some(
-    (pct) => unitPriceMinor >= lowestAllowedPrice(listPriceMinor, pct),
-  );
-  if (!allowedEarlier) refuse('DISCOUNT_TOO_HIGH', { productId, limitPct, lowestPriceMinor });
-  return { term: 'discount', productId, unitPriceMinor, limitPct };
+  const refusal = priceRefusal(line, limitPct);
+  if (!refusal) return null;
+  if (earlierTerms(draft, 'maxDiscountPct').every((pct) => priceRefusal(line, pct)))
+    refuse(refusal.code, refusal.details);
+  return { term: 'discount', productId: line.productId, unitPriceMinor: line.unitPriceMinor, limitPct };
 }
 
 export function checkLine(draft: Draft, line: PricedLine, product: Product): StaleTerm {

@@ -7,6 +7,7 @@ import * as photos from './photos';
 import * as reports from './reports';
 import * as queue from './queue';
 import * as settings from './settings';
+import * as sales from './sales';
 import * as shell from './shell';
 import * as slaughter from './slaughter';
 import * as shifts from './shifts';
@@ -21,6 +22,7 @@ export const ar = {
   ...reports,
   ...queue,
   ...settings,
+  ...sales,
   ...shell,
   ...slaughter,
   ...shifts,

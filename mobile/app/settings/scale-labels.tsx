@@ -1,0 +1,54 @@
+import { valueDigits } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { ActionButton } from '@/components/buttons/ActionButton';
+import { RecordCard } from '@/components/data/RecordCard';
+import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
+import { Screen } from '@/components/layout/Screen';
+import { LabelTrial, NewLayoutDialog } from '@/components/sales/ScaleLayouts';
+import { AppText } from '@/components/ui/AppText';
+import { useShop } from '@/hooks/core/useShop';
+import { saveLayouts } from '@/hooks/sales/useScaleLayouts';
+import { t } from '@/locales';
+
+export default function ScaleLabelSettings(): ReactElement {
+  const layouts = useShop().settings.scaleLabels;
+  const [adding, setAdding] = useState(false);
+  const [removing, setRemoving] = useState<string | null>(null);
+  return (
+    <Screen title={t('scaleLabels.title')}>
+      <AppText tone="neutral">{t('scaleLabels.intro')}</AppText>
+      {layouts.map((layout, index) => (
+        <RecordCard
+          key={index}
+          title={t('scaleLabels.layout', { prefix: layout.prefix })}
+          figure={t(`scaleLabels.values.${layout.value}`)}
+          facts={[
+            {
+              icon: 'barcode',
+              text: t('scaleLabels.digits', {
+                item: layout.itemDigits,
+                skip: layout.skipDigits,
+                value: valueDigits(layout),
+              }),
+            },
+          ]}
+        >
+          <ActionButton kind="quiet" label={t('common.remove')} onPress={() => setRemoving(layout.prefix)} />
+        </RecordCard>
+      ))}
+      <ActionButton icon="plus" label={t('scaleLabels.add')} onPress={() => setAdding(true)} />
+      {layouts.length > 0 && <LabelTrial />}
+      {adding && <NewLayoutDialog onClose={() => setAdding(false)} />}
+      {removing && (
+        <ConfirmDialog
+          danger
+          icon="delete-outline"
+          message={t('scaleLabels.removeQuestion', { prefix: removing })}
+          confirmLabel={t('common.remove')}
+          onConfirm={() => saveLayouts(layouts.filter(({ prefix }) => prefix !== removing))}
+          onClose={() => setRemoving(null)}
+        />
+      )}
+    </Screen>
+  );
+}

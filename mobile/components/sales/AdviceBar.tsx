@@ -1,0 +1,26 @@
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import type { Advice } from '@/hooks/sales/useLineAdvice';
+import { radius, space, tones } from '@/styles/tokens';
+import { ActionButton } from '../buttons/ActionButton';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+
+/** Tighter than a `Notice`, since it takes its room from the tiles. */
+export function AdviceBar({ advice }: { advice: Advice | null }): ReactElement | null {
+  if (!advice) return null;
+  const { message, tone, action } = advice;
+  return (
+    <Row role={tone === 'danger' ? 'alert' : 'status'} style={[styles.bar, { backgroundColor: tones[tone].tint }]}>
+      <AppText size="small" bold tone={tone} style={styles.message}>
+        {message}
+      </AppText>
+      {action && <ActionButton {...action} />}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { padding: space.xs, borderRadius: radius.card },
+  message: { flex: 1, paddingHorizontal: space.sm },
+});

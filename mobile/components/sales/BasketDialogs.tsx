@@ -1,0 +1,68 @@
+import { readLine, sumBy } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import type { Till } from '@/hooks/sales/useTill';
+import { t } from '@/locales';
+import { isolate } from '@/utils/format';
+import { ActionButton } from '../buttons/ActionButton';
+import { Fact } from '../data/Fact';
+import { RecordCard } from '../data/RecordCard';
+import { Popup } from '../dialogs/Popup';
+import { Row } from '../layout/Row';
+import { BasketRow } from './BasketRow';
+
+export interface TillDialogProps {
+  till: Till;
+  onClose(): void;
+}
+
+export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { formats } = useShop();
+  const footer = (
+    <>
+      <Fact bold tone="brand" label={t('common.total')} value={formats.money(till.totalMinor)} />
+      <Row>
+        <ActionButton
+          kind="danger"
+          label={t('till.clear')}
+          onPress={() => {
+            till.edit(() => null);
+            onClose();
+          }}
+        />
+        <ActionButton grow={1} label={t('common.done')} onPress={onClose} />
+      </Row>
+    </>
+  );
+  return (
+    <Popup title={t('till.basket')} onClose={onClose} footer={footer}>
+      {till.lines.map((line) => (
+        <BasketRow key={line.id} till={{ ...till, selected: undefined }} line={line} onSelected={onClose} />
+      ))}
+    </Popup>
+  );
+}
+
+export function ParkedDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { formats } = useShop();
+  return (
+    <Popup
+      title={t('till.parked')}
+      onClose={onClose}
+      footer={<ActionButton kind="quiet" label={t('common.close')} onPress={onClose} />}
+    >
+      {till.parked.map((basket) => (
+        <RecordCard
+          key={basket.id}
+          title={basket.lines.map((line) => isolate(line.name)).join(t('sales.separator'))}
+          figure={formats.amount(sumBy(basket.lines, (line) => readLine(line, formats.decimals).amountMinor))}
+          facts={[{ icon: 'clock-outline', text: formats.dateTime(basket.parkedAt) }]}
+          onPress={() => {
+            till.swap(basket);
+            onClose();
+          }}
+        />
+      ))}
+    </Popup>
+  );
+}

@@ -1,0 +1,77 @@
+import { router } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { ScrollView, StyleSheet } from 'react-native';
+import { useRow } from '@/hooks/core/useBooks';
+import { useShop } from '@/hooks/core/useShop';
+import type { LastSale, Till } from '@/hooks/sales/useTill';
+import { t } from '@/locales';
+import { radius, size, space, tones } from '@/styles/tokens';
+import { Touchable } from '../buttons/Touchable';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
+import { BasketRow } from './BasketRow';
+import { PrintButton } from './ReceiptActions';
+
+function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactElement {
+  const { formats } = useShop();
+  const sale = useRow('sales', lastSale?.id);
+  if (!lastSale || sale?.status !== 'completed')
+    return (
+      <Row style={styles.prompt}>
+        <AppText size="small" tone="neutral" centred>
+          {t('till.pickProduct')}
+        </AppText>
+      </Row>
+    );
+  const { changeMinor } = lastSale;
+  return (
+    <Row role="status" style={styles.sold}>
+      <Touchable onPress={() => router.push(`/sales/${sale.id}`)} style={styles.summary}>
+        <Icon name="check-circle-outline" color={tones.success.ink} />
+        <Row wrap style={styles.figures}>
+          <AppText size={changeMinor > 0 ? 'small' : 'body'} bold={changeMinor === 0} tone="success">
+            {t('till.sold', { amount: formats.amount(sale.totalMinor) })}
+          </AppText>
+          {changeMinor > 0 && (
+            <AppText size="section" bold tone="success">
+              {t('till.changeDue', { amount: formats.amount(changeMinor) })}
+            </AppText>
+          )}
+        </Row>
+      </Touchable>
+      <PrintButton sale={sale} />
+    </Row>
+  );
+}
+
+/** Above the keypad: the basket in at most `rows` rows, or the last sale until the next one starts. */
+export function BasketLines({ till, rows }: { till: Till; rows: number }): ReactElement {
+  const list = useRef<ScrollView>(null);
+  const { lines, selected } = till;
+  if (!selected) return <BetweenCustomers lastSale={till.lastSale} />;
+
+  // The line being typed stays next to the keys, however many others there are.
+  return (
+    <>
+      {rows > 1 && lines.length > 1 && (
+        <ScrollView
+          ref={list}
+          onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
+          style={[styles.others, Number.isFinite(rows) && { maxHeight: (rows - 1) * size.target }]}
+        >
+          {lines.map((line) => line !== selected && <BasketRow key={line.id} till={till} line={line} />)}
+        </ScrollView>
+      )}
+      <BasketRow till={till} line={selected} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  others: { flexGrow: 0 },
+  prompt: { minHeight: size.target, justifyContent: 'center' },
+  sold: { gap: 0, borderRadius: radius.card, backgroundColor: tones.success.tint },
+  summary: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.md },
+  figures: { flex: 1, rowGap: 0, justifyContent: 'space-between' },
+});

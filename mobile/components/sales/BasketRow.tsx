@@ -1,0 +1,82 @@
+import { removeLine, selectLine, type ReadLine } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useShop } from '@/hooks/core/useShop';
+import type { Till } from '@/hooks/sales/useTill';
+import { t } from '@/locales';
+import { color, radius, space } from '@/styles/tokens';
+import { isolate, leftToRight } from '@/utils/format';
+import { IconAction } from '../buttons/ActionButton';
+import { Touchable } from '../buttons/Touchable';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+
+interface BasketRowProps {
+  till: Till;
+  line: ReadLine;
+  onSelected?(): void;
+}
+
+/** One line of the basket. The selected one doubles as the keypad's display. */
+export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElement {
+  const { formats } = useShop();
+  const { id, name, unit, by } = line;
+  const selected = id === till.selected?.id;
+  const editingPrice = selected && till.basket?.editingPrice;
+
+  const qty = formats.qty(line.qty, unit);
+  const price = formats.price(line.unitPriceMinor, unit);
+  const amount = formats.amount(line.amountMinor);
+  const typed = leftToRight(line.typed || '0');
+  const [figure, detail] = !selected
+    ? [amount, `${qty} × ${price}`]
+    : editingPrice
+      ? [
+          t(`units.per.${unit}`, { amount: leftToRight(line.typedPrice || formats.amountText(line.listPriceMinor)) }),
+          `${qty} = ${amount}`,
+        ]
+      : by === 'amount'
+        ? [t('units.money', { amount: typed, currency: formats.currency }), `${qty} × ${price}`]
+        : [`${typed} ${t(`units.short.${unit}`)}`, `${price} = ${amount}`];
+
+  function select(): void {
+    till.edit((basket) => selectLine(basket, id));
+    onSelected?.();
+  }
+
+  return (
+    <Row style={[styles.row, selected && styles.selected]}>
+      <Touchable aria-live={selected ? 'polite' : 'off'} onPress={select} style={styles.line}>
+        <View style={styles.words}>
+          <AppText size="small" bold numberOfLines={1}>
+            {name}
+          </AppText>
+          <AppText
+            size="caption"
+            tone={line.unitPriceMinor === line.listPriceMinor ? 'neutral' : 'warning'}
+            numberOfLines={1}
+          >
+            {detail}
+          </AppText>
+        </View>
+        <AppText size={selected && figure.length < 16 ? 'title' : 'body'} bold numberOfLines={1} style={styles.figure}>
+          {figure}
+        </AppText>
+      </Touchable>
+      <IconAction
+        icon="close"
+        label={t('till.removeLine', { product: isolate(name) })}
+        tint={color.secondary}
+        onPress={() => till.edit((basket) => removeLine(basket, id))}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: { gap: 0, borderRadius: radius.card },
+  selected: { backgroundColor: color.brandWash, boxShadow: `inset 0 0 0 2px ${color.brand}` },
+  line: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingStart: space.md },
+  words: { flex: 1 },
+  figure: { maxWidth: '65%' },
+});

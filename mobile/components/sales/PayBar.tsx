@@ -1,0 +1,68 @@
+import { roundToCashStep } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { useShop } from '@/hooks/core/useShop';
+import type { Till } from '@/hooks/sales/useTill';
+import { t } from '@/locales';
+import { fontSize, space } from '@/styles/tokens';
+import { ActionButton } from '../buttons/ActionButton';
+import { Touchable } from '../buttons/Touchable';
+import { Row } from '../layout/Row';
+import { AppText } from '../ui/AppText';
+import { KEY_TEXT_GROWTH } from './Keypad';
+
+interface PayBarProps {
+  till: Till;
+  height: number;
+  onOpenBasket(): void;
+}
+
+export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElement {
+  const { settings, formats } = useShop();
+  const { basket, lines, totalMinor } = till;
+  const label = basket ? t('till.totalOf', { count: lines.length }) : t('common.total');
+  const total = formats.amount(totalMinor);
+  const cashMinor = roundToCashStep(totalMinor, settings.cashStepMinor);
+  const cash = t('common.methods.cash');
+
+  return (
+    <Row style={[styles.bar, { height }]}>
+      <Touchable aria-label={`${label}: ${total}`} disabled={!basket} onPress={onOpenBasket} style={styles.total}>
+        <AppText size="caption" tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1}>
+          {label}
+        </AppText>
+        <AppText
+          size={total.length > 12 ? 'small' : total.length > 9 ? 'large' : 'title'}
+          bold
+          tone="brand"
+          numberOfLines={1}
+          maxFontSizeMultiplier={KEY_TEXT_GROWTH}
+          style={styles.figure}
+        >
+          {total}
+        </AppText>
+      </Touchable>
+      <ActionButton
+        kind="secondary"
+        grow={2}
+        label={t('common.methods.card')}
+        disabled={!basket}
+        onPress={() => till.payInFull('card')}
+      />
+      <ActionButton
+        grow={4}
+        icon={cashMinor === totalMinor ? 'cash' : undefined}
+        label={cashMinor === totalMinor ? cash : `${cash} ${formats.amount(cashMinor)}`}
+        busy={till.busy}
+        disabled={!basket}
+        onPress={() => till.payInFull('cash')}
+      />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: { alignItems: 'stretch', gap: space.xs },
+  total: { flex: 5, paddingStart: space.xs },
+  figure: { lineHeight: fontSize.display },
+});

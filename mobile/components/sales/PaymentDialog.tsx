@@ -1,0 +1,83 @@
+import { tenderedBy } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { useRows } from '@/hooks/core/useBooks';
+import { useShop } from '@/hooks/core/useShop';
+import { usePaymentForm, type PaymentForm } from '@/hooks/sales/usePaymentForm';
+import { t } from '@/locales';
+import { Fact } from '../data/Fact';
+import { Popup } from '../dialogs/Popup';
+import { FormActions } from '../form/FormActions';
+import { SelectBox } from '../form/SelectBox';
+import { TextBox } from '../form/TextBox';
+import { Row } from '../layout/Row';
+import { NewPartyDialog } from '../parties/NewPartyDialog';
+import { Chips } from '../ui/Chips';
+import type { TillDialogProps } from './BasketDialogs';
+
+function CustomerChoice({ form: { customerId, setCustomerId, settlement } }: { form: PaymentForm }): ReactElement {
+  const { formats } = useShop();
+  const customers = [...useRows('customers')].sort((a, b) => a.name.localeCompare(b.name));
+  const [newName, setNewName] = useState<string | null>(null);
+  const chosen = customers.find(({ id }) => id === customerId);
+  const balance = (minor: number): string =>
+    t(minor < 0 ? 'payment.inAdvance' : 'payment.owes', { amount: formats.amount(Math.abs(minor)) });
+  const creditMinor = tenderedBy(settlement?.tenders ?? [], 'credit');
+  return (
+    <>
+      <SelectBox
+        label={t('payment.customer')}
+        hint={chosen && t('payment.owesAfter', { balance: balance(chosen.balanceMinor + creditMinor) })}
+        value={customerId}
+        options={[
+          ...(chosen ? [{ value: '', label: t('payment.noCredit') }] : []),
+          ...customers.map(({ id, name, balanceMinor }) => ({ value: id, label: name, detail: balance(balanceMinor) })),
+        ]}
+        emptyMessage={t('payment.noCustomers')}
+        onChange={(id) => setCustomerId(id || null)}
+        onAdd={setNewName}
+      />
+      {newName !== null && (
+        <NewPartyDialog kind="customer" name={newName} onAdded={setCustomerId} onClose={() => setNewName(null)} />
+      )}
+    </>
+  );
+}
+
+export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { formats } = useShop();
+  const form = usePaymentForm(till, onClose);
+  const { settlement, handed } = form;
+  const footer = (
+    <>
+      {settlement?.tenders.map(({ method, amountMinor }) => (
+        <Fact key={method} label={t(`common.methods.${method}`)} value={formats.amount(amountMinor)} />
+      ))}
+      {!!settlement?.changeMinor && (
+        <Fact bold tone="success" label={t('payment.change')} value={formats.money(settlement.changeMinor)} />
+      )}
+      <FormActions form={form} saveLabel={t('payment.complete')} onCancel={onClose} />
+    </>
+  );
+  return (
+    <Popup
+      keepOpen
+      title={t('payment.title', { amount: formats.money(till.totalMinor) })}
+      onClose={onClose}
+      footer={footer}
+    >
+      <Chips
+        choices={form.suggestions.map((minor) => ({
+          value: formats.amountText(minor),
+          label: formats.amount(minor).replace(/\.0+$/, ''),
+        }))}
+        selected={handed.value}
+        onPress={handed.onChangeText}
+      />
+      <Row>
+        <TextBox grow label={t('payment.handed')} inputMode="decimal" {...handed} />
+        <TextBox grow label={t('payment.byCard')} inputMode="decimal" {...form.card} />
+      </Row>
+      <CustomerChoice form={form} />
+    </Popup>
+  );
+}

@@ -1,0 +1,40 @@
+import type { Sale } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { usePendingIds } from '@/hooks/core/useBooks';
+import { useShop, useToday } from '@/hooks/core/useShop';
+import { saleTitle, useNamedLines } from '@/hooks/sales/useSaleWording';
+import { t } from '@/locales';
+import { isolate } from '@/utils/format';
+import { RecordCard } from '../data/RecordCard';
+import type { PillProps } from '../ui/Pill';
+
+export function useSalePills(sale: Sale): (PillProps | false)[] {
+  return [
+    usePendingIds().has(sale.id) && { label: t('common.pending'), tone: 'warning' },
+    sale.status === 'voided' && { label: t('common.voided'), tone: 'danger' },
+    sale.lines.some((line) => line.returnedQty > 0) && { label: t('sales.hasReturn'), tone: 'info' },
+    sale.late && { label: t('sales.late'), tone: 'warning' },
+  ];
+}
+
+/** It opens the sale's page, unless given something else to do. */
+export function SaleCard({ sale, onPress }: { sale: Sale; onPress?(): void }): ReactElement {
+  const { formats } = useShop();
+  const names = new Set(useNamedLines(sale).map((line) => isolate(line.name)));
+  const when = sale.day === useToday() ? formats.time(sale.createdAt) : formats.dateTime(sale.createdAt);
+  return (
+    <RecordCard
+      title={[...names].join(t('sales.separator'))}
+      figure={formats.amount(sale.totalMinor)}
+      figureTone={sale.status === 'voided' ? 'neutral' : 'brand'}
+      pills={useSalePills(sale)}
+      facts={[
+        { icon: 'receipt-text-outline', text: saleTitle(sale) },
+        { icon: 'clock-outline', text: when },
+        { icon: 'wallet-outline', text: sale.tenders.map(({ method }) => t(`common.methods.${method}`)).join(' + ') },
+      ]}
+      onPress={onPress ?? (() => router.push(`/sales/${sale.id}`))}
+    />
+  );
+}

@@ -1,0 +1,107 @@
+import type { Sale, SaleReturn } from '@butcher/domain';
+import { router } from 'expo-router';
+import { useMemo, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { useRow, useRows } from '@/hooks/core/useBooks';
+import { useHistory } from '@/hooks/core/useHistory';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { useNamedLines, type NamedLine } from '@/hooks/sales/useSaleWording';
+import { t } from '@/locales';
+import { isolate } from '@/utils/format';
+import { Fact } from '../data/Fact';
+import { Headline } from '../data/Headline';
+import { RecordCard } from '../data/RecordCard';
+import { Section } from '../layout/Section';
+import { AppText } from '../ui/AppText';
+import { ReceiptActions } from './ReceiptActions';
+import { useSalePills } from './SaleCard';
+
+function SoldLine({ line }: { line: NamedLine }): ReactElement {
+  const { formats } = useShop();
+  const { unit, unitPriceMinor, listPriceMinor, returnedQty } = line;
+  const details = [
+    `${formats.qty(line.qty, unit)} × ${formats.price(unitPriceMinor, unit)}`,
+    unitPriceMinor !== listPriceMinor && t('sales.listed', { price: formats.amount(listPriceMinor) }),
+    returnedQty > 0 && t('sales.returnedQty', { qty: formats.qty(returnedQty, unit) }),
+  ];
+  return (
+    <View>
+      <Fact bold label={line.name} value={formats.amount(line.amountMinor)} />
+      <AppText size="small" tone="neutral">
+        {details.filter(Boolean).join('\n')}
+      </AppText>
+    </View>
+  );
+}
+
+function Returns({ saleId, lines }: { saleId: string; lines: NamedLine[] }): ReactElement | null {
+  const { isOwner, formats } = useShop();
+  const personName = usePersonName();
+  const onPhone = useRows('returns');
+  const local = useMemo(() => onPhone.filter((row) => row.saleId === saleId), [onPhone, saleId]);
+  const { rows } = useHistory<SaleReturn>('/returns', { saleId }, local);
+  if (rows.length === 0) return null;
+  return (
+    <Section title={t('returns.title')}>
+      {rows.map((row) => (
+        <RecordCard
+          key={row.id}
+          title={row.reason}
+          figure={formats.amount(row.refundMinor)}
+          facts={[
+            { icon: 'clock-outline', text: formats.dateTime(row.createdAt) },
+            { icon: 'wallet-outline', text: t(`common.methods.${row.method}`) },
+            isOwner && { icon: 'account-outline', text: personName(row.createdBy) },
+          ]}
+        >
+          {row.lines.map(({ saleLineId, qty, restock }, index) => {
+            const sold = lines.find(({ id }) => id === saleLineId);
+            const label = sold ? `${isolate(sold.name)}${t('sales.separator')}${formats.qty(qty, sold.unit)}` : '';
+            return <Fact key={index} label={label} value={t(restock ? 'returns.restock' : 'returns.waste')} />;
+          })}
+        </RecordCard>
+      ))}
+    </Section>
+  );
+}
+
+export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
+  const { isOwner, formats } = useShop();
+  const personName = usePersonName();
+  const lines = useNamedLines(sale);
+  const customer = useRow('customers', sale.customerId);
+  const completed = sale.status === 'completed';
+  const unlessZero = (minor: number): string | null => (minor === 0 ? null : formats.amount(minor));
+  return (
+    <>
+      <Headline
+        value={formats.money(sale.totalMinor)}
+        tone={completed ? 'brand' : 'neutral'}
+        pills={[completed && { label: t('sales.completed'), tone: 'success' }, ...useSalePills(sale)]}
+      />
+      <Section card title={t('sales.items')}>
+        {lines.map((line) => (
+          <SoldLine key={line.id} line={line} />
+        ))}
+        <Fact label={t('sales.rounding')} value={unlessZero(sale.roundingMinor)} />
+      </Section>
+      <Section card>
+        {sale.tenders.map(({ method, amountMinor }, index) => (
+          <Fact key={index} label={t(`common.methods.${method}`)} value={formats.amount(amountMinor)} />
+        ))}
+        <Fact label={t('sales.refunded')} value={unlessZero(sale.refundedMinor)} />
+        <Fact
+          label={t('sales.customer')}
+          value={customer?.name}
+          onPress={() => router.push(`/customers/${sale.customerId}`)}
+        />
+        <Fact label={t('common.date')} value={formats.dateTime(sale.createdAt)} />
+        <Fact label={t('sales.code')} value={sale.code.toUpperCase()} />
+        {isOwner && <Fact label={t('sales.soldBy')} value={personName(sale.createdBy)} />}
+        <Fact label={t('sales.voidReason')} value={sale.voidReason} tone="danger" />
+      </Section>
+      {lines.some((line) => line.returnedQty > 0) && <Returns saleId={sale.id} lines={lines} />}
+      <ReceiptActions sale={sale} />
+    </>
+  );
+}

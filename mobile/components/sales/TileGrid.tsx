@@ -1,0 +1,90 @@
+import { looksLikeLabel, type Product } from '@butcher/domain';
+import { router } from 'expo-router';
+import { memo, type ReactElement } from 'react';
+import { FlatList, StyleSheet, View } from 'react-native';
+import { useShop } from '@/hooks/core/useShop';
+import { useTiles } from '@/hooks/sales/useTiles';
+import { t } from '@/locales';
+import { color, radius, space } from '@/styles/tokens';
+import { Touchable } from '../buttons/Touchable';
+import { AppText } from '../ui/AppText';
+import { EmptyState } from '../ui/EmptyState';
+
+interface TileProps {
+  product: Product;
+  qty: number;
+  low: boolean;
+  columns: number;
+  onPick(product: Product): void;
+}
+
+const Tile = memo(function Tile({ product, qty, low, columns, onPick }: TileProps): ReactElement {
+  const { formats } = useShop();
+  const price = formats.price(product.priceMinor, product.unit);
+  const stock = qty === 0 ? t('till.outOfStock') : formats.qty(qty, product.unit);
+  return (
+    <View style={[styles.cell, { width: `${100 / columns}%` }]}>
+      <Touchable aria-label={`${product.name}, ${price}, ${stock}`} onPress={() => onPick(product)} style={styles.tile}>
+        <AppText size="small" bold numberOfLines={2} style={styles.name}>
+          {product.name}
+        </AppText>
+        <AppText size="caption" bold tone="brand" numberOfLines={1}>
+          {price}
+        </AppText>
+        <AppText size="caption" tone={qty <= 0 ? 'danger' : low ? 'warning' : 'neutral'} numberOfLines={1}>
+          {stock}
+        </AppText>
+      </Touchable>
+    </View>
+  );
+});
+
+function NoTiles({ query }: { query: string }): ReactElement | null {
+  const { isOwner } = useShop();
+  if (looksLikeLabel(query)) return null;
+  if (query) return <EmptyState icon="magnify" message={t('common.noMatches')} />;
+  const add = { label: t('products.add'), onPress: () => router.push('/products/create') };
+  return (
+    <EmptyState
+      icon="tag-outline"
+      message={t(isOwner ? 'products.empty' : 'till.noProducts')}
+      action={isOwner ? add : undefined}
+    />
+  );
+}
+
+type TileGridProps = Pick<TileProps, 'columns' | 'onPick'> & { query: string };
+
+/** It knows nothing of the basket, so a key press draws no tile. */
+export const TileGrid = memo(function TileGrid({ query, columns, onPick }: TileGridProps): ReactElement {
+  return (
+    <FlatList
+      key={columns}
+      data={useTiles(query)}
+      numColumns={columns}
+      keyExtractor={({ product }) => product.id}
+      renderItem={({ item: { product, qty, low } }) => <Tile {...{ product, qty, low, columns, onPick }} />}
+      ListEmptyComponent={<NoTiles query={query} />}
+      windowSize={5}
+      keyboardShouldPersistTaps="handled"
+      style={styles.grid}
+      contentContainerStyle={styles.content}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: { flex: 1 },
+  content: { flexGrow: 1, padding: space.xs + space.xs / 2 },
+  cell: { padding: space.xs / 2 },
+  tile: {
+    flexGrow: 1,
+    paddingHorizontal: space.sm,
+    paddingVertical: space.xs,
+    borderWidth: 1,
+    borderColor: color.brandLight,
+    borderRadius: radius.card,
+    backgroundColor: color.brandWash,
+  },
+  name: { flexGrow: 1 },
+});

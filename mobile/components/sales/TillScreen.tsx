@@ -1,0 +1,128 @@
+import { looksLikeLabel, type Product, type Shift } from '@butcher/domain';
+import { useIsFocused } from '@react-navigation/native';
+import { router } from 'expo-router';
+import { useCallback, useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useShop } from '@/hooks/core/useShop';
+import { useTill, type Till } from '@/hooks/sales/useTill';
+import { t } from '@/locales';
+import { color, size, space } from '@/styles/tokens';
+import { ActionButton, type Action } from '../buttons/ActionButton';
+import { SearchBox } from '../form/TextBox';
+import { Screen } from '../layout/Screen';
+import type { IconName } from '../ui/Icon';
+import { announce } from '../ui/Notice';
+import { AdviceBar } from './AdviceBar';
+import { BasketDialog, ParkedDialog } from './BasketDialogs';
+import { BasketLines } from './BasketLines';
+import { Keypad } from './Keypad';
+import { PayBar } from './PayBar';
+import { PaymentDialog } from './PaymentDialog';
+import { ScannerInput } from './ScannerInput';
+import { TileGrid } from './TileGrid';
+
+const DIALOGS = { basket: BasketDialog, parked: ParkedDialog, payment: PaymentDialog };
+type DialogName = keyof typeof DIALOGS;
+
+const PANEL_WIDTH = 380;
+const TILE_WIDTH = { phone: 112, wide: 140 };
+const TALL_FROM = 760;
+const TALL_KEY = 56;
+
+function parkingActions({ basket, parked, swap }: Till, onOpenParked: () => void): Required<Action>[] {
+  const park = (): void => {
+    if (swap()) announce(t('till.parkedNotice'));
+  };
+  const icon = `numeric-${parked.length > 9 ? '9-plus' : parked.length}-box-multiple` as IconName;
+  return [
+    ...(parked.length > 0
+      ? [{ icon, label: t('till.parkedCount', { baskets: parked.length }), onPress: onOpenParked }]
+      : []),
+    ...(basket ? [{ icon: 'pause-circle-outline' as const, label: t('till.park'), onPress: park }] : []),
+  ];
+}
+
+/** The panel is anchored to the bottom and the tiles take what is left, so no message or banner moves a key. */
+export function TillScreen({ shift }: { shift: Shift }): ReactElement {
+  const till = useTill(shift);
+  const usesLabels = useShop().settings.scaleLabels.length > 0;
+  const focused = useIsFocused();
+  const [dialog, setDialog] = useState<DialogName | null>(null);
+  const [query, setQuery] = useState<string | null>(null);
+  const { width, height } = useWindowDimensions();
+
+  const wide = width >= size.page;
+  const tall = height >= TALL_FROM;
+  const keyHeight = tall ? TALL_KEY : size.target;
+  const columns = Math.max(2, Math.floor(wide ? (width - PANEL_WIDTH) / TILE_WIDTH.wide : width / TILE_WIDTH.phone));
+  const searching = query !== null;
+  const isLabel = searching && looksLikeLabel(query);
+  const Dialog = dialog && DIALOGS[dialog];
+
+  const { pick } = till;
+  const onPick = useCallback(
+    (product: Product) => {
+      pick(product);
+      setQuery(null);
+    },
+    [pick],
+  );
+  const addTypedLabel = (): void => {
+    if (isLabel && till.scan(query)) setQuery(null);
+  };
+
+  return (
+    <Screen
+      fixed
+      wide
+      title={t('home.newSale')}
+      actions={[
+        ...parkingActions(till, () => setDialog('parked')),
+        searching
+          ? { icon: 'close', label: t('common.close'), onPress: () => setQuery(null) }
+          : { icon: 'magnify', label: t('common.search'), onPress: () => setQuery('') },
+        { icon: 'receipt-text-outline', label: t('menu.sales'), onPress: () => router.push('/sales') },
+      ]}
+    >
+      <View style={[styles.fill, wide && styles.sideBySide]}>
+        <View style={styles.fill}>
+          {searching && (
+            <View style={styles.search}>
+              <SearchBox
+                autoFocus
+                placeholder={t('till.search')}
+                value={query}
+                onChangeText={setQuery}
+                submitBehavior="submit"
+                onSubmitEditing={addTypedLabel}
+              />
+              {isLabel && <ActionButton icon="barcode" label={t('till.addLabel')} onPress={addTypedLabel} />}
+              {isLabel && !wide && <AdviceBar advice={till.advice} />}
+            </View>
+          )}
+          <TileGrid query={query ?? ''} columns={columns} onPick={onPick} />
+        </View>
+        {/* On a phone, the system's keyboard takes the panel's place during a search. */}
+        {(wide || !searching) && (
+          <View style={[styles.panel, wide ? styles.beside : styles.below]}>
+            <AdviceBar advice={till.advice} />
+            <BasketLines till={till} rows={wide ? Infinity : tall ? 3 : 1} />
+            <Keypad till={till} keyHeight={keyHeight} onOtherPayment={() => till.review() && setDialog('payment')} />
+            <PayBar till={till} height={keyHeight + space.xs} onOpenBasket={() => setDialog('basket')} />
+          </View>
+        )}
+      </View>
+      {Dialog && <Dialog till={till} onClose={() => setDialog(null)} />}
+      {usesLabels && focused && !dialog && !searching && <ScannerInput onScan={till.scan} />}
+    </Screen>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  sideBySide: { flexDirection: 'row' },
+  search: { gap: space.sm, paddingHorizontal: space.sm, paddingTop: space.sm },
+  panel: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs, borderColor: color.border },
+  below: { borderTopWidth: 1 },
+  beside: { width: PANEL_WIDTH, justifyContent: 'flex-end', borderStartWidth: 1 },
+});

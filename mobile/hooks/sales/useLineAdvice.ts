@@ -1,0 +1,105 @@
+import {
+  changeLine,
+  isOutdated,
+  lowestAllowedPrice,
+  MAX_LINE_QTY,
+  priceRefusal,
+  removeLine,
+  requote,
+  stockLevelId,
+  type BasketLine,
+  type LineFault,
+  type ReadLine,
+} from '@butcher/domain';
+import type { Action } from '@/components/buttons/ActionButton';
+import { t } from '@/locales';
+import type { Tone } from '@/styles/tokens';
+import { isolate } from '@/utils/format';
+import { useTable } from '../core/useBooks';
+import { useFailureText } from '../core/useFailureText';
+import { useShop } from '../core/useShop';
+import type { OpenBasket } from './useBasket';
+
+export interface Advice {
+  message: string;
+  tone: Tone;
+  /** The way forward, where typing is not it. */
+  action?: Action;
+  /** 3 is on the way to 38, so it is held back until the cashier tries to take payment. */
+  mayBeHalfTyped?: boolean;
+}
+
+interface LineAdvice {
+  /** Why the line cannot be sold as it stands. */
+  obstacle(line: ReadLine): Advice | null;
+  /** What is worth knowing about a line, though it stops nothing. */
+  remark(line: ReadLine): Advice | null;
+}
+
+export function useLineAdvice({ basket, edit }: OpenBasket): LineAdvice {
+  const { isOwner, branch, settings, formats } = useShop();
+  const failureText = useFailureText();
+  const products = useTable('products').rows;
+  const levels = useTable('stockLevels').rows;
+
+  const change = (label: string, { id }: ReadLine, changed: (line: BasketLine) => BasketLine): Action => ({
+    label,
+    onPress: () => edit((current) => changeLine(current, id, changed)),
+  });
+
+  function wordFault(line: ReadLine, fault: LineFault): Advice {
+    const { unit, qty } = line;
+    const product = isolate(line.name);
+    if (fault === 'unconfirmed') {
+      const question = t('till.faults.unconfirmed', { product, qty: formats.qty(qty, unit) });
+      return {
+        tone: 'warning',
+        message: unit === 'kg' ? `${question} ${t('till.faults.gramsHint')}` : question,
+        action: change(t('till.confirmQty'), line, (typed) => ({ ...typed, confirmedQty: qty })),
+      };
+    }
+    const message =
+      fault === 'zero' || fault === 'tooManyDecimals'
+        ? t(`till.faults.${fault}.${line.by === 'amount' ? 'amount' : unit}`, { product })
+        : t(`till.faults.${fault}`, { product, limit: formats.qty(MAX_LINE_QTY[unit], unit) });
+    return { tone: 'danger', message, mayBeHalfTyped: fault === 'zero' };
+  }
+
+  function obstacle(line: ReadLine): Advice | null {
+    const { productId } = line;
+    const product = products.get(productId);
+    if (!product || product.archived || product.deleted)
+      return {
+        tone: 'danger',
+        message: t('failures.PRODUCT_ARCHIVED', { product: isolate(line.name) }),
+        action: { label: t('common.remove'), onPress: () => edit((current) => removeLine(current, line.id)) },
+      };
+    if (isOutdated(line, product))
+      return {
+        tone: 'warning',
+        message: failureText({ code: 'PRICE_CHANGED', details: { productId, priceMinor: product.priceMinor } }),
+        action: change(t('till.useNewPrice'), line, (quoted) => requote(quoted, product)),
+      };
+    if (line.fault) return wordFault(line, line.fault);
+    const refusal = isOwner ? null : priceRefusal(line, settings.maxDiscountPct);
+    return (
+      refusal && { tone: 'danger', message: failureText(refusal), mayBeHalfTyped: refusal.code === 'DISCOUNT_TOO_HIGH' }
+    );
+  }
+
+  function remark({ name, productId, unitPriceMinor, listPriceMinor }: ReadLine): Advice | null {
+    const costMinor = levels.get(stockLevelId(branch.id, productId))?.avgCostMinor ?? 0;
+    if (isOwner && unitPriceMinor < costMinor)
+      return {
+        tone: 'warning',
+        message: t('till.belowCost', { product: isolate(name), cost: formats.amount(costMinor) }),
+      };
+    if (!basket?.editingPrice) return null;
+    const message = isOwner
+      ? t('till.listPrice', { price: formats.amount(listPriceMinor) })
+      : t('till.lowestPrice', { price: formats.amount(lowestAllowedPrice(listPriceMinor, settings.maxDiscountPct)) });
+    return { tone: 'info', message };
+  }
+
+  return { obstacle, remark };
+}

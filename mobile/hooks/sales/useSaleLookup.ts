@@ -1,0 +1,52 @@
+import { westernDigits, type Sale } from '@butcher/domain';
+import { useState } from 'react';
+import { t } from '@/locales';
+import { fetchPage } from '@/services/entities/history';
+import { useSave } from '../core/useSave';
+import { useShop } from '../core/useShop';
+import { useRecentSales } from './useSalesList';
+
+export interface SaleLookup {
+  typed: string;
+  setTyped(typed: string): void;
+  find(): Promise<void>;
+  busy: boolean;
+  error: string | undefined;
+  /** This phone's sales, narrowed by what is typed, or the server's if it found several with the code. */
+  candidates: Sale[];
+}
+
+/** Finds a sale of the branch by its receipt's code: on this phone first, which also works offline. */
+export function useSaleLookup(onFound: (sale: Sale) => void): SaleLookup {
+  const branchId = useShop().branch.id;
+  const recent = useRecentSales();
+  const [{ typed, error, fetched }, setState] = useState<{ typed: string; error?: string; fetched?: Sale[] }>({
+    typed: '',
+  });
+  const { run, busy } = useSave();
+  // A code has no letter O, so it can only be a zero.
+  const code = westernDigits(typed)
+    .replace(/[\s\p{Cf}#-]/gu, '')
+    .toLowerCase()
+    .replace(/o/g, '0');
+  const local = recent.filter((sale) => sale.code.startsWith(code));
+
+  function offer(sales: Sale[]): void {
+    const [first, second] = sales;
+    if (first && !second) onFound(first);
+    else setState({ typed, fetched: sales, error: first ? undefined : t('returns.notFound') });
+  }
+
+  async function find(): Promise<void> {
+    if (!/^[0-9a-f]{8}$/.test(code)) return setState({ typed, error: t('returns.codeInvalid') });
+    if (local.length > 0) return offer(local);
+    await run(() =>
+      fetchPage<Sale>('/sales', { branchId, code }).then(
+        (page) => offer(page.data),
+        () => setState({ typed, error: t('returns.needsConnection') }),
+      ),
+    );
+  }
+
+  return { typed, setTyped: (next) => setState({ typed: next }), find, busy, error, candidates: fetched ?? local };
+}

@@ -1,0 +1,36 @@
+import { sumBy, type Sale, type Shift } from '@butcher/domain';
+import { useMemo } from 'react';
+import type { Total } from '@/components/data/TotalsStrip';
+import { t } from '@/locales';
+import { useRows } from '../core/useBooks';
+import { newestFirst, useHistory, type PagedRows } from '../core/useHistory';
+import { useShop } from '../core/useShop';
+
+/** The branch's sales that are on this phone, newest first. */
+export function useRecentSales(): Sale[] {
+  const branchId = useShop().branch.id;
+  const sales = useRows('sales');
+  return useMemo(() => sales.filter((sale) => sale.branchId === branchId).sort(newestFirst), [sales, branchId]);
+}
+
+/** An open shift's sales are all on the phone. There are no totals for a cashier who counts blind. */
+export function useShiftSales(shift: Shift | undefined): { sales: Sale[]; totals: Total[] | null } {
+  const { isOwner, settings, formats } = useShop();
+  const sales = useRecentSales().filter((sale) => shift && sale.shiftId === shift.id);
+  if (!shift || (settings.blindCount && !isOwner)) return { sales, totals: null };
+  const completed = sales.filter((sale) => sale.status === 'completed');
+  return {
+    sales,
+    totals: [
+      { label: t('common.total'), value: formats.money(sumBy(completed, (sale) => sale.totalMinor)) },
+      { label: t('home.saleCount'), value: String(completed.length) },
+      { label: t('home.weightSold'), value: formats.weight(shift.totals.soldG) },
+    ],
+  };
+}
+
+export function useDaySales(day: string): PagedRows<Sale> {
+  const recent = useRecentSales();
+  const local = useMemo(() => recent.filter((sale) => sale.day === day), [recent, day]);
+  return useHistory('/sales', { branchId: useShop().branch.id, from: day, to: day }, local);
+}

@@ -1,0 +1,42 @@
+import { scaleLabelLayoutSchema, westernDigits, type ScaleLabelLayout } from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import type { SaveResult } from '@/services/sync/syncEngine';
+import { typedNumber } from '@/utils/formFields';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+
+type TypedLayout = { prefix: string; itemDigits: string; skipDigits: string; value: ScaleLabelLayout['value'] };
+
+export function saveLayouts(scaleLabels: ScaleLabelLayout[]): Promise<SaveResult> {
+  return saveCommand('settings.update', { scaleLabels });
+}
+
+export function useNewLayoutForm(onSaved: () => void): SavingForm<TypedLayout> {
+  const layouts = useShop().settings.scaleLabels;
+  const rules = scaleLabelLayoutSchema.shape;
+  return useSavingForm({
+    schema: z
+      .object({
+        prefix: z
+          .string()
+          .transform((typed) => westernDigits(typed).trim())
+          .refine((prefix) => rules.prefix.safeParse(prefix).success, t('scaleLabels.prefixInvalid'))
+          .refine((prefix) => layouts.every((other) => other.prefix !== prefix), t('scaleLabels.prefixTaken')),
+        itemDigits: typedNumber(0, rules.itemDigits),
+        skipDigits: typedNumber(0, rules.skipDigits),
+        value: rules.value,
+      })
+      .refine(
+        (layout) => !rules.prefix.safeParse(layout.prefix).success || scaleLabelLayoutSchema.safeParse(layout).success,
+        {
+          path: ['itemDigits'],
+          message: t('scaleLabels.noRoom'),
+        },
+      ),
+    defaults: { prefix: '', itemDigits: '5', skipDigits: '0', value: 'weight' },
+    save: (layout) => saveLayouts([...layouts, layout]),
+    onSaved,
+  });
+}
