@@ -3,6 +3,8 @@ import { currentLanguage } from '@/locales';
 export interface PrintableDocument {
   title: string;
   html: string;
+  /** For paper other than the printer's usual, such as a receipt roll. */
+  pageMm?: { width: number; height: number };
 }
 
 export class Markup {

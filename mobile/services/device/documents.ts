@@ -2,13 +2,20 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import type { PrintableDocument } from '@/utils/html';
 
-export async function printDocument({ html }: PrintableDocument): Promise<void> {
-  await Print.printAsync({ html });
+const POINTS_PER_MM = 72 / 25.4;
+
+function printOptions({ html, pageMm }: PrintableDocument): Print.FilePrintOptions {
+  if (!pageMm) return { html };
+  return { html, width: Math.ceil(pageMm.width * POINTS_PER_MM), height: Math.ceil(pageMm.height * POINTS_PER_MM) };
 }
 
-export async function shareDocument({ html, title }: PrintableDocument): Promise<void> {
-  const { uri } = await Print.printToFileAsync({ html });
-  await shareFile(uri, title, 'application/pdf');
+export async function printDocument(document: PrintableDocument): Promise<void> {
+  await Print.printAsync(printOptions(document));
+}
+
+export async function shareDocument(document: PrintableDocument): Promise<void> {
+  const { uri } = await Print.printToFileAsync(printOptions(document));
+  await shareFile(uri, document.title, 'application/pdf');
 }
 
 export function shareFile(uri: string, name: string, mimeType: string): Promise<void> {
