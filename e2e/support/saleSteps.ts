@@ -1,0 +1,67 @@
+import { expect, type Locator } from '@playwright/test';
+import { randomUUID } from 'node:crypto';
+import type { Payload, Sale } from '../../domain/src';
+import { productPayload } from '../../domain/src/testing';
+import { t } from '../../mobile/locales';
+import type { ApiClient } from '../../server/src/testing/apiClient';
+import type { Phone } from './phone';
+import { openShift } from './shiftSteps';
+
+type Shop = { owner: ApiClient; branchId: string };
+type NewProduct = Partial<Payload<'product.save'>>;
+
+/** "Lamb leg" at 40.00 a kilogram, and 20 kg of it bought at 30.00, unless told otherwise. */
+export async function stockProduct(
+  { owner, branchId }: Shop,
+  overrides: NewProduct = {},
+  { qty = 20_000, costMinor = 60_000 } = {},
+): Promise<Payload<'product.save'>> {
+  const product = await owner.run('product.save', productPayload({ id: randomUUID(), ...overrides }));
+  await owner.run('purchase.record', {
+    id: randomUUID(),
+    branchId,
+    lines: [{ productId: product.id, qty, costMinor }],
+  });
+  return product;
+}
+
+/** Newest first. */
+export async function salesOnServer({ owner }: Shop): Promise<Sale[]> {
+  return (await owner.get<{ data: Sale[] }>('/sales')).body.data;
+}
+
+/** From Home, with no shift open yet. */
+export async function openTill(phone: Phone, float = '100'): Promise<void> {
+  await phone.tap(t('home.newSale'));
+  await openShift(phone, float);
+}
+
+export function tile(phone: Phone, name: string): Locator {
+  return phone.role('button', new RegExp(`^${name}, `));
+}
+
+export async function pressKeys(phone: Phone, keys: string): Promise<void> {
+  for (const key of keys) await phone.tap(key === '.' ? t('till.point') : key);
+}
+
+export async function addToBasket(phone: Phone, name: string, keys: string): Promise<void> {
+  await tile(phone, name).click();
+  await pressKeys(phone, keys);
+}
+
+export function seesTotal(phone: Phone, lines: number, amount: string): Promise<void> {
+  const label = lines > 0 ? t('till.totalOf', { count: lines }) : t('common.total');
+  return expect(phone.role('button', `${label}: ${amount}`)).toBeVisible();
+}
+
+/** At the till: one product, paid exactly. It resolves once the till is ready for the next customer. */
+export async function ringSale(
+  phone: Phone,
+  name: string,
+  keys: string,
+  method: 'cash' | 'card' = 'cash',
+): Promise<void> {
+  await addToBasket(phone, name, keys);
+  await phone.tap(t(`common.methods.${method}`));
+  await phone.role('button', t('receipt.print')).waitFor();
+}
