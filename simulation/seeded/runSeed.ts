@@ -47,12 +47,12 @@ async function trade(world: World, mishaps: Mishaps): Promise<void> {
   }
 }
 
-/** Someone removed while signed out has no token to hand in with. Their queue waits until they are invited back. */
+/** Someone removed who has no working token cannot hand in. Their queue waits until they are invited back. */
 async function inviteBackTheStranded(world: World): Promise<void> {
-  for (const { id, email, branchIds, status } of await world.serverRows('members')) {
-    const isStranded = (phone: Phone): boolean =>
-      phone.email === email && !phone.session && phone.ending !== 'MEMBER_REMOVED';
-    if (status === 'removed' && world.phones.some(isStranded))
+  for (const { id, userId, email, branchIds, status } of await world.serverRows('members')) {
+    const isStranded = ({ session, ending, disk }: Phone): boolean =>
+      !session && (ending !== 'MEMBER_REMOVED' || (disk.size > 0 && world.expiredUserIds.has(userId)));
+    if (status === 'removed' && world.phones.some((phone) => phone.email === email && isStranded(phone)))
       await world.office.run('member.invite', { id, email, branchIds });
   }
 }

@@ -22,6 +22,7 @@ export class World {
   readonly products: Payload<'product.save'>[];
   readonly supplierId: string;
   readonly customerId: string;
+  readonly expiredUserIds = new Set<string | null>();
   businessId = '';
   branchIds: string[] = [];
 
@@ -83,6 +84,7 @@ export class World {
   }
 
   async expireTokens(userId: string): Promise<void> {
+    this.expiredUserIds.add(userId);
     await this.standIn.server.context.database.queries
       .updateTable('tokens')
       .set({ lastUsedAt: '2020-01-01T00:00:00.000Z' })
