@@ -6,6 +6,7 @@ import { useCommandWords } from '@/hooks/sync/useCommandWords';
 import type { QueueEntry } from '@/hooks/sync/useQueue';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
+import type { Failure } from '@/services/sync/syncEngine';
 import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
 import { ReasonDialog } from '../dialogs/ReasonDialog';
@@ -15,19 +16,29 @@ import { announce, Notice } from '../ui/Notice';
 
 const TONES = { pending: 'warning', sent: 'success', rejected: 'danger' } as const;
 
+/** The usual sentence for FORBIDDEN speaks to the author, but here the reader may be the owner. */
+function useRejectionText(): (failure: Failure) => string {
+  const failureText = useFailureText();
+  return (failure) => (failure.code === 'FORBIDDEN' ? t('queue.forbidden') : failureText(failure));
+}
+
 function OwnersChoice({ rejectedClientId }: { rejectedClientId: string }): ReactElement {
-  const { run, busy, error } = useSave();
+  const { run, busy } = useSave();
+  const [failure, setFailure] = useState<Failure | null>(null);
+  const reasonFor = useRejectionText();
   const [discarding, setDiscarding] = useState(false);
   async function retry(): Promise<void> {
-    if (await run(() => saveCommand('rejection.resolve', { rejectedClientId, action: 'retry' })))
-      announce(t('queue.booked'));
+    setFailure(null);
+    const result = await saveCommand('rejection.resolve', { rejectedClientId, action: 'retry' });
+    if (result.ok) announce(t('queue.booked'));
+    else setFailure(result.failure);
   }
   return (
     <>
-      <Notice tone="warning" message={error && t('queue.retryFailed', { error })} />
+      <Notice tone="warning" message={failure && t('queue.retryFailed', { error: reasonFor(failure) })} />
       <Row>
         <ActionButton grow={1} kind="danger" label={t('queue.discard')} onPress={() => setDiscarding(true)} />
-        <ActionButton grow={1} kind="secondary" label={t('queue.retry')} busy={busy} onPress={retry} />
+        <ActionButton grow={1} kind="secondary" label={t('queue.retry')} busy={busy} onPress={() => run(retry)} />
       </Row>
       {discarding && (
         <ReasonDialog
@@ -45,8 +56,8 @@ export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
   const { clientId, at, state, error, kept, createdBy } = entry;
   const { actor, isOwner, formats } = useShop();
   const { title, figure, subject } = useCommandWords(entry);
-  const failureText = useFailureText();
   const personName = usePersonName();
+  const reasonFor = useRejectionText();
   return (
     <RecordCard
       title={title}
@@ -58,7 +69,7 @@ export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
         createdBy !== actor.userId && { icon: 'account-outline', text: personName(createdBy) },
       ]}
     >
-      <Notice message={error && failureText(error)} />
+      <Notice message={error && reasonFor(error)} />
       {error &&
         (kept && isOwner ? (
           <OwnersChoice rejectedClientId={clientId} />

@@ -9,6 +9,7 @@ export const queue = {
   storageBanner: 'Storage is full – free some space',
   storageFailing:
     "This phone's storage is full or failing, so it cannot take updates or save. Free some space. Nothing already saved is lost.",
+  forbidden: 'Its author is not allowed to do this, or no longer works in that branch.',
   retry: 'Retry',
   retryFailed: 'Still not booked. {{error}}',
   booked: 'Booked',
