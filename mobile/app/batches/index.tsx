@@ -1,4 +1,4 @@
-import { ANIMAL_TYPES, pooledDressing } from '@butcher/domain';
+import { pooledDressing } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/buttons/ActionButton';
@@ -8,19 +8,18 @@ import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { BatchCard } from '@/components/slaughter/BatchCard';
-import { DatesFilter, FilterBox } from '@/components/slaughter/FilterBox';
+import { BatchFilterBoxes } from '@/components/slaughter/BatchFilterBoxes';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
 import { useShop } from '@/hooks/core/useShop';
 import { useBatches, type BatchFilters } from '@/hooks/slaughter/useBatches';
-import { useSupplierChoices } from '@/hooks/slaughter/useSupplierChoices';
 import { t } from '@/locales';
 
 export default function BatchList(): ReactElement {
   const { branch, formats } = useShop();
-  const suppliers = useSupplierChoices();
   const pendingIds = usePendingIds();
   const period = usePeriod('thisMonth');
+  const [filtering, setFiltering] = useState(false);
   const [dated, setDated] = useState(false);
   const [chosen, setChosen] = useState<BatchFilters>({});
   const batches = useBatches({ branchId: branch.id, ...chosen, ...(dated && period.range) });
@@ -28,14 +27,6 @@ export default function BatchList(): ReactElement {
   const { carcassWeightG, costMinor } = pooledDressing(standing);
   const filtered = dated || Object.values(chosen).some(Boolean);
 
-  const filterBy = (
-    name: 'animalType' | 'supplierId' | 'status',
-  ): Omit<Parameters<typeof FilterBox>[0], 'options'> => ({
-    label: t(`batches.filters.${name}`),
-    allLabel: t(`batches.filters.${name}All`),
-    value: chosen[name],
-    onChange: (value) => setChosen({ ...chosen, [name]: value }),
-  });
   const header = (
     <>
       <Row>
@@ -54,23 +45,7 @@ export default function BatchList(): ReactElement {
           onPress={() => router.push('/conversions')}
         />
       </Row>
-      <Row>
-        <FilterBox
-          {...filterBy('animalType')}
-          options={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
-        />
-        <FilterBox {...filterBy('supplierId')} options={suppliers} />
-      </Row>
-      <Row>
-        <DatesFilter dated={dated} onChange={setDated} />
-        <FilterBox
-          {...filterBy('status')}
-          options={[
-            { value: 'completed', label: t('batches.filters.standing') },
-            { value: 'voided', label: t('common.voided') },
-          ]}
-        />
-      </Row>
+      {(filtering || filtered) && <BatchFilterBoxes {...{ chosen, setChosen, dated, setDated }} />}
       {dated && <PeriodPicker period={period} />}
       {standing.length > 0 && (
         <TotalsStrip
@@ -88,7 +63,10 @@ export default function BatchList(): ReactElement {
     <Screen
       fixed
       title={t('menu.batches')}
-      actions={[{ icon: 'tune', label: t('yieldLimits.title'), onPress: () => router.push('/settings/yields') }]}
+      actions={[
+        { icon: 'filter-outline', label: t('batches.filters.show'), onPress: () => setFiltering(!filtering) },
+        { icon: 'bell-cog-outline', label: t('yieldLimits.title'), onPress: () => router.push('/settings/yields') },
+      ]}
     >
       <CardList
         items={batches}

@@ -24,7 +24,7 @@ export function StoredPhoto({ fileId }: { fileId: string }): ReactElement {
         source && (
           <Image
             accessible
-            alt={t('photos.photo')}
+            accessibilityLabel={t('photos.photo')}
             source={source}
             contentFit="contain"
             // A copy in the disk cache would outlive the wipe of this user's data.

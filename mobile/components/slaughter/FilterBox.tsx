@@ -3,7 +3,7 @@ import { t } from '@/locales';
 import { SelectBox } from '../form/SelectBox';
 import type { Choice } from '../ui/Chips';
 
-interface FilterBoxProps {
+export interface FilterBoxProps {
   label: string;
   /** The first option, which lifts the filter. */
   allLabel: string;

@@ -49,6 +49,7 @@ export const batches = {
   reenter: 'إعادة الإدخال',
   reenterHint: 'عُبّئ النموذج من الدفعة الملغاة. قطعياتها خارج المخزون حتى تحفظه.',
   filters: {
+    show: 'تصفية',
     animalType: 'النوع',
     animalTypeAll: 'كل الأنواع',
     supplierId: 'المورد',

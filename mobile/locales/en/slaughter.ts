@@ -47,6 +47,7 @@ export const batches = {
   reenter: 'Enter again',
   reenterHint: 'Filled in from the voided batch. Its cuts are out of stock until you save this.',
   filters: {
+    show: 'Filters',
     animalType: 'Animal',
     animalTypeAll: 'All animals',
     supplierId: 'Supplier',
