@@ -1,5 +1,5 @@
 import { Camera, CameraView } from 'expo-camera';
-import { useEffect, useEffectEvent, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { PhotoCapture } from '@/hooks/photos/usePhotoCapture';
@@ -11,26 +11,33 @@ import { Row } from '../layout/Row';
 /** Asks for the camera, then shows it. A refusal closes it and leaves the form as it was. */
 export function Viewfinder({ photo, onClose }: { photo: PhotoCapture; onClose(): void }): ReactElement | null {
   const camera = useRef<CameraView>(null);
-  const [stage, setStage] = useState<'asking' | 'starting' | 'ready' | 'shooting'>('asking');
+  const [stage, setStage] = useState<'asking' | 'unavailable' | 'starting' | 'ready' | 'shooting'>('asking');
 
-  function giveUp(): void {
+  useEffect(() => {
+    void Camera.requestCameraPermissionsAsync().then(({ granted }) => setStage(granted ? 'starting' : 'unavailable'));
+  }, []);
+  useEffect(() => {
+    if (stage !== 'unavailable') return;
     photo.noteNoCamera();
     onClose();
-  }
-  const onAnswer = useEffectEvent((granted: boolean) => (granted ? setStage('starting') : giveUp()));
-  useEffect(() => void Camera.requestCameraPermissionsAsync().then(({ granted }) => onAnswer(granted)), []);
+  }, [stage, photo, onClose]);
 
   async function shoot(): Promise<string | null> {
     setStage('shooting');
     return (await camera.current?.takePictureAsync().finally(onClose))?.uri ?? null;
   }
 
-  if (stage === 'asking') return null;
+  if (stage === 'asking' || stage === 'unavailable') return null;
   return (
     <Modal aria-label={t('photos.take')} onRequestClose={onClose}>
       <SafeAreaProvider>
         <SafeAreaView style={styles.frame}>
-          <CameraView ref={camera} style={styles.view} onCameraReady={() => setStage('ready')} onMountError={giveUp} />
+          <CameraView
+            ref={camera}
+            style={styles.view}
+            onCameraReady={() => setStage('ready')}
+            onMountError={() => setStage('unavailable')}
+          />
           <Row style={styles.actions}>
             <ActionButton kind="quiet" label={t('common.cancel')} onPress={onClose} />
             <ActionButton
