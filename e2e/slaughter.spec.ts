@@ -224,6 +224,32 @@ test('impossible weights are explained with their numbers, and grams for kilogra
     .toMatchObject([{ liveWeightG: 210_000, cuts: [{ weightG: 6000 }, { weightG: 2400, pieces: 1 }] }]);
 });
 
+test('removing a row or a weighing leaves the others, and only Cancel throws the draft away', async ({ shop }) => {
+  for (const name of ['Leg', 'Neck', 'Rack']) await addPricedProduct(shop.owner, name, 4000);
+  const phone = await shop.ownerPhone();
+  await phone.tap(t('home.slaughter'));
+  await phone.fill(t('batches.carcassWeight'), '20');
+  await addLine(phone, 'cuts', 'Leg', '5');
+  await addLine(phone, 'cuts', 'Neck', '1');
+  await addLine(phone, 'cuts', 'Rack', '2');
+  await phone.tap(t('cutEditor.addWeighing', { name: 'Rack' }));
+  await phone.page.keyboard.type('3');
+  await phone.tap(t('cutEditor.remove', { name: 'Neck' }));
+  await phone.sees(t('batches.unallocatedNow', { weight: kg('10') }));
+  await phone.tap(t('cutEditor.removeWeighing', { weight: kg('2') }));
+  await phone.sees(t('batches.unallocatedNow', { weight: kg('12') }));
+  await phone.tap(t('cutEditor.remove', { name: 'Leg' }));
+
+  await phone.tap(t('common.back'));
+  await phone.tap(t('home.slaughter'));
+  await phone.sees(t('batches.unallocatedNow', { weight: kg('17') }));
+  await expect(phone.role('textbox', t('cutEditor.weightOf', { name: 'Rack' }))).toHaveValue('3');
+  await phone.tap(t('common.cancel'));
+  await phone.tap(t('common.discard'));
+  await phone.tap(t('home.slaughter'));
+  await expect(phone.role('textbox', t('batches.carcassWeight'))).toHaveValue('');
+});
+
 test('an owner compares suppliers, sets a threshold for sheep, and breaks a side into cuts @bilingual', async ({
   shop,
 }) => {
