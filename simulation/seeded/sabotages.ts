@@ -5,7 +5,11 @@ export const SABOTAGES = {
     file: 'server/src/sync/commandLog.ts',
     edits: [
       ['return this.applied.has(clientId);', 'return false;'],
-      ['.values(chunk).execute()', '.values(chunk).onConflict((conflict) => conflict.doNothing()).execute()'],
+      // Or the table's primary key would stand in for the check.
+      [
+        'this.applied.add(clientId);\n    this.newly',
+        'if (this.applied.has(clientId)) return;\nthis.applied.add(clientId);\nthis.newly',
+      ],
     ],
   },
   // The phone says "saved" while the write is still on its way to the disk.
