@@ -139,7 +139,7 @@ test('a shift with every kind of cash movement is closed offline and reviewed by
   await owner.sees(t('alerts.rules.cashVariance.short', { gapMinor: '20.00', limitMinor: '5.00' }));
   await owner.sees(t('alerts.rules.cashierPayOut.text', { amountMinor: '50.00', reason: 'To the safe' }));
   await owner.sees(t('alerts.notRestocked'));
-  await owner.sees(t('alerts.rules.outsideShift.sale'));
+  await owner.sees(t('alerts.rules.outsideShift.sale', { amountMinor: '4.00' }));
   await owner.snap('alerts');
   await owner.tap(t('alerts.resolve'));
   await owner.tap(t('alerts.status.dismissed'), 'radio');

@@ -29,7 +29,7 @@ export const takeRepayment = defineRule({
   cashierMay: true,
   creates: 'customerEntries',
   apply(draft, { id, customerId, amountMinor, method, shiftId }) {
-    const drawer = enterDrawer(draft, shiftId, { refType: 'repayment', refId: id, facts: { customerId } });
+    const drawer = enterDrawer(draft, shiftId, { refType: 'repayment', refId: id, facts: { customerId, amountMinor } });
     const customer = postToCustomer(draft, customerId, 'repayment', -amountMinor, { id, method, shiftId });
     if (drawer && method === 'cash')
       postDrawerMove(draft, drawer, { id, kind: 'repayment', amountMinor, reason: customer.name });

@@ -18,7 +18,7 @@ export const recordExpense = defineRule({
   creates: 'expenses',
   apply(draft, { id, branchId, shiftId = null, category, amountMinor, note }) {
     draft.requireBranch(branchId);
-    const drawer = enterDrawer(draft, shiftId, { refType: 'expense', refId: id, branchId });
+    const drawer = enterDrawer(draft, shiftId, { refType: 'expense', refId: id, branchId, facts: { amountMinor } });
     draft.put('expenses', {
       id,
       branchId,

@@ -57,9 +57,9 @@ export const recordSale = defineRule({
       'lines',
       pricedLines.map((line) => line.id),
     );
-    const { late } = enterOwnShift(draft, shiftId, subject);
-
     const totalMinor = sumBy(pricedLines, (line) => line.amountMinor) + roundingMinor;
+    const { late } = enterOwnShift(draft, shiftId, { ...subject, facts: { amountMinor: totalMinor } });
+
     const staleTerm = [
       ...pricedLines.map((line) => checkLine(draft, line, claimProduct(draft, line.productId))),
       checkTenders(draft, tenders, totalMinor, roundingMinor),

@@ -10,7 +10,7 @@ import { sumBy } from '../money/arithmetic';
 import { gramsOf, perUnit } from '../money/quantity';
 import { addToDay, addToProductDay, addToSellerDay } from '../reports/dailyTotals';
 import { addToShift } from '../shifts/drawer';
-import { enterOwnShift } from '../shifts/shiftAccess';
+import { enterOwnShift, reportLateRecord } from '../shifts/shiftAccess';
 import { writeMovement, type StockEvent } from '../stock/movements';
 import { putStockBack } from '../stock/stockFlow';
 import { refundDue, returnShares } from './refunds';
@@ -78,7 +78,7 @@ export const returnSale = defineRule({
     const subject: AlertSubject = { branchId, refType: 'return', refId: id };
     draft.requireBranch(branchId);
     draft.notBefore(sale.createdAt);
-    const { late } = enterOwnShift(draft, shiftId, { ...subject, facts: { saleId } });
+    const { late } = enterOwnShift(draft, shiftId, subject);
     if (sale.status === 'voided') refuse('ALREADY_VOIDED');
 
     const lines = input.lines.map((wanted) => takeBack(draft, saleId, wanted));
@@ -92,6 +92,8 @@ export const returnSale = defineRule({
         shiftId,
       });
     postReturn(draft, saleReturn);
+    // The refund was not known yet when the shift was checked.
+    if (late) reportLateRecord(draft, subject, { shiftId, saleId, amountMinor: refundMinor });
 
     if (draft.byOwner) return;
     const restocked = lines.every((line) => line.restock);

@@ -44,6 +44,7 @@ export const voidSale = defineRule({
       raiseAlert(draft, 'outsideShift', { branchId, refType: 'sale', refId: id }, 'high', {
         shiftId,
         event: 'lateVoid',
+        amountMinor: sale.totalMinor,
       });
   },
 });

@@ -18,7 +18,7 @@ export const moveDrawerCash = defineRule({
   creates: 'drawerMoves',
   apply(draft, { id, shiftId, direction, amountMinor, reason }) {
     const record = { refType: 'drawerMove', refId: id } as const;
-    const drawer = enterDrawer(draft, shiftId, record) ?? refuse('NO_OPEN_SHIFT');
+    const drawer = enterDrawer(draft, shiftId, { ...record, facts: { amountMinor } }) ?? refuse('NO_OPEN_SHIFT');
     postDrawerMove(draft, drawer, { id, kind: direction === 'in' ? 'payIn' : 'payOut', amountMinor, reason });
     if (direction === 'out' && !draft.byOwner) {
       raiseAlert(draft, 'cashierPayOut', { ...record, branchId: drawer.branchId }, 'low', {

@@ -5,12 +5,16 @@ import { fields } from '../books/fields';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import type { Shift } from '../models';
-import { EMPTY_SHIFT_TOTALS } from './expectedCash';
+import { EMPTY_SHIFT_TOTALS, expectedCash } from './expectedCash';
 
 function closeUncounted(draft: Draft, earlier: Shift, later: Shift): void {
   draft.put('shifts', { ...earlier, status: 'closed', closedAt: later.openedAt, closedDay: later.day });
   const subject = { branchId: earlier.branchId, refType: 'shift', refId: earlier.id } as const;
-  raiseAlert(draft, 'outsideShift', subject, 'high', { shiftId: earlier.id, event: 'uncounted' });
+  raiseAlert(draft, 'outsideShift', subject, 'high', {
+    shiftId: earlier.id,
+    event: 'uncounted',
+    amountMinor: expectedCash(earlier),
+  });
 }
 
 export const openShift = defineRule({

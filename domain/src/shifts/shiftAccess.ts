@@ -13,6 +13,10 @@ export interface Drawer {
 
 type ShiftRecord = Omit<AlertSubject, 'branchId'> & { branchId?: string; facts?: Facts };
 
+export function reportLateRecord(draft: Draft, subject: AlertSubject, facts: Facts): void {
+  raiseAlert(draft, 'outsideShift', subject, 'high', { event: 'late', ...facts });
+}
+
 /** A sale, a return and anything a cashier records need the author's own open shift. */
 export function enterOwnShift(draft: Draft, shiftId: string, record: ShiftRecord): Drawer {
   const shift = draft.get('shifts', shiftId);
@@ -25,8 +29,7 @@ export function enterOwnShift(draft: Draft, shiftId: string, record: ShiftRecord
   draft.requireBranch(branchId);
   if (shift && shift.branchId !== branchId) refuse('NO_OPEN_SHIFT');
   if (shift) draft.notBefore(shift.openedAt);
-  if (late)
-    raiseAlert(draft, 'outsideShift', { ...record, branchId }, 'high', { shiftId, event: 'late', ...record.facts });
+  if (late) reportLateRecord(draft, { ...record, branchId }, { shiftId, ...record.facts });
   return { shiftId, branchId, cashierId: draft.actor.userId, late };
 }
 

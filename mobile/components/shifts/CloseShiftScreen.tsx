@@ -1,7 +1,9 @@
 import { expectedCash, isCounted, type Shift, type Write } from '@butcher/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
+import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
 import { useShiftClose, type ShiftClose } from '@/hooks/shifts/useShiftClose';
 import { t } from '@/locales';
 import { drawerSection, signedAmount, varianceVerdict } from '@/utils/shiftWording';
@@ -39,6 +41,8 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
   const closing = useShiftClose(shift, lookedUp);
   const [question, setQuestion] = useState<string | null>(null);
   const { draft, count, concealed, varianceMinor, noteReason, noteError } = closing;
+  const causes = useLikelyCauses(shift, varianceMinor ?? 0);
+  const noteBox = useRef<TextInput>(null);
   const title = t(shift.status === 'open' ? 'closing.close' : 'closing.countNow');
   const showShift = (): void => router.dismissTo(`/shifts/${shift.id}`);
 
@@ -55,18 +59,17 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
     );
 
   function ask(): void {
-    if (!closing.validate()) return;
+    if (!closing.validate()) return count.error ? undefined : noteBox.current?.focus();
     const amount = formats.money(count.countedCashMinor ?? 0);
-    setQuestion(
-      varianceMinor === null
-        ? t('closing.sealQuestion', { amount })
-        : t('closing.closeQuestion', { amount, verdict: varianceVerdict(varianceMinor, formats).label }),
-    );
+    if (varianceMinor === null) return setQuestion(t('closing.sealQuestion', { amount }));
+    const verdict = varianceVerdict(varianceMinor, formats).label;
+    // Under a long list of notes and coins the causes may never have been on the screen.
+    setQuestion([t('closing.closeQuestion', { amount, verdict }), ...causes.map(({ label }) => label)].join('\n\n'));
   }
   const action = t(concealed ? 'closing.seal' : 'closing.close');
   const footer = (
     <>
-      <Notice message={draft.mode === 'pieces' && (closing.countError ?? noteError)} />
+      <Notice message={draft.mode === 'pieces' && closing.countError} />
       <CountStrip shift={shift} closing={closing} />
       <ActionButton icon={concealed ? 'check' : 'lock-outline'} label={action} onPress={ask} />
     </>
@@ -79,6 +82,7 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
       {!concealed && (
         <>
           <TextBox
+            ref={noteBox}
             multiline
             label={t('common.note')}
             required={!!noteReason}
@@ -87,7 +91,7 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
             value={draft.note}
             onChangeText={(note) => closing.change({ note })}
           />
-          <LikelyCauses shift={shift} varianceMinor={varianceMinor ?? 0} />
+          {!!varianceMinor && <LikelyCauses causes={causes} short={varianceMinor < 0} />}
           <ShiftLines shiftId={shift.id} section={drawerSection(shift, formats)} />
         </>
       )}

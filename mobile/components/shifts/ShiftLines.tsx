@@ -1,19 +1,32 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { size, space } from '@/styles/tokens';
 import type { ShiftSection } from '@/utils/shiftWording';
 import { Fact } from '../data/Fact';
 import { Section } from '../layout/Section';
 
 export function ShiftLines({ shiftId, section }: { shiftId: string; section: ShiftSection }): ReactElement {
+  const hasLinks = section.lines.some(({ term }) => term);
   return (
     <Section card title={section.title}>
-      {section.lines.map(({ term, ...line }) => (
-        <Fact
-          key={line.label}
-          {...line}
-          onPress={term ? () => router.push(`/shifts/entries/${shiftId}?term=${term}`) : undefined}
-        />
-      ))}
+      <View>
+        {section.lines.map(({ term, ...line }) =>
+          term ? (
+            <Fact key={line.label} {...line} onPress={() => router.push(`/shifts/entries/${shiftId}?term=${term}`)} />
+          ) : (
+            <View key={line.label} style={[styles.plain, hasLinks && styles.besideLinks]}>
+              <Fact {...line} />
+            </View>
+          ),
+        )}
+      </View>
     </Section>
   );
 }
+
+const styles = StyleSheet.create({
+  plain: { paddingVertical: space.xs },
+  // Leaves the room of a chevron, so that the figures stand in one column like a sum on paper.
+  besideLinks: { paddingVertical: space.sm, paddingEnd: size.icon + space.sm },
+});

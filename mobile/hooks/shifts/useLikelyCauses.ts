@@ -1,29 +1,40 @@
-import { concernsShift, salesMatchingVariance, type MatchingSale, type Shift } from '@butcher/domain';
+import { concernsShift, salesMatchingVariance, type Shift } from '@butcher/domain';
+import { router } from 'expo-router';
+import type { Action } from '@/components/buttons/ActionButton';
+import { t } from '@/locales';
 import { useBooksStore } from '@/stores/booksStore';
 import { useRows } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { useWholeHistory } from '../core/useWholeHistory';
 import { useDraft } from '../core/useDraft';
 
-interface LikelyCauses {
-  matchingSales: MatchingSale[];
-  rejectedCount: number;
-  parkedCount: number;
-}
-
-export function useLikelyCauses(shift: Shift, varianceMinor: number): LikelyCauses {
-  const { actor } = useShop();
+/** What in this shift could explain a variance, each with the way to it. */
+export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<Action>[] {
+  const { actor, branch, formats } = useShop();
   const sales = useWholeHistory('sales', { shiftId: shift.id }).rows;
   const queue = useBooksStore(({ books }) => books?.queue) ?? [];
+  const rejections = useRows('rejections');
   const parked = useDraft<unknown[]>(`parkedBaskets/${shift.branchId}`)[0] ?? [];
+  if (varianceMinor === 0) return [];
+
+  const amount = formats.amount(Math.abs(varianceMinor));
+  const causes = salesMatchingVariance(sales, varianceMinor).map(({ sale, rungAs }): Required<Action> => {
+    const question = rungAs === 'cash' || rungAs === 'voided' ? rungAs : varianceMinor < 0 ? 'short' : 'over';
+    const finding = t(`closing.rungAs.${rungAs}`, { amount, time: formats.time(sale.createdAt) });
+    return {
+      icon: 'receipt-text-outline',
+      label: `${finding} ${t(`closing.ask.${question}`)}`,
+      onPress: () => router.push(`/sales/${sale.id}`),
+    };
+  });
+
   const rejected = [
-    ...useRows('rejections').filter(({ status }) => status === 'open'),
-    ...queue.flatMap(({ clientId, command, rejection }) => (rejection ? [{ clientId, payload: command.payload }] : [])),
-  ].filter(({ payload }) => concernsShift(payload, shift.id, sales));
-  return {
-    matchingSales: salesMatchingVariance(sales, varianceMinor),
-    // The author's phone holds a rejected item twice: in its queue, and as the server keeps it.
-    rejectedCount: new Set(rejected.map(({ clientId }) => clientId)).size,
-    parkedCount: shift.cashierId === actor.userId ? parked.length : 0,
-  };
+    ...rejections.filter(({ status }) => status === 'open'),
+    ...queue.flatMap(({ command, rejection }) => (rejection ? [command] : [])),
+  ];
+  if (rejected.some(({ payload }) => concernsShift(payload, shift.id, sales)))
+    causes.push({ icon: 'cloud-alert-outline', label: t('closing.rejected'), onPress: () => router.push('/queue') });
+  if (parked.length > 0 && shift.cashierId === actor.userId && shift.branchId === branch.id)
+    causes.push({ icon: 'basket-outline', label: t('closing.parked'), onPress: () => router.dismissTo('/sale') });
+  return causes;
 }

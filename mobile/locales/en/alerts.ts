@@ -43,13 +43,14 @@ export const alerts = {
     },
     outsideShift: {
       title: 'Outside a shift',
-      sale: 'A sale arrived when its shift was not open.',
-      return: 'A return arrived when its shift was not open.',
-      expense: 'An expense arrived when its shift was not open.',
-      repayment: 'A repayment arrived when its shift was not open.',
-      drawerMove: 'A pay-in or pay-out arrived when its shift was not open.',
-      lateVoid: 'A sale was voided after its shift had closed.',
-      uncounted: 'A shift closed without a count, because a second one was opened from another phone.',
+      sale: 'A sale of {{amountMinor}} arrived when its shift was not open.',
+      return: 'A return of {{amountMinor}} arrived when its shift was not open.',
+      expense: 'An expense of {{amountMinor}} arrived when its shift was not open.',
+      repayment: 'A repayment of {{amountMinor}} arrived when its shift was not open.',
+      drawerMove: 'A pay-in or pay-out of {{amountMinor}} arrived when its shift was not open.',
+      lateVoid: 'A sale of {{amountMinor}} was voided after its shift had closed.',
+      uncounted:
+        'A shift that should hold {{amountMinor}} closed without a count, because a second one was opened from another phone.',
     },
     staleTerms: {
       title: 'Sold on earlier terms',

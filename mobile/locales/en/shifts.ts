@@ -99,8 +99,8 @@ export const closing = {
     short: 'Was it also rung up as cash?',
     over: 'Was it paid in cash?',
   },
-  rejected: 'Rejected items are not in the expected cash.',
-  parked: 'Parked baskets are not sold yet. Was one paid for?',
+  rejected: 'Something from this shift was rejected, so it is not in the expected cash.',
+  parked: 'A basket is still parked. Was it paid for?',
   check: {
     short: 'Count again, and look for an expense or pay-out that was not recorded.',
     over: 'Count again, and look for a sale or repayment that was not recorded.',

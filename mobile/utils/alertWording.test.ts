@@ -1,0 +1,60 @@
+import { ALERT_RULES } from '@butcher/domain';
+import { salePayload, testId, TestShop } from '@butcher/domain/testing';
+import { LANGUAGES, startTranslations } from '@/locales';
+import { alertLink, alertSentence } from './alertWording';
+import { Formats } from './format';
+
+/** A day on which the real rules raise every kind of alert. */
+function dreadfulDay() {
+  const shop = new TestShop();
+  const { branchId } = shop;
+  const run = (type, payload) => shop.run(type, { id: testId(), ...payload }, { by: shop.cashier, offline: true });
+  const lamb = shop.addProduct();
+  const supplierId = shop.run('supplier.save', { id: testId(), name: 'Farm' }).id;
+  shop.run('settings.update', { minCutYieldPct: 70, maxVoidsPerShift: 0 });
+  const animal = { animalType: 'sheep', headCount: 1, liveWeightG: 100_000, carcassWeightG: 50_000 };
+  const cuts = [{ productId: lamb.id, weightG: 20_000 }];
+  shop.run('batch.record', { id: testId(), branchId, supplierId, ...animal, costMinor: 100_000, cuts });
+  run('stock.waste', { branchId, productId: lamb.id, qty: 2000, reason: 'Spoiled' });
+
+  const shift = shop.openShift(10_000);
+  const shiftId = shift.id;
+  run('shift.close', { id: shiftId, countedCashMinor: 9000 });
+  shop.run('product.save', { ...lamb, priceMinor: 4500 });
+  const sale = run('sale.record', salePayload(shift, [[lamb, 19_000]]));
+  const lines = [{ saleLineId: sale.lines[0].id, qty: 1000, restock: false }];
+  run('sale.return', { saleId: sale.id, shiftId, lines, method: 'card', reason: 'Fat' });
+  run('drawer.move', { shiftId, direction: 'out', amountMinor: 700, reason: 'Tea' });
+  run('expense.record', { branchId, shiftId, category: 'Ice', amountMinor: 300 });
+  const customerId = run('customer.save', { name: 'Grill' }).id;
+  run('customer.repay', { customerId, shiftId, amountMinor: 500, method: 'cash' });
+
+  const voided = run('sale.record', salePayload(shop.openShift(), [[lamb, 1000]]));
+  run('shift.open', { branchId, openingFloatMinor: 0 });
+  run('sale.void', { id: voided.id, reason: 'Wrong' });
+  return shop;
+}
+
+const shop = dreadfulDay();
+const alerts = shop.books.all('alerts');
+const formats = new Formats({ currency: 'SAR', timeZone: 'Asia/Riyadh' });
+const sentenceOf = (alert) =>
+  alertSentence(alert, formats, shop.books.get('products', alert.facts.productId)).replace(/[\u2066-\u2069]/g, '');
+
+test.each(LANGUAGES)('in %s every alert is a whole sentence with a figure, and links to a record', (language) => {
+  startTranslations(language);
+  expect(new Set(alerts.map(({ rule }) => rule))).toEqual(new Set(ALERT_RULES));
+  expect(alerts.map(sentenceOf).filter((sentence) => /{{|alerts\./.test(sentence) || !/\d/.test(sentence))).toEqual([]);
+  expect(alerts.map(alertLink).filter((link) => link.includes('undefined'))).toEqual([]);
+});
+
+test.each([
+  ['lowYield', 'Sheep: the carcass was 50% of the live weight, under the minimum of 55%.'],
+  ['cashVariance', 'The drawer was 10.00 short at the close. The limit is 5.00.'],
+  ['belowCost', 'Lamb leg was sold at 40.00, under its cost of 50.00.'],
+  ['negativeStock', 'More Lamb leg went out than the books held, which left −1 kg.'],
+  ['highWaste', 'In 7 days 2 kg was wasted of 20 kg received, over the limit of 5%.'],
+])('%s states its figure and threshold', (rule, sentence) => {
+  startTranslations('en');
+  expect(sentenceOf(shop.alerts(rule)[0])).toBe(sentence);
+});
