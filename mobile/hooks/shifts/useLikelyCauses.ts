@@ -6,7 +6,7 @@ import { useBooksStore } from '@/stores/booksStore';
 import { useRows } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { useWholeHistory } from '../core/useWholeHistory';
-import { useDraft } from '../core/useDraft';
+import { useParkedBaskets } from '../sales/useParkedBaskets';
 
 /** What in this shift could explain a variance, each with the way to it. */
 export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<Action>[] {
@@ -14,7 +14,7 @@ export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<A
   const sales = useWholeHistory('sales', { shiftId: shift.id }).rows;
   const queue = useBooksStore(({ books }) => books?.queue) ?? [];
   const rejections = useRows('rejections');
-  const parked = useDraft<unknown[]>(`parkedBaskets/${shift.branchId}`)[0] ?? [];
+  const { parked } = useParkedBaskets();
   if (varianceMinor === 0) return [];
 
   const amount = formats.amount(Math.abs(varianceMinor));
