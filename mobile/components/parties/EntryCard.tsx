@@ -45,7 +45,7 @@ export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: bool
         <ReverseDialog
           refId={id}
           lookedUp={[asWrite(entry)]}
-          subject={`${title} · ${formats.money(entry.amountMinor)} · ${day}`}
+          subject={`${title} · ${day} · ${formats.money(entry.amountMinor)}`}
           onClose={() => setReversing(false)}
         />
       )}

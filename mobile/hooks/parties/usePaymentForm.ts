@@ -12,7 +12,7 @@ import type { PartyKind } from './usePartyForm';
 export const NO_DRAWER = 'none';
 type TypedPayment = { amountMinor: string; date: string; method: PaymentMethod; drawer: string };
 
-interface PaymentForm {
+interface PaymentEntry {
   form: SavingForm<TypedPayment>;
   /** Null until an amount can be read. */
   balanceAfterMinor: number | null;
@@ -26,7 +26,7 @@ export function usePaymentForm(
   party: Party,
   shiftId: string | undefined,
   onSaved: () => void,
-): PaymentForm {
+): PaymentEntry {
   const { formats, isOwner } = useShop();
   const id = useNewId();
   const today = useToday();
