@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { productPayload, salePayload } from '../domain/src/testing';
 import { CASHIER, expect, t, test } from './support/fixtures';
+import { addToBasket } from './support/saleSteps';
 import { moveCash, openShift, seesFigure, tapAndConfirm } from './support/shiftSteps';
 
 /** The cashier as the API sees them, with lamb to sell at 40.00 a kilogram. */
@@ -290,4 +291,21 @@ test('the owner records rent outside a shift, and reverses it and a pay-out', as
   await reverse();
   await owner.tap(t('common.back'));
   await seesFigure(owner, t('shifts.expected'), '100.00');
+});
+
+test('a short count points to a rejected sale and a parked basket', async ({ shop, server }) => {
+  const till = await stockedTill(shop, server);
+  const unknown = { id: randomUUID(), unit: 'kg', priceMinor: 100 };
+  const { cashier } = till;
+  await cashier.push(cashier.item('sale.record', salePayload(await till.open(), [[unknown, 1000]]), { offline: true }));
+  const phone = await shop.cashierPhone();
+  await phone.tap(t('home.newSale'));
+  await addToBasket(phone, 'Lamb leg', '1');
+  await phone.tap(t('till.park'));
+  await phone.tap(new RegExp(t('menu.shift')), 'tab');
+  await phone.tap(t('closing.start'));
+  await phone.fill(t('shifts.counted'), '99');
+  await phone.sees(t('closing.rejected'));
+  await phone.tap(t('closing.close'));
+  await expect(phone.role('dialog', t('closing.close'))).toContainText(t('closing.parked'));
 });
