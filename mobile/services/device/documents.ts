@@ -10,7 +10,10 @@ function printOptions({ html, pageMm }: PrintableDocument): Print.FilePrintOptio
 }
 
 export async function printDocument(document: PrintableDocument): Promise<void> {
-  await Print.printAsync(printOptions(document));
+  await Print.printAsync(printOptions(document)).catch((error: { code?: string }) => {
+    // This is how iOS reports that the user closed the print dialog.
+    if (error.code !== 'ERR_PRINT_INCOMPLETE') throw error;
+  });
 }
 
 export async function shareDocument(document: PrintableDocument): Promise<void> {
