@@ -36,6 +36,7 @@ test('Acceptance 7: voiding a 2 kg sale puts 2 kg back, and the sale shows as vo
   await shop.owner.run('settings.update', { blindCount: true });
   await ringSale(phone, LAMB, '1', 'card');
   await phone.tap(t('menu.sales'));
+  await phone.role('button', /Lamb leg.*40\.00/).waitFor();
   await expect(phone.role('group', new RegExp(`^${t('common.total')}`))).toBeHidden();
   await phone.tap(t('common.back'));
   await phone.setOffline(true);

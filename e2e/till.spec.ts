@@ -335,3 +335,21 @@ test('with 300 products, offline, the till fits every screen, keeps its tiles st
     await paper.close();
   }
 });
+
+test('switching language in the middle of a sale mirrors the till, but not its digits, and keeps the basket', async ({
+  shop,
+}) => {
+  await stockProduct(shop);
+  const phone = await shop.cashierPhone();
+  await openTill(phone);
+  await addToBasket(phone, LAMB, '1.2');
+  await phone.tap(/More/, 'tab');
+  await phone.tap('Settings');
+  await Promise.all([phone.page.waitForEvent('load'), phone.tap('العربية', 'radio')]);
+  await phone.open('/sale');
+  await pressKeys(phone, '38');
+  await phone.sees('49.52');
+  const leftOf = async (name) => (await phone.role('button', name).boundingBox())!.x;
+  expect(await leftOf('1')).toBeLessThan(await leftOf('3'));
+  expect(await leftOf('نقدًا')).toBeLessThan(await leftOf('بطاقة'));
+});

@@ -34,7 +34,7 @@ const styles = (paperMm: PaperWidth, heightMm: number): string => `
   .row > :last-child { margin-inline-start: auto }`;
 
 const row = (label: string, value: string): Markup =>
-  markup`<div class="row"><span>${label}</span><bdi>${value}</bdi></div>`;
+  markup`<div class="row"><span>${label}</span><span><bdi>${value}</bdi></span></div>`;
 
 export function receiptDocument(facts: ReceiptFacts, formats: Formats, paperMm: PaperWidth): PrintableDocument {
   const { sale, lines, title, shop, branch, customer } = facts;

@@ -2,11 +2,12 @@ import { tenderedBy } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useRows } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { usePaymentForm, type PaymentForm } from '@/hooks/sales/usePaymentForm';
+import { useTenderEntry, type TenderEntry } from '@/hooks/sales/useTenderEntry';
 import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 import { Popup } from '../dialogs/Popup';
 import { FormActions } from '../form/FormActions';
+import { Labelled } from '../form/Labelled';
 import { SelectBox } from '../form/SelectBox';
 import { TextBox } from '../form/TextBox';
 import { Row } from '../layout/Row';
@@ -14,7 +15,7 @@ import { NewPartyDialog } from '../parties/NewPartyDialog';
 import { Chips } from '../ui/Chips';
 import type { TillDialogProps } from './BasketDialogs';
 
-function CustomerChoice({ form: { customerId, setCustomerId, settlement } }: { form: PaymentForm }): ReactElement {
+function CustomerChoice({ form: { customerId, setCustomerId, settlement } }: { form: TenderEntry }): ReactElement {
   const { formats } = useShop();
   const customers = [...useRows('customers')].sort((a, b) => a.name.localeCompare(b.name));
   const [newName, setNewName] = useState<string | null>(null);
@@ -45,7 +46,7 @@ function CustomerChoice({ form: { customerId, setCustomerId, settlement } }: { f
 
 export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement {
   const { formats } = useShop();
-  const form = usePaymentForm(till, onClose);
+  const form = useTenderEntry(till, onClose);
   const { settlement, handed } = form;
   const footer = (
     <>
@@ -65,14 +66,16 @@ export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement 
       onClose={onClose}
       footer={footer}
     >
-      <Chips
-        choices={form.suggestions.map((minor) => ({
-          value: formats.amountText(minor),
-          label: formats.amount(minor).replace(/\.0+$/, ''),
-        }))}
-        selected={handed.value}
-        onPress={handed.onChangeText}
-      />
+      <Labelled label={t('payment.notes')}>
+        <Chips
+          choices={form.suggestions.map((minor) => ({
+            value: formats.amountText(minor),
+            label: formats.amount(minor).replace(/\.0+$/, ''),
+          }))}
+          selected={handed.value}
+          onPress={handed.onChangeText}
+        />
+      </Labelled>
       <Row>
         <TextBox grow label={t('payment.handed')} inputMode="decimal" {...handed} />
         <TextBox grow label={t('payment.byCard')} inputMode="decimal" {...form.card} />

@@ -23,6 +23,7 @@ export function ScannerInput({ onScan }: ScannerInputProps): null {
     }
     window.addEventListener('keydown', listen, true);
     return () => window.removeEventListener('keydown', listen, true);
+    // eslint-disable-next-line react-hooks/exhaustive-deps -- An effect event is never a dependency.
   }, []);
   return null;
 }

@@ -66,7 +66,7 @@ export const TileGrid = memo(function TileGrid({ query, columns, onPick }: TileG
       renderItem={({ item: { product, qty, low } }) => <Tile {...{ product, qty, low, columns, onPick }} />}
       ListEmptyComponent={<NoTiles query={query} />}
       windowSize={5}
-      keyboardShouldPersistTaps="handled"
+      keyboardShouldPersistTaps="always"
       style={styles.grid}
       contentContainerStyle={styles.content}
     />

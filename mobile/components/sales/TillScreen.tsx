@@ -28,12 +28,18 @@ const PANEL_WIDTH = 380;
 const TILE_WIDTH = { phone: 112, wide: 140 };
 const TALL_FROM = 760;
 const TALL_KEY = 56;
+const PARKED_ICONS: IconName[] = [
+  'numeric-1-box-multiple',
+  'numeric-2-box-multiple',
+  'numeric-3-box-multiple',
+  'numeric-4-box-multiple',
+];
 
 function parkingActions({ basket, parked, swap }: Till, onOpenParked: () => void): Required<Action>[] {
   const park = (): void => {
     if (swap()) announce(t('till.parkedNotice'));
   };
-  const icon = `numeric-${parked.length > 9 ? '9-plus' : parked.length}-box-multiple` as IconName;
+  const icon = PARKED_ICONS[parked.length - 1] ?? 'plus-box-multiple';
   return [
     ...(parked.length > 0
       ? [{ icon, label: t('till.parkedCount', { baskets: parked.length }), onPress: onOpenParked }]

@@ -36,7 +36,11 @@ export function useReturnForm(found: Sale, shift: Shift, onSaved: (refundMinor: 
     .map((line) => ({ ...line, leftQty: line.qty - line.returnedQty }))
     .filter((line) => line.leftQty > 0);
 
-  const lineSchema = ({ unit, leftQty, name }: ReturnableLine) =>
+  const lineSchema = ({
+    unit,
+    leftQty,
+    name,
+  }: ReturnableLine): z.ZodType<{ qty: number | null; goesTo: string }, TypedReturn['lines'][string]> =>
     z.object({
       qty: blankOr(typedQty(unit, fields.qtyOrZero)).refine(
         (qty) => (qty ?? 0) <= leftQty,

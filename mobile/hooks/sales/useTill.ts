@@ -56,6 +56,7 @@ export function useTill(shift: Shift): Till {
   const pick = useCallback(
     (product: Product) => {
       setLabelFault(null);
+      setLastSale(null);
       edit((current) => addProduct(current, product, randomUUID()));
     },
     [edit],
@@ -65,8 +66,10 @@ export function useTill(shift: Shift): Till {
     const label = readScaleLabel(code, settings.scaleLabels);
     const found = label.ok ? lineFromLabel(randomUUID(), label, products, formats.decimals) : label;
     setLabelFault(found.ok ? null : { message: t(`scaleLabels.faults.${found.fault}`, { plu: found.plu }), basket });
-    if (found.ok) edit((current) => addLine(current, found.line));
-    return found.ok;
+    if (!found.ok) return false;
+    setLastSale(null);
+    edit((current) => addLine(current, found.line));
+    return true;
   }
 
   function review(): boolean {

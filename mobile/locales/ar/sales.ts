@@ -51,6 +51,7 @@ export const till = {
 
 export const payment = {
   title: 'المطلوب: {{amount}}',
+  notes: 'دفع العميل',
   handed: 'النقد المستلم',
   byCard: 'المدفوع بالبطاقة',
   customer: 'تسجيل المتبقي آجلًا',

@@ -47,6 +47,7 @@ export const till = {
 
 export const payment = {
   title: 'To pay: {{amount}}',
+  notes: 'The customer gives',
   handed: 'Cash handed over',
   byCard: 'Paid by card',
   customer: 'Put the rest on credit',

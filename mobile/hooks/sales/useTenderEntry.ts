@@ -11,7 +11,7 @@ interface TypedAmount {
   error: string | undefined;
 }
 
-export interface PaymentForm {
+export interface TenderEntry {
   handed: TypedAmount;
   card: TypedAmount;
   customerId: string | null;
@@ -26,7 +26,7 @@ export interface PaymentForm {
 }
 
 /** Cash with change, card and credit, in any mix. The outcome is worked out as the cashier types. */
-export function usePaymentForm(till: Till, onDone: () => void): PaymentForm {
+export function useTenderEntry(till: Till, onDone: () => void): TenderEntry {
   const { settings, formats } = useShop();
   const [typed, setTyped] = useState({ handed: '', card: '' });
   const [customerId, setCustomerId] = useState<string | null>(null);

@@ -1,0 +1,50 @@
+import { TestCounter } from '../../domain/src/testing/testCounter';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
+import { TextInput } from 'react-native';
+import { TillScreen } from '@/components/sales/TillScreen';
+import { StageContext } from '@/hooks/core/useShop';
+import { startTranslations } from '@/locales';
+import { LiveView } from '@/services/sync/liveView';
+import { useBooksStore } from '@/stores/booksStore';
+import { useDraftStore } from '@/stores/draftStore';
+import { Formats } from '@/utils/format';
+
+jest.mock('expo-router', () => ({ useSegments: () => ['(tabs)'] }));
+jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+
+async function openTill() {
+  startTranslations('en');
+  const counter = new TestCounter();
+  counter.addProduct({ name: 'Liver', priceMinor: 2500, plu: '12345' });
+  counter.run('settings.update', { scaleLabels: [{ prefix: '21', itemDigits: 5, skipDigits: 0, value: 'weight' }] });
+  const { books, cashier: actor } = counter;
+  const { tables } = new LiveView(books, actor, []);
+  useBooksStore.setState({ books: { actor, tables, queue: [], pendingCount: 0, reachable: true, syncedAt: null } });
+  useDraftStore.setState({}, true);
+
+  const [[business], [settings], [branch]] = [books.all('business'), books.all('settings'), books.all('branches')];
+  const shop = { actor, isOwner: false, business, settings, branch, formats: new Formats(business) };
+  render(
+    <StageContext value={{ name: 'ready', shop }}>
+      <TillScreen shift={counter.shift(counter.till)} />
+    </StageContext>,
+  );
+  await act(async () => {});
+  return shop;
+}
+
+test('a key press draws no tile', async () => {
+  const wordPrice = jest.spyOn((await openTill()).formats, 'price');
+  fireEvent.press(screen.getByRole('button', { name: /^Lamb leg, / }));
+  for (const name of ['1', 'Decimal point', '5']) fireEvent.press(screen.getByRole('button', { name }));
+  expect(screen.getByLabelText('Total, 1 line: 60.00')).toBeOnTheScreen();
+  expect(wordPrice).not.toHaveBeenCalledWith(2500, 'kg');
+});
+
+test("a scanner's keys reach an unseen field that opens no keyboard", async () => {
+  await openTill();
+  const field = screen.UNSAFE_getByType(TextInput);
+  expect(field.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
+  act(() => field.props.onSubmitEditing({ nativeEvent: { text: '2112345015002' } }));
+  expect(screen.getByLabelText('Total, 1 line: 37.50')).toBeOnTheScreen();
+});
