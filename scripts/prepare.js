@@ -6,5 +6,6 @@ import { relative } from 'node:path';
 const { npm_command: command, INIT_CWD: startedIn = '.' } = process.env;
 if (command === 'pack' || command === 'publish' || relative('.', realpathSync(startedIn)).startsWith('..')) {
   await import('./install.js');
+  process.argv.push('--if-stale');
   await import('./build.js');
 }

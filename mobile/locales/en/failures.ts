@@ -42,6 +42,12 @@ export const failures = {
   TOO_LARGE: 'That is too large to send.',
   RATE_LIMITED: 'Too many tries. Wait 15 minutes.',
   UNAVAILABLE: 'The server is not available. Try again in a moment.',
+  MAIL_FAILED:
+    'The server could not send the e-mail. Check the address and try again, or tell whoever runs the server.',
+  INVITATION_NOT_MAILED:
+    'The invitation is saved, but no e-mail went out. Send it again, or tell the cashier to sign in with this address.',
+  BACKUP_UNREADABLE: 'This backup is damaged or cannot be read. Nothing was changed. Choose another.',
+  QUEUE_NOT_EMPTY: 'This phone still has records to send. Try again once they are sent.',
   NO_CONNECTION: 'The server cannot be reached. Connect and try again.',
   NOT_SAVED: "Not saved: the phone's storage is full or failing. Free some space and try again.",
   UNEXPECTED: 'Something went wrong. Try again.',

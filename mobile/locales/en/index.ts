@@ -6,6 +6,7 @@ import * as parties from './parties';
 import * as photos from './photos';
 import * as reports from './reports';
 import * as queue from './queue';
+import * as safety from './safety';
 import * as settings from './settings';
 import * as sales from './sales';
 import * as shell from './shell';
@@ -21,6 +22,7 @@ export const en = {
   ...photos,
   ...reports,
   ...queue,
+  ...safety,
   ...settings,
   ...sales,
   ...shell,

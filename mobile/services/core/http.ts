@@ -1,5 +1,6 @@
 import type { Problem } from '@butcher/domain';
 import axios, { type AxiosRequestConfig } from 'axios';
+import { currentLanguage } from '@/locales';
 import { useSessionStore } from '@/stores/sessionStore';
 import { RequestFailure } from '../sync/surroundings';
 import type { Failure } from '../sync/syncEngine';
@@ -25,7 +26,12 @@ export async function request<Answer>(
   const deadline = new AbortController();
   const timer = setTimeout(() => deadline.abort(), config.timeout ?? TIMEOUT_MS);
   try {
-    const headers = { ...config.headers, ...(token && { Authorization: `Bearer ${token}` }) };
+    // The server writes its e-mails in this language.
+    const headers = {
+      'Accept-Language': currentLanguage(),
+      ...config.headers,
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
     return (await axios.request<Answer>({ ...config, baseURL: serverUrl, headers, signal: deadline.signal })).data;
   } catch (error) {
     const response = axios.isAxiosError<{ error?: Problem } | null>(error) ? error.response : undefined;

@@ -164,7 +164,9 @@ export class SyncEngine {
         ]);
       });
       await this.sync();
-      return result?.status === 'rejected' ? failed(result.error) : SAVED;
+      // A warning keeps the form open too, where saving again repeats the step that failed.
+      const problem = result?.status === 'rejected' ? result.error : result?.warning;
+      return problem ? failed(problem) : SAVED;
     } catch (error) {
       return failed({ code: error instanceof RequestFailure ? error.code : 'NOT_SAVED' });
     }

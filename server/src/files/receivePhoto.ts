@@ -9,7 +9,7 @@ import { HttpProblem } from '../http/errors';
 
 const PHOTO_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/heic'];
 const FORM_OVERHEAD_BYTES = 16 * 1024;
-const FORM_LIMITS = { fileSize: LIMITS.photoBytes, files: 1, fields: 4, fieldSize: 100 };
+const FORM_LIMITS = { fileSize: LIMITS.photoBytes, parts: 8, fieldSize: 100 };
 
 export interface ReceivedPhoto {
   id: string;
@@ -29,6 +29,8 @@ async function readForm(request: FastifyRequest, draft: string): Promise<unknown
   try {
     for await (const part of request.parts({ limits: FORM_LIMITS })) {
       if (part.type === 'file') {
+        // A stream that the parser has already given up on would never end.
+        if (hasFile || part.file.destroyed) throw invalid('file', 'Send one whole file');
         await pipeline(part.file, createWriteStream(draft));
         if (part.file.truncated) throw tooLarge();
         hasFile = part.fieldname === 'file';

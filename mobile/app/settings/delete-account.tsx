@@ -1,0 +1,33 @@
+import { ERASED_AFTER_DAYS } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { TextField } from '@/components/form/fields';
+import { FormActions } from '@/components/form/FormActions';
+import { goBack, Screen } from '@/components/layout/Screen';
+import { AppText } from '@/components/ui/AppText';
+import { Notice } from '@/components/ui/Notice';
+import { useShop } from '@/hooks/core/useShop';
+import { useDeletionForm } from '@/hooks/safety/useDeletionForm';
+import { t } from '@/locales';
+import { isolate } from '@/utils/format';
+
+export default function DeleteAccount(): ReactElement {
+  const { actor, business } = useShop();
+  const form = useDeletionForm();
+  return (
+    <Screen
+      title={t('safety.deleteTitle')}
+      footer={<FormActions kind="danger" form={form} saveLabel={t('safety.deleteForGood')} onCancel={goBack} />}
+    >
+      <Notice tone="warning" message={t(`safety.${actor.role}Warning`, { name: isolate(business.name) })} />
+      <AppText>{t(`safety.${actor.role}Erasure`, { days: ERASED_AFTER_DAYS })}</AppText>
+      <TextField
+        required
+        control={form.control}
+        name="confirm"
+        label={t('safety.confirmLabel')}
+        autoComplete="off"
+        autoCorrect={false}
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,44 @@
+import type { Backup } from '@butcher/domain';
+import type { ReactElement } from 'react';
+import { useSave } from '@/hooks/core/useSave';
+import { useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { saveBackupFile } from '@/services/entities/safety';
+import { ActionButton } from '../buttons/ActionButton';
+import { RecordCard } from '../data/RecordCard';
+import { Row } from '../layout/Row';
+import { Notice } from '../ui/Notice';
+
+const TONES = { manual: 'brand', nightly: 'neutral', beforeRestore: 'warning' } as const;
+const KB = 1024;
+
+function sizeText(bytes: number): string {
+  return bytes < KB * KB
+    ? t('safety.kilobytes', { size: Math.ceil(bytes / KB) })
+    : t('safety.megabytes', { size: (bytes / KB / KB).toFixed(1) });
+}
+
+export function BackupCard({ backup, onRestore }: { backup: Backup; onRestore(): void }): ReactElement {
+  const { formats } = useShop();
+  const download = useSave();
+  return (
+    <RecordCard
+      title={formats.dateTime(backup.createdAt)}
+      facts={[{ icon: 'lock-outline', text: sizeText(backup.sizeBytes) }]}
+      pills={[{ label: t(`safety.kinds.${backup.kind}`), tone: TONES[backup.kind] }]}
+    >
+      <Notice message={download.error} />
+      <Row>
+        <ActionButton
+          kind="quiet"
+          grow={1}
+          icon="download"
+          label={t('safety.saveFile')}
+          busy={download.busy}
+          onPress={() => download.run(() => saveBackupFile(backup))}
+        />
+        <ActionButton kind="secondary" grow={1} icon="backup-restore" label={t('safety.restore')} onPress={onRestore} />
+      </Row>
+    </RecordCard>
+  );
+}

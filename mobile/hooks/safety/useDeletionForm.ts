@@ -1,0 +1,18 @@
+import { confirmsName } from '@butcher/domain';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { deleteAccount } from '@/services/entities/safety';
+import { isolate } from '@/utils/format';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+
+export function useDeletionForm(): SavingForm<{ confirm: string }> {
+  const { name } = useShop().business;
+  return useSavingForm({
+    schema: z.object({
+      confirm: z.string().refine((typed) => confirmsName(typed, name), t('safety.notTheName', { name: isolate(name) })),
+    }),
+    defaults: { confirm: '' },
+    save: ({ confirm }) => deleteAccount(confirm),
+  });
+}
