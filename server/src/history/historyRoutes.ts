@@ -11,6 +11,7 @@ import {
   type Rows,
 } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
+import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { requireMember } from '../auth/caller';
 import type { ServerContext } from '../context';
@@ -72,9 +73,25 @@ function visiblePage<C extends Collection>(actor: Actor, collection: C, page: Li
   return { ...page, data: page.data.flatMap((row) => visibleRow(actor, collection, row) ?? []) };
 }
 
+/** Filters that leave a few rows, however old the shop. */
+const narrowestOf = (filters: object): string | undefined =>
+  ['code', 'saleId', 'shiftId'].find((column) => column in filters);
+
+/** SQLite takes all indexes to be equally good, so a column that is not the narrowest is kept from using its own. */
+const unindexed = (column: string): RawBuilder<string> => sql`${sql.ref(column)} || ''`;
+
+function whereEqual(query: BookQuery, values: Record<string, unknown>): BookQuery {
+  const narrowest = narrowestOf(values);
+  return Object.entries(values).reduce(
+    (narrowed, [column, value]) =>
+      narrowed.where(narrowest && column !== narrowest ? unindexed(column) : column, '=', value),
+    query,
+  );
+}
+
 function inOwnBranches(query: BookQuery, actor: Actor): BookQuery {
   return actor.branchIds.length > 0
-    ? query.where('branchId', 'in', actor.branchIds)
+    ? query.where(unindexed('branchId'), 'in', actor.branchIds)
     : query.where('branchId', 'is', null);
 }
 
@@ -100,21 +117,20 @@ export function historyRoutes(api: Api, context: ServerContext): void {
       const actor = await requireReader(request, collection);
       const { limit, after, from, to, ...equal } = request.query;
       const paging = { limit, after, from, to };
-      const matching = Object.entries(equal).reduce(
-        (query, [column, value]) => query.where(column, '=', value),
-        selectBook(queries, actor.businessId, collection),
-      );
-      if (actor.role === 'owner') return listPage(collection, matching, paging);
+      const all = selectBook(queries, actor.businessId, collection);
+      if (actor.role === 'owner') return listPage(collection, whereEqual(all, equal), paging);
 
       if (equal.branchId && !actor.branchIds.includes(equal.branchId)) throw forbidden();
-      const inBranches = inOwnBranches(matching, actor);
-      if (!('code' in equal))
-        return visiblePage(
-          actor,
-          collection,
-          await listPage(collection, inBranches.where(ownBy, '=', actor.userId), paging),
+      const inBranches = inOwnBranches(all, actor);
+      if (!('code' in equal)) {
+        const own = whereEqual(inBranches, equal).where(
+          narrowestOf(equal) ? unindexed(ownBy) : ownBy,
+          '=',
+          actor.userId,
         );
-      const page = await listPage('sales', inBranches, paging);
+        return visiblePage(actor, collection, await listPage(collection, own, paging));
+      }
+      const page = await listPage('sales', whereEqual(inBranches, equal), paging);
       return { ...page, data: page.data.map((sale) => visibleRow(actor, 'sales', sale) ?? saleAsOnReceipt(sale)) };
     });
 

@@ -5,6 +5,8 @@ import { createTable, type TableShape } from './createTable';
 const STAMP = 'createdBy createdAt day';
 const PULLED = 'version';
 const BY_DAY = 'day createdAt';
+// A list's filter needs the list's order in its index, or SQLite would rather walk all the days than sort.
+const listedBy = (...filters: string[]): string[] => [BY_DAY, ...filters.map((filter) => `${filter} ${BY_DAY}`)];
 const ENTRY = { text: `kind refId? date method? shiftId? voidReason? ${STAMP}`, integer: 'amountMinor changeMinor' };
 const PARTY = { text: 'name phone?', integer: 'balanceMinor', indexes: [PULLED] };
 
@@ -74,57 +76,57 @@ const TABLES: Record<string, TableShape> = {
   movements: book({
     text: `branchId productId kind refId reason? photoFileId? ${STAMP}`,
     integer: 'qty unitCostMinor costMinor correctionMinor',
-    indexes: [BY_DAY, `productId ${BY_DAY}`],
+    indexes: listedBy('branchId productId'),
   }),
   adjustments: book({
     text: `kind branchId toBranchId? productId reason photoFileId? ${STAMP}`,
     integer: 'qty',
-    indexes: [PULLED, BY_DAY],
+    indexes: [PULLED, ...listedBy('branchId', 'productId')],
   }),
   purchases: book({
     text: `branchId supplierId? lines voidReason? ${STAMP}`,
     integer: 'totalMinor',
-    indexes: [PULLED, BY_DAY],
+    indexes: [PULLED, ...listedBy('branchId', 'supplierId')],
   }),
   batches: book({
     text: `branchId supplierId animalType cuts photoFileId? notes status voidReason? ${STAMP}`,
     integer: 'headCount liveWeightG carcassWeightG costMinor',
-    indexes: [PULLED, BY_DAY],
+    indexes: [PULLED, ...listedBy('branchId', 'supplierId')],
   }),
   cutLists: book({ text: 'cuts' }),
-  conversions: book({ text: `branchId inputs outputs ${STAMP}`, indexes: [PULLED, BY_DAY] }),
+  conversions: book({ text: `branchId inputs outputs ${STAMP}`, indexes: [PULLED, ...listedBy('branchId')] }),
 
   sales: book({
     text: `branchId shiftId code lines tenders method customerId? status voidReason? voidedBy? voidedAt? clientId ${STAMP}`,
     integer: 'number roundingMinor totalMinor refundedMinor late',
-    indexes: [PULLED, BY_DAY, `shiftId ${BY_DAY}`, 'code'],
+    indexes: [PULLED, ...listedBy('branchId', 'createdBy', 'shiftId', 'code')],
   }),
   saleCounters: book({ integer: 'lastNumber' }),
   returns: book({
     text: `saleId branchId shiftId lines method reason ${STAMP}`,
     integer: 'refundMinor late',
-    indexes: [PULLED, BY_DAY, 'shiftId', 'saleId'],
+    indexes: [PULLED, ...listedBy('branchId', 'createdBy', 'shiftId', 'saleId')],
   }),
   shifts: book({
     text: 'branchId cashierId day openedAt status totals closedAt? closedDay? closedBy? closeNote? denominations',
     integer: 'openingFloatMinor countedCashMinor? expectedCashMinor? varianceMinor? firstVarianceMinor? lateCashMinor',
-    indexes: [PULLED, 'day openedAt', 'status'],
+    indexes: [PULLED, 'day openedAt', 'status day openedAt'],
   }),
   strayTotals: book({ text: 'totals' }),
   drawerMoves: book({
     text: `branchId shiftId cashierId kind reason voidReason? ${STAMP}`,
     integer: 'amountMinor late',
-    indexes: [PULLED, BY_DAY, 'shiftId'],
+    indexes: [PULLED, ...listedBy('branchId', 'cashierId', 'shiftId')],
   }),
   expenses: book({
     text: `branchId shiftId? category note voidReason? ${STAMP}`,
     integer: 'amountMinor',
-    indexes: [PULLED, BY_DAY, 'shiftId'],
+    indexes: [PULLED, ...listedBy('branchId', 'createdBy', 'shiftId')],
   }),
 
   alerts: book({
     text: 'branchId rule refType refId severity facts status note? createdAt day',
-    indexes: [PULLED, BY_DAY, `status ${BY_DAY}`],
+    indexes: [PULLED, ...listedBy('status')],
   }),
   rejections: book({
     text: 'clientId type at payload error createdBy createdAt status note?',
