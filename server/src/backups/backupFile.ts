@@ -32,6 +32,9 @@ interface Page extends KeyRange {
 // Node 20's Readable.toWeb counts chunks against a limit meant for bytes, and so reads far ahead.
 const asWebStream = (source: AsyncIterable<Uint8Array>): ReadableStream<Uint8Array> =>
   NodeReadableStream.from(source) as ReadableStream<Uint8Array>;
+// Node's web streams can be iterated, although the DOM's types do not say so.
+const asChunks = (stream: ReadableStream<Uint8Array>): AsyncIterable<Uint8Array> =>
+  stream as unknown as AsyncIterable<Uint8Array>;
 
 export const unreadable = (why: string): HttpProblem => new HttpProblem('BACKUP_UNREADABLE', `The backup ${why}`);
 
@@ -68,7 +71,7 @@ export async function writeBackupFile(
     Readable.from(lines(), { highWaterMark: 1 }),
     createGzip({ level: constants.Z_BEST_SPEED, chunkSize: 64 * 1024 }),
     async function* (zipped: AsyncIterable<Uint8Array>) {
-      yield* (await encrypter.encrypt(asWebStream(zipped))) as NodeReadableStream<Uint8Array>;
+      yield* asChunks(await encrypter.encrypt(asWebStream(zipped)));
     },
     createWriteStream(path),
   );
@@ -81,7 +84,7 @@ async function* readLines(path: string, key: string): AsyncGenerator<unknown> {
   try {
     const decrypter = new Decrypter();
     decrypter.addIdentity(key);
-    const zipped = (await decrypter.decrypt(asWebStream(file))) as NodeReadableStream<Uint8Array>;
+    const zipped = asChunks(await decrypter.decrypt(asWebStream(file)));
     const text = createGunzip({ chunkSize: 64 * 1024 }).setEncoding('utf8');
     // A failure also ends `text` with the same error, which the loop throws.
     pipeline(zipped, text).catch(() => undefined);
