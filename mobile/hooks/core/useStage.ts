@@ -1,5 +1,5 @@
 import type { Branch } from '@butcher/domain';
-import { useMemo } from 'react';
+import { useEffect, useMemo } from 'react';
 import { useBooksStore } from '@/stores/booksStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { Formats } from '@/utils/format';
@@ -23,7 +23,12 @@ export function useStage(): Stage {
   const actor = useBooksStore(({ books }) => books?.actor);
   const business = useRow('business', actor?.businessId);
   const settings = useRow('settings', actor?.businessId);
-  const { chosen: branch } = useBranchChoice();
+  const { chosen: branch, choose } = useBranchChoice();
+  // An owner's only branch is remembered too, or a second one appearing would throw them out of their screen.
+  const branchId = branch?.id;
+  useEffect(() => {
+    if (branchId) choose(branchId);
+  }, [branchId, choose]);
 
   return useMemo((): Stage => {
     if (!started) return { name: 'starting' };

@@ -5,8 +5,6 @@ import { saveCommand } from '@/services/core/openBooks';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
-import { useShop } from '../core/useShop';
-import { useBranchChoice } from '../core/useStage';
 
 interface BranchEntry {
   form: SavingForm<{ name: string; archived: boolean }>;
@@ -15,8 +13,6 @@ interface BranchEntry {
 }
 
 export function useBranchForm(branch: Branch | undefined, onSaved: () => void): BranchEntry {
-  const activeId = useShop().branch.id;
-  const { choose } = useBranchChoice();
   const newId = useNewId();
   const { id = newId, name = '', archived = false } = branch ?? {};
   const others = useRows('branches').filter((other) => other.id !== id);
@@ -31,11 +27,7 @@ export function useBranchForm(branch: Branch | undefined, onSaved: () => void): 
       archived: z.boolean(),
     }),
     defaults: { name, archived },
-    save(values) {
-      // An only branch is active without having been chosen, and a second would send the owner to the picker.
-      choose(activeId);
-      return saveCommand('branch.save', { id, ...values });
-    },
+    save: (values) => saveCommand('branch.save', { id, ...values }),
     onSaved,
   });
 
