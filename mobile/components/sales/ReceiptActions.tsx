@@ -6,11 +6,22 @@ import { PAPER_WIDTHS } from '@/utils/receipt';
 import { ActionButton, IconAction } from '../buttons/ActionButton';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { AppText } from '../ui/AppText';
 import { Chips } from '../ui/Chips';
 import { Notice } from '../ui/Notice';
 
 export function PrintButton({ sale }: { sale: Sale }): ReactElement {
-  return <IconAction icon="printer-outline" label={t('receipt.print')} onPress={useReceipt(sale).print} />;
+  const { print, error } = useReceipt(sale);
+  return (
+    <>
+      {error && (
+        <AppText role="alert" size="small" tone="danger">
+          {t('receipt.notPrinted')}
+        </AppText>
+      )}
+      <IconAction icon="printer-outline" label={t('receipt.print')} onPress={print} />
+    </>
+  );
 }
 
 export function ReceiptActions({ sale }: { sale: Sale }): ReactElement {

@@ -97,6 +97,7 @@ export const sales = {
 export const receipt = {
   title: 'الإيصال',
   print: 'طباعة الإيصال',
+  notPrinted: 'لم يُطبع',
   paper: 'ورق {{width}} مم',
   thanks: 'شكرًا لكم. احتفظ بالإيصال للإرجاع.',
 };

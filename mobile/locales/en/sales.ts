@@ -93,6 +93,7 @@ export const sales = {
 export const receipt = {
   title: 'Receipt',
   print: 'Print receipt',
+  notPrinted: 'Not printed',
   paper: '{{width}} mm paper',
   thanks: 'Thank you. Keep this receipt for returns.',
 };
