@@ -33,7 +33,7 @@ export function RecordCard({
   return (
     <Frame onPress={onPress} style={styles.card}>
       <Row>
-        <AppText bold numberOfLines={2} style={styles.title}>
+        <AppText bold typed numberOfLines={2} style={styles.title}>
           {title}
         </AppText>
         {figure !== undefined && (

@@ -7,6 +7,8 @@ export interface AppTextProps extends TextProps {
   bold?: boolean;
   tone?: Tone;
   centred?: boolean;
+  /** It is, or starts with, a name that someone typed, which may be in either language. */
+  typed?: boolean;
 }
 
 // Cairo's own line is nearly twice its size. Below one and a half, Arabic marks are clipped.
@@ -19,7 +21,7 @@ const sizes = StyleSheet.create(
   ),
 );
 
-export function AppText({ size = 'body', bold, tone, centred, style, ...props }: AppTextProps): ReactElement {
+export function AppText({ size = 'body', bold, tone, centred, typed, style, ...props }: AppTextProps): ReactElement {
   return (
     <Text
       {...props}
@@ -29,6 +31,7 @@ export function AppText({ size = 'body', bold, tone, centred, style, ...props }:
         bold && styles.bold,
         tone && { color: tones[tone].ink },
         centred && styles.centred,
+        typed && styles.ownDirection,
         style,
       ]}
       {...DIRECTION}
@@ -49,4 +52,5 @@ const styles = StyleSheet.create({
   },
   bold: { fontFamily: font.bold },
   centred: { textAlign: 'center' },
+  ownDirection: process.env.EXPO_OS === 'web' ? ({ unicodeBidi: 'plaintext' } as TextStyle) : {},
 });
