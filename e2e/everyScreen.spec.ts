@@ -13,7 +13,15 @@ const SIZES = {
 async function tour(phone, state, routes, ids = {}) {
   const faults = [];
   for (const route of routes) {
-    await phone.open(withSampleId(route, ids));
+    // As the browser's own buttons navigate, which spares loading the app for every route.
+    await phone.page.evaluate(
+      (path) => {
+        history.pushState(null, '', `/app${path}`);
+        dispatchEvent(new PopStateEvent('popstate'));
+        return new Promise((drawn) => setTimeout(drawn, 100));
+      },
+      withSampleId(route, ids),
+    );
     await phone.page.getByRole('heading', { level: 1 }).last().waitFor();
     await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
     await expect(phone.text(t('common.crashed')), route).toBeHidden();
