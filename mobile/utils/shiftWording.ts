@@ -10,7 +10,7 @@ import {
 } from '@butcher/domain';
 import { t } from '@/locales';
 import type { Tone } from '@/styles/tokens';
-import { leftToRight, type Formats } from './format';
+import { leftToRight, signed, type Formats } from './format';
 
 export interface Verdict {
   label: string;
@@ -30,10 +30,6 @@ export interface ShiftLine {
 export interface ShiftSection {
   title: string;
   lines: ShiftLine[];
-}
-
-export function signedAmount(minor: number, formats: Formats): string {
-  return minor > 0 ? leftToRight(`+${formats.amount(minor)}`) : formats.amount(minor);
 }
 
 export function varianceVerdict(varianceMinor: number, formats: Formats): Verdict {
@@ -60,7 +56,7 @@ export function drawerSection(shift: Shift, formats: Formats): ShiftSection {
       { label: t('shifts.float'), value: formats.amount(shift.openingFloatMinor) },
       ...terms.map(({ total, sign }) => ({
         label: t(`shifts.terms.${total}`),
-        value: signedAmount(sign * totals[total], formats),
+        value: signed(sign * totals[total], formats.amount),
         term: total,
       })),
       { label: t('shifts.expected'), value: formats.amount(expectedCash(shift)), bold: true },
@@ -115,7 +111,7 @@ function countSection(shift: Shift, formats: Formats): ShiftSection {
   if (firstVarianceMinor !== null) lines.push(verdictLine(t('shifts.firstCount'), firstVarianceMinor));
   if (lateCashMinor !== 0)
     lines.push(
-      { label: t('shifts.lateCash'), value: signedAmount(lateCashMinor, formats), term: 'late' },
+      { label: t('shifts.lateCash'), value: signed(lateCashMinor, formats.amount), term: 'late' },
       verdictLine(t('shifts.afterLateCash'), settledVariance(shift)),
     );
   return { title: t('shifts.theCount'), lines };

@@ -14,7 +14,8 @@ import { usePeriod } from '@/hooks/core/usePeriod';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useWholeHistory } from '@/hooks/core/useWholeHistory';
 import { t } from '@/locales';
-import { signedAmount, varianceVerdict } from '@/utils/shiftWording';
+import { signed } from '@/utils/format';
+import { varianceVerdict } from '@/utils/shiftWording';
 
 export default function ShiftList(): ReactElement {
   const { isOwner, formats } = useShop();
@@ -42,7 +43,7 @@ export default function ShiftList(): ReactElement {
           { label: t('shifts.toCount'), value: String(rows.filter((shift) => !isCounted(shift)).length) },
           {
             label: t('shifts.variance'),
-            value: signedAmount(varianceMinor, formats),
+            value: signed(varianceMinor, formats.amount),
             tone: varianceVerdict(varianceMinor, formats).tone,
           },
         ]}

@@ -6,7 +6,8 @@ import { useShop } from '@/hooks/core/useShop';
 import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
 import { useShiftClose, type ShiftClose } from '@/hooks/shifts/useShiftClose';
 import { t } from '@/locales';
-import { drawerSection, signedAmount, varianceVerdict } from '@/utils/shiftWording';
+import { signed } from '@/utils/format';
+import { drawerSection, varianceVerdict } from '@/utils/shiftWording';
 import { ActionButton } from '../buttons/ActionButton';
 import { TotalsStrip, type Total } from '../data/TotalsStrip';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
@@ -32,7 +33,7 @@ function CountStrip({ shift, closing }: { shift: Shift; closing: ShiftClose }): 
   const variance: Total =
     varianceMinor === null
       ? { label: t('shifts.variance'), value: NOT_YET }
-      : { ...varianceVerdict(varianceMinor, formats), value: signedAmount(varianceMinor, formats) };
+      : { ...varianceVerdict(varianceMinor, formats), value: signed(varianceMinor, formats.amount) };
   return <TotalsStrip totals={concealed ? [counted] : [expected, counted, variance]} />;
 }
 

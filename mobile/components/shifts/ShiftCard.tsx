@@ -5,8 +5,8 @@ import { useRow } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useBlindCount } from '@/hooks/shifts/useBlindCount';
 import { t } from '@/locales';
-import { leftToRight } from '@/utils/format';
-import { shiftVerdict, signedAmount } from '@/utils/shiftWording';
+import { leftToRight, signed } from '@/utils/format';
+import { shiftVerdict } from '@/utils/shiftWording';
 import { RecordCard } from '../data/RecordCard';
 
 export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
@@ -26,7 +26,7 @@ export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
         shift.firstVarianceMinor !== null && { icon: 'refresh', text: t('shifts.recounted') },
         lateCashMinor !== 0 && {
           icon: 'clock-alert-outline',
-          text: `${t('shifts.lateCash')} ${signedAmount(lateCashMinor, formats)}`,
+          text: `${t('shifts.lateCash')} ${signed(lateCashMinor, formats.amount)}`,
         },
       ]}
       pills={[shiftVerdict(shift, formats)]}

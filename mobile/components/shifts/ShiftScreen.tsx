@@ -8,7 +8,8 @@ import { useShiftSections } from '@/hooks/shifts/useShiftSections';
 import { t } from '@/locales';
 import { printDocument, shareDocument } from '@/services/device/documents';
 import { shiftReport } from '@/utils/shiftReport';
-import { shiftVerdict, signedAmount } from '@/utils/shiftWording';
+import { signed } from '@/utils/format';
+import { shiftVerdict } from '@/utils/shiftWording';
 import { ActionButton } from '../buttons/ActionButton';
 import { MenuRow } from '../buttons/MenuRow';
 import { Headline } from '../data/Headline';
@@ -25,7 +26,7 @@ function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): Reac
   const pending = usePendingIds().has(shift.id);
   const pills = [verdict, pending && { label: t('common.pending'), tone: 'neutral' as const }];
   if (shift.varianceMinor !== null) {
-    const value = signedAmount(shift.varianceMinor, formats);
+    const value = signed(shift.varianceMinor, formats.amount);
     return <Headline label={t('shifts.variance')} value={value} tone={verdict.tone} pills={pills} />;
   }
   const [label, minor] = blind
