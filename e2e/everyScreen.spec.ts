@@ -1,5 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { expect, t, test } from './support/fixtures';
+import { BRANCH, expect, t, test } from './support/fixtures';
 import { appRoutes, fillShop, withSampleId } from './support/fullShop';
 import { accessibilityFaults, layoutFaults } from './support/screenAudit';
 
@@ -10,18 +10,21 @@ const SIZES = {
   phone: { width: 390, height: 844 },
 };
 
+/** Spares loading the app for every route. The router does not switch tabs this way, so those are loaded. */
+async function visit(phone, path) {
+  if (['/sale', '/shift', '/more'].includes(path)) return phone.open(path);
+  await phone.page.evaluate((address) => {
+    history.pushState(null, '', address);
+    dispatchEvent(new PopStateEvent('popstate'));
+    return new Promise((drawn) => setTimeout(drawn, 100));
+  }, `/app${path}`);
+  if (path !== '/') await expect(phone.role('heading', BRANCH), path).toBeHidden();
+}
+
 async function tour(phone, state, routes, ids = {}) {
   const faults = [];
   for (const route of routes) {
-    // As the browser's own buttons navigate, which spares loading the app for every route.
-    await phone.page.evaluate(
-      (path) => {
-        history.pushState(null, '', `/app${path}`);
-        dispatchEvent(new PopStateEvent('popstate'));
-        return new Promise((drawn) => setTimeout(drawn, 100));
-      },
-      withSampleId(route, ids),
-    );
+    await visit(phone, withSampleId(route, ids));
     await phone.page.getByRole('heading', { level: 1 }).last().waitFor();
     await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
     await expect(phone.text(t('common.crashed')), route).toBeHidden();
@@ -51,4 +54,21 @@ test('every screen of a new shop fits and is accessible @bilingual', async ({ sh
 test('every screen fits and is accessible with long names and large amounts @bilingual', async ({ shop }) => {
   const ids = await fillShop(shop.owner, shop.branchId);
   await tour(await shop.ownerPhone(), 'full', ROUTES, ids);
+});
+
+test('every screen fits and is accessible when the server fails @bilingual', async ({ shop }) => {
+  const ids = await fillShop(shop.owner, shop.branchId);
+  const phone = await shop.ownerPhone();
+  await phone.page.context().route(
+    (url) => !url.pathname.startsWith('/app'),
+    (request) => request.fulfill({ status: 502 }),
+  );
+  await phone.open();
+  await phone.sees(t('banner.offline', { pending: 0 }));
+  await tour(
+    phone,
+    'failing',
+    ROUTES.filter((route) => !/create|edit/.test(route)),
+    ids,
+  );
 });

@@ -40,5 +40,5 @@ export function Fact({ label, value, bold, tone, onPress }: FactProps): ReactEle
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
   label: { flexGrow: 1, flexShrink: 1 },
-  value: { maxWidth: '65%', textAlign: 'right' },
+  value: { flexShrink: 0, maxWidth: '65%', textAlign: 'right' },
 });
