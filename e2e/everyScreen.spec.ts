@@ -43,7 +43,7 @@ async function tour(phone, state, routes, ids = {}) {
 
 test.describe.configure({ timeout: 300_000 });
 
-test('every screen of a new shop fits and is accessible @bilingual', async ({ shop }) => {
+test('every screen of a new shop fits and is accessible', async ({ shop }) => {
   await tour(
     await shop.ownerPhone(),
     'empty',
@@ -56,7 +56,7 @@ test('every screen fits and is accessible with long names and large amounts @bil
   await tour(await shop.ownerPhone(), 'full', ROUTES, ids);
 });
 
-test('every screen fits and is accessible when the server fails @bilingual', async ({ shop }) => {
+test('every screen fits and is accessible when the server fails', async ({ shop }) => {
   const ids = await fillShop(shop.owner, shop.branchId);
   const phone = await shop.ownerPhone();
   await phone.page.context().route(

@@ -67,7 +67,7 @@ export function Screen(props: ScreenProps): ReactElement {
         {!inTabs && !root && (
           <IconAction icon="arrow-left" label={t('common.back')} tint={color.text} onPress={goBack} />
         )}
-        <AppText role="heading" aria-level={1} size="section" bold numberOfLines={1} style={styles.title}>
+        <AppText role="heading" aria-level={1} size="section" bold typed numberOfLines={1} style={styles.title}>
           {title}
         </AppText>
         {actions.map((action) => (
