@@ -15,11 +15,11 @@ export const alerts = {
       text: '{{animalType}}: وزن الذبيحة {{yieldPct}} من الوزن القائم، والحد الأدنى {{limitPct}}.',
     },
     lowCutYield: {
-      title: 'نسبة قطعيات منخفضة',
+      title: 'نسبة تقطيع منخفضة',
       text: '{{animalType}}: وزن القطعيات {{yieldPct}} من وزن الذبيحة، والحد الأدنى {{limitPct}}.',
     },
     cashVariance: {
-      title: 'فرق في النقد',
+      title: 'فرق النقد',
       short: 'في الدرج عجز قدره {{gapMinor}} عند الإغلاق، والحد المسموح {{limitMinor}}.',
       over: 'في الدرج زيادة قدرها {{gapMinor}} عند الإغلاق، والحد المسموح {{limitMinor}}.',
     },

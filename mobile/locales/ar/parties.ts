@@ -18,7 +18,7 @@ export const parties = {
     credit: 'بيع آجل',
     repayment: 'سداد',
     refund: 'مرتجع',
-    reversal: 'قيد عكسي',
+    reversal: 'إلغاء قيد',
   },
   supplier: {
     add: 'إضافة مورد',

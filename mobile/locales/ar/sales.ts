@@ -116,7 +116,7 @@ export const returns = {
   qty: 'المرتجع من {{product}}',
   left: 'حتى {{qty}}، بسعر {{price}}',
   restock: 'يعود للمخزون',
-  waste: 'تالف',
+  waste: 'هالك',
   method: 'طريقة رد المبلغ',
   chooseLine: 'أدخل الكمية المرتجعة لصنف واحد على الأقل.',
   save: 'رد {{amount}}',

@@ -128,7 +128,7 @@ export const expenses = {
   ownCategory: 'فيمَ صُرف؟',
   paidFrom: 'مصدر المبلغ',
   chooseSource: 'اختر مصدر المبلغ.',
-  noDrawer: 'من خارج الدرج',
+  noDrawer: 'خارج الدرج',
   drawerOf: 'درج {{name}}',
   fromDrawer: 'من الدرج',
   leavesDrawer: 'يُدفع نقدًا من درج هذه الوردية.',

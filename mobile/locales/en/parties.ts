@@ -1,7 +1,7 @@
 export const parties = {
   phone: 'Phone',
   method: 'Method',
-  noDrawer: 'No drawer',
+  noDrawer: 'Outside the drawer',
   needsShift: 'A repayment goes into your shift. Open one first, on the Shift tab.',
   futureDate: 'Choose today or an earlier day.',
   after: 'After this: {{balance}}',

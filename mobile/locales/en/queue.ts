@@ -22,7 +22,7 @@ export const queue = {
   unreadable:
     "This phone's storage cannot be read. Free some space or restart the phone, then try again. Do not clear the app's data: it may hold unsent sales.",
   unreadableItem: 'Unreadable item',
-  receipt: 'Receipt {{code}}',
+  receipt: 'Sale {{code}}',
   directions: { in: 'Paid in', out: 'Paid out' },
   commands: {
     branch: { save: 'Branch saved' },
@@ -33,13 +33,13 @@ export const queue = {
     customer: { save: 'Customer saved', repay: 'Customer repayment' },
     purchase: { record: 'Purchase' },
     batch: { record: 'Slaughter batch', void: 'Batch voided' },
-    stock: { convert: 'Conversion', waste: 'Waste', count: 'Stock count', transfer: 'Transfer' },
+    stock: { convert: 'Conversion', waste: 'Waste', count: 'Count correction', transfer: 'Transfer' },
     shift: { open: 'Shift opened', close: 'Shift closed' },
-    drawer: { move: 'Drawer movement' },
+    drawer: { move: 'Pay-in or pay-out' },
     expense: { record: 'Expense' },
     sale: { record: 'Sale', void: 'Sale voided', return: 'Return' },
     entry: { reverse: 'Entry reversed' },
-    alert: { resolve: 'Alert reviewed' },
+    alert: { resolve: 'Alert resolved' },
     rejection: { resolve: 'Rejected item reviewed' },
   },
 };

@@ -3,7 +3,7 @@ export const till = {
   noProducts: 'Nothing is on sale yet. Ask the owner to add the products.',
   search: 'Product name or label number',
   addLabel: 'Add this label',
-  outOfStock: 'None in stock',
+  outOfStock: 'Out of stock',
   fields: { kg: 'Weight', piece: 'Count', amount: 'Amount', price: 'Price' },
   weights: { quarter: '¼ kg', half: '½ kg', one: '1 kg' },
   erase: 'Erase',

@@ -1,5 +1,5 @@
 export const settings = {
-  yields: 'Yield by animal',
+  yields: 'Yield thresholds',
   scaleLabels: 'Scale labels',
   backups: 'Backups',
   language: 'Language',
@@ -34,7 +34,7 @@ export const team = {
 
 export const thresholds = {
   title: 'Thresholds',
-  maxDiscountPct: { label: "Cashier's largest discount", hint: 'A price further below the list price is refused.' },
+  maxDiscountPct: { label: "Cashier's maximum discount", hint: 'A price further below the list price is refused.' },
   cashStepMinor: { label: 'Round cash to', hint: 'The smallest coin that you take.' },
   dayStartHour: {
     label: 'Hour that the day starts',
@@ -44,11 +44,11 @@ export const thresholds = {
   maxVoidsPerShift: { label: 'Voids allowed in a shift', hint: 'More than this raises an alert.' },
   blindCount: { label: 'Blind count', hint: 'A cashier sees the expected cash only after counting the drawer.' },
   minYieldPct: {
-    label: 'Lowest yield',
+    label: 'Minimum yield',
     hint: 'A batch below this raises an alert, unless its animal has a figure of its own.',
   },
   wasteAlertPct: {
-    label: 'Most waste',
+    label: 'Maximum waste',
     hint: 'Of the weight that came in over 7 days. More than this raises an alert.',
   },
 };

@@ -56,7 +56,7 @@ export const shifts = {
     creditSalesMinor: 'Credit sales',
     voids: 'Voids',
     returns: 'Returns',
-    late: 'Late or cancelled',
+    late: 'Late or reversed',
   },
   moves: {
     payIn: 'Pay in',

@@ -17,7 +17,7 @@ export const batches = {
   yieldOf: 'Yield · {{batch}}',
   yieldAgainst: 'Yield (min. {{limit}})',
   perLiveKg: 'Per kg live',
-  perCarcassKg: 'Per kg dressed',
+  perCarcassKg: 'Per kg carcass',
   cutYield: 'Cutting yield',
   unallocated: 'Unallocated',
   unallocatedNow: 'Unallocated {{weight}}',
