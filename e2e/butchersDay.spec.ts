@@ -1,14 +1,10 @@
 import { addLine, fillAnimal } from './support/batchSteps';
+import { openFromMore } from './support/daySteps';
 import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
 import { addToBasket, openTill, pressKeys, ringSale } from './support/saleSteps';
 import { tapAndConfirm } from './support/shiftSteps';
 
 const LAMB = 'Lamb leg';
-
-async function openFromMore(phone, entry) {
-  await phone.tap(t('menu.more'), 'tab');
-  await phone.tap(entry);
-}
 
 test("a butcher's day, from an empty server through the screens alone @bilingual", async ({ newPhone, server }) => {
   const owner = await newPhone();
