@@ -1,15 +1,32 @@
 import { getLocales } from 'expo-localization';
+import { I18nManager } from 'react-native';
 import { startTranslations, type Language } from '@/locales';
 import { restartApp, setLayoutDirection } from '../device/layoutDirection';
 import { secureStorage } from '../device/secureStorage';
 import { draftsSaved } from './drafts';
 
 const KEY = 'language';
+const RESTARTED_KEY = 'restartedFor';
+
+/**
+ * A phone fixes its direction before any of our code runs, so a first start may face the wrong way.
+ * The note keeps a phone that will not turn from restarting for ever.
+ */
+function restartIfMisdirected(language: Language): void {
+  const restartedFor = secureStorage.get(RESTARTED_KEY);
+  if (I18nManager.isRTL === (language === 'ar')) {
+    if (restartedFor) void secureStorage.remove(RESTARTED_KEY);
+  } else if (restartedFor !== language) {
+    secureStorage.set(RESTARTED_KEY, language);
+    void restartApp();
+  }
+}
 
 export function startLanguage(): void {
   const language = (secureStorage.get(KEY) ?? getLocales()[0].languageCode) === 'ar' ? 'ar' : 'en';
   setLayoutDirection(language);
   startTranslations(language);
+  restartIfMisdirected(language);
 }
 
 export async function switchLanguage(language: Language): Promise<void> {
