@@ -23,7 +23,8 @@ export default function TabsLayout(): ReactElement {
       screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
       screenOptions={{
         headerShown: false,
-        tabBarHideOnKeyboard: true,
+        // The bar's height is fixed. iOS shows a larger label on a long press instead.
+        tabBarAllowFontScaling: false,
         tabBarActiveTintColor: color.brand,
         tabBarInactiveTintColor: color.secondary,
         tabBarLabelStyle: styles.label,

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, size, space } from '@/styles/tokens';
 import { InputKind } from '../form/TextBox';
+import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { AppText, DIRECTION } from '../ui/AppText';
 
 export interface PopupProps {
@@ -22,7 +23,7 @@ export function Popup({ title, hideTitle, onClose, keepOpen, fixed, footer, chil
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
-      <KeyboardAvoidingView behavior="padding" style={styles.scrim} {...DIRECTION}>
+      <AboveKeyboard style={styles.scrim} {...DIRECTION}>
         <Pressable aria-hidden tabIndex={-1} onPress={keepOpen ? undefined : onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
           {!hideTitle && (
@@ -41,7 +42,7 @@ export function Popup({ title, hideTitle, onClose, keepOpen, fixed, footer, chil
           </InputKind>
           {footer}
         </View>
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </Modal>
   );
 }

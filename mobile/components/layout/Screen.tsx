@@ -1,6 +1,6 @@
 import { router, useSegments } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Loadable } from '@/hooks/core/useHistory';
@@ -9,6 +9,7 @@ import { color, size, space } from '@/styles/tokens';
 import { IconAction, type Action } from '../buttons/ActionButton';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
+import { AboveKeyboard } from './AboveKeyboard';
 import { Row } from './Row';
 import { SyncBanner } from './SyncBanner';
 
@@ -75,13 +76,12 @@ export function Screen(props: ScreenProps): ReactElement {
         ))}
       </Row>
       <SyncBanner />
-      {/* Android draws edge to edge, so it no longer makes room for the keyboard by itself. */}
-      <KeyboardAvoidingView behavior="padding" style={[styles.body, !wide && styles.narrow]}>
+      <AboveKeyboard style={[styles.body, !wide && styles.narrow]}>
         <View style={styles.body}>
           <Body {...props} />
         </View>
         {footer && <View style={styles.footer}>{footer}</View>}
-      </KeyboardAvoidingView>
+      </AboveKeyboard>
     </SafeAreaView>
   );
 }
