@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import type { Dismissal } from '@/hooks/core/useDismissal';
 import { useSave } from '@/hooks/core/useSave';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { size, space, tones } from '@/styles/tokens';
@@ -14,6 +15,7 @@ interface ConfirmDialogProps {
   cancelLabel?: string;
   icon?: IconName;
   danger?: boolean;
+  dismissal?: Dismissal;
   /** The dialog closes when this succeeds, and shows the refusal when it does not. */
   onConfirm(): Promise<SaveResult | void>;
   onClose(): void;
@@ -25,6 +27,7 @@ export function ConfirmDialog({
   cancelLabel,
   icon = 'help-circle-outline',
   danger,
+  dismissal,
   onConfirm,
   onClose,
 }: ConfirmDialogProps): ReactElement {
@@ -42,7 +45,7 @@ export function ConfirmDialog({
     />
   );
   return (
-    <Popup title={confirmLabel} hideTitle onClose={onClose} footer={actions}>
+    <Popup title={confirmLabel} hideTitle dismissal={dismissal} onClose={onClose} footer={actions}>
       <View style={styles.question}>
         <Icon name={icon} size={size.largeIcon} color={tones[danger ? 'danger' : 'brand'].fill} />
         <AppText centred>{message}</AppText>

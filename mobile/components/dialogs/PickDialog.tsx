@@ -1,6 +1,7 @@
 import { searchIn } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
+import { useDismissal } from '@/hooks/core/useDismissal';
 import { t } from '@/locales';
 import { color, space } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
@@ -25,7 +26,9 @@ export interface PickDialogProps {
 export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClose }: PickDialogProps): ReactElement {
   const [query, setQuery] = useState('');
   const name = query.trim();
-  const closeThen = (action: () => void) => () => {
+  const { dismissal, dismiss } = useDismissal();
+  const closeThen = (action: () => void) => async () => {
+    await dismiss();
     onClose();
     action();
   };
@@ -44,7 +47,7 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
     </Row>
   );
   return (
-    <Popup fixed title={title} onClose={onClose} footer={footer}>
+    <Popup fixed dismissal={dismissal} title={title} onClose={onClose} footer={footer}>
       <SearchBox value={query} onChangeText={setQuery} />
       <FlatList
         data={searchIn(options, query, (option) => option.label)}

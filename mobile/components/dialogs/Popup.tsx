@@ -1,10 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
-import { Modal, Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
+import { Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import type { Dismissal } from '@/hooks/core/useDismissal';
 import { color, radius, size, space } from '@/styles/tokens';
 import { InputKind } from '../form/TextBox';
 import { AboveKeyboard } from '../layout/AboveKeyboard';
 import { AppText, DIRECTION } from '../ui/AppText';
+import { Overlay } from './Overlay';
 
 export interface PopupProps {
   title: string;
@@ -14,15 +16,25 @@ export interface PopupProps {
   keepOpen?: boolean;
   /** The children scroll unless they bring their own list. */
   fixed?: boolean;
+  dismissal?: Dismissal;
   footer?: ReactNode;
   children: ReactNode;
 }
 
 /** The frame of every dialog. It is open for as long as it is rendered. */
-export function Popup({ title, hideTitle, onClose, keepOpen, fixed, footer, children }: PopupProps): ReactElement {
+export function Popup({
+  title,
+  hideTitle,
+  onClose,
+  keepOpen,
+  fixed,
+  dismissal,
+  footer,
+  children,
+}: PopupProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay {...dismissal} aria-label={title} onRequestClose={onClose}>
       <AboveKeyboard style={styles.scrim} {...DIRECTION}>
         <Pressable aria-hidden tabIndex={-1} onPress={keepOpen ? undefined : onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
@@ -43,7 +55,7 @@ export function Popup({ title, hideTitle, onClose, keepOpen, fixed, footer, chil
           {footer}
         </View>
       </AboveKeyboard>
-    </Modal>
+    </Overlay>
   );
 }
 

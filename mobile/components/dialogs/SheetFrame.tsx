@@ -1,11 +1,12 @@
 import BottomSheet, { BottomSheetScrollView, BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import type { ComponentProps, ReactElement } from 'react';
-import { Modal, Pressable, StyleSheet, TextInput, View, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, TextInput, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { color, radius, size, space } from '@/styles/tokens';
 import { InputKind } from '../form/TextBox';
 import { AppText, DIRECTION } from '../ui/AppText';
+import { Overlay } from './Overlay';
 import type { PopupProps } from './Popup';
 
 // The sheet's own input throws on blur in a browser.
@@ -26,7 +27,7 @@ function Ground({ style }: ViewProps): ReactElement {
 export default function SheetFrame({ title, onClose, keepOpen, footer, children }: PopupProps): ReactElement {
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={title} onRequestClose={onClose}>
+    <Overlay aria-label={title} onRequestClose={onClose}>
       <View style={styles.scrim} {...DIRECTION}>
         <GestureHandlerRootView>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
@@ -54,7 +55,7 @@ export default function SheetFrame({ title, onClose, keepOpen, footer, children 
           </BottomSheet>
         </GestureHandlerRootView>
       </View>
-    </Modal>
+    </Overlay>
   );
 }
 
