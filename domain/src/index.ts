@@ -12,6 +12,7 @@ export * from './books/rule';
 export * from './catalog/pastTerms';
 export * from './catalog/productRules';
 export * from './catalog/searchKey';
+export * from './catalog/textOrder';
 export * from './money/arithmetic';
 export * from './money/currency';
 export * from './money/quantity';

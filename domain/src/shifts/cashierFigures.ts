@@ -1,3 +1,4 @@
+import { compareText } from '../catalog/textOrder';
 import type { Shift, ShiftTotals } from '../models';
 import { percentOf, sumBy } from '../money/arithmetic';
 import { isCounted, settledVariance, shiftTakings } from './shiftFigures';
@@ -26,7 +27,7 @@ const SHORTS_PER_OVER = 4;
 function varianceTrend(counted: Shift[]): CashierFigures['trend'] {
   const byDay = new Map<string, number>();
   let runningMinor = 0;
-  for (const shift of [...counted].sort((a, b) => a.day.localeCompare(b.day))) {
+  for (const shift of [...counted].sort((a, b) => compareText(a.day, b.day))) {
     runningMinor += settledVariance(shift);
     byDay.set(shift.day, runningMinor);
   }
@@ -64,5 +65,5 @@ export function cashierFigures(shifts: Shift[]): CashierFigures[] {
         shifts.filter((shift) => shift.cashierId === cashierId),
       ),
     )
-    .sort((a, b) => a.varianceMinor - b.varianceMinor || a.cashierId.localeCompare(b.cashierId));
+    .sort((a, b) => a.varianceMinor - b.varianceMinor || compareText(a.cashierId, b.cashierId));
 }

@@ -1,3 +1,4 @@
+import { compareText } from '../catalog/textOrder';
 import type { DrawerMove, Sale, SaleReturn, TenderMethod } from '../models';
 import { tenderedBy } from '../sales/pricing';
 import type { CASH_TERMS } from './expectedCash';
@@ -57,5 +58,5 @@ export function shiftEntries({ sales, returns, moves }: ShiftRecords, term: Shif
         ({ record }) => record.late || ('voidReason' in record && record.voidReason !== null),
       ),
   };
-  return entries[term]().sort((a, b) => b.record.createdAt.localeCompare(a.record.createdAt));
+  return entries[term]().sort((a, b) => compareText(b.record.createdAt, a.record.createdAt));
 }

@@ -1,3 +1,4 @@
+import { compareText } from '../catalog/textOrder';
 import type { Shift, ShiftTotals } from '../models';
 import { expectedCash } from './expectedCash';
 
@@ -25,6 +26,6 @@ export function countVariance(shift: Shift, countedCashMinor: number): number {
 
 /** The latest count among a branch's shifts, which is what the drawer holds unless someone has emptied it. */
 export function lastCount(shifts: Shift[]): number | null {
-  const counted = shifts.filter(isCounted).sort((a, b) => b.openedAt.localeCompare(a.openedAt));
+  const counted = shifts.filter(isCounted).sort((a, b) => compareText(b.openedAt, a.openedAt));
   return counted[0]?.countedCashMinor ?? null;
 }

@@ -1,4 +1,4 @@
-import type { Branch } from '@butcher/domain';
+import { compareText, type Branch } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
@@ -11,7 +11,7 @@ import { t } from '@/locales';
 export default function BranchList(): ReactElement {
   const activeId = useShop().branch.id;
   const branches = [...useRows('branches')].sort(
-    (a, b) => Number(a.archived) - Number(b.archived) || a.name.localeCompare(b.name),
+    (a, b) => Number(a.archived) - Number(b.archived) || compareText(a.name, b.name),
   );
   const [editing, setEditing] = useState<{ branch?: Branch } | null>(null);
 

@@ -1,4 +1,4 @@
-import type { Member } from '@butcher/domain';
+import { compareText, type Member } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
@@ -14,7 +14,7 @@ export default function TeamList(): ReactElement {
   // A cashier who deleted their account leaves a row with no address.
   const cashiers = useRows('members')
     .filter(({ role, email }) => role === 'cashier' && email)
-    .sort((a, b) => Number(a.status === 'removed') - Number(b.status === 'removed') || a.email.localeCompare(b.email));
+    .sort((a, b) => Number(a.status === 'removed') - Number(b.status === 'removed') || compareText(a.email, b.email));
   const [editing, setEditing] = useState<{ member?: Member } | null>(null);
 
   return (

@@ -1,3 +1,4 @@
+import { compareText } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useRows } from '@/hooks/core/useBooks';
 import { t } from '@/locales';
@@ -11,7 +12,7 @@ interface BranchChipsProps {
 
 /** Archived branches stay, since their past is still part of the books. */
 export function BranchChips({ branchId, onChange }: BranchChipsProps): ReactElement | null {
-  const branches = [...useRows('branches')].sort((a, b) => a.name.localeCompare(b.name));
+  const branches = [...useRows('branches')].sort((a, b) => compareText(a.name, b.name));
   if (branches.length < 2) return null;
   return (
     <Chips

@@ -1,4 +1,4 @@
-import { tenderedBy } from '@butcher/domain';
+import { compareText, tenderedBy } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useRows } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
@@ -17,7 +17,7 @@ import type { TillDialogProps } from './BasketDialogs';
 
 function CustomerChoice({ form: { customerId, setCustomerId, settlement } }: { form: TenderEntry }): ReactElement {
   const { formats } = useShop();
-  const customers = [...useRows('customers')].sort((a, b) => a.name.localeCompare(b.name));
+  const customers = [...useRows('customers')].sort((a, b) => compareText(a.name, b.name));
   const [newName, setNewName] = useState<string | null>(null);
   const chosen = customers.find(({ id }) => id === customerId);
   const balance = (minor: number): string =>

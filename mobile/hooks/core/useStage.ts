@@ -1,4 +1,4 @@
-import type { Branch } from '@butcher/domain';
+import { compareText, type Branch } from '@butcher/domain';
 import { useEffect, useMemo } from 'react';
 import { useBooksStore } from '@/stores/booksStore';
 import { useSessionStore } from '@/stores/sessionStore';
@@ -13,7 +13,7 @@ export function useBranchChoice(): { branches: Branch[]; chosen: Branch | undefi
   const all = useRows('branches');
   const open = all.filter((branch) => !branch.archived);
   // An owner who archived every branch still needs a way in.
-  const branches = [...(isOwner && open.length === 0 ? all : open)].sort((a, b) => a.name.localeCompare(b.name));
+  const branches = [...(isOwner && open.length === 0 ? all : open)].sort((a, b) => compareText(a.name, b.name));
   const onlyBranch = isOwner && branches.length === 1 ? branches[0] : undefined;
   return { branches, chosen: branches.find(({ id }) => id === chosenId) ?? onlyBranch, choose };
 }

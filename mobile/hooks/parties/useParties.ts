@@ -1,4 +1,4 @@
-import type { CustomerEntry, Party, SupplierEntry } from '@butcher/domain';
+import { compareText, type CustomerEntry, type Party, type SupplierEntry } from '@butcher/domain';
 import { useMemo } from 'react';
 import { useRows } from '../core/useBooks';
 import { useHistory, type PagedRows } from '../core/useHistory';
@@ -10,7 +10,7 @@ export type PartyEntry = SupplierEntry | CustomerEntry;
 export function useParties(kind: PartyKind): Party[] {
   const parties = useRows(`${kind}s`);
   return useMemo(
-    () => [...parties].sort((a, b) => b.balanceMinor - a.balanceMinor || a.name.localeCompare(b.name)),
+    () => [...parties].sort((a, b) => b.balanceMinor - a.balanceMinor || compareText(a.name, b.name)),
     [parties],
   );
 }

@@ -1,4 +1,4 @@
-import { isLowStock, stockLevelId, type Product, type StockLevel } from '@butcher/domain';
+import { compareText, isLowStock, stockLevelId, type Product, type StockLevel } from '@butcher/domain';
 import { useMemo } from 'react';
 import { useRows, useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
@@ -7,7 +7,7 @@ import { useShop } from '../core/useShop';
 export function useProducts(): Product[] {
   const products = useRows('products');
   return useMemo(
-    () => products.filter((product) => !product.deleted).sort((a, b) => a.name.localeCompare(b.name)),
+    () => products.filter((product) => !product.deleted).sort((a, b) => compareText(a.name, b.name)),
     [products],
   );
 }
