@@ -25,6 +25,8 @@ export interface ActionButtonProps extends Action {
   disabled?: boolean;
   /** Its share of a row's width. */
   grow?: number;
+  /** Its height is fixed, so its label ignores the system's text size. */
+  fixedText?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -36,6 +38,7 @@ export function ActionButton({
   busy,
   disabled,
   grow,
+  fixedText,
   style,
 }: ActionButtonProps): ReactElement {
   const { ground, ink } = KINDS[kind];
@@ -51,7 +54,7 @@ export function ActionButton({
       ) : (
         icon && <Icon name={icon} color={ink} />
       )}
-      <AppText bold centred style={[styles.label, { color: ink }]}>
+      <AppText bold centred allowFontScaling={!fixedText} style={[styles.label, { color: ink }]}>
         {label}
       </AppText>
     </Touchable>

@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { FormProgress } from '@/hooks/core/useSavingForm';
 import { t } from '@/locales';
 import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
@@ -13,6 +14,9 @@ export interface FormActionsProps {
   kind?: ActionButtonProps['kind'];
 }
 
+// From this text size on, two labels side by side break in the middle of a word.
+const STACKED_FROM = 1.5;
+
 /** A refusal, over a narrow Cancel and a wide Save. */
 export function FormActions({
   form,
@@ -21,13 +25,22 @@ export function FormActions({
   cancelLabel = t('common.cancel'),
   kind,
 }: FormActionsProps): ReactElement {
+  const stacked = useWindowDimensions().fontScale >= STACKED_FROM;
   return (
     <>
       <Notice message={form.error} />
-      <Row>
+      <Row style={stacked && styles.stacked}>
         <ActionButton kind="quiet" label={cancelLabel} onPress={onCancel} />
-        <ActionButton kind={kind} grow={1} label={saveLabel} busy={form.busy} onPress={form.submit} />
+        <ActionButton
+          kind={kind}
+          grow={stacked ? undefined : 1}
+          label={saveLabel}
+          busy={form.busy}
+          onPress={form.submit}
+        />
       </Row>
     </>
   );
 }
+
+const styles = StyleSheet.create({ stacked: { flexDirection: 'column', alignItems: 'stretch' } });

@@ -1,8 +1,9 @@
+import { getLocales } from 'expo-localization';
 import { createContext, useContext, useState, type ComponentType, type ReactElement, type Ref } from 'react';
 import { I18nManager, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import { t } from '@/locales';
 import { color, font, fontSize, size, space } from '@/styles/tokens';
-import { AppText } from '../ui/AppText';
+import { AppText, TEXT_GROWTH } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { inputBox, Labelled, type LabelledProps } from './Labelled';
 
@@ -10,6 +11,11 @@ export type TextBoxProps = LabelledProps & TextInputProps & { suffix?: string; i
 
 /** A bottom sheet needs its own kind of input to stay above the keyboard. */
 export const InputKind = createContext<ComponentType<TextInputProps & { ref?: Ref<TextInput> }>>(TextInput);
+
+/** Where the comma is the decimal mark, iOS's keypad has no point, and 1,255 kg would be refused as ambiguous. */
+function withPoint(typed: string): string {
+  return /^[^.,]*,[^.,]*$/.test(typed) && getLocales()[0].decimalSeparator === ',' ? typed.replace(',', '.') : typed;
+}
 
 export function TextBox({
   label,
@@ -33,7 +39,9 @@ export function TextBox({
         <Input
           aria-label={label}
           placeholderTextColor={color.secondary}
+          maxFontSizeMultiplier={TEXT_GROWTH}
           {...input}
+          onChangeText={(text) => input.onChangeText?.(input.inputMode === 'decimal' ? withPoint(text) : text)}
           onFocus={(event) => {
             setFocused(true);
             onFocus?.(event);

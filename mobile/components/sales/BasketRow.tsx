@@ -10,6 +10,7 @@ import { IconAction } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
+import { KEY_TEXT_GROWTH } from './Keypad';
 
 interface BasketRowProps {
   till: Till;
@@ -59,7 +60,13 @@ export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElem
             {detail}
           </AppText>
         </View>
-        <AppText size={selected && figure.length < 16 ? 'title' : 'body'} bold numberOfLines={1} style={styles.figure}>
+        <AppText
+          size={selected && figure.length < 16 ? 'title' : 'body'}
+          bold
+          numberOfLines={1}
+          maxFontSizeMultiplier={KEY_TEXT_GROWTH}
+          style={styles.figure}
+        >
           {figure}
         </AppText>
       </Touchable>

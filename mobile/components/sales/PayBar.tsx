@@ -28,7 +28,7 @@ export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElemen
   return (
     <Row style={[styles.bar, { height }]}>
       <Touchable aria-label={`${label}: ${total}`} disabled={!basket} onPress={onOpenBasket} style={styles.total}>
-        <AppText size="caption" tone="neutral" numberOfLines={1} maxFontSizeMultiplier={1}>
+        <AppText size="caption" tone="neutral" numberOfLines={1} allowFontScaling={false}>
           {label}
         </AppText>
         <AppText
@@ -43,6 +43,7 @@ export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElemen
         </AppText>
       </Touchable>
       <ActionButton
+        fixedText
         kind="secondary"
         grow={2}
         label={t('common.methods.card')}
@@ -50,6 +51,7 @@ export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElemen
         onPress={() => till.payInFull('card')}
       />
       <ActionButton
+        fixedText
         grow={4}
         icon={cashMinor === totalMinor ? 'cash' : undefined}
         label={cashMinor === totalMinor ? cash : `${cash} ${formats.amount(cashMinor)}`}

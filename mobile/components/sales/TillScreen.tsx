@@ -55,12 +55,13 @@ export function TillScreen({ shift }: { shift: Shift }): ReactElement {
   const focused = useIsFocused();
   const [dialog, setDialog] = useState<DialogName | null>(null);
   const [query, setQuery] = useState<string | null>(null);
-  const { width, height } = useWindowDimensions();
+  const { width, height, fontScale } = useWindowDimensions();
 
   const wide = width >= size.page;
   const tall = height >= TALL_FROM;
   const keyHeight = tall ? TALL_KEY : size.target;
-  const columns = Math.max(2, Math.floor(wide ? (width - PANEL_WIDTH) / TILE_WIDTH.wide : width / TILE_WIDTH.phone));
+  const tilesAcross = wide ? (width - PANEL_WIDTH) / TILE_WIDTH.wide : width / TILE_WIDTH.phone;
+  const columns = Math.max(2, Math.floor(tilesAcross / Math.max(1, fontScale)));
   const searching = query !== null;
   const isLabel = searching && looksLikeLabel(query);
   const Dialog = dialog && DIALOGS[dialog];

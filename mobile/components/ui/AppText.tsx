@@ -11,6 +11,9 @@ export interface AppTextProps extends TextProps {
   typed?: boolean;
 }
 
+/** How far the system's text size is followed. iOS goes past three times, where one word outgrows the screen. */
+export const TEXT_GROWTH = 2;
+
 // Cairo's own line is nearly twice its size. Below one and a half, Arabic marks are clipped.
 const sizes = StyleSheet.create(
   Object.fromEntries(
@@ -24,6 +27,7 @@ const sizes = StyleSheet.create(
 export function AppText({ size = 'body', bold, tone, centred, typed, style, ...props }: AppTextProps): ReactElement {
   return (
     <Text
+      maxFontSizeMultiplier={TEXT_GROWTH}
       {...props}
       style={[
         styles.text,
