@@ -10,7 +10,6 @@ import { IconAction } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
-import { KEY_TEXT_GROWTH } from './Keypad';
 
 interface BasketRowProps {
   till: Till;
@@ -64,7 +63,7 @@ export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElem
           size={selected && figure.length < 16 ? 'title' : 'body'}
           bold
           numberOfLines={1}
-          maxFontSizeMultiplier={KEY_TEXT_GROWTH}
+          allowFontScaling={false}
           style={styles.figure}
         >
           {figure}

@@ -9,9 +9,6 @@ import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-/** A key cannot grow with the text, or Cash would leave the screen. */
-export const KEY_TEXT_GROWTH = 1.2;
-
 const ROWS = [
   { digits: ['1', '2', '3'], weight: 'quarter', grams: 250, field: 'qty' },
   { digits: ['4', '5', '6'], weight: 'half', grams: 500, field: 'amount' },
@@ -20,6 +17,7 @@ const ROWS = [
 
 type KeyProps = ComponentProps<typeof Touchable> & { label: string; digit?: boolean; on?: boolean };
 
+/** It cannot grow with the system's text, or Cash would leave the screen. */
 function Key({ label, digit, on, style, ...touch }: KeyProps): ReactElement {
   return (
     <Touchable {...touch} style={[styles.key, !digit && styles.command, on && styles.on, style]}>
@@ -28,7 +26,7 @@ function Key({ label, digit, on, style, ...touch }: KeyProps): ReactElement {
         bold
         centred
         numberOfLines={1}
-        maxFontSizeMultiplier={KEY_TEXT_GROWTH}
+        allowFontScaling={false}
         style={!digit && { color: on ? color.surface : color.brandDark }}
       >
         {label}

@@ -9,7 +9,6 @@ import { ActionButton } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
-import { KEY_TEXT_GROWTH } from './Keypad';
 
 interface PayBarProps {
   till: Till;
@@ -36,7 +35,7 @@ export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElemen
           bold
           tone="brand"
           numberOfLines={1}
-          maxFontSizeMultiplier={KEY_TEXT_GROWTH}
+          allowFontScaling={false}
           style={styles.figure}
         >
           {total}
