@@ -37,15 +37,15 @@ export function wallClock(at: string, timeZone: string): { date: string; hour: n
   const instant = new Date(at);
   const quarter = Math.floor(instant.getTime() / QUARTER_HOUR_MS);
   if (quarter !== lastReading.quarter || timeZone !== lastReading.timeZone) {
-    const [month, day, year, hour, minute] =
-      formatterFor(timeZone)
-        .format(quarter * QUARTER_HOUR_MS)
-        .match(/\d+/g) ?? [];
+    const text = formatterFor(timeZone).format(quarter * QUARTER_HOUR_MS);
+    const [month, day, year, hour, minute] = text.match(/\d+/g) ?? [];
+    // On iOS the phone's own 12-hour or 24-hour setting can overrule the one asked for.
+    const half = /[AP]M/i.exec(text)?.[0].toUpperCase();
     lastReading = {
       quarter,
       timeZone,
       date: `${year}-${month}-${day}`,
-      hour: Number(hour) % 24,
+      hour: half ? (Number(hour) % 12) + (half === 'PM' ? 12 : 0) : Number(hour) % 24,
       minute: Number(minute),
     };
   }
