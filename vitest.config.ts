@@ -1,6 +1,6 @@
 import { defineConfig } from 'vitest/config';
 
-const FOLDERS = { domain: 'domain/src', server: 'server/src', simulation: 'simulation' };
+const FOLDERS = { domain: 'domain/src', server: 'server/src', simulation: 'simulation', bench: 'bench' };
 
 export default defineConfig({
   test: {
