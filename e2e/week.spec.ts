@@ -94,6 +94,7 @@ async function adjust(owner, product, kind, qty, reason) {
   await owner.fill(t(kind === 'count' ? 'inventory.counted' : 'inventory.qty'), qty);
   await owner.fill(t('common.reason'), reason);
   await saveAndClose(owner);
+  await owner.sees(reason);
 }
 
 /** Leaves leg costing 36.00 a kilogram, mince 32.00, and a chicken 12.00. */
@@ -106,16 +107,14 @@ async function stockUp(owner) {
   await owner.sees('56%');
   await owner.snap('week-batch');
 
-  await openFromMore(owner, t('menu.batches'));
-  await owner.tap(t('conversions.title'));
+  await openFromMore(owner, t('menu.conversions'));
   await owner.tap(t('conversions.add'));
   await addLine(owner, 'inputs', SHOULDER, '٨');
   await addLine(owner, 'outputs', MINCE, '٧٫٥');
   await owner.tap(t('common.save'));
   await owner.role('heading', t('conversions.one')).waitFor();
 
-  await openFromMore(owner, t('menu.inventory'));
-  await owner.tap(t('purchases.title'));
+  await openFromMore(owner, t('menu.purchases'));
   await owner.tap(t('purchases.add'));
   await owner.tap(new RegExp(`^${t('purchases.supplier')}`));
   await owner.tap(t('common.add'));
@@ -152,6 +151,8 @@ async function dayOffline(cashier) {
   await seesExpectedCash(cashier, '330.00');
 
   await openFromMore(cashier, t('menu.returns'));
+  await card(cashier, `${LEG}.*120\\.00`).waitFor();
+  await expect(card(cashier, '75\\.00')).toBeHidden();
   await cashier.snap('week-return-lookup');
   await card(cashier, `${MINCE}.*60\\.00`).click();
   await cashier.role('textbox', new RegExp(MINCE)).fill('٠٫٥');

@@ -22,6 +22,8 @@ const GROUPS = [
     'stock',
     [
       ['batches', '/batches', 'cow'],
+      ['conversions', '/conversions', 'knife'],
+      ['purchases', '/purchases', 'basket-outline'],
       ['inventory', '/inventory', 'fridge-outline'],
       ['products', '/products', 'tag-outline'],
     ],

@@ -6,6 +6,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { StoredPhoto } from '@/components/photos/StoredPhoto';
 import { AppText } from '@/components/ui/AppText';
+import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
@@ -31,7 +32,7 @@ export default function AdjustmentPage(): ReactElement {
       <Headline
         label={kind === 'count' ? t('inventory.difference') : undefined}
         value={kind === 'count' ? signed(qty, inUnits) : inUnits(qty)}
-        pills={[pending && { label: t('common.pending'), tone: 'warning' }]}
+        pills={[pending && pendingPill()]}
       />
       <Section card>
         <Fact

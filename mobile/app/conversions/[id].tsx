@@ -7,6 +7,7 @@ import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CostedCard } from '@/components/slaughter/CostedCard';
+import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
@@ -25,7 +26,7 @@ export default function ConversionPage(): ReactElement {
       <Headline
         label={found.record && formats.dateTime(found.record.createdAt)}
         value={formats.money(inputs.total.costMinor)}
-        pills={[pending && { label: t('common.pending'), tone: 'info' }]}
+        pills={[pending && pendingPill()]}
       />
       <Section card title={t('cutEditor.inputs.title')}>
         {inputs.goods.map(({ product, qty }, index) => (

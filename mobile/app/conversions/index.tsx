@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
+import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
 import { useHistory } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
@@ -26,7 +27,7 @@ export default function ConversionList(): ReactElement {
           <RecordCard
             title={names(inputs)}
             figure={formats.amount(sumBy(inputs, ({ costMinor }) => costMinor))}
-            pills={[pendingIds.has(id) && { label: t('common.pending'), tone: 'info' }]}
+            pills={[pendingIds.has(id) && pendingPill()]}
             facts={[
               { icon: 'calendar', text: formats.day(day) },
               { icon: 'arrow-right', text: names(outputs) },

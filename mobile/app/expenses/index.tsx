@@ -6,6 +6,7 @@ import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { Screen } from '@/components/layout/Screen';
+import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
 import { useShop } from '@/hooks/core/useShop';
@@ -43,7 +44,7 @@ export default function ExpenseList(): ReactElement {
             ]}
             pills={[
               !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
-              pendingIds.has(id) && { label: t('common.pending'), tone: 'neutral' },
+              pendingIds.has(id) && pendingPill(),
             ]}
             onPress={() => router.push(`/expenses/${id}`)}
           />

@@ -8,6 +8,7 @@ import { RecordCard } from '@/components/data/RecordCard';
 import { ReverseDialog } from '@/components/dialogs/ReverseDialog';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
@@ -45,10 +46,7 @@ export default function PurchasePage(): ReactElement {
       <Headline
         value={formats.money(purchase.totalMinor)}
         tone={voidReason ? 'neutral' : 'brand'}
-        pills={[
-          pending && { label: t('common.pending'), tone: 'warning' },
-          !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
-        ]}
+        pills={[pending && pendingPill(), !!voidReason && { label: t('reversal.reversed'), tone: 'danger' }]}
       />
       <Section card>
         <Fact

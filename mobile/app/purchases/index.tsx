@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
+import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
 import { useHistory } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
@@ -31,7 +32,7 @@ export default function PurchaseList(): ReactElement {
               { icon: 'tag-outline', text: lines.map((line) => products.rows.get(line.productId)?.name).join(' · ') },
             ]}
             pills={[
-              pendingIds.has(id) && { label: t('common.pending'), tone: 'warning' },
+              pendingIds.has(id) && pendingPill(),
               !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
             ]}
             onPress={() => router.push(`/purchases/${id}`)}

@@ -6,11 +6,14 @@ import type { PartyKind } from '@/hooks/parties/usePartyForm';
 import { NO_DRAWER, usePaymentForm } from '@/hooks/parties/usePaymentForm';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
+import { ActionButton } from '../buttons/ActionButton';
 import { FormSheet } from '../dialogs/FormSheet';
+import { Popup } from '../dialogs/Popup';
 import { ChoiceField, DayField, NumberField, SelectField } from '../form/fields';
+import { OpenShiftPrompt } from '../shifts/OpenShiftPrompt';
 import { AppText } from '../ui/AppText';
 import type { Choice } from '../ui/Chips';
-import { announce, Notice } from '../ui/Notice';
+import { announce } from '../ui/Notice';
 import { balanceWords } from './balanceWords';
 
 function useOpenDrawers(): Choice<string>[] {
@@ -42,10 +45,20 @@ export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProp
   const { control } = form;
   const inWords = (balanceMinor: number): string => balanceWords(kind, balanceMinor, formats).sentence;
 
+  if (needsShift)
+    return (
+      <Popup
+        title={t('parties.customer.pay')}
+        onClose={onClose}
+        footer={<ActionButton kind="quiet" label={t('common.cancel')} onPress={onClose} />}
+      >
+        <OpenShiftPrompt />
+      </Popup>
+    );
+
   return (
     <FormSheet form={form} title={t(`parties.${kind}.pay`)} onClose={onClose}>
       <AppText tone="neutral">{`${isolate(party.name)} · ${inWords(party.balanceMinor)}`}</AppText>
-      <Notice tone="warning" message={needsShift && !form.error && t('parties.needsShift')} />
       <NumberField
         control={control}
         name="amountMinor"

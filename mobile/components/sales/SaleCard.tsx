@@ -7,11 +7,11 @@ import { saleTitle, useNamedLines } from '@/hooks/sales/useSaleWording';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
-import type { PillProps } from '../ui/Pill';
+import { pendingPill, type PillProps } from '../ui/Pill';
 
 export function useSalePills(sale: Sale): (PillProps | false)[] {
   return [
-    usePendingIds().has(sale.id) && { label: t('common.pending'), tone: 'warning' },
+    usePendingIds().has(sale.id) && pendingPill(),
     sale.status === 'voided' && { label: t('common.voided'), tone: 'danger' },
     sale.lines.some((line) => line.returnedQty > 0) && { label: t('sales.hasReturn'), tone: 'info' },
     sale.late && { label: t('sales.late'), tone: 'warning' },

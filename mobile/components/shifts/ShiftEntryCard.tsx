@@ -8,6 +8,7 @@ import { categoryName } from '@/utils/expenseCategories';
 import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
 import { ReverseDialog } from '../dialogs/ReverseDialog';
+import { pendingPill } from '../ui/Pill';
 
 function ReverseMoveButton({ move, onReversed }: { move: DrawerMove; onReversed(): void }): ReactElement {
   const [asking, setAsking] = useState(false);
@@ -56,7 +57,7 @@ export function ShiftEntryCard({ entry, onReversed }: { entry: ShiftEntry; onRev
       pills={[
         !!voidReason && { label: t(entry.type === 'sale' ? 'common.voided' : 'reversal.reversed'), tone: 'danger' },
         record.late && { label: t('shifts.late'), tone: 'warning' },
-        pending && { label: t('common.pending'), tone: 'neutral' },
+        pending && pendingPill(),
       ]}
       onPress={saleId ? () => router.push(`/sales/${saleId}`) : undefined}
     >

@@ -15,6 +15,7 @@ import { MenuRow } from '../buttons/MenuRow';
 import { Headline } from '../data/Headline';
 import { Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
+import { pendingPill } from '../ui/Pill';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { DrawerActions } from './DrawerActions';
@@ -24,7 +25,7 @@ function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): Reac
   const { formats } = useShop();
   const verdict = shiftVerdict(shift, formats);
   const pending = usePendingIds().has(shift.id);
-  const pills = [verdict, pending && { label: t('common.pending'), tone: 'neutral' as const }];
+  const pills = [verdict, pending && pendingPill()];
   if (shift.varianceMinor !== null) {
     const value = signed(shift.varianceMinor, formats.amount);
     return <Headline label={t('shifts.variance')} value={value} tone={verdict.tone} pills={pills} />;

@@ -5,7 +5,7 @@ import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
-import type { PillProps } from '../ui/Pill';
+import { pendingPill, type PillProps } from '../ui/Pill';
 
 export function batchTitle({ animalType, headCount }: SlaughterBatch): string {
   return t('batches.heads', { animal: t(`common.animals.${animalType}`), count: headCount });
@@ -15,7 +15,7 @@ export function batchPills(batch: SlaughterBatch, figures: BatchFigures, pending
   const standing = batch.status === 'completed';
   return [
     !standing && { label: t('common.voided'), tone: 'neutral' },
-    pending && { label: t('common.pending'), tone: 'info' },
+    pending && pendingPill(),
     standing && figures.lowYield && { label: t('batches.lowYield'), tone: 'danger' },
     standing && figures.lowCutYield && { label: t('batches.lowCutYield'), tone: 'warning' },
   ];

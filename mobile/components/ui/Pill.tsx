@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { t } from '@/locales';
 import { radius, space, tones, type Tone } from '@/styles/tokens';
 import { AppText } from './AppText';
 
@@ -7,6 +8,9 @@ export interface PillProps {
   label: string;
   tone: Tone;
 }
+
+/** Marks a record that has not reached the server, in the offline banner's colour. */
+export const pendingPill = (): PillProps => ({ label: t('common.pending'), tone: 'warning' });
 
 export function Pill({ label, tone }: PillProps): ReactElement {
   return (

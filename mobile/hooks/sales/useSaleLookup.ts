@@ -12,7 +12,7 @@ export interface SaleLookup {
   find(): Promise<void>;
   busy: boolean;
   error: string | undefined;
-  /** This phone's sales, narrowed by what is typed, or the server's if it found several with the code. */
+  /** This phone's unvoided sales, narrowed by what is typed, or the server's if it found several with the code. */
   candidates: Sale[];
 }
 
@@ -48,5 +48,6 @@ export function useSaleLookup(onFound: (sale: Sale) => void): SaleLookup {
     );
   }
 
-  return { typed, setTyped: (next) => setState({ typed: next }), find, busy, error, candidates: fetched ?? local };
+  const candidates = fetched ?? local.filter((sale) => sale.status !== 'voided');
+  return { typed, setTyped: (next) => setState({ typed: next }), find, busy, error, candidates };
 }

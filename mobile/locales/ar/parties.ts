@@ -2,7 +2,6 @@ export const parties = {
   phone: 'الهاتف',
   method: 'طريقة الدفع',
   noDrawer: 'خارج الدرج',
-  needsShift: 'السداد يُسجَّل في ورديتك. افتح وردية أولًا من تبويب الوردية.',
   futureDate: 'اختر اليوم أو يومًا سابقًا.',
   after: 'بعد ذلك: {{balance}}',
   overpayHint: 'ما يزيد على الدين يُحفظ دفعةً مقدمة.',

@@ -64,6 +64,8 @@ export const menu = {
   customers: 'العملاء',
   shifts: 'الورديات',
   batches: 'الذبائح',
+  conversions: 'التقطيع والفرم',
+  purchases: 'المشتريات',
   inventory: 'المخزون',
   products: 'الأصناف',
   reports: 'التقارير',

@@ -2,7 +2,6 @@ export const parties = {
   phone: 'Phone',
   method: 'Method',
   noDrawer: 'Outside the drawer',
-  needsShift: 'A repayment goes into your shift. Open one first, on the Shift tab.',
   futureDate: 'Choose today or an earlier day.',
   after: 'After this: {{balance}}',
   overpayHint: 'Anything over the debt is kept as an advance.',

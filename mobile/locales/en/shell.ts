@@ -62,6 +62,8 @@ export const menu = {
   customers: 'Customers',
   shifts: 'Shifts',
   batches: 'Slaughter batches',
+  conversions: 'Conversions',
+  purchases: 'Purchases',
   inventory: 'Inventory',
   products: 'Products',
   reports: 'Reports',
