@@ -1,7 +1,7 @@
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { build } from 'esbuild';
 import { sql } from 'kysely';
-import { execFileSync, spawnSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
 import { once } from 'node:events';
 import { mkdtempSync, readdirSync, readFileSync, rmSync, statSync, writeFileSync } from 'node:fs';
 import { request } from 'node:http';
@@ -9,6 +9,7 @@ import { get } from 'node:https';
 import { connect, createServer } from 'node:net';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
+import { generate } from 'selfsigned';
 import { afterAll, beforeAll, expect, onTestFinished, test, vi } from 'vitest';
 import { serverBundle } from '../../../scripts/serverBundle.js';
 import { Database } from '../db/database';
@@ -138,8 +139,12 @@ test('stopping finishes the request in flight', async () => {
 
 test('it serves HTTPS from certificate files', async () => {
   const [TLS_CERT_FILE, TLS_KEY_FILE] = [join(root, 'cert.pem'), join(root, 'key.pem')];
-  const selfSigned = 'req -x509 -nodes -newkey rsa:2048 -subj /CN=test -addext subjectAltName=IP:127.0.0.1'.split(' ');
-  execFileSync('openssl', [...selfSigned, '-out', TLS_CERT_FILE, '-keyout', TLS_KEY_FILE], { stdio: 'ignore' });
+  const pem = await generate([{ name: 'commonName', value: 'test' }], {
+    algorithm: 'sha256',
+    extensions: [{ name: 'subjectAltName', altNames: [{ type: 7, ip: '127.0.0.1' }] }],
+  });
+  writeFileSync(TLS_CERT_FILE, pem.cert);
+  writeFileSync(TLS_KEY_FILE, pem.private);
   const { url } = await serve({ DATA_DIR: newFolder(), TLS_CERT_FILE, TLS_KEY_FILE });
   const [response] = await once(get(`${url}/health`, { ca: readFileSync(TLS_CERT_FILE) }), 'response');
   expect(response.resume().statusCode).toBe(200);

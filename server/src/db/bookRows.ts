@@ -13,7 +13,7 @@ const untyped = (tx: Queries): Kysely<AnyTable> => tx as unknown as Kysely<AnyTa
 // Each count of rows is a statement of its own to build and keep, and larger ones are no faster.
 const ROWS_PER_STATEMENT = 100;
 
-export function inChunks<Item>(items: Item[]): Item[][] {
+function inChunks<Item>(items: Item[]): Item[][] {
   const chunks: Item[][] = [];
   for (let start = 0; start < items.length; start += ROWS_PER_STATEMENT)
     chunks.push(items.slice(start, start + ROWS_PER_STATEMENT));
