@@ -1,6 +1,6 @@
 import type { AnimalType, Payload } from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
-import type { ApiClient } from '../../server/src/testing/apiClient';
+import type { ApiUser } from '../../server/src/testing/apiUser';
 import { t } from './fixtures';
 import type { Phone } from './phone';
 
@@ -13,7 +13,7 @@ export interface TypedAnimal {
 }
 
 export function addPricedProduct(
-  owner: ApiClient,
+  owner: ApiUser,
   name: string,
   priceMinor: number,
   unit: 'kg' | 'piece' = 'kg',

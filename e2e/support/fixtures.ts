@@ -2,7 +2,7 @@ import { test as base, expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { startTranslations, t } from '../../mobile/locales';
-import type { ApiClient } from '../../server/src/testing/apiClient';
+import type { ApiUser } from '../../server/src/testing/apiUser';
 import { Phone } from './phone';
 import { RunningServer } from '../../server/src/testing/runningServer';
 
@@ -12,7 +12,7 @@ export const BRANCH = 'Main Street';
 
 /** A business with one branch and an invited cashier, set up through the API. */
 interface Shop {
-  owner: ApiClient;
+  owner: ApiUser;
   branchId: string;
   /** Both resolve once Home shows. */
   ownerPhone(): Promise<Phone>;

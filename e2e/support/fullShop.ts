@@ -1,7 +1,7 @@
 import { productPayload, salePayload } from '@butcher/domain/testing';
 import { randomUUID as newId } from 'node:crypto';
 import { readdirSync } from 'node:fs';
-import type { ApiClient } from '../../server/src/testing/apiClient';
+import type { ApiUser } from '../../server/src/testing/apiUser';
 
 const LONG_NAME = 'Slow-roast shoulder of milk-fed lamb كتف خروف رضيع بلدي للتحمير';
 
@@ -9,7 +9,7 @@ const LONG_NAME = 'Slow-roast shoulder of milk-fed lamb كتف خروف رضيع
 export type SampleIds = Record<string, string>;
 
 /** Gives a shop one record of every kind, with long names and large amounts. */
-export async function fillShop(owner: ApiClient, branchId: string): Promise<SampleIds> {
+export async function fillShop(owner: ApiUser, branchId: string): Promise<SampleIds> {
   const lamb = await owner.run(
     'product.save',
     productPayload({ name: LONG_NAME, priceMinor: 98_765_400, plu: '12345' }),

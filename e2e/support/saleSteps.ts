@@ -3,11 +3,11 @@ import { randomUUID } from 'node:crypto';
 import type { Payload, Sale } from '../../domain/src';
 import { productPayload } from '../../domain/src/testing';
 import { t } from '../../mobile/locales';
-import type { ApiClient } from '../../server/src/testing/apiClient';
+import type { ApiUser } from '../../server/src/testing/apiUser';
 import type { Phone } from './phone';
 import { openShift } from './shiftSteps';
 
-type Shop = { owner: ApiClient; branchId: string };
+type Shop = { owner: ApiUser; branchId: string };
 type NewProduct = Partial<Payload<'product.save'>>;
 
 /** "Lamb leg" at 40.00 a kilogram, and 20 kg of it bought at 30.00, unless told otherwise. */

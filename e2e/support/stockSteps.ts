@@ -1,13 +1,13 @@
 import type { Rows } from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
 import { productPayload } from '../../domain/src/testing';
-import type { ApiClient } from '../../server/src/testing/apiClient';
+import type { ApiUser } from '../../server/src/testing/apiUser';
 import { expect, t } from './fixtures';
 import type { Phone } from './phone';
 
 /** Puts 20 kg of Lamb leg, bought for 600.00, into the branch. Resolves to the product's id. */
 export async function stockLambLeg(
-  { owner, branchId }: { owner: ApiClient; branchId: string },
+  { owner, branchId }: { owner: ApiUser; branchId: string },
   supplierId?: string,
 ): Promise<string> {
   const { id: productId } = await owner.run('product.save', productPayload({ lowStockQty: 5000 }));
@@ -17,7 +17,7 @@ export async function stockLambLeg(
 }
 
 /** Waits for a collection on the server to come to a state. */
-export function onServer(client: ApiClient, collection: keyof Rows): ReturnType<typeof expect.poll> {
+export function onServer(client: ApiUser, collection: keyof Rows): ReturnType<typeof expect.poll> {
   return expect.poll(async () => ((await client.pull()).changes as Record<string, unknown>)[collection]);
 }
 

@@ -2,7 +2,7 @@ import type { Collection, Payload, Rows } from '@butcher/domain';
 import { Dice } from '../../bench/shop/dice';
 import { signIn } from '../../server/src/auth/signIn';
 import { findRows } from '../../server/src/db/bookRows';
-import type { ApiClient, TestServer } from '../../server/src/testing';
+import type { ApiUser, TestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 import { StandIn } from './standIn';
 import { VirtualClock } from './virtualClock';
@@ -17,7 +17,7 @@ export class World {
   readonly standIn: StandIn;
   readonly phones: Phone[] = [];
   /** The owner at a desk with a perfect connection. */
-  readonly office: ApiClient;
+  readonly office: ApiUser;
   readonly ownerEmail: string;
   readonly products: Payload<'product.save'>[];
   readonly supplierId: string;

@@ -1,6 +1,8 @@
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
+import { upsertRows } from '../db/bookRows';
 import { TestServer } from '../testing';
+import { MAX_OPEN_REJECTIONS } from './rejections';
 
 let server;
 beforeAll(async () => void (server = await TestServer.start()));
@@ -102,6 +104,23 @@ test('retrying a rejected sale also books its rejected void', async () => {
     'retried',
     'retried',
   ]);
+});
+
+test('past the cap on open rejections an item is not kept, until the owner clears one', async () => {
+  const { owner, cashier, sale, businessId } = await stockedShop();
+  const [first, second] = [sale(1000, { offline: true }, 1), sale(1000, { offline: true }, 1)];
+  await cashier.push(first);
+  await server.context.database.write(async (tx) => {
+    const kept = await tx.selectFrom('rejections').selectAll().where('businessId', '=', businessId).executeTakeFirst();
+    await upsertRows(
+      tx,
+      'rejections',
+      Array.from({ length: MAX_OPEN_REJECTIONS - 1 }, () => ({ ...kept, id: testId(), payload: 'null' })),
+    );
+  });
+  expect(await cashier.push(second)).toMatchObject([{ status: 'rejected', kept: false }]);
+  await owner.run('rejection.resolve', { rejectedClientId: first.clientId, action: 'discard', note: 'Mistyped' });
+  expect(await cashier.push(second)).toMatchObject([{ status: 'rejected', kept: true }]);
 });
 
 test('a long shift arrives whole over several pages, and after its close only the recent part does', async () => {

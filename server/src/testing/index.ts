@@ -1,4 +1,4 @@
-export * from './apiClient';
+export * from './apiUser';
 export * from './bookDifferences';
 export * from './testDatabase';
 export * from './testServer';

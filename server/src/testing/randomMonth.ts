@@ -1,7 +1,7 @@
 import { addDays, roundToCashStep, type CommandType, type Payload, type PushItem } from '@butcher/domain';
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import fc from 'fast-check';
-import type { ApiClient } from './apiClient';
+import type { ApiUser } from './apiUser';
 import type { TestServer } from './testServer';
 
 const FIRST_DAY = '2027-02-01';
@@ -10,8 +10,8 @@ const EVENTS_PER_SHIFT = 12;
 const CASH_STEP_MINOR = 25;
 
 export interface TradedMonth {
-  owner: ApiClient;
-  cashiers: ApiClient[];
+  owner: ApiUser;
+  cashiers: ApiUser[];
   businessId: string;
   branchIds: string[];
   from: string;
@@ -49,7 +49,7 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
 
   // A random command may well be refused, which must leave the books as they were.
   async function send<Type extends CommandType>(
-    by: ApiClient,
+    by: ApiUser,
     type: Type,
     payload: Payload<Type>,
     overrides: Partial<PushItem> = { offline: between(0, 2) === 0 },
@@ -158,7 +158,7 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
 }
 
 /** Every row of a list route, page by page. */
-export async function wholeList<Row>(client: ApiClient, path: string): Promise<Row[]> {
+export async function wholeList<Row>(client: ApiUser, path: string): Promise<Row[]> {
   const rows: Row[] = [];
   for (let after: string | null = ''; after !== null;) {
     const query: string = after ? `&after=${encodeURIComponent(after)}` : '';

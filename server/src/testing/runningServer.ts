@@ -4,7 +4,7 @@ import { mkdtemp, rm } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import type { Readable } from 'node:stream';
-import { ApiClient } from './apiClient';
+import { ApiUser } from './apiUser';
 
 /** `butcher-shop serve` as a process, on a free port with a data folder of its own. */
 export class RunningServer {
@@ -40,8 +40,8 @@ export class RunningServer {
     return this.takeFromOutput(new RegExp(`Sign-in code for ${email}: (\\d{8})`));
   }
 
-  client(): ApiClient {
-    return new ApiClient(async (method, path, body, token) => {
+  client(): ApiUser {
+    return new ApiUser(async (method, path, body, token) => {
       const headers = {
         ...(body && { 'content-type': 'application/json' }),
         ...(token && { authorization: `Bearer ${token}` }),
@@ -51,7 +51,7 @@ export class RunningServer {
     });
   }
 
-  signIn(email: string): Promise<ApiClient> {
+  signIn(email: string): Promise<ApiUser> {
     return this.client().signIn(email, () => this.codeFor(email));
   }
 

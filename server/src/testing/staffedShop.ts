@@ -1,6 +1,6 @@
 import type { CommandType, Payload } from '@butcher/domain';
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
-import type { ApiClient } from './apiClient';
+import type { ApiUser } from './apiUser';
 import type { TestServer } from './testServer';
 
 export const CALLERS = ['owner', 'cashier', 'otherBranchCashier', 'removedMember', 'otherBusiness', 'nobody'] as const;
@@ -8,7 +8,7 @@ export type CallerKind = (typeof CALLERS)[number];
 
 /** A shop with one record of each kind, by id, and every kind of person who might ask for them. */
 export interface StaffedShop {
-  callers: Record<CallerKind, ApiClient>;
+  callers: Record<CallerKind, ApiUser>;
   businessId: string;
   branchId: string;
   otherBranchId: string;
@@ -46,7 +46,7 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
   const otherBusiness = await server.signIn(`${testId()}@example.com`);
   await otherBusiness.setUpBusiness();
 
-  async function make<Type extends CommandType>(by: ApiClient, type: Type, payload: object): Promise<string> {
+  async function make<Type extends CommandType>(by: ApiUser, type: Type, payload: object): Promise<string> {
     const id = testId();
     await by.run(type, { branchId, reason: 'As noted', ...payload, id } as unknown as Payload<Type>);
     return id;

@@ -10,7 +10,7 @@ import { Database, type DatabaseLocation } from '../db/database';
 import { FileStore } from '../files/fileStore';
 import type { Api } from '../http/api';
 import { terminalMailer } from '../mail/mailer';
-import { ApiClient } from './apiClient';
+import { ApiUser } from './apiUser';
 import { emptyDatabase } from './testDatabase';
 
 /** The real server in this process, with a clock that tests move and a mailbox that they read. */
@@ -35,8 +35,8 @@ export class TestServer {
     return server;
   }
 
-  client(): ApiClient {
-    return new ApiClient(async (method, url, payload, token) => {
+  client(): ApiUser {
+    return new ApiUser(async (method, url, payload, token) => {
       const response = await this.api.inject({
         method,
         url,
@@ -47,11 +47,11 @@ export class TestServer {
     }, this.context.now);
   }
 
-  signIn(email: string): Promise<ApiClient> {
+  signIn(email: string): Promise<ApiUser> {
     return this.client().signIn(email, () => this.codes.get(email) ?? '');
   }
 
-  async hire(owner: ApiClient, branchIds: string[]): Promise<{ cashier: ApiClient; memberId: string }> {
+  async hire(owner: ApiUser, branchIds: string[]): Promise<{ cashier: ApiUser; memberId: string }> {
     const { id, email } = await owner.run('member.invite', {
       id: randomUUID(),
       email: `${randomUUID()}@example.com`,
@@ -63,7 +63,7 @@ export class TestServer {
   /** A new business with one branch and one cashier. */
   async openShop(
     setup?: object,
-  ): Promise<{ owner: ApiClient; cashier: ApiClient; memberId: string; businessId: string; branchId: string }> {
+  ): Promise<{ owner: ApiUser; cashier: ApiUser; memberId: string; businessId: string; branchId: string }> {
     const owner = await this.signIn(`${randomUUID()}@example.com`);
     const business = await owner.setUpBusiness(setup);
     return { owner, ...business, ...(await this.hire(owner, [business.branchId])) };

@@ -14,7 +14,7 @@ export type Transport = (
 ) => Promise<Answer<unknown>>;
 
 /** One person calling the API. The transport decides whether that is in process or over HTTP. */
-export class ApiClient {
+export class ApiUser {
   session: SignedIn | undefined;
 
   constructor(
