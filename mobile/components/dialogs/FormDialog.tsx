@@ -1,12 +1,19 @@
-import type { ReactElement, ReactNode } from 'react';
+import type { ReactElement } from 'react';
 import { FormActions, type FormActionsProps } from '../form/FormActions';
-import { Popup } from './Popup';
+import { Popup, type PopupProps } from './Popup';
 
-type FormDialogProps = Omit<FormActionsProps, 'onCancel'> & { title: string; onClose(): void; children: ReactNode };
+type FormDialogProps = Omit<FormActionsProps, 'onCancel'> &
+  Pick<PopupProps, 'title' | 'onClose' | 'dismissal' | 'children'>;
 
-export function FormDialog({ title, onClose, children, ...actions }: FormDialogProps): ReactElement {
+export function FormDialog({ title, onClose, dismissal, children, ...actions }: FormDialogProps): ReactElement {
   return (
-    <Popup keepOpen title={title} onClose={onClose} footer={<FormActions {...actions} onCancel={onClose} />}>
+    <Popup
+      keepOpen
+      dismissal={dismissal}
+      title={title}
+      onClose={onClose}
+      footer={<FormActions {...actions} onCancel={onClose} />}
+    >
       {children}
     </Popup>
   );

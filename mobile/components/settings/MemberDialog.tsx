@@ -1,5 +1,6 @@
 import type { Member } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useDismissal } from '@/hooks/core/useDismissal';
 import { useMemberForm } from '@/hooks/settings/useMemberForm';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
@@ -13,6 +14,7 @@ import { AppText } from '../ui/AppText';
 export function MemberDialog({ member, onClose }: { member?: Member; onClose(): void }): ReactElement {
   const { form, branches } = useMemberForm(member, onClose);
   const [removing, setRemoving] = useState(false);
+  const { dismissal, dismiss } = useDismissal();
   const purpose = !member ? 'invite' : member.status === 'removed' ? 'bringBack' : 'change';
 
   if (member && removing)
@@ -30,6 +32,7 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
   return (
     <FormDialog
       form={form}
+      dismissal={dismissal}
       title={t(`team.${purpose}`)}
       saveLabel={purpose === 'change' ? undefined : t(`team.${purpose}`)}
       onClose={onClose}
@@ -60,7 +63,7 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
           kind="danger"
           icon="account-remove-outline"
           label={t('team.remove')}
-          onPress={() => setRemoving(true)}
+          onPress={() => dismiss().then(() => setRemoving(true))}
         />
       )}
     </FormDialog>

@@ -2,7 +2,7 @@ import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
 import type { DraftForm } from '@/hooks/slaughter/useDraftForm';
 import { t } from '@/locales';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
+import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { FormActions } from '../form/FormActions';
 import { goBack, Screen } from '../layout/Screen';
 import { Notice } from '../ui/Notice';
@@ -34,12 +34,8 @@ export function DraftScreen<Typed extends FieldValues>({
       <Notice tone="info" message={form.resumed && t('cutEditor.resumed')} />
       {children}
       {cancelling && (
-        <ConfirmDialog
-          danger
-          message={t('common.discardQuestion')}
-          confirmLabel={t('common.discard')}
-          cancelLabel={t('common.keepEditing')}
-          onConfirm={async () => {
+        <DiscardDialog
+          onDiscard={() => {
             form.discard();
             goBack();
           }}
