@@ -13,6 +13,8 @@ import { font } from '@/styles/tokens';
 // The icons too: one first drawn after the connection has gone could not be fetched.
 const FONTS = { [font.regular]: Cairo_400Regular, [font.bold]: Cairo_700Bold, ...MaterialCommunityIcons.font };
 
+export { AppCrash as ErrorBoundary } from '@/components/layout/AppCrash';
+
 export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement | null {
