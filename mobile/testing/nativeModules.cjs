@@ -8,6 +8,7 @@ jest.mock('react-native-worklets', () => require('react-native-worklets/src/mock
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 jest.mock('expo-crypto', () => require('node:crypto'));
 jest.mock('expo-localization', () => ({
+  __esModule: true,
   getLocales: () => [{ languageCode: 'en', currencyCode: 'SAR' }],
   getCalendars: () => [{ timeZone: 'Asia/Riyadh' }],
 }));

@@ -23,7 +23,19 @@ afterAll(async () => {
 const fill = async (label, text) => fireEvent.changeText(await screen.findByLabelText(label, {}, PATIENT), text);
 const tap = async (name) => fireEvent.press(await screen.findByRole('button', { name }, PATIENT));
 
-test('an owner signs in to their own server, sets up, and every route renders', async () => {
+async function sellMince(owner) {
+  const sales = async () => (await owner.pull()).changes.sales;
+  const before = (await sales()).length;
+  await act(async () => router.navigate('/sale'));
+  for (const name of [/لحم مفروم/, '1', t('till.point'), '5', t('common.methods.cash')]) await tap(name);
+  await screen.findByText(t('till.sold', { amount: '60.00' }), {}, PATIENT);
+  await syncNow();
+  const after = await sales();
+  expect(after).toHaveLength(before + 1);
+  expect(after).toContainEqual(expect.objectContaining({ totalMinor: 6000, method: 'cash' }));
+}
+
+test('an owner signs in to their own server, sets up, opens every route, and rings up a sale', async () => {
   renderRouter('./app');
   // The server answers in real time, outside React's test scheduler.
   jest.useRealTimers();
@@ -44,15 +56,17 @@ test('an owner signs in to their own server, sets up, and every route renders', 
   for (const route of appRoutes('./app')) {
     const path = withSampleId(route, ids);
     await act(async () => router.navigate(path));
-    await waitFor(() => expect(screen.queryByLabelText(t('common.loading'))).toBeNull(), PATIENT);
+    // A route that only leads to another has no heading in between.
+    await waitFor(() => {
+      expect(screen.queryByLabelText(t('common.loading')) ? route : null).toBeNull();
+      expect({ route, titled: screen.queryAllByRole('heading').length > 0 }).toEqual({ route, titled: true });
+    }, PATIENT);
     const broken = [t('common.crashed'), t('common.notFound'), t('failures.NOT_FOUND')].filter((text) =>
       screen.queryByText(text),
     );
-    expect({ route, broken, titled: screen.queryAllByRole('heading').length > 0 }).toEqual({
-      route,
-      broken: [],
-      titled: true,
-    });
+    expect({ route, broken }).toEqual({ route, broken: [] });
     await act(async () => router.canDismiss() && router.dismissAll());
   }
+
+  await sellMince(owner);
 });

@@ -1,0 +1,193 @@
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router, Stack, Tabs } from 'expo-router';
+import { renderRouter } from 'expo-router/testing-library';
+import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, Text, View } from 'react-native';
+import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
+import { z } from 'zod';
+import { FormSheet } from '@/components/dialogs/FormSheet';
+import { PickDialog } from '@/components/dialogs/PickDialog';
+import { Popup } from '@/components/dialogs/Popup';
+import { TextField } from '@/components/form/fields';
+import { FormScreen } from '@/components/form/FormScreen';
+import { TextBox } from '@/components/form/TextBox';
+import { AppCrash } from '@/components/layout/AppCrash';
+import { CrashBoundary } from '@/components/layout/CrashBoundary';
+import { Screen } from '@/components/layout/Screen';
+import { useDraft } from '@/hooks/core/useDraft';
+import { useSavingForm } from '@/hooks/core/useSavingForm';
+import { startTranslations } from '@/locales';
+
+// SheetFrame.test.tsx has the sliding frame. Here the rules around it run in the plain one.
+jest.mock('@/components/dialogs/SheetFrame', () => ({
+  __esModule: true,
+  default: require('@/components/dialogs/Popup').Popup,
+}));
+
+const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
+const QUESTION = 'Leave without saving what you typed?';
+const onIos = Platform.OS === 'ios';
+
+beforeAll(() => startTranslations('en'));
+
+async function open(Page) {
+  renderRouter({
+    _layout: () => (
+      <SafeAreaInsetsContext value={INSETS}>
+        <Stack
+          screenOptions={{ headerShown: false }}
+          screenLayout={({ children }) => <CrashBoundary>{children}</CrashBoundary>}
+        />
+      </SafeAreaInsetsContext>
+    ),
+    '(tabs)/_layout': () => <Tabs screenOptions={{ headerShown: false }} />,
+    '(tabs)/index': () => <Screen title="Home" />,
+    page: Page,
+  });
+  await act(async () => router.push('/page'));
+}
+
+const tap = (name) => act(async () => void fireEvent.press(screen.getByRole('button', { name })));
+const emit = (event, payload?) => act(async () => DeviceEventEmitter.emit(event, payload));
+const goBack = () => (onIos ? tap('Back') : emit('hardwareBackPress'));
+const topModal = () => screen.UNSAFE_getAllByType(Modal).at(-1).props;
+const finishDismissal = () => act(async () => onIos && topModal().onDismiss());
+const useNameForm = () =>
+  useSavingForm({ schema: z.object({ name: z.string() }), defaults: { name: '' }, save: async () => {} });
+
+function NameScreen() {
+  const form = useNameForm();
+  return (
+    <FormScreen title="Supplier" form={form}>
+      <TextField control={form.control} name="name" label="Name" />
+    </FormScreen>
+  );
+}
+
+test('going back leaves an untouched form at once', async () => {
+  await open(NameScreen);
+  await goBack();
+  expect(screen).toHavePathname('/');
+});
+
+test('going back from a form with typed text asks first', async () => {
+  await open(NameScreen);
+  fireEvent.changeText(screen.getByLabelText('Name'), 'Hassan');
+  await goBack();
+  await tap('Keep editing');
+  expect(screen).toHavePathname('/page');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hassan');
+
+  await goBack();
+  await tap('Discard');
+  await finishDismissal();
+  expect(screen).toHavePathname('/');
+});
+
+test('going back from a sheet with typed text asks first, and its two modals close in turn', async () => {
+  const onClose = jest.fn();
+  await open(function Sheet() {
+    const form = useNameForm();
+    return (
+      <FormSheet title="Payment" form={form} onClose={onClose}>
+        <TextField control={form.control} name="name" label="Name" />
+      </FormSheet>
+    );
+  });
+  fireEvent.changeText(await screen.findByLabelText('Name'), 'Hassan');
+  await act(async () => topModal().onRequestClose());
+  expect(screen.getByText(QUESTION)).toBeOnTheScreen();
+  await act(async () => topModal().onRequestClose());
+  expect(screen.queryByText(QUESTION)).toBeNull();
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue('Hassan');
+  expect(onClose).not.toHaveBeenCalled();
+
+  await act(async () => topModal().onRequestClose());
+  await tap('Discard');
+  expect(onClose).toHaveBeenCalledTimes(onIos ? 0 : 1);
+  await finishDismissal();
+  expect(onClose).toHaveBeenCalledTimes(1);
+});
+
+test('adding from a list waits on iOS until the list has gone', async () => {
+  const onAdd = jest.fn();
+  await open(() => <PickDialog title="Supplier" options={[]} onPick={jest.fn()} onAdd={onAdd} onClose={jest.fn()} />);
+  await tap('Add');
+  expect(onAdd).toHaveBeenCalledTimes(onIos ? 0 : 1);
+  await finishDismissal();
+  expect(onAdd).toHaveBeenCalledTimes(1);
+});
+
+test('screens and dialogs keep clear of the notch and the home bar', async () => {
+  await open(() => (
+    <Screen title="Page">
+      <Popup title="Dialog" fixed onClose={jest.fn()}>
+        <Text>Inside</Text>
+      </Popup>
+    </Screen>
+  ));
+  // In the tabs the bar takes the bottom edge. No list of edges means all four.
+  expect(screen.UNSAFE_getAllByType(SafeAreaView).map(({ props }) => props.edges)).toEqual([
+    ['top', 'left', 'right'],
+    undefined,
+  ]);
+  const card = screen.UNSAFE_getByType(Popup).findAllByType(View).at(-1);
+  expect(card.children[0]).toHaveStyle({ marginTop: 47 + 16, marginBottom: 34 + 16 });
+});
+
+test('a form makes room for the keyboard, and takes all of it back', async () => {
+  await open(NameScreen);
+  const body = screen.UNSAFE_getAllByType(KeyboardAvoidingView).at(-1).findByType('View');
+  const layout = { x: 0, y: 100, width: 390, height: 710 };
+  await act(async () => body.props.onLayout({ persist() {}, nativeEvent: { layout } }));
+  await emit(onIos ? 'keyboardWillShow' : 'keyboardDidShow', { endCoordinates: { screenY: 500, height: 310 } });
+  expect(body).toHaveStyle({ paddingBottom: 310 });
+
+  // Android reports the height between its two bars as where the closed keyboard starts.
+  await emit(onIos ? 'keyboardWillHide' : 'keyboardDidHide', { endCoordinates: { screenY: 763, height: 0 } });
+  expect(body).toHaveStyle({ paddingBottom: 0 });
+});
+
+test.each([
+  [',', '1.255'],
+  ['.', '1,255'],
+])('where the decimal mark is "%s", 1,255 is taken as %s', async (decimalSeparator, taken) => {
+  jest.spyOn(jest.requireMock('expo-localization'), 'getLocales').mockReturnValueOnce([{ decimalSeparator }]);
+  const onChangeText = jest.fn();
+  await open(() => <TextBox label="Weight" inputMode="decimal" onChangeText={onChangeText} />);
+  fireEvent.changeText(screen.getByLabelText('Weight'), '1,255');
+  expect(onChangeText).toHaveBeenCalledWith(taken);
+});
+
+test('a crashed screen offers another try and a way back, and its draft is kept', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let faulty = true;
+  await open(function Fragile() {
+    const [note, setNote] = useDraft<string>('note');
+    if (note && faulty) throw new Error('A fault in drawing');
+    return <TextBox label="Note" value={note ?? ''} onChangeText={setNote} />;
+  });
+  fireEvent.changeText(screen.getByLabelText('Note'), 'Two sheep');
+  expect(screen.getByText(/^This screen stopped working/)).toBeOnTheScreen();
+  await tap('Back');
+  expect(screen).toHavePathname('/');
+
+  await act(async () => router.push('/page'));
+  faulty = false;
+  await tap('Try again');
+  expect(screen.getByLabelText('Note')).toHaveDisplayValue('Two sheep');
+  logged.mockRestore();
+});
+
+test('a crash in the frame around the screens offers another try', async () => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  let faulty = true;
+  function Frame() {
+    if (faulty) throw new Error('A fault in the frame');
+    return <Stack />;
+  }
+  renderRouter({ _layout: { default: Frame, ErrorBoundary: AppCrash }, index: () => <Text>Home</Text> });
+  faulty = false;
+  await tap('Try again');
+  expect(screen.getByText('Home')).toBeOnTheScreen();
+  logged.mockRestore();
+});
