@@ -20,7 +20,7 @@ import { startTranslations } from '@/locales';
 // SheetFrame.test.tsx has the sliding frame. Here the rules around it run in the plain one.
 jest.mock('@/components/dialogs/SheetFrame', () => ({
   __esModule: true,
-  default: require('@/components/dialogs/Popup').Popup,
+  default: jest.requireActual('@/components/dialogs/Popup').Popup,
 }));
 
 const INSETS = { top: 47, right: 0, bottom: 34, left: 0 };
