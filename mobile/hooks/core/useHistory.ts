@@ -51,7 +51,7 @@ export function useHistory<Row extends Dated>(path: string, filters: Filters, lo
     rows,
     loading: isPending,
     error: error && failureText(failureOf(error)),
-    reload: () => void refetch(),
+    reload: useCallback(() => void refetch(), [refetch]),
     loadMore: () => void (hasNextPage && !isFetching && !error && fetchNextPage()),
   };
 }

@@ -1,5 +1,5 @@
 import type { StockMovement } from '@butcher/domain';
-import { useEffect, useEffectEvent } from 'react';
+import { useEffect } from 'react';
 import { useHistory, type PagedRows } from '../core/useHistory';
 import { useShop } from '../core/useShop';
 import type { StockedProduct } from '../products/useProducts';
@@ -7,7 +7,7 @@ import type { StockedProduct } from '../products/useProducts';
 /** Phones hold no movements, so the list is asked for again whenever the level's row is replaced. */
 export function useMovements({ product, level }: StockedProduct): PagedRows<StockMovement> {
   const movements = useHistory<StockMovement>('/movements', { branchId: useShop().branch.id, productId: product.id });
-  const reload = useEffectEvent(movements.reload);
-  useEffect(() => reload(), [level]);
+  const { reload } = movements;
+  useEffect(() => reload(), [level, reload]);
   return movements;
 }
