@@ -1,14 +1,11 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { color } from '@/styles/tokens';
-import { Touchable } from '../buttons/Touchable';
 import { Popup } from '../dialogs/Popup';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { inputBox, Labelled, type LabelledProps } from './Labelled';
+import { Labelled, type LabelledProps } from './Labelled';
+import { PickerButton } from './PickerButton';
 
 export interface DayBoxProps extends LabelledProps {
   /** `YYYY-MM-DD` */
@@ -33,14 +30,7 @@ export function DayBox({ value, onChange, ...labelled }: DayBoxProps): ReactElem
   );
   return (
     <Labelled {...labelled}>
-      <Touchable
-        aria-label={`${labelled.label}: ${shown}`}
-        onPress={() => setPicking(true)}
-        style={[inputBox.box, !!labelled.error && inputBox.faulty]}
-      >
-        <AppText style={styles.shown}>{shown}</AppText>
-        <Icon name="calendar" color={color.secondary} />
-      </Touchable>
+      <PickerButton {...labelled} chosen={shown} icon="calendar" onPress={() => setPicking(true)} />
       {/* Android's picker is a dialog of its own. */}
       {picking &&
         (onIos ? (
@@ -53,5 +43,3 @@ export function DayBox({ value, onChange, ...labelled }: DayBoxProps): ReactElem
     </Labelled>
   );
 }
-
-const styles = StyleSheet.create({ shown: { flex: 1 } });

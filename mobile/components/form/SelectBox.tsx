@@ -1,12 +1,7 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
-import { t } from '@/locales';
-import { color } from '@/styles/tokens';
-import { Touchable } from '../buttons/Touchable';
 import { PickDialog, type PickDialogProps } from '../dialogs/PickDialog';
-import { AppText } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
-import { inputBox, Labelled, type LabelledProps } from './Labelled';
+import { Labelled, type LabelledProps } from './Labelled';
+import { PickerButton } from './PickerButton';
 
 export interface SelectBoxProps extends LabelledProps, Pick<PickDialogProps, 'options' | 'onAdd' | 'emptyMessage'> {
   value: string | null;
@@ -24,19 +19,15 @@ export function SelectBox({
 }: SelectBoxProps): ReactElement {
   const [picking, setPicking] = useState(false);
   const chosen = options.find((option) => option.value === value);
-  const shown = chosen?.label ?? t('common.choose');
   return (
     <Labelled {...labelled}>
-      <Touchable
-        aria-label={`${labelled.label}: ${shown}`}
+      <PickerButton
+        {...labelled}
+        chosen={chosen?.label}
+        icon="chevron-down"
+        numberOfLines={1}
         onPress={() => setPicking(true)}
-        style={[inputBox.box, !!labelled.error && inputBox.faulty]}
-      >
-        <AppText tone={chosen ? undefined : 'neutral'} numberOfLines={1} style={styles.shown}>
-          {shown}
-        </AppText>
-        <Icon name="chevron-down" color={color.secondary} />
-      </Touchable>
+      />
       {picking && (
         <PickDialog
           title={labelled.label}
@@ -48,5 +39,3 @@ export function SelectBox({
     </Labelled>
   );
 }
-
-const styles = StyleSheet.create({ shown: { flex: 1 } });
