@@ -1,4 +1,5 @@
 import expo from 'eslint-config-expo/flat.js';
+import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
@@ -59,6 +60,14 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
+  },
+  {
+    files: ['{domain,server,mobile}/**/*.{ts,tsx}'],
+    ignores: TESTS,
+    extends: [importPlugin.flatConfigs.typescript],
+    // The app's tsconfig holds the only alias.
+    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
   },
   { files: TESTS, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
 
