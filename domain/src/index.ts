@@ -9,6 +9,7 @@ export * from './books/memoryBooks';
 export * from './books/openingBooks';
 export * from './books/refusal';
 export * from './books/rule';
+export * from './books/timeOrderedId';
 export * from './catalog/pastTerms';
 export * from './catalog/productRules';
 export * from './catalog/searchKey';
