@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { CardList } from '@/components/data/CardList';
 import { Screen } from '@/components/layout/Screen';
+import { RefusedPhotos } from '@/components/photos/RefusedPhotos';
 import { QueueCard } from '@/components/sync/QueueCard';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { announce } from '@/components/ui/Notice';
@@ -28,7 +29,12 @@ export default function QueueScreen(): ReactElement | null {
         items={queue.entries}
         keyOf={({ clientId }) => clientId}
         renderCard={(entry) => <QueueCard entry={entry} />}
-        header={<SyncStatus queue={queue} />}
+        header={
+          <>
+            <SyncStatus queue={queue} />
+            <RefusedPhotos />
+          </>
+        }
         empty={{ icon: 'cloud-check-outline', message: t('queue.empty') }}
       />
     </Screen>

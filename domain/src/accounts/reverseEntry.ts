@@ -8,8 +8,8 @@ import type { Purchase } from '../models';
 import { addToDay } from '../reports/dailyTotals';
 import { applyDrawerMove } from '../shifts/drawer';
 import type { StockEvent } from '../stock/movements';
-import { undoStockReceipt } from '../stock/receipts';
-import { mergeByProduct } from '../stock/recordPurchase';
+import { mergeByProduct, undoStockReceipt } from '../stock/receipts';
+
 import { postToCustomer, postToSupplier } from './ledgers';
 
 type Reversible = 'purchases' | 'supplierEntries' | 'customerEntries' | 'expenses' | 'drawerMoves';

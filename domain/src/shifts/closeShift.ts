@@ -4,15 +4,10 @@ import { fields } from '../books/fields';
 import { LIMITS } from '../books/limits';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import type { Denomination } from '../models';
-import { sumBy } from '../money/arithmetic';
 import { addToDay } from '../reports/dailyTotals';
+import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
 import { checkVoidCount } from './voidAlert';
-
-export function denominationsTotal(denominations: Denomination[]): number {
-  return sumBy(denominations, ({ valueMinor, count }) => valueMinor * count);
-}
 
 export const closeShift = defineRule({
   schema: z.object({

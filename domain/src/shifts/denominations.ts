@@ -1,3 +1,5 @@
+import type { Denomination } from '../models';
+import { sumBy } from '../money/arithmetic';
 import { currencyDecimals } from '../money/currency';
 
 /** Notes and coins in everyday use, in whole units, largest first. */
@@ -34,4 +36,8 @@ export function denominationValues(currency: string, addedMinor: number[] = []):
   const minorPerUnit = 10 ** currencyDecimals(currency);
   const known = (FACE_VALUES[currency] ?? []).map((face) => Math.round(face * minorPerUnit));
   return [...new Set([...known, ...addedMinor])].sort((a, b) => b - a);
+}
+
+export function denominationsTotal(denominations: Denomination[]): number {
+  return sumBy(denominations, ({ valueMinor, count }) => valueMinor * count);
 }

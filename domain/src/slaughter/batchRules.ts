@@ -9,7 +9,7 @@ import { ANIMAL_TYPES, type BatchCut, type SlaughterBatch } from '../models';
 import type { StockEvent } from '../stock/movements';
 import { receiveStock, undoStockReceipt } from '../stock/receipts';
 import { shareCostByValue } from './costShares';
-import { weightFaults } from './weights';
+import { stockedQty, weightFaults } from './weights';
 import { checkYields } from './yieldAlerts';
 
 const cutSchema = z.object({
@@ -18,10 +18,6 @@ const cutSchema = z.object({
   pieces: fields.qty.nullish(),
   byProduct: z.boolean().optional(),
 });
-
-export function stockedQty(cut: { weightG: number; pieces?: number | null }): number {
-  return cut.pieces ?? cut.weightG;
-}
 
 function costCuts(draft: Draft, cuts: z.output<typeof cutSchema>[], costMinor: number): BatchCut[] {
   const goods = cuts.map((cut, index) => {

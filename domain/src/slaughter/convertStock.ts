@@ -3,8 +3,8 @@ import { fields, linesOf } from '../books/fields';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
 import { sumBy } from '../money/arithmetic';
-import { receiveStock } from '../stock/receipts';
-import { mergeByProduct } from '../stock/recordPurchase';
+import { mergeByProduct, receiveStock } from '../stock/receipts';
+
 import { takeStockOut } from '../stock/stockFlow';
 import { shareCostByValue } from './costShares';
 

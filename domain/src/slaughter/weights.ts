@@ -39,3 +39,7 @@ export function isLowYield(
 ): boolean {
   return comparePct(batch.carcassWeightG, batch.liveWeightG, minYieldPctFor(settings, batch.animalType)) < 0;
 }
+
+export function stockedQty(cut: { weightG: number; pieces?: number | null }): number {
+  return cut.pieces ?? cut.weightG;
+}

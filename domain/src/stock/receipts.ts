@@ -1,5 +1,6 @@
 import type { Draft } from '../books/draft';
-import type { StockLevel, StockReceipt } from '../models';
+import type { CostedQty, StockLevel, StockReceipt } from '../models';
+import { addFigures } from '../money/arithmetic';
 import { gramsOf, perUnit } from '../money/quantity';
 import { addToDay } from '../reports/dailyTotals';
 import { receive, undoReceipt } from './costing';
@@ -65,4 +66,12 @@ export function undoStockReceipt(
     perUnit(costMinor, qty, product.unit),
   );
   addToDay(draft, { branchId, day: receivedDay }, { receivedG: gramsOf(qty, product.unit) }, -1);
+}
+
+export function mergeByProduct(lines: CostedQty[]): CostedQty[] {
+  const merged = new Map<string, CostedQty>();
+  for (const { productId, qty, costMinor } of lines) {
+    merged.set(productId, addFigures(merged.get(productId) ?? { productId, qty: 0, costMinor: 0 }, { qty, costMinor }));
+  }
+  return [...merged.values()];
 }

@@ -3,17 +3,8 @@ import { postToSupplier } from '../accounts/ledgers';
 import { fields, linesOf } from '../books/fields';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
-import type { CostedQty } from '../models';
-import { addFigures, sumBy } from '../money/arithmetic';
-import { receiveStock } from './receipts';
-
-export function mergeByProduct(lines: CostedQty[]): CostedQty[] {
-  const merged = new Map<string, CostedQty>();
-  for (const { productId, qty, costMinor } of lines) {
-    merged.set(productId, addFigures(merged.get(productId) ?? { productId, qty: 0, costMinor: 0 }, { qty, costMinor }));
-  }
-  return [...merged.values()];
-}
+import { sumBy } from '../money/arithmetic';
+import { mergeByProduct, receiveStock } from './receipts';
 
 export const recordPurchase = defineRule({
   schema: z.object({

@@ -2,31 +2,31 @@ import { pooledDressing } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/buttons/ActionButton';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { BatchCard } from '@/components/slaughter/BatchCard';
-import { BatchFilterBoxes } from '@/components/slaughter/BatchFilterBoxes';
+import { BatchFilterBoxes, DatesFilter } from '@/components/slaughter/BatchFilterBoxes';
 import { usePendingIds } from '@/hooks/core/useBooks';
-import { usePeriod } from '@/hooks/core/usePeriod';
 import { useShop } from '@/hooks/core/useShop';
 import { useBatches, type BatchFilters } from '@/hooks/slaughter/useBatches';
+import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { t } from '@/locales';
 
 export default function BatchList(): ReactElement {
   const { branch, formats } = useShop();
   const pendingIds = usePendingIds();
-  const period = usePeriod('thisMonth');
+  const dates = useOptionalPeriod();
   const [filtering, setFiltering] = useState(false);
-  const [dated, setDated] = useState(false);
+
   const [chosen, setChosen] = useState<BatchFilters>({});
-  const batches = useBatches({ branchId: branch.id, ...chosen, ...(dated && period.range) });
+  const batches = useBatches({ branchId: branch.id, ...chosen, ...dates.range });
   const standing = batches.rows.filter(({ status }) => status === 'completed');
   const { carcassWeightG, costMinor } = pooledDressing(standing);
-  const filtered = dated || Object.values(chosen).some(Boolean);
+  const filtered = dates.dated || Object.values(chosen).some(Boolean);
 
+  const filter = { icon: 'filter-variant', label: t('common.filter'), onPress: () => setFiltering(true) } as const;
   const header = (
     <>
       <Row>
@@ -45,8 +45,12 @@ export default function BatchList(): ReactElement {
           onPress={() => router.push('/conversions')}
         />
       </Row>
-      {(filtering || filtered) && <BatchFilterBoxes {...{ chosen, setChosen, dated, setDated }} />}
-      {dated && <PeriodPicker period={period} />}
+      {filtering && (
+        <>
+          <BatchFilterBoxes chosen={chosen} onChange={setChosen} />
+          <DatesFilter {...dates} />
+        </>
+      )}
       {standing.length > 0 && (
         <TotalsStrip
           totals={[
@@ -64,7 +68,7 @@ export default function BatchList(): ReactElement {
       fixed
       title={t('menu.batches')}
       actions={[
-        { icon: 'filter-outline', label: t('batches.filters.show'), onPress: () => setFiltering(!filtering) },
+        ...(filtering ? [] : [filter]),
         { icon: 'bell-cog-outline', label: t('yieldLimits.title'), onPress: () => router.push('/settings/yields') },
       ]}
     >

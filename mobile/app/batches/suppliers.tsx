@@ -1,19 +1,16 @@
-import { useState, type ReactElement } from 'react';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
+import type { ReactElement } from 'react';
 import { CardList } from '@/components/data/CardList';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
-import { DatesFilter } from '@/components/slaughter/FilterBox';
+import { DatesFilter } from '@/components/slaughter/BatchFilterBoxes';
 import { SupplierYieldCard } from '@/components/slaughter/SupplierYieldCard';
 import { AppText } from '@/components/ui/AppText';
-import { usePeriod } from '@/hooks/core/usePeriod';
+import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { useSupplierYields } from '@/hooks/slaughter/useSupplierYields';
 import { t } from '@/locales';
 
 export default function SupplierYields(): ReactElement {
-  const period = usePeriod('thisMonth');
-  const [dated, setDated] = useState(false);
-  const yields = useSupplierYields(dated ? period.range : {});
+  const dates = useOptionalPeriod();
+  const yields = useSupplierYields(dates.range);
   return (
     <Screen fixed title={t('supplierYields.title')}>
       <CardList
@@ -24,10 +21,7 @@ export default function SupplierYields(): ReactElement {
             <AppText size="small" tone="neutral">
               {t('supplierYields.intro')}
             </AppText>
-            <Row>
-              <DatesFilter dated={dated} onChange={setDated} />
-            </Row>
-            {dated && <PeriodPicker period={period} />}
+            <DatesFilter {...dates} />
           </>
         }
         renderCard={(row) => (

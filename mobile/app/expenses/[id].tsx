@@ -1,12 +1,12 @@
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { ActionButton } from '@/components/buttons/ActionButton';
+import type { ReactElement } from 'react';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
-import { ReverseDialog } from '@/components/dialogs/ReverseDialog';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { useRow } from '@/hooks/core/useBooks';
+import { reversedPill, ReverseButton } from '@/components/records/Reversal';
+import { pendingPill } from '@/components/ui/Pill';
+import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
@@ -17,7 +17,7 @@ export default function ExpensePage(): ReactElement {
   const personName = usePersonName();
   const found = useRecord('expenses', useLocalSearchParams<{ id: string }>().id);
   const branch = useRow('branches', found.record?.branchId);
-  const [reversing, setReversing] = useState(false);
+  const pendingIds = usePendingIds();
   if (!found.record) return <Screen title={t('shifts.moves.expense')} source={found} />;
 
   const { id, category, amountMinor, createdAt, createdBy, shiftId, note, voidReason } = found.record;
@@ -27,7 +27,7 @@ export default function ExpensePage(): ReactElement {
         label={categoryName(category)}
         value={formats.money(amountMinor)}
         tone={voidReason ? 'neutral' : 'brand'}
-        pills={[!!voidReason && { label: t('reversal.reversed'), tone: 'danger' }]}
+        pills={[pendingIds.has(id) && pendingPill(), reversedPill(voidReason)]}
       />
       <Section card>
         <Fact label={t('common.date')} value={formats.dateTime(createdAt)} />
@@ -39,12 +39,9 @@ export default function ExpensePage(): ReactElement {
           onPress={shiftId ? () => router.push(`/shifts/${shiftId}`) : undefined}
         />
         <Fact label={t('common.note')} value={note} />
-        <Fact label={t('expenses.reversedWhy')} value={voidReason} />
+        <Fact label={t('reversal.reason')} value={voidReason} />
       </Section>
-      {isOwner && !voidReason && (
-        <ActionButton kind="danger" icon="undo" label={t('reversal.reverse')} onPress={() => setReversing(true)} />
-      )}
-      {reversing && <ReverseDialog refId={id} lookedUp={found.lookedUp} onClose={() => setReversing(false)} />}
+      {isOwner && <ReverseButton record={found.record} lookedUp={found.lookedUp} />}
     </Screen>
   );
 }

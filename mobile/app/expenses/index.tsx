@@ -6,6 +6,7 @@ import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { Screen } from '@/components/layout/Screen';
+import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
@@ -42,10 +43,7 @@ export default function ExpenseList(): ReactElement {
               !!shiftId && { icon: 'cash-register', text: t('expenses.fromDrawer') },
               !!note && { icon: 'text', text: note },
             ]}
-            pills={[
-              !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
-              pendingIds.has(id) && pendingPill(),
-            ]}
+            pills={[reversedPill(voidReason), pendingIds.has(id) && pendingPill()]}
             onPress={() => router.push(`/expenses/${id}`)}
           />
         )}

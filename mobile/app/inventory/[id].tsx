@@ -12,17 +12,10 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useShop } from '@/hooks/core/useShop';
-import { useOtherBranches, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
+import { useAdjustmentKinds, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
 import { useMovements } from '@/hooks/inventory/useMovements';
-import { useStockedProducts, type StockedProduct } from '@/hooks/products/useProducts';
+import { useStockedProduct, type StockedProduct } from '@/hooks/products/useProducts';
 import { t } from '@/locales';
-
-function useAdjustmentKinds(): AdjustmentKind[] {
-  const { isOwner } = useShop();
-  const hasOtherBranch = useOtherBranches().length > 0;
-  if (!isOwner) return ['waste'];
-  return hasOtherBranch ? ['waste', 'count', 'transfer'] : ['waste', 'count'];
-}
 
 function ProductStock({ stocked }: { stocked: StockedProduct }): ReactElement {
   const { branch, formats, isOwner } = useShop();
@@ -77,7 +70,6 @@ function ProductStock({ stocked }: { stocked: StockedProduct }): ReactElement {
 }
 
 export default function StockPage(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
-  const stocked = useStockedProducts().find(({ product }) => product.id === id);
+  const stocked = useStockedProduct(useLocalSearchParams<{ id: string }>().id);
   return stocked ? <ProductStock stocked={stocked} /> : <MissingRecord />;
 }

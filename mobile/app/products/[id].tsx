@@ -10,22 +10,19 @@ import { Section } from '@/components/layout/Section';
 import { Notice } from '@/components/ui/Notice';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
-import { useStockedProducts } from '@/hooks/products/useProducts';
+import { useClashOnSale } from '@/hooks/products/useProductForm';
+import { useStockedProduct, type StockedProduct } from '@/hooks/products/useProducts';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { isolate } from '@/utils/format';
 
-export default function ProductPage(): ReactElement {
-  const { id } = useLocalSearchParams<{ id: string }>();
+function ProductDetails({ product, qty }: StockedProduct): ReactElement {
   const { formats } = useShop();
-  const stocked = useStockedProducts().find(({ product }) => product.id === id);
+  const { id, name, unit, archived } = product;
   const archiving = useSave();
+  const clash = useClashOnSale(product);
   const [deleting, setDeleting] = useState(false);
-  if (!stocked) return <MissingRecord />;
-
-  const { product, qty } = stocked;
-  const { name, unit, archived } = product;
   const remove = (): Promise<SaveResult | void> =>
     saveCommand('product.delete', { id }).then((result) => (result.ok ? goBack() : result));
   return (
@@ -44,6 +41,7 @@ export default function ProductPage(): ReactElement {
         <Fact label={t('products.plu')} value={product.plu} />
       </Section>
       <Notice message={archiving.error} />
+      <Notice tone="info" message={clash && t('products.cannotUnarchive', { reason: clash })} />
       <Section>
         <ActionButton icon="pencil" label={t('common.edit')} onPress={() => router.push(`/products/edit/${id}`)} />
         <ActionButton
@@ -51,6 +49,7 @@ export default function ProductPage(): ReactElement {
           icon="archive-outline"
           label={t(archived ? 'products.unarchive' : 'products.archive')}
           busy={archiving.busy}
+          disabled={!!clash}
           onPress={() => archiving.run(() => saveCommand('product.save', { ...product, archived: !archived }))}
         />
         {!product.used && (
@@ -74,4 +73,9 @@ export default function ProductPage(): ReactElement {
       )}
     </Screen>
   );
+}
+
+export default function ProductPage(): ReactElement {
+  const stocked = useStockedProduct(useLocalSearchParams<{ id: string }>().id);
+  return stocked ? <ProductDetails {...stocked} /> : <MissingRecord />;
 }

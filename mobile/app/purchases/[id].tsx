@@ -1,13 +1,12 @@
 import { perUnit, type CostedQty } from '@butcher/domain';
 import { router, useLocalSearchParams } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { ActionButton } from '@/components/buttons/ActionButton';
+import type { ReactElement } from 'react';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { RecordCard } from '@/components/data/RecordCard';
-import { ReverseDialog } from '@/components/dialogs/ReverseDialog';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { reversedPill, ReverseButton } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
@@ -37,7 +36,7 @@ export default function PurchasePage(): ReactElement {
   const supplier = useRow('suppliers', purchase?.supplierId);
   const branch = useRow('branches', purchase?.branchId);
   const pending = usePendingIds().has(id);
-  const [reversing, setReversing] = useState(false);
+
   if (!purchase) return <Screen title={t('purchases.one')} source={found} />;
 
   const { voidReason } = purchase;
@@ -46,7 +45,7 @@ export default function PurchasePage(): ReactElement {
       <Headline
         value={formats.money(purchase.totalMinor)}
         tone={voidReason ? 'neutral' : 'brand'}
-        pills={[pending && pendingPill(), !!voidReason && { label: t('reversal.reversed'), tone: 'danger' }]}
+        pills={[pending && pendingPill(), reversedPill(voidReason)]}
       />
       <Section card>
         <Fact
@@ -63,17 +62,7 @@ export default function PurchasePage(): ReactElement {
           <BoughtLine key={index} {...line} />
         ))}
       </Section>
-      {!voidReason && (
-        <ActionButton kind="danger" icon="undo" label={t('reversal.reverse')} onPress={() => setReversing(true)} />
-      )}
-      {reversing && (
-        <ReverseDialog
-          refId={id}
-          lookedUp={found.lookedUp}
-          subject={t('purchases.reverseHint')}
-          onClose={() => setReversing(false)}
-        />
-      )}
+      <ReverseButton record={purchase} lookedUp={found.lookedUp} subject={t('purchases.reverseHint')} />
     </Screen>
   );
 }

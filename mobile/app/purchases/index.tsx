@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
+import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
 import { useHistory } from '@/hooks/core/useHistory';
@@ -31,10 +32,7 @@ export default function PurchaseList(): ReactElement {
               { icon: 'calendar', text: formats.dateTime(createdAt) },
               { icon: 'tag-outline', text: lines.map((line) => products.rows.get(line.productId)?.name).join(' · ') },
             ]}
-            pills={[
-              pendingIds.has(id) && pendingPill(),
-              !!voidReason && { label: t('reversal.reversed'), tone: 'danger' },
-            ]}
+            pills={[pendingIds.has(id) && pendingPill(), reversedPill(voidReason)]}
             onPress={() => router.push(`/purchases/${id}`)}
           />
         )}

@@ -7,5 +7,5 @@ import { t } from '@/locales';
 /** Leads from a line of a ledger to the record behind it. */
 export default function RecordLink(): ReactElement {
   const search = useRecordPage(useLocalSearchParams<{ id: string }>().id);
-  return search.page ? <Redirect href={search.page} /> : <Screen title={t('common.appName')} source={search} />;
+  return search.answer ? <Redirect href={search.answer} /> : <Screen title={t('common.appName')} source={search} />;
 }

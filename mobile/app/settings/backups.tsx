@@ -20,6 +20,7 @@ export default function Backups(): ReactElement {
   const [restored, setRestored] = useState(false);
 
   async function backUp(): Promise<void> {
+    setRestored(false);
     if (await run(backUpNow)) announce(t('safety.backedUp'));
   }
 

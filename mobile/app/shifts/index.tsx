@@ -73,7 +73,7 @@ export default function ShiftList(): ReactElement {
       fixed
       title={t('menu.shifts')}
       actions={
-        filtering ? [] : [{ icon: 'filter-variant', label: t('shifts.filter'), onPress: () => setFiltering(true) }]
+        filtering ? [] : [{ icon: 'filter-variant', label: t('common.filter'), onPress: () => setFiltering(true) }]
       }
     >
       <CardList

@@ -7,6 +7,7 @@ import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
 import { ReverseDialog } from '../dialogs/ReverseDialog';
+import { reversedPill } from '../records/Reversal';
 import { pendingPill } from '../ui/Pill';
 
 function asWrite(row: PartyEntry): Write {
@@ -36,7 +37,7 @@ export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: bool
           method && { icon: 'wallet-outline', text: t(`common.methods.${method}`) },
           !!voidReason && { icon: 'undo', text: voidReason },
         ]}
-        pills={[pending && pendingPill(), !!voidReason && { label: t('reversal.reversed'), tone: 'danger' }]}
+        pills={[pending && pendingPill(), reversedPill(voidReason)]}
         onPress={reversible ? () => setReversing(true) : open}
       />
       {reversing && (

@@ -7,8 +7,8 @@ import { ActionButton } from '../buttons/ActionButton';
 import type { Bound } from '../form/fields';
 import { Labelled } from '../form/Labelled';
 import { Row } from '../layout/Row';
-import { CameraButton } from './CameraButton';
 import { StoredPhoto } from './StoredPhoto';
+import { useCamera } from './useCamera';
 
 /** An optional photo. The field holds its file id or null, and it is uploaded once a saved command names it. */
 export function PhotoField<Typed extends FieldValues>({
@@ -18,6 +18,8 @@ export function PhotoField<Typed extends FieldValues>({
 }: Bound<Typed> & { label: string }): ReactElement {
   const { field } = useController({ control, name });
   const photo = usePhotoCapture(field.onChange);
+  const camera = useCamera(photo);
+  const source = { kind: 'secondary', grow: 1, disabled: photo.busy } as const;
   return (
     <Labelled label={label} error={photo.fault} hint={photo.busy ? t('photos.preparing') : undefined}>
       {field.value ? (
@@ -27,17 +29,16 @@ export function PhotoField<Typed extends FieldValues>({
         </>
       ) : (
         <Row>
-          <CameraButton photo={photo} />
+          <ActionButton {...source} icon="camera-outline" label={t('photos.take')} onPress={camera.open} />
           <ActionButton
-            kind="secondary"
-            grow={1}
+            {...source}
             icon="image-outline"
             label={t('photos.choose')}
-            disabled={photo.busy}
             onPress={() => photo.capture(chooseFromLibrary)}
           />
         </Row>
       )}
+      {camera.viewfinder}
     </Labelled>
   );
 }

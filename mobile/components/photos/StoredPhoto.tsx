@@ -4,8 +4,10 @@ import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { t } from '@/locales';
 import { photoSource } from '@/services/photos/userPhotos';
+import { usePhotoStore } from '@/stores/photoStore';
 import { radius, tones } from '@/styles/tokens';
 import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
 
 /** A record's photo: from this phone while it waits to be sent, and from the server after that. */
 export function StoredPhoto({ fileId }: { fileId: string }): ReactElement {
@@ -15,26 +17,30 @@ export function StoredPhoto({ fileId }: { fileId: string }): ReactElement {
     queryFn: () => photoSource(fileId),
     gcTime: 0,
   });
+  const refusal = usePhotoStore(({ refused }) => refused.get(fileId));
   const retry = { label: t('common.retry'), onPress: () => void refetch().then(() => setFailed(false)) };
   return (
-    <View style={styles.frame}>
-      {failed ? (
-        <EmptyState icon="image-off-outline" message={t('photos.unavailable')} action={retry} />
-      ) : (
-        source && (
-          <Image
-            accessible
-            accessibilityLabel={t('photos.photo')}
-            source={source}
-            contentFit="contain"
-            // A copy in the disk cache would outlive the wipe of this user's data.
-            cachePolicy="memory"
-            onError={() => setFailed(true)}
-            style={StyleSheet.absoluteFill}
-          />
-        )
-      )}
-    </View>
+    <>
+      <Notice message={refusal && t(refusal === 'TOO_LARGE' ? 'photos.noRoom' : 'photos.refused')} />
+      <View style={styles.frame}>
+        {failed ? (
+          <EmptyState icon="image-off-outline" message={t('photos.unavailable')} action={retry} />
+        ) : (
+          source && (
+            <Image
+              accessible
+              accessibilityLabel={t('photos.photo')}
+              source={source}
+              contentFit="contain"
+              // A copy in the disk cache would outlive the wipe of this user's data.
+              cachePolicy="memory"
+              onError={() => setFailed(true)}
+              style={StyleSheet.absoluteFill}
+            />
+          )
+        )}
+      </View>
+    </>
   );
 }
 

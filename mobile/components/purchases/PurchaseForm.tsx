@@ -1,13 +1,11 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useShop } from '@/hooks/core/useShop';
-import { useParties } from '@/hooks/parties/useParties';
 import { usePurchaseForm } from '@/hooks/purchases/usePurchaseForm';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { Fact } from '../data/Fact';
-import { SelectField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
-import { NewPartyDialog } from '../parties/NewPartyDialog';
+import { SupplierField } from '../parties/SupplierField';
 import { AppText } from '../ui/AppText';
 import { PurchaseLines } from './PurchaseLines';
 
@@ -19,8 +17,7 @@ export function PurchaseForm({
   supplierId?: string;
 }): ReactElement {
   const { branch, formats } = useShop();
-  const suppliers = useParties('supplier');
-  const [newName, setNewName] = useState<string | null>(null);
+
   const { form, unitCostsMinor, totalMinor } = usePurchaseForm(opening, supplierId ?? null, leaveSaved);
 
   return (
@@ -28,27 +25,9 @@ export function PurchaseForm({
       <AppText tone="neutral">
         {t(opening ? 'purchases.openingHint' : 'purchases.purchaseHint', { branch: isolate(branch.name) })}
       </AppText>
-      {!opening && (
-        <SelectField
-          required
-          control={form.control}
-          name="supplierId"
-          label={t('purchases.supplier')}
-          options={suppliers.map(({ id, name }) => ({ value: id, label: name }))}
-          emptyMessage={t('purchases.noSuppliers')}
-          onAdd={setNewName}
-        />
-      )}
+      {!opening && <SupplierField control={form.control} name="supplierId" />}
       <PurchaseLines control={form.control} unitCostsMinor={unitCostsMinor} />
       <Fact bold label={t('common.total')} value={formats.money(totalMinor)} />
-      {newName !== null && (
-        <NewPartyDialog
-          kind="supplier"
-          name={newName}
-          onAdded={(id) => form.setValue('supplierId', id, { shouldDirty: true, shouldValidate: true })}
-          onClose={() => setNewName(null)}
-        />
-      )}
     </FormScreen>
   );
 }

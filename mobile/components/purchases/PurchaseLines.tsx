@@ -1,19 +1,18 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, type Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
+import { useTable } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { useProducts } from '@/hooks/products/useProducts';
 import type { TypedPurchase } from '@/hooks/purchases/usePurchaseForm';
 import { t } from '@/locales';
 import { useBooksStore } from '@/stores/booksStore';
 import { color } from '@/styles/tokens';
-import { ActionButton, IconAction } from '../buttons/ActionButton';
-import { PickDialog } from '../dialogs/PickDialog';
+import { IconAction } from '../buttons/ActionButton';
 import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
-import { NewProductDialog } from '../products/ProductForm';
+import { ProductChooser } from '../products/ProductChooser';
 import { AppText } from '../ui/AppText';
 
 interface PurchaseLinesProps {
@@ -23,12 +22,9 @@ interface PurchaseLinesProps {
 
 export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): ReactElement {
   const { formats } = useShop();
-  const products = useProducts();
+  const products = useTable('products');
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });
   const fault = useFormState({ control, name: 'lines' }).errors.lines;
-  const [picking, setPicking] = useState(false);
-  const [newName, setNewName] = useState<string | null>(null);
-  const unlisted = products.filter(({ id, archived }) => !archived && !lines.some((line) => line.productId === id));
 
   function addLine(productId: string): void {
     // From the store, since a product added in place is newer than this render.
@@ -40,7 +36,7 @@ export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): 
     <Labelled required label={t('purchases.goods')} error={fault?.message ?? fault?.root?.message}>
       <Section>
         {lines.map(({ id, productId, unit }, index) => {
-          const name = products.find((product) => product.id === productId)?.name;
+          const name = products.rows.get(productId)?.name;
           const unitCostMinor = unitCostsMinor[index];
           return (
             <Section card key={id}>
@@ -75,19 +71,12 @@ export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): 
             </Section>
           );
         })}
-        <ActionButton kind="secondary" icon="plus" label={t('purchases.addLine')} onPress={() => setPicking(true)} />
-      </Section>
-      {picking && (
-        <PickDialog
-          title={t('purchases.addLine')}
-          options={unlisted.map(({ id, name }) => ({ value: id, label: name }))}
-          emptyMessage={t('purchases.noProducts')}
-          onPick={addLine}
-          onAdd={setNewName}
-          onClose={() => setPicking(false)}
+        <ProductChooser
+          label={t('purchases.addLine')}
+          listedIds={() => lines.map((line) => line.productId)}
+          onChoose={addLine}
         />
-      )}
-      {newName !== null && <NewProductDialog name={newName} onAdded={addLine} onClose={() => setNewName(null)} />}
+      </Section>
     </Labelled>
   );
 }

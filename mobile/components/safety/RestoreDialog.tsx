@@ -11,7 +11,6 @@ import { FormActions } from '../form/FormActions';
 import { Spinner } from '../layout/Screen';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
-import { Notice } from '../ui/Notice';
 import { BackupProgress } from './BackupProgress';
 
 interface RestoreDialogProps {
@@ -24,7 +23,8 @@ interface RestoreDialogProps {
 export function RestoreDialog({ backup, onRestored, onClose }: RestoreDialogProps): ReactElement {
   const { formats } = useShop();
   const clientId = useNewId();
-  const { changedSince, error: notCounted } = useRollback(backup.id);
+  const rollback = useRollback(backup.id);
+  const changedSince = rollback.answer?.changedSince;
   const { run, busy, error } = useSave();
   const changed = ROLLBACK_COUNTS.filter((kind) => changedSince?.[kind]);
 
@@ -32,19 +32,24 @@ export function RestoreDialog({ backup, onRestored, onClose }: RestoreDialogProp
     if (await run(() => restoreBackup(backup.id, clientId))) onRestored();
   }
 
-  // No Cancel while it runs: the server would go on regardless.
-  const footer = busy ? (
-    <BackupProgress />
+  const actions = changedSince ? (
+    <FormActions kind="danger" form={{ submit, busy, error }} saveLabel={t('safety.restore')} onCancel={onClose} />
   ) : (
-    changedSince && (
-      <FormActions kind="danger" form={{ submit, busy, error }} saveLabel={t('safety.restore')} onCancel={onClose} />
-    )
+    <FormActions
+      form={{ submit: async () => rollback.reload(), busy: false, error: rollback.error }}
+      saveLabel={t('common.retry')}
+      onCancel={onClose}
+    />
   );
   return (
-    <Popup keepOpen={busy} title={t('safety.restoreTitle')} onClose={onClose} footer={footer}>
+    // No way out while it runs: the server would go on regardless.
+    <Popup
+      title={t('safety.restoreTitle')}
+      onClose={() => busy || onClose()}
+      footer={busy ? <BackupProgress /> : !rollback.loading && actions}
+    >
       <AppText>{t('safety.restoreTo', { time: formats.dateTime(backup.createdAt) })}</AppText>
-      <Notice message={notCounted} />
-      {!changedSince && !notCounted && <Spinner />}
+      {rollback.loading && <Spinner />}
       {changedSince && (
         <Section card>
           <AppText size="small" bold>

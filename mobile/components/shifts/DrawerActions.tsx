@@ -2,8 +2,8 @@ import type { Party, Shift, Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { useRows } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
+import { useParties } from '@/hooks/parties/useParties';
 import { t } from '@/locales';
 import { color, radius, space } from '@/styles/tokens';
 import type { Action } from '../buttons/ActionButton';
@@ -29,7 +29,7 @@ function DrawerButton({ icon, label, onPress }: Required<Action>): ReactElement 
 /** The ways in which cash enters or leaves a drawer, other than at the till. */
 export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
   const { isOwner, formats } = useShop();
-  const suppliers = useRows('suppliers');
+  const suppliers = useParties('supplier');
   const [dialog, setDialog] = useState<'in' | 'out' | 'suppliers' | null>(null);
   const [payee, setPayee] = useState<Party>();
   const close = (): void => setDialog(null);

@@ -1,31 +1,13 @@
-import type { DrawerMove, ShiftEntry } from '@butcher/domain';
+import type { ShiftEntry } from '@butcher/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
-import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
-import { ReverseDialog } from '../dialogs/ReverseDialog';
+import { ReverseButton } from '../records/Reversal';
 import { pendingPill } from '../ui/Pill';
-
-function ReverseMoveButton({ move, onReversed }: { move: DrawerMove; onReversed(): void }): ReactElement {
-  const [asking, setAsking] = useState(false);
-  return (
-    <>
-      <ActionButton kind="quiet" icon="undo" label={t('reversal.reverse')} onPress={() => setAsking(true)} />
-      {asking && (
-        <ReverseDialog
-          refId={move.id}
-          lookedUp={[{ collection: 'drawerMoves', row: move }]}
-          onSaved={onReversed}
-          onClose={() => setAsking(false)}
-        />
-      )}
-    </>
-  );
-}
 
 function describe(entry: ShiftEntry): { title: string; detail?: string; saleId?: string } {
   if (entry.type === 'sale')
@@ -61,8 +43,13 @@ export function ShiftEntryCard({ entry, onReversed }: { entry: ShiftEntry; onRev
       ]}
       onPress={saleId ? () => router.push(`/sales/${saleId}`) : undefined}
     >
-      {isOwner && entry.type === 'move' && !voidReason && (
-        <ReverseMoveButton move={entry.record} onReversed={onReversed} />
+      {isOwner && entry.type === 'move' && (
+        <ReverseButton
+          kind="quiet"
+          record={entry.record}
+          lookedUp={[{ collection: 'drawerMoves', row: entry.record }]}
+          onSaved={onReversed}
+        />
       )}
     </RecordCard>
   );

@@ -1,14 +1,13 @@
 import { ANIMAL_TYPES } from '@butcher/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useShop } from '@/hooks/core/useShop';
-import { useSupplierChoices } from '@/hooks/slaughter/useSupplierChoices';
 import type { BatchForm } from '@/hooks/slaughter/useBatchForm';
 import { t } from '@/locales';
-import { NumberField, SelectField } from '../form/fields';
+import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
 import { Row } from '../layout/Row';
-import { NewPartyDialog } from '../parties/NewPartyDialog';
+import { SupplierField } from '../parties/SupplierField';
 import { Chips } from '../ui/Chips';
 import { LiveDressing, WeightFault } from './LiveBatch';
 
@@ -16,21 +15,13 @@ import { LiveDressing, WeightFault } from './LiveBatch';
 export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
   const { control } = form;
   const { currency } = useShop().formats;
-  const suppliers = useSupplierChoices();
+
   const animalType = useWatch({ control, name: 'animalType' });
-  const [newSupplier, setNewSupplier] = useState<string | null>(null);
+
   const number = { control, grow: true, required: true };
   return (
     <>
-      <SelectField
-        control={control}
-        name="supplierId"
-        label={t('batches.supplier')}
-        options={suppliers}
-        emptyMessage={t('batches.noSuppliers')}
-        onAdd={setNewSupplier}
-        required
-      />
+      <SupplierField control={control} name="supplierId" />
       <Labelled label={t('batches.animal')} required>
         <Chips
           choices={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
@@ -53,14 +44,6 @@ export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
       </Row>
       <WeightFault code="CARCASS_EXCEEDS_LIVE" />
       <LiveDressing />
-      {newSupplier !== null && (
-        <NewPartyDialog
-          kind="supplier"
-          name={newSupplier}
-          onAdded={(id) => form.setValue('supplierId', id, { shouldDirty: true, shouldValidate: true })}
-          onClose={() => setNewSupplier(null)}
-        />
-      )}
     </>
   );
 }

@@ -1,45 +1,61 @@
 import { ANIMAL_TYPES } from '@butcher/domain';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement } from 'react';
+import { useSupplierChoices } from '@/hooks/parties/useSupplierChoices';
 import type { BatchFilters } from '@/hooks/slaughter/useBatches';
-import { useSupplierChoices } from '@/hooks/slaughter/useSupplierChoices';
+import type { OptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { t } from '@/locales';
+import { PeriodPicker } from '../dashboard/PeriodPicker';
+import { FilterBox } from '../form/FilterBox';
 import { Row } from '../layout/Row';
-import { DatesFilter, FilterBox, type FilterBoxProps } from './FilterBox';
+import { Chips } from '../ui/Chips';
+
+export function DatesFilter({ dated, setDated, period }: OptionalPeriod): ReactElement {
+  return (
+    <>
+      <Chips
+        choices={(['anyDate', 'chosenDates'] as const).map((value) => ({
+          value,
+          label: t(`batches.filters.${value}`),
+        }))}
+        selected={dated ? 'chosenDates' : 'anyDate'}
+        onPress={(choice) => setDated(choice === 'chosenDates')}
+      />
+      {dated && <PeriodPicker period={period} />}
+    </>
+  );
+}
 
 interface BatchFilterBoxesProps {
   chosen: BatchFilters;
-  setChosen(chosen: BatchFilters): void;
-  dated: boolean;
-  setDated(dated: boolean): void;
+  onChange(chosen: BatchFilters): void;
 }
 
-export function BatchFilterBoxes({ chosen, setChosen, dated, setDated }: BatchFilterBoxesProps): ReactElement {
+export function BatchFilterBoxes({ chosen, onChange }: BatchFilterBoxesProps): ReactElement {
   const suppliers = useSupplierChoices();
-  const filterBy = (name: 'animalType' | 'supplierId' | 'status'): Omit<FilterBoxProps, 'options'> => ({
-    label: t(`batches.filters.${name}`),
-    allLabel: t(`batches.filters.${name}All`),
+  const bound = (name: keyof BatchFilters): Pick<ComponentProps<typeof FilterBox>, 'value' | 'onChange'> => ({
     value: chosen[name],
-    onChange: (value) => setChosen({ ...chosen, [name]: value }),
+    onChange: (value) => onChange({ ...chosen, [name]: value }),
   });
   return (
     <>
       <Row>
         <FilterBox
-          {...filterBy('animalType')}
+          grow
+          label={t('batches.animal')}
+          {...bound('animalType')}
           options={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
         />
-        <FilterBox {...filterBy('supplierId')} options={suppliers} />
-      </Row>
-      <Row>
-        <DatesFilter dated={dated} onChange={setDated} />
         <FilterBox
-          {...filterBy('status')}
+          grow
+          label={t('batches.filters.status')}
+          {...bound('status')}
           options={[
             { value: 'completed', label: t('batches.filters.standing') },
             { value: 'voided', label: t('common.voided') },
           ]}
         />
       </Row>
+      <FilterBox label={t('batches.supplier')} {...bound('supplierId')} options={suppliers} />
     </>
   );
 }

@@ -1,17 +1,11 @@
-import { LIMITS } from '@butcher/domain';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useFieldArray, type FieldValues } from 'react-hook-form';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
-import { useShop } from '@/hooks/core/useShop';
-import { useProducts } from '@/hooks/products/useProducts';
 import { typedLine } from '@/hooks/slaughter/cutLines';
 import { t } from '@/locales';
-import { ActionButton } from '../buttons/ActionButton';
-import { PickDialog } from '../dialogs/PickDialog';
 import { Section } from '../layout/Section';
-import { NewProductDialog } from '../products/ProductForm';
+import { ProductChooser } from '../products/ProductChooser';
 import { AppText } from '../ui/AppText';
-import { Notice } from '../ui/Notice';
 import { CutRow, type CutRowProps, type LineLists, type ListName } from './CutRow';
 
 interface CutEditorProps<Typed extends FieldValues> extends Pick<CutRowProps, 'weighPieces' | 'Note'> {
@@ -32,16 +26,13 @@ export function CutEditor<Typed extends FieldValues>({
 }: CutEditorProps<Typed>): ReactElement {
   const { control, getValues, setFocus } = form as unknown as SavingForm<LineLists>;
   const name: ListName = list;
-  const { formats } = useShop();
-  const products = useProducts();
-  const { fields: lines, append, remove } = useFieldArray({ control, name });
-  const [step, setStep] = useState<'picking' | 'full' | { newName: string } | null>(null);
 
-  const listed = (): Set<string> =>
-    new Set([...getValues(name), ...(sibling ? getValues(sibling as ListName) : [])].map((line) => line.productId));
+  const { fields: lines, append, remove } = useFieldArray({ control, name });
+
+  const listedIds = (): string[] =>
+    [...getValues(name), ...(sibling ? getValues(sibling as ListName) : [])].map((line) => line.productId);
   const add = (productId: string): void =>
     append(typedLine(productId), { focusName: `${name}.${lines.length}.weightG` });
-  const taken = step === 'picking' ? listed() : null;
 
   return (
     <Section title={t(`cutEditor.${name}.title`)}>
@@ -52,32 +43,7 @@ export function CutEditor<Typed extends FieldValues>({
         <CutRow key={id} {...row} {...{ control, setFocus, productId, index, remove }} list={name} />
       ))}
       {children}
-      <Notice message={step === 'full' && t('fieldErrors.tooMany', { limit: LIMITS.lines })} />
-      <ActionButton
-        kind="secondary"
-        icon="plus"
-        label={t(`cutEditor.${name}.add`)}
-        onPress={() => setStep(listed().size < LIMITS.lines ? 'picking' : 'full')}
-      />
-      {taken && (
-        <PickDialog
-          title={t(`cutEditor.${name}.add`)}
-          options={products
-            .filter(({ id, archived }) => !archived && !taken.has(id))
-            .map(({ id, name, priceMinor, unit }) => ({
-              value: id,
-              label: name,
-              detail: formats.price(priceMinor, unit),
-            }))}
-          emptyMessage={t('cutEditor.noProducts')}
-          onPick={add}
-          onAdd={(newName) => setStep({ newName })}
-          onClose={() => setStep(null)}
-        />
-      )}
-      {step && typeof step === 'object' && (
-        <NewProductDialog name={step.newName} onAdded={add} onClose={() => setStep(null)} />
-      )}
+      <ProductChooser label={t(`cutEditor.${name}.add`)} listedIds={listedIds} onChoose={add} />
     </Section>
   );
 }

@@ -39,7 +39,7 @@ export function useEmailStep(
 export function useCodeStep(email: string): SavingForm<{ code: string }> & { sendAgain: () => Promise<void> } {
   const serverUrl = useSessionStore((state) => state.serverUrl);
   const form: SavingForm<{ code: string }> = useSavingForm({
-    schema: z.object({ code: fields.phone.min(1) }),
+    schema: z.object({ code: z.string().trim().min(1).max(64) }),
     defaults: { code: '' },
     save: ({ code }) =>
       signIn(email, code).catch((error: unknown) => {

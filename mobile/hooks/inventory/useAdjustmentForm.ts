@@ -17,6 +17,13 @@ export function useOtherBranches(): Branch[] {
   return useBranchChoice().branches.filter(({ id }) => id !== branch.id);
 }
 
+export function useAdjustmentKinds(): AdjustmentKind[] {
+  const { isOwner } = useShop();
+  const hasOtherBranch = useOtherBranches().length > 0;
+  if (!isOwner) return ['waste'];
+  return hasOtherBranch ? ['waste', 'count', 'transfer'] : ['waste', 'count'];
+}
+
 /** `qty` is what is on the shelf. The books take the difference, which is only right against a fresh pull. */
 async function saveCount(counted: Payload<'stock.count'>): Promise<SaveResult> {
   if (!(await syncNow())) return { ok: false, failure: { code: 'NO_CONNECTION' } };

@@ -11,6 +11,7 @@ import {
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
+import type { Formats } from '@/utils/format';
 import { blankOr, qtyOrBlank, typedNumber, typedQty } from '@/utils/formFields';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
@@ -44,21 +45,41 @@ function productSchema(decimals: number, others: Product[]): z.ZodType<ProductVa
   return z.discriminatedUnion('unit', [byWeight!, byPiece!]);
 }
 
+/** A name and an item number are each held by one product on sale. */
+function useProductSchema(id: string): z.ZodType<ProductValues, TypedProduct> {
+  const others = useRows('products').filter((other) => other.id !== id && !other.deleted && !other.archived);
+  return productSchema(useShop().formats.decimals, others);
+}
+
+function asTyped(
+  { name = '', unit = 'kg', priceMinor, lowStockQty, plu }: Partial<Product>,
+  formats: Formats,
+): TypedProduct {
+  return {
+    name,
+    unit,
+    priceMinor: priceMinor === undefined ? '' : formats.amountText(priceMinor),
+    lowStockQty: qtyOrBlank(lowStockQty, unit),
+    plu: plu ?? '',
+  };
+}
+
+/** Why an archived product cannot go back on sale as it is, such as another having taken its item number. */
+export function useClashOnSale(product: Product): string | undefined {
+  const { formats } = useShop();
+  const schema = useProductSchema(product.id);
+  return product.archived ? schema.safeParse(asTyped(product, formats)).error?.issues[0]?.message : undefined;
+}
+
 /** Edits `start` if it has an id, and otherwise adds a product that begins with its name. */
 export function useProductForm(start: Partial<Product>, onSaved: (id: string) => void): SavingForm<TypedProduct> {
   const { formats } = useShop();
   const newId = useNewId();
-  const { id = newId, name = '', unit = 'kg', priceMinor, lowStockQty, plu } = start;
-  const others = useRows('products').filter((other) => other.id !== id && !other.deleted && !other.archived);
+  const { id = newId } = start;
+
   return useSavingForm({
-    schema: productSchema(formats.decimals, others),
-    defaults: {
-      name,
-      unit,
-      priceMinor: priceMinor === undefined ? '' : formats.amountText(priceMinor),
-      lowStockQty: qtyOrBlank(lowStockQty, unit),
-      plu: plu ?? '',
-    },
+    schema: useProductSchema(id),
+    defaults: asTyped(start, formats),
     save: (values) => saveCommand('product.save', { id, ...values }),
     onSaved: () => onSaved(id),
   });

@@ -35,3 +35,7 @@ export function useStockedProducts(): StockedProduct[] {
     [products, levels, branchId],
   );
 }
+
+export function useStockedProduct(id: string): StockedProduct | undefined {
+  return useStockedProducts().find(({ product }) => product.id === id);
+}

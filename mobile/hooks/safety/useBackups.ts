@@ -1,8 +1,8 @@
 import type { BackupDetail } from '@butcher/domain';
 import { useQuery } from '@tanstack/react-query';
-import { failureOf } from '@/services/core/http';
 import { fetchBackupDetail, fetchBackupProgress } from '@/services/entities/safety';
-import { useFailureText } from '../core/useFailureText';
+import type { Loadable } from '../core/useHistory';
+import { useServerAnswer } from '../core/useServerAnswer';
 
 /** How far the running backup or restore has come, or null while that is not known. */
 export function useBackupProgress(): number | null {
@@ -16,12 +16,6 @@ export function useBackupProgress(): number | null {
 }
 
 /** Counted afresh each time, since the owner decides on these figures. */
-export function useRollback(backupId: string): { changedSince?: BackupDetail['changedSince']; error: string | null } {
-  const failureText = useFailureText();
-  const { data, error } = useQuery({
-    queryKey: ['rollback', backupId],
-    queryFn: () => fetchBackupDetail(backupId),
-    gcTime: 0,
-  });
-  return { changedSince: data?.changedSince, error: error && failureText(failureOf(error)) };
+export function useRollback(backupId: string): Loadable & { answer: BackupDetail | undefined } {
+  return useServerAnswer({ queryKey: ['rollback', backupId], queryFn: () => fetchBackupDetail(backupId), gcTime: 0 });
 }

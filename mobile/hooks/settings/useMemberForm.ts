@@ -1,4 +1,5 @@
 import { fields, linesOf, type Branch, type Member } from '@butcher/domain';
+import { useState } from 'react';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
@@ -19,7 +20,9 @@ export function useMemberForm(member: Member | undefined, onSaved: () => void): 
   const newId = useNewId();
   const members = useRows('members');
   const branches = useRows('branches').filter(({ id, archived }) => !archived || member?.branchIds.includes(id));
-  const others = members.filter(({ id }) => id !== (member?.id ?? newId));
+  // An invitation whose e-mail failed is already in the team, and must not stop the form from sending it again.
+  const [savedId, setSavedId] = useState(member?.id);
+  const others = members.filter(({ id }) => id !== savedId);
 
   const form = useSavingForm({
     schema: z.object({
@@ -33,7 +36,9 @@ export function useMemberForm(member: Member | undefined, onSaved: () => void): 
     save(invitation) {
       // Inviting someone who was removed brings them back, rather than listing them twice.
       const known = member ?? members.find(({ email }) => email === invitation.email);
-      return saveCommand('member.invite', { id: known?.id ?? newId, ...invitation });
+      const id = known?.id ?? newId;
+      setSavedId(id);
+      return saveCommand('member.invite', { id, ...invitation });
     },
     onSaved,
   });

@@ -1,22 +1,12 @@
 import type { CashierFigures } from '@butcher/domain';
-import { useQuery } from '@tanstack/react-query';
-import { failureOf } from '@/services/core/http';
-import { fetchCashierFigures } from '@/services/entities/cashiers';
-import { useFailureText } from '../core/useFailureText';
+import { fetchCashierFigures } from '@/services/entities/reports';
 import type { PagedRows } from '../core/useHistory';
 import type { DayRange } from '../core/usePeriod';
+import { useServerList } from '../core/useServerAnswer';
 
 export function useCashierFigures(range: DayRange, branchId: string | undefined): PagedRows<CashierFigures> {
-  const failureText = useFailureText();
-  const { data, error, isPending, refetch } = useQuery({
+  return useServerList({
     queryKey: ['cashiers', range, branchId],
     queryFn: () => fetchCashierFigures({ ...range, branchId }),
   });
-  return {
-    rows: data ?? [],
-    loading: isPending,
-    error: error && failureText(failureOf(error)),
-    reload: () => void refetch(),
-    loadMore: () => undefined,
-  };
 }

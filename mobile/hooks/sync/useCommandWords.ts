@@ -2,6 +2,7 @@ import { parseCommand, saleCode, sumBy, type Command } from '@butcher/domain';
 import { t } from '@/locales';
 import type { Tables } from '@/services/sync/liveView';
 import { useBooksStore } from '@/stores/booksStore';
+import { categoryName } from '@/utils/expenseCategories';
 import { isolate, type Formats } from '@/utils/format';
 import { useShop } from '../core/useShop';
 
@@ -28,7 +29,7 @@ function subjectOf({ type, payload }: Command, tables: Tables, formats: Formats)
   const parts = [
     saleId && t('queue.receipt', { code: isolate(saleCode(saleId)) }),
     'name' in payload && payload.name,
-    'category' in payload && payload.category,
+    'category' in payload && categoryName(payload.category),
     'animalType' in payload && t(`common.animals.${payload.animalType}`),
     'direction' in payload && t(`queue.directions.${payload.direction}`),
     ...goodsOf(payload).map(({ productId, qty }) => {

@@ -2,6 +2,7 @@ import type { Problem } from '@butcher/domain';
 import { useMemo } from 'react';
 import type { SyncState } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
+import { usePhotoStore } from '@/stores/photoStore';
 
 /** A shorter backlog is gone before a progress bar could be read. */
 const LONG_BACKLOG = 20;
@@ -52,10 +53,16 @@ function entriesOf({ actor, queue, acknowledged, tables }: SyncState): QueueEntr
 /** This phone's queue, with the rejected items of everyone whose items this user may see. */
 export function useQueue(): QueueOverview | null {
   const books = useBooksStore((state) => state.books);
+  const refusedPhotos = usePhotoStore(({ refused }) => refused.size);
   return useMemo(() => {
     if (!books) return null;
     const sent = books.acknowledged.size;
     const total = sent + books.pendingCount;
-    return { ...books, entries: entriesOf(books), backlog: total >= LONG_BACKLOG ? { sent, total } : null };
-  }, [books]);
+    return {
+      ...books,
+      rejectedCount: books.rejectedCount + refusedPhotos,
+      entries: entriesOf(books),
+      backlog: total >= LONG_BACKLOG ? { sent, total } : null,
+    };
+  }, [books, refusedPhotos]);
 }

@@ -1,6 +1,7 @@
 import { useShallow } from 'zustand/react/shallow';
 import { t } from '@/locales';
 import { useBooksStore } from '@/stores/booksStore';
+import { usePhotoStore } from '@/stores/photoStore';
 import type { Tone } from '@/styles/tokens';
 
 interface SyncSummary {
@@ -11,10 +12,12 @@ interface SyncSummary {
 
 /** What the banner says, or null when all is well. */
 export function useSyncSummary(): SyncSummary | null {
+  const refusedPhotos = usePhotoStore(({ refused }) => refused.size);
   return useBooksStore(
     useShallow(({ books }): SyncSummary | null => {
       if (!books) return null;
-      const { pendingCount: pending, rejectedCount: rejected } = books;
+      const pending = books.pendingCount;
+      const rejected = books.rejectedCount + refusedPhotos;
       if (!books.reachable)
         return { text: t('banner.offline', { pending }), tone: 'warning', icon: 'cloud-off-outline' };
       if (books.storageFailing) return { text: t('queue.storageBanner'), tone: 'danger', icon: 'cloud-alert' };

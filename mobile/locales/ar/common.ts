@@ -11,6 +11,7 @@ export const common = {
   remove: 'إزالة',
   done: 'تم',
   retry: 'إعادة المحاولة',
+  filter: 'تصفية',
   search: 'بحث',
   loading: 'جارٍ التحميل',
   all: 'الكل',

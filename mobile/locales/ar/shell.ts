@@ -103,6 +103,8 @@ export const products = {
   archive: 'أرشفة',
   unarchive: 'إعادة للبيع',
   deleteQuestion: 'حذف {{name}}؟',
+  noneToChoose: 'لا توجد أصناف أخرى. أضف صنفًا جديدًا.',
+  cannotUnarchive: '{{reason}} عدّل هذا الصنف قبل إعادته للبيع.',
   noneArchived: 'لا توجد أصناف مؤرشفة.',
   onHand: 'في المخزون',
 };

@@ -5,7 +5,7 @@ export const shifts = {
   useLastCount: 'استخدام آخر عدّ: {{amount}}',
   open: 'فتح وردية',
   allShifts: 'كل الورديات',
-  filter: 'تصفية',
+
   empty: 'لا توجد ورديات في هذه الأيام. تظهر الوردية هنا فور فتحها.',
   toCount: 'لم تُعدّ بعد',
   isOpen: 'مفتوحة',
@@ -133,7 +133,7 @@ export const expenses = {
   fromDrawer: 'من الدرج',
   leavesDrawer: 'يُدفع نقدًا من درج هذه الوردية.',
   recordedBy: 'سجّله',
-  reversedWhy: 'سبب الإلغاء',
+
   categories: {
     Ice: 'ثلج',
     Packaging: 'تغليف',

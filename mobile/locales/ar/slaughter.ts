@@ -11,7 +11,7 @@ export const batches = {
   heads_many: '{{animal}}، {{count}} رأسًا',
   heads_other: '{{animal}}، {{count}} رأس',
   supplier: 'المورد',
-  noSuppliers: 'لا يوجد موردون بعد. أضف من باعك هذه الماشية.',
+
   animal: 'النوع',
   headCount: 'عدد الرؤوس',
   liveWeight: 'الوزن القائم',
@@ -49,13 +49,8 @@ export const batches = {
   reenter: 'إعادة الإدخال',
   reenterHint: 'عُبّئ النموذج من الذبيحة الملغاة. قطعياتها خارج المخزون حتى تحفظه.',
   filters: {
-    show: 'تصفية',
-    animalType: 'النوع',
-    animalTypeAll: 'كل الأنواع',
-    supplierId: 'المورد',
-    supplierIdAll: 'كل الموردين',
     status: 'الحالة',
-    statusAll: 'كل الحالات',
+
     standing: 'غير ملغاة',
     anyDate: 'كل التواريخ',
     chosenDates: 'فترة محددة',
@@ -75,7 +70,7 @@ export const cutEditor = {
   },
   inputs: { title: 'المأخوذ من المخزون', hint: 'ما ستقطّعه أو تفرمه.', add: 'إضافة من المخزون' },
   outputs: { title: 'الناتج', hint: 'تتوزع عليه التكلفة بحسب قيمة البيع.', add: 'إضافة ناتج' },
-  noProducts: 'لا توجد أصناف أخرى. أضف صنفًا جديدًا.',
+
   weightOf: 'وزن {{name}}',
   piecesOf: 'عدد قطع {{name}}',
   addWeighing: 'إضافة وزنة أخرى إلى {{name}}',

@@ -11,6 +11,7 @@ export const common = {
   remove: 'Remove',
   done: 'Done',
   retry: 'Try again',
+  filter: 'Filter',
   search: 'Search',
   loading: 'Loading',
   all: 'All',

@@ -66,7 +66,7 @@ export const purchases = {
   empty: 'No purchases yet. Tap + to record goods that you bought ready to sell.',
   supplier: 'Supplier',
   noSuppliers: 'No suppliers yet. Add the first one below.',
-  noProducts: 'Nothing to choose from. Add a product below.',
+
   goods: 'Goods',
   addLine: 'Add an item',
   removeLine: 'Remove {{name}}',

@@ -101,6 +101,8 @@ export const products = {
   archive: 'Archive',
   unarchive: 'Put back on sale',
   deleteQuestion: 'Delete {{name}}?',
+  noneToChoose: 'No more products to list. Add a new one.',
+  cannotUnarchive: '{{reason}} Edit this product before you put it back on sale.',
   noneArchived: 'No archived products.',
   onHand: 'In stock',
 };

@@ -5,7 +5,7 @@ export const shifts = {
   useLastCount: 'Use the last count: {{amount}}',
   open: 'Open shift',
   allShifts: 'All shifts',
-  filter: 'Filter',
+
   empty: 'No shifts on these days. A shift is listed here from the moment it opens.',
   toCount: 'Not counted yet',
   isOpen: 'Open',
@@ -133,7 +133,7 @@ export const expenses = {
   fromDrawer: 'The drawer',
   leavesDrawer: "It is paid in cash from this shift's drawer.",
   recordedBy: 'Recorded by',
-  reversedWhy: 'Why it was reversed',
+
   categories: {
     Ice: 'Ice',
     Packaging: 'Packaging',

@@ -7,7 +7,7 @@ export const batches = {
   heads_one: '{{animal}}, {{count}} head',
   heads_other: '{{animal}}, {{count}} head',
   supplier: 'Supplier',
-  noSuppliers: 'No suppliers yet. Add the one who sold you this animal.',
+
   animal: 'Animal',
   headCount: 'Head count',
   liveWeight: 'Live weight',
@@ -47,13 +47,8 @@ export const batches = {
   reenter: 'Enter again',
   reenterHint: 'Filled in from the voided batch. Its cuts are out of stock until you save this.',
   filters: {
-    show: 'Filters',
-    animalType: 'Animal',
-    animalTypeAll: 'All animals',
-    supplierId: 'Supplier',
-    supplierIdAll: 'All suppliers',
     status: 'Status',
-    statusAll: 'Any status',
+
     standing: 'Not voided',
     anyDate: 'Any date',
     chosenDates: 'Chosen dates',
@@ -73,7 +68,7 @@ export const cutEditor = {
   },
   inputs: { title: 'Taken from stock', hint: 'What you are cutting up or mincing.', add: 'Add from stock' },
   outputs: { title: 'Made from it', hint: 'These share its cost by their sales value.', add: 'Add what was made' },
-  noProducts: 'No more products to list. Add a new one.',
+
   weightOf: 'Weight of {{name}}',
   piecesOf: 'Pieces of {{name}}',
   addWeighing: 'Add another weighing of {{name}}',

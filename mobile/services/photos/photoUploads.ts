@@ -10,28 +10,34 @@ export interface PhotoShelf {
   remove(id: string): Promise<void>;
 }
 
+interface PhotoPost {
+  upload(id: string, file: Blob): Promise<unknown>;
+  /** Each refused photo's id, with the refusal's code. */
+  onRefusals(refused: ReadonlyMap<string, string>): void;
+}
+
 const DUE_PREFIX = 'photo/';
 /** The same bytes would get the same answer. */
 const FINAL_REFUSALS = ['INVALID', 'TOO_LARGE', 'ALREADY_EXISTS'];
 
 /** Holds photos until the server takes them. One becomes due only when a saved record names it. */
 export class PhotoUploads {
-  private readonly refused = new Set<string>();
+  private readonly refused = new Map<string, string>();
   private readonly rounds = new Turns();
   private stopped = false;
 
   private constructor(
     private readonly shelf: PhotoShelf,
     private readonly store: KeyValueStore,
-    private readonly upload: (id: string, file: Blob) => Promise<unknown>,
+    private readonly post: PhotoPost,
     /** Each held photo, and whether it is due. */
     private readonly held: Map<string, boolean>,
   ) {}
 
-  static async open(shelf: PhotoShelf, store: KeyValueStore, upload: PhotoUploads['upload']): Promise<PhotoUploads> {
+  static async open(shelf: PhotoShelf, store: KeyValueStore, post: PhotoPost): Promise<PhotoUploads> {
     const ids = await shelf.ids();
     const marks = await store.getMany(ids.map((id) => DUE_PREFIX + id));
-    return new PhotoUploads(shelf, store, upload, new Map(ids.map((id, index) => [id, !!marks[index]])));
+    return new PhotoUploads(shelf, store, post, new Map(ids.map((id, index) => [id, !!marks[index]])));
   }
 
   async hold(id: string, picture: Parameters<PhotoShelf['put']>[1]): Promise<void> {
@@ -61,13 +67,26 @@ export class PhotoUploads {
       for (const id of this.heldIds(true)) {
         if (this.stopped || this.refused.has(id)) continue;
         try {
-          await this.upload(id, await this.shelf.uploadPart(id));
+          await this.post.upload(id, await this.shelf.uploadPart(id));
           await this.release(id);
         } catch (error) {
-          if (error instanceof RequestFailure && FINAL_REFUSALS.includes(error.code)) this.refused.add(id);
+          if (error instanceof RequestFailure && FINAL_REFUSALS.includes(error.code)) this.noteRefusal(id, error.code);
         }
       }
     });
+  }
+
+  /** For when the cause is gone, such as a proxy's limit on size. */
+  sendAgain(id: string): Promise<void> {
+    this.noteRefusal(id, null);
+    return this.sendDue();
+  }
+
+  async release(id: string): Promise<void> {
+    if (!this.held.delete(id)) return;
+    this.noteRefusal(id, null);
+    await this.shelf.remove(id);
+    await this.store.remove([DUE_PREFIX + id]);
   }
 
   stop(): void {
@@ -82,9 +101,9 @@ export class PhotoUploads {
     return [...this.held].flatMap(([id, isDue]) => (isDue === due ? [id] : []));
   }
 
-  private async release(id: string): Promise<void> {
-    if (!this.held.delete(id)) return;
-    await this.shelf.remove(id);
-    await this.store.remove([DUE_PREFIX + id]);
+  private noteRefusal(id: string, code: string | null): void {
+    if (code) this.refused.set(id, code);
+    else if (!this.refused.delete(id)) return;
+    if (!this.stopped) this.post.onRefusals(new Map(this.refused));
   }
 }

@@ -1,9 +1,10 @@
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
+import { usePhotoStore } from '@/stores/photoStore';
 import { request } from '../core/http';
 import { userStorage } from '../core/userStorage';
 import { RequestFailure } from '../sync/surroundings';
-import { holdPhoto, keepPhotos } from './userPhotos';
+import { holdPhoto, keepPhotos, sendPhotoAgain } from './userPhotos';
 
 const mockFiles = new Map();
 jest.mock('../core/http');
@@ -62,12 +63,16 @@ test('an unsaved photo is never sent, and outlives a restart only in a draft', a
   expect(request).not.toHaveBeenCalled();
 });
 
-test('a photo that the server refuses is kept, and holds up no other', async () => {
+test('a photo that the server refuses is kept, says so, holds up no other, and can be sent again', async () => {
   const [refused, good] = [await holdPhoto('refused'), await holdPhoto('good')];
-  request.mockRejectedValueOnce(new RequestFailure('INVALID'));
+  request.mockRejectedValueOnce(new RequestFailure('TOO_LARGE'));
   await sync(refused, good);
   await sync();
   expect([request.mock.calls.length, [...mockFiles.keys()]]).toEqual([2, [refused]]);
+  expect([...usePhotoStore.getState().refused]).toEqual([[refused, 'TOO_LARGE']]);
+
+  await sendPhotoAgain(refused);
+  expect([request.mock.calls.length, mockFiles.size, usePhotoStore.getState().refused.size]).toEqual([3, 0, 0]);
 });
 
 test("photos outlive an expired sign-in, but not the wipe of the user's data", async () => {

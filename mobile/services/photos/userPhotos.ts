@@ -2,6 +2,7 @@ import type { SignedIn } from '@butcher/domain';
 import { randomUUID } from 'expo-crypto';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
+import { usePhotoStore } from '@/stores/photoStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { request, type Connection } from '../core/http';
 import { photoShelf } from '../device/photoShelf';
@@ -40,9 +41,10 @@ export async function keepPhotos(
   { businessId, userId }: SignedIn,
   connection: Connection,
 ): Promise<RunningPhotos> {
-  const uploads = await PhotoUploads.open(photoShelf(`${businessId}-${userId}`), store, (id, file) =>
-    postFile(id, file, connection),
-  );
+  const uploads = await PhotoUploads.open(photoShelf(`${businessId}-${userId}`), store, {
+    upload: (id, file) => postFile(id, file, connection),
+    onRefusals: (refused) => usePhotoStore.setState({ refused }),
+  });
   current = uploads;
 
   const unsubscribe = useBooksStore.subscribe(({ books }, { books: before }) => {
@@ -58,6 +60,7 @@ export async function keepPhotos(
     stop() {
       unsubscribe();
       uploads.stop();
+      usePhotoStore.setState({ refused: new Map() });
       if (current === uploads) current = null;
     },
     async followWipe() {
@@ -73,6 +76,14 @@ export async function holdPhoto(uri: string): Promise<string> {
   if (!current) throw new Error('Nobody is signed in');
   await current.hold(id, picture);
   return id;
+}
+
+export async function sendPhotoAgain(id: string): Promise<void> {
+  await current?.sendAgain(id);
+}
+
+export async function discardPhoto(id: string): Promise<void> {
+  await current?.release(id);
 }
 
 export interface PhotoSource {

@@ -1,0 +1,55 @@
+import { LIMITS } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { useShop } from '@/hooks/core/useShop';
+import { useProducts } from '@/hooks/products/useProducts';
+import { t } from '@/locales';
+import { ActionButton } from '../buttons/ActionButton';
+import { PickDialog } from '../dialogs/PickDialog';
+import { Notice } from '../ui/Notice';
+import { NewProductDialog } from './ProductForm';
+
+interface ProductChooserProps {
+  label: string;
+  /** The products that the record already lists. It is asked at the tap, so that typing in a row redraws nothing. */
+  listedIds(): string[];
+  onChoose(productId: string): void;
+}
+
+type Step = { name: 'picking'; listed: Set<string> } | { name: 'adding'; productName: string } | { name: 'full' };
+
+/** The button that gives a record another line: a product on sale, or one added in place. */
+export function ProductChooser({ label, listedIds, onChoose }: ProductChooserProps): ReactElement {
+  const { formats } = useShop();
+  const products = useProducts();
+  const [step, setStep] = useState<Step | null>(null);
+  const close = (): void => setStep(null);
+
+  function begin(): void {
+    const listed = new Set(listedIds());
+    setStep(listed.size < LIMITS.lines ? { name: 'picking', listed } : { name: 'full' });
+  }
+
+  return (
+    <>
+      <Notice message={step?.name === 'full' && t('fieldErrors.tooMany', { limit: LIMITS.lines })} />
+      <ActionButton kind="secondary" icon="plus" label={label} onPress={begin} />
+      {step?.name === 'picking' && (
+        <PickDialog
+          title={label}
+          options={products
+            .filter(({ id, archived }) => !archived && !step.listed.has(id))
+            .map(({ id, name, priceMinor, unit }) => ({
+              value: id,
+              label: name,
+              detail: formats.price(priceMinor, unit),
+            }))}
+          emptyMessage={t('products.noneToChoose')}
+          onPick={onChoose}
+          onAdd={(productName) => setStep({ name: 'adding', productName })}
+          onClose={close}
+        />
+      )}
+      {step?.name === 'adding' && <NewProductDialog name={step.productName} onAdded={onChoose} onClose={close} />}
+    </>
+  );
+}

@@ -1,0 +1,26 @@
+import { useState, type ComponentProps, type ReactElement } from 'react';
+import { t } from '@/locales';
+import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
+import { ReverseDialog } from '../dialogs/ReverseDialog';
+import type { PillProps } from '../ui/Pill';
+
+/** Marks a record that no longer counts. */
+export function reversedPill(voidReason: string | null | undefined): PillProps | null {
+  return voidReason ? { label: t('reversal.reversed'), tone: 'danger' } : null;
+}
+
+type ReverseButtonProps = Omit<ComponentProps<typeof ReverseDialog>, 'refId' | 'onClose'> &
+  Pick<ActionButtonProps, 'kind'> & { record: { id: string; voidReason: string | null } };
+
+/** The books show the reversal before the server answers, so the dialog outlasts the button, to show a refusal. */
+export function ReverseButton({ record, kind = 'danger', ...dialog }: ReverseButtonProps): ReactElement {
+  const [asking, setAsking] = useState(false);
+  return (
+    <>
+      {!record.voidReason && (
+        <ActionButton kind={kind} icon="undo" label={t('reversal.reverse')} onPress={() => setAsking(true)} />
+      )}
+      {asking && <ReverseDialog {...dialog} refId={record.id} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
