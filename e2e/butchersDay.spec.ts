@@ -1,8 +1,8 @@
 import { addLine, fillAnimal } from './support/batchSteps';
 import { openFromMore } from './support/daySteps';
+import { tapAndConfirm } from './support/dialogSteps';
 import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
 import { addToBasket, openTill, pressKeys, ringSale } from './support/saleSteps';
-import { tapAndConfirm } from './support/shiftSteps';
 
 const LAMB = 'Lamb leg';
 

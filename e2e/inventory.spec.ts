@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { productPayload } from '../domain/src/testing';
+import { onServer, stockProduct } from './support/apiSteps';
+import { saveAndClose, snapSheet } from './support/dialogSteps';
+import { kg } from './support/figures';
 import { BRANCH, expect, t, test } from './support/fixtures';
-import { onServer, saveAndClose, snapSheet, stockLambLeg } from './support/stockSteps';
-
-const kg = (amount) => t('units.weight', { amount });
 
 test('an owner enters opening stock, transfers some, and counts against the newest books @bilingual', async ({
   shop,
@@ -16,7 +16,7 @@ test('an owner enters opening stock, transfers some, and counts against the newe
   await phone.tap(t('menu.inventory'));
   await phone.tap(t('purchases.opening'));
   await phone.tap(t('purchases.addLine'));
-  await phone.tap('Lamb leg');
+  await phone.tap(/^Lamb leg/);
   await phone.fill(t('inventory.qty'), '20');
   await phone.fill(t('purchases.cost'), '600');
   await phone.snap('opening-stock');
@@ -67,7 +67,7 @@ test('an owner enters opening stock, transfers some, and counts against the newe
 });
 
 test('a cashier records waste with a photo and sees no cost; the owner sees both', async ({ shop }) => {
-  const productId = await stockLambLeg(shop);
+  const { id: productId } = await stockProduct(shop, { lowStockQty: 5000 });
   const phone = await shop.cashierPhone();
   await phone.page.setViewportSize({ width: 360, height: 640 });
   await phone.tap(t('menu.inventory'));
@@ -86,13 +86,20 @@ test('a cashier records waste with a photo and sees no cost; the owner sees both
   await (await chooser).setFiles({ name: 'waste.png', mimeType: 'image/png', buffer: await phone.page.screenshot() });
   await phone.sees(t('photos.remove'));
   await snapSheet(phone, 'waste-sheet');
-  const uploaded = phone.page.waitForResponse(/\/files$/);
+  await phone.page.route('**/files', (route) => route.fulfill({ status: 413 }), { times: 1 });
   await saveAndClose(phone);
   await phone.sees('Fridge failed');
   await expect(phone.page.getByText(t('inventory.low'), { exact: true }).last()).toBeVisible();
   await expect(phone.page.locator('body')).not.toContainText(/30\.00|120\.00|480\.00/);
   await phone.snap('product-stock-cashier');
-  await uploaded;
+
+  await phone.tap(t('banner.rejected', { rejected: 1 }));
+  await phone.sees(t('photos.noRoom'));
+  await phone.snap('photo-refused');
+  const uploaded = phone.page.waitForResponse(/\/files$/);
+  await phone.tap(t('queue.retry'));
+  expect((await uploaded).status()).toBe(201);
+  await expect(phone.role('button', t('banner.rejected', { rejected: 1 }))).toBeHidden();
 
   const ownerPhone = await shop.ownerPhone();
   await ownerPhone.open(`/inventory/${productId}`);

@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { salePayload } from '../domain/src/testing';
+import { salesOnServer, stockProduct } from './support/apiSteps';
 import { CASHIER, expect, t, test } from './support/fixtures';
 import { Phone } from './support/phone';
-import { openTill, ringSale, salesOnServer, stockProduct } from './support/saleSteps';
+import { openTill, ringSale } from './support/saleSteps';
 
 const offline = (pending) => t('banner.offline', { pending });
 const banner = (phone, text) => phone.role('button', text);
@@ -53,29 +54,33 @@ test('Acceptance 8: two sales made offline show as pending, outlive a restart an
   expect((await shop.owner.pull()).changes.stockLevels).toMatchObject([{ qty: 17_500 }]);
 });
 
-test('a slow server and a Wi-Fi sign-in page count as offline, and signing out keeps what is pending', async ({
-  shop,
-}) => {
-  const { phone } = await cashierAtTill(shop);
-  const held = [];
-  await phone.page.route('**/sync/push', (route) => void held.push(route));
-  await ringSale(phone, 'Lamb leg', '1');
-  await phone.sees(offline(1));
+test.describe(() => {
+  test.use({ hurried: true });
 
-  const signInPage = (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' });
-  await phone.page.route(/\/sync/, signInPage);
-  await Promise.all(held.map(signInPage));
-  await ringSale(phone, 'Lamb leg', '2');
-  await phone.open('/more');
-  await phone.sees(offline(2));
-  await phone.tap(t('auth.signOut'));
-  await phone.sees(t('auth.signOutPending', { count: 2 }));
-  await phone.tap(t('auth.signOut'));
-  await phone.page.unrouteAll();
-  expect(await salesOnServer(shop)).toEqual([]);
+  test('a slow server and a Wi-Fi sign-in page count as offline, and signing out keeps what is pending', async ({
+    shop,
+  }) => {
+    const { phone } = await cashierAtTill(shop);
+    const held = [];
+    await phone.page.route('**/sync/push', (route) => void held.push(route));
+    await ringSale(phone, 'Lamb leg', '1');
+    await phone.sees(offline(1));
 
-  await phone.signIn(CASHIER);
-  await expect.poll(() => salesOnServer(shop)).toHaveLength(2);
+    const signInPage = (route) => route.fulfill({ contentType: 'text/html', body: '<h1>Hotel Wi-Fi</h1>' });
+    await phone.page.route(/\/sync/, signInPage);
+    await Promise.all(held.map(signInPage));
+    await ringSale(phone, 'Lamb leg', '2');
+    await phone.open('/more');
+    await phone.sees(offline(2));
+    await phone.tap(t('auth.signOut'));
+    await phone.sees(t('auth.signOutPending', { count: 2 }));
+    await phone.tap(t('auth.signOut'));
+    await phone.page.unrouteAll();
+    expect(await salesOnServer(shop)).toEqual([]);
+
+    await phone.signIn(CASHIER);
+    await expect.poll(() => salesOnServer(shop)).toHaveLength(2);
+  });
 });
 
 test("the owner retries and discards a cashier's rejected sales from their own phone @bilingual", async ({ shop }) => {
@@ -147,19 +152,23 @@ test('a long backlog shows its progress', async ({ shop }) => {
   expect((await shop.owner.get(`/shifts/${shift.id}`)).body.totals.saleCount).toBe(300);
 });
 
-test('a second tab waits until the first is closed, then works its queue', async ({ shop, server }) => {
-  const { phone } = await cashierAtTill(shop);
-  await phone.page.route(/\/sync/, (route) => route.abort());
-  await ringSale(phone, 'Lamb leg', '1');
+test.describe(() => {
+  test.use({ hurried: true });
 
-  const second = new Phone(await phone.page.context().newPage(), server);
-  await second.open();
-  await second.sees(t('queue.otherTab'));
-  await second.snap('other-tab');
-  expect(await salesOnServer(shop)).toEqual([]);
-  await phone.page.close();
-  await second.role('button', t('home.newSale')).waitFor();
-  await expect.poll(() => salesOnServer(shop)).toHaveLength(1);
+  test('a second tab waits until the first is closed, then works its queue', async ({ shop, server }) => {
+    const { phone } = await cashierAtTill(shop);
+    await phone.page.route(/\/sync/, (route) => route.abort());
+    await ringSale(phone, 'Lamb leg', '1');
+
+    const second = new Phone(await phone.page.context().newPage(), server);
+    await second.open();
+    await second.sees(t('queue.otherTab'));
+    await second.snap('other-tab');
+    expect(await salesOnServer(shop)).toEqual([]);
+    await phone.page.close();
+    await second.role('button', t('home.newSale')).waitFor();
+    await expect.poll(() => salesOnServer(shop)).toHaveLength(1);
+  });
 });
 
 test('storage that cannot be read says so, and the app starts once it can', async ({ shop }) => {

@@ -7,8 +7,7 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: process.env.CI ? '100%' : 1,
-  // A form waits only a second for the server's refusal, which a starved machine can miss. The report names any retry.
-  retries: process.env.CI ? 1 : 0,
+
   reporter: 'line',
   use: {
     viewport: { width: 390, height: 844 },

@@ -1,3 +1,4 @@
+import { addProduct, onServer } from './support/apiSteps';
 import { expect, t, test } from './support/fixtures';
 
 test('an owner adds a product offline, typed in Arabic digits, and it reaches the server once @bilingual', async ({
@@ -35,4 +36,18 @@ test('an owner adds a product offline, typed in Arabic digits, and it reaches th
   await phone.tap(t('common.delete'));
   await phone.sees(t('products.empty'));
   await expect.poll(async () => (await shop.owner.pull()).changes.products).toBeUndefined();
+});
+
+test("an archived product does not go back on sale with another's item number", async ({ shop }) => {
+  const { id } = await addProduct(shop, { plu: '7', archived: true });
+  await addProduct(shop, { name: 'Liver', plu: '7' });
+  const phone = await shop.ownerPhone();
+  await phone.open(`/products/${id}`);
+  await phone.sees(t('products.cannotUnarchive', { reason: t('products.pluTaken', { name: 'Liver' }) }));
+  await expect(phone.role('button', t('products.unarchive'))).toBeDisabled();
+  await phone.tap(t('common.edit'));
+  await phone.fill(t('products.plu'), '8');
+  await phone.tap(t('common.save'));
+  await phone.tap(t('products.unarchive'));
+  await onServer(shop.owner, 'products').toContainEqual(expect.objectContaining({ id, plu: '8', archived: false }));
 });

@@ -108,6 +108,7 @@ test.describe(() => {
     await expect(pdf.locator('b')).toHaveText([`\u2068${SHOP}\u2069 · \u2068${BRANCH}\u2069`]);
     await expect(pdf.locator('img')).toHaveCount(0);
     await expect(pdf.locator('tr', { hasText: t('reports.netProfit') })).toContainText('140.00');
+    expect(await phone.printedPages('report')).toEqual([210]);
 
     const download = phone.page.waitForEvent('download');
     await phone.tap(t('reports.shareImage'));

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { randomUUID } from 'node:crypto';
+import { addProduct } from './support/apiSteps';
 import { CASHIER, expect, t, test } from './support/fixtures';
 
 const storedKeys = (phone) =>
@@ -18,8 +18,7 @@ const storedKeys = (phone) =>
 test('Acceptance 11: the owner backs up, deletes a product and restores, and it returns @bilingual', async ({
   shop,
 }) => {
-  const lamb = { id: randomUUID(), name: 'Lamb leg', unit: 'kg', priceMinor: 4000, lowStockQty: 0 } as const;
-  await shop.owner.run('product.save', lamb);
+  const lamb = await addProduct(shop);
   const phone = await shop.ownerPhone();
   await phone.open('/settings/backups');
   await phone.sees(t('safety.empty'));
@@ -39,7 +38,10 @@ test('Acceptance 11: the owner backs up, deletes a product and restores, and it 
   await expect.poll(async () => (await shop.owner.pull()).changes.products).toBeUndefined();
 
   await phone.open('/settings/backups');
+  await phone.page.route(/\/backups\/[\w-]{36}$/, (route) => route.abort(), { times: 1 });
   await phone.tap(t('safety.restore'));
+  await phone.sees(t('failures.NO_CONNECTION'));
+  await phone.tap(t('common.retry'));
   await expect(phone.role('group', `${t('safety.counts.products')}: 1`)).toBeVisible();
   await phone.snap('restore-dialog');
   await phone.tap(t('safety.restore'));

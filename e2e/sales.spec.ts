@@ -1,11 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import { salePayload } from '../domain/src/testing';
+import { salesOnServer, stockProduct } from './support/apiSteps';
+import { kg } from './support/figures';
 import { expect, t, test } from './support/fixtures';
-import { openTill, ringSale, salesOnServer, stockProduct, tile } from './support/saleSteps';
+import { openTill, ringSale, tile } from './support/saleSteps';
 import { openShift } from './support/shiftSteps';
 
 const LAMB = 'Lamb leg';
-const kg = (amount) => t('units.weight', { amount });
 const stockOnServer = async (shop) => (await shop.owner.pull()).changes.stockLevels.map((level) => level.qty);
 
 test('Acceptance 7: voiding a 2 kg sale puts 2 kg back, and the sale shows as voided @bilingual', async ({ shop }) => {

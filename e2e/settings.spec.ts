@@ -1,5 +1,6 @@
+import { onServer } from './support/apiSteps';
+import { saveAndClose } from './support/dialogSteps';
 import { BRANCH, CASHIER, expect, t, test } from './support/fixtures';
-import { onServer, saveAndClose } from './support/stockSteps';
 
 test('an owner adds a branch, then invites, changes, removes and brings back a cashier @bilingual', async ({
   shop,

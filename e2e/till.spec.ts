@@ -1,17 +1,10 @@
 import { randomUUID } from 'node:crypto';
+import { setTimeout } from 'node:timers/promises';
 import { productPayload } from '../domain/src/testing';
 import { currentLanguage } from '../mobile/locales';
+import { salesOnServer, stockProduct } from './support/apiSteps';
 import { expect, t, test } from './support/fixtures';
-import {
-  addToBasket,
-  openTill,
-  pressKeys,
-  ringSale,
-  salesOnServer,
-  seesTotal,
-  stockProduct,
-  tile,
-} from './support/saleSteps';
+import { addToBasket, openTill, pressKeys, ringSale, seesTotal, tile } from './support/saleSteps';
 import { openShift } from './support/shiftSteps';
 
 const LAMB = 'Lamb leg';
@@ -67,6 +60,8 @@ test('Acceptance 4: a cashier cannot sell at 30.00 what is listed at 40.00, says
   await phone.tap(t('till.erase'));
   await pressKeys(phone, '8');
   await shop.owner.run('settings.update', { maxDiscountPct: 2.5 });
+  // Later than a real form would wait: this fails if `waitOutTheServer` has stopped working.
+  await phone.page.route('**/sync/push', (route) => setTimeout(1200).then(() => route.continue()), { times: 1 });
   await phone.tap(cash());
   await phone.sees(overLimit('2.5%', '39.00'));
 
@@ -323,16 +318,7 @@ test('with 300 products, offline, the till fits every screen, keeps its tiles st
     await expect(receipt).toContainText('49.52');
     await expect(receipt).toHaveAttribute('dir', arabic ? 'rtl' : 'ltr');
 
-    const paper = await page.context().newPage();
-    await paper.setContent((await page.locator('#print-frame').getAttribute('srcdoc')) ?? '');
-    const folder = process.env.SCREENSHOTS;
-    const pdf = await paper.pdf({
-      preferCSSPageSize: true,
-      path: folder && `${folder}/receipt-${width}-${currentLanguage()}.pdf`,
-    });
-    const pageWidths = [...pdf.toString('latin1').matchAll(/MediaBox \[0 0 ([\d.]+)/g)];
-    expect(pageWidths.map(([, points]) => Math.round((Number(points) * 25.4) / 72))).toEqual([width]);
-    await paper.close();
+    expect(await phone.printedPages(`receipt-${width}`)).toEqual([width]);
   }
 });
 

@@ -1,7 +1,5 @@
 import { fileURLToPath } from 'node:url';
-import { startTranslations } from '../mobile/locales';
-import { RunningServer } from '../server/src/testing/runningServer';
-import { addInPlace, addLine, fillAnimal, weigh } from './support/batchSteps';
+import { addLine, fillAnimal, weigh } from './support/batchSteps';
 import {
   closeShift,
   goToTab,
@@ -12,32 +10,26 @@ import {
   sellOnCredit,
   switchBranch,
 } from './support/daySteps';
-import { test as base, expect, OWNER, t } from './support/fixtures';
+import { addInPlace, saveAndClose } from './support/dialogSteps';
+import { kg, money } from './support/figures';
+import { test, expect, OWNER, t } from './support/fixtures';
 import { openTill, ringSale, tile } from './support/saleSteps';
 import { openShift, seesFigure } from './support/shiftSteps';
-import { saveAndClose } from './support/stockSteps';
 
 const [MARKET, PALMS] = ['السوق القديم', 'حي النخيل'];
 const [LEG, SHOULDER, MINCE, CHICKEN] = ['فخذ', 'كتف', 'لحم مفروم', 'دجاج'];
 const [FARM, HILLS, POULTRY, GRILL] = ['مزرعة الوادي', 'مراعي الجبل', 'دواجن الشرق', 'مطعم الريف'];
 const CASHIERS = { [MARKET]: 'market@example.com', [PALMS]: 'palms@example.com' };
 
-const kg = (amount) => t('units.weight', { amount });
-const money = (amount) => t('units.money', { amount, currency: 'SAR' });
 const card = (phone, name) => phone.role('button', new RegExp(name));
-const pathOf = (file) => fileURLToPath(new URL(file, import.meta.url));
 
-const test = base.extend({
-  async server({ locale }, provide) {
-    startTranslations(locale.slice(0, 2) as 'ar');
-    const saturday = { CLOCK_STARTS_AT: '2030-03-02T08:00:00+03:00' };
-    const preload = ['--import', pathOf('support/shiftedClock.mjs')];
-    const server = await RunningServer.startWith(saturday, ...preload, pathOf('../dist/cli.js'));
-    await provide(server);
-    await server.stop();
+test.use({
+  locale: 'ar-SA',
+  serverStart: {
+    env: { CLOCK_STARTS_AT: '2030-03-02T08:00:00+03:00' },
+    nodeOptions: ['--import', fileURLToPath(new URL('support/shiftedClock.mjs', import.meta.url))],
   },
 });
-test.use({ locale: 'ar-SA' });
 
 async function setUpShop(owner) {
   await owner.signIn(OWNER);
@@ -121,7 +113,7 @@ async function stockUp(owner) {
   await owner.fill(t('common.name'), POULTRY);
   await saveAndClose(owner);
   await owner.tap(t('purchases.addLine'));
-  await owner.tap(CHICKEN);
+  await card(owner, CHICKEN).click();
   await owner.fill(t('inventory.qty'), '٢٠');
   await owner.fill(t('purchases.cost'), '٢٤٠');
   await owner.tap(t('common.save'));

@@ -1,6 +1,5 @@
-import type { AnimalType, Payload } from '@butcher/domain';
-import { randomUUID } from 'node:crypto';
-import type { ApiUser } from '../../server/src/testing/apiUser';
+import type { AnimalType } from '@butcher/domain';
+import { addInPlace } from './dialogSteps';
 import { t } from './fixtures';
 import type { Phone } from './phone';
 
@@ -10,15 +9,6 @@ export interface TypedAnimal {
   liveKg: string;
   carcassKg: string;
   cost: string;
-}
-
-export function addPricedProduct(
-  owner: ApiUser,
-  name: string,
-  priceMinor: number,
-  unit: 'kg' | 'piece' = 'kg',
-): Promise<Payload<'product.save'>> {
-  return owner.run('product.save', { id: randomUUID(), name, unit, priceMinor, lowStockQty: 0 });
 }
 
 /** Fills the top of the batch form, adding the supplier in place. */
@@ -31,12 +21,6 @@ export async function fillAnimal(phone: Phone, typed: TypedAnimal): Promise<void
   await phone.fill(t('batches.liveWeight'), typed.liveKg);
   await phone.fill(t('batches.carcassWeight'), typed.carcassKg);
   await phone.fill(t('batches.cost'), typed.cost);
-}
-
-/** In an open list of choices. */
-export async function addInPlace(phone: Phone, name: string): Promise<void> {
-  await phone.fill(t('common.search'), name);
-  await phone.tap(t('common.addNamed', { name }));
 }
 
 export function weigh(phone: Phone, name: string, kg: string): Promise<void> {

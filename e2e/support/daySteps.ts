@@ -1,7 +1,8 @@
+import { tapAndConfirm } from './dialogSteps';
 import { expect, t } from './fixtures';
 import type { Phone } from './phone';
 import { addToBasket } from './saleSteps';
-import { seesFigure, tapAndConfirm } from './shiftSteps';
+import { seesFigure } from './shiftSteps';
 
 /** Backs out of whatever is open, as a person would, so that no reload hides a stale figure. */
 export async function goToTab(phone: Phone, name: string): Promise<void> {

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { startTranslations, t } from '../../mobile/locales';
 import type { ApiUser } from '../../server/src/testing/apiUser';
+import { waitOutTheServer } from './formWait';
 import { Phone } from './phone';
 import { RunningServer } from '../../server/src/testing/runningServer';
 
@@ -22,6 +23,9 @@ interface Shop {
 interface Fixtures {
   /** Overrides for `POST /business`, such as the currency. */
   business: object;
+  /** Keeps the app's one-second waits as they are, for a test of what follows one. */
+  hurried: boolean;
+  serverStart: { env?: Record<string, string>; nodeOptions?: string[] };
   server: RunningServer;
   newPhone(): Promise<Phone>;
   shop: Shop;
@@ -29,20 +33,28 @@ interface Fixtures {
 
 export const test = base.extend<Fixtures>({
   business: [{}, { option: true }],
+  hurried: [false, { option: true }],
 
-  async server({ locale }, provide) {
+  serverStart: [{}, { option: true }],
+
+  async server({ locale, serverStart: { env = {}, nodeOptions = [] } }, provide) {
     startTranslations(locale?.startsWith('ar') ? 'ar' : 'en');
-    const server = await RunningServer.start(fileURLToPath(new URL('../../dist/cli.js', import.meta.url)));
+    const server = await RunningServer.startWith(
+      env,
+      ...nodeOptions,
+      fileURLToPath(new URL('../../dist/cli.js', import.meta.url)),
+    );
     await provide(server);
     await server.stop();
   },
 
   /** A test fails if any phone throws, or sends a request to another origin. */
-  async newPhone({ browser, server }, provide) {
+  async newPhone({ browser, server, hurried }, provide) {
     const faults: string[] = [];
     const phones: Phone[] = [];
     await provide(async () => {
       const context = await browser.newContext();
+      if (!hurried) await waitOutTheServer(context);
       context.on('weberror', (error) => faults.push(String(error.error().stack)));
       context.on('request', (request) => {
         const { origin } = new URL(request.url());

@@ -53,6 +53,22 @@ export class Phone {
     await this.tap(t('auth.signIn'));
   }
 
+  /** Prints what the app last sent to the printer as a PDF, and resolves to each page's width in millimetres. */
+  async printedPages(name: string): Promise<number[]> {
+    const folder = process.env.SCREENSHOTS;
+    const paper = await this.page.context().newPage();
+    await paper.setContent((await this.page.locator('#print-frame').getAttribute('srcdoc')) ?? '');
+    const pdf = await paper.pdf({
+      format: 'A4',
+      preferCSSPageSize: true,
+      path: folder && `${folder}/${name}-${currentLanguage()}.pdf`,
+    });
+    await paper.close();
+    return [...pdf.toString('latin1').matchAll(/MediaBox \[0 0 ([\d.]+)/g)].map(([, points]) =>
+      Math.round((Number(points) * 25.4) / 72),
+    );
+  }
+
   /** With `SCREENSHOTS` set to a folder, saves what the screen shows. */
   async snap(name: string): Promise<void> {
     const folder = process.env.SCREENSHOTS;

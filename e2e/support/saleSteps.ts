@@ -1,34 +1,7 @@
 import { expect, type Locator } from '@playwright/test';
-import { randomUUID } from 'node:crypto';
-import type { Payload, Sale } from '../../domain/src';
-import { productPayload } from '../../domain/src/testing';
 import { t } from '../../mobile/locales';
-import type { ApiUser } from '../../server/src/testing/apiUser';
 import type { Phone } from './phone';
 import { openShift } from './shiftSteps';
-
-type Shop = { owner: ApiUser; branchId: string };
-type NewProduct = Partial<Payload<'product.save'>>;
-
-/** "Lamb leg" at 40.00 a kilogram, and 20 kg of it bought at 30.00, unless told otherwise. */
-export async function stockProduct(
-  { owner, branchId }: Shop,
-  overrides: NewProduct = {},
-  { qty = 20_000, costMinor = 60_000 } = {},
-): Promise<Payload<'product.save'>> {
-  const product = await owner.run('product.save', productPayload({ id: randomUUID(), ...overrides }));
-  await owner.run('purchase.record', {
-    id: randomUUID(),
-    branchId,
-    lines: [{ productId: product.id, qty, costMinor }],
-  });
-  return product;
-}
-
-/** Newest first. */
-export async function salesOnServer({ owner }: Shop): Promise<Sale[]> {
-  return (await owner.get<{ data: Sale[] }>('/sales')).body.data;
-}
 
 /** From Home, with no shift open yet. */
 export async function openTill(phone: Phone, float = '100'): Promise<void> {

@@ -9,14 +9,6 @@ export async function openShift(phone: Phone, float: string): Promise<void> {
   await phone.role('button', t('shifts.open')).waitFor({ state: 'hidden' });
 }
 
-/** Taps a button that asks first, then the same button in its dialog. */
-export async function tapAndConfirm(phone: Phone, label: string): Promise<void> {
-  await phone.tap(label);
-  const dialog = phone.role('dialog', label);
-  await dialog.getByRole('button', { name: label }).click();
-  await dialog.waitFor({ state: 'hidden' });
-}
-
 /** A label with its figure, in a section or a totals strip. */
 export function seesFigure(phone: Phone, label: string, value: string): Promise<void> {
   const shown = value.startsWith('−') || value.startsWith('+') ? `\u2066${value}\u2069` : value;
