@@ -13,6 +13,10 @@ async function buildConfig() {
   const logicalSides = require.resolve('./styles/logicalSides.web.js');
   const icons = await writeIconSubset(ICON_USERS, ICON_FOLDER);
   config.watchFolders.push(ICON_FOLDER);
+  // A module runs when it is first used, not at start-up.
+  config.transformer.getTransformOptions = async () => ({
+    transform: { experimentalImportSupport: true, inlineRequires: true },
+  });
 
   config.resolver.resolveRequest = (context, name, platform) => {
     // Paper mirrors by `left` and `right`, as phones do. On the web they must be read as start and end.

@@ -4,8 +4,7 @@ import { color, font, radius, tones } from './tokens';
 // Imported as MD3LightTheme, the same theme is unknown to Paper's Babel plugin and brings in all of Paper.
 export const paperTheme: MD3Theme = {
   ...DefaultTheme,
-  // Paper multiplies this by five for buttons.
-  roundness: radius.card / 5,
+  roundness: radius.card,
   // Letter spacing would break the joins of Arabic.
   fonts: configureFonts({ config: { fontFamily: font.regular, fontWeight: 'normal', letterSpacing: 0 } }),
   colors: {

@@ -1,9 +1,10 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router, Stack, Tabs } from 'expo-router';
 import { renderRouter } from 'expo-router/testing-library';
-import { DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, Text, View } from 'react-native';
+import { AccessibilityInfo, DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, Text, View } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
 import { z } from 'zod';
+import { FormDialog } from '@/components/dialogs/FormDialog';
 import { FormSheet } from '@/components/dialogs/FormSheet';
 import { PickDialog } from '@/components/dialogs/PickDialog';
 import { Popup } from '@/components/dialogs/Popup';
@@ -13,9 +14,11 @@ import { TextBox } from '@/components/form/TextBox';
 import { AppCrash } from '@/components/layout/AppCrash';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { Screen } from '@/components/layout/Screen';
+import { useIsReachable } from '@/hooks/core/useBooks';
 import { useDraft } from '@/hooks/core/useDraft';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
 import { startTranslations } from '@/locales';
+import { useBooksStore } from '@/stores/booksStore';
 
 // SheetFrame.test.tsx has the sliding frame. Here the rules around it run in the plain one.
 jest.mock('@/components/dialogs/SheetFrame', () => ({
@@ -83,14 +86,17 @@ test('going back from a form with typed text asks first', async () => {
   expect(screen).toHavePathname('/');
 });
 
-test('going back from a sheet with typed text asks first, and its two modals close in turn', async () => {
+test.each([
+  ['sheet', FormSheet],
+  ['dialog', FormDialog],
+])('going back from a %s with typed text asks first, and its two modals close in turn', async (_, Frame) => {
   const onClose = jest.fn();
   await open(function Sheet() {
     const form = useNameForm();
     return (
-      <FormSheet title="Payment" form={form} onClose={onClose}>
+      <Frame title="Payment" form={form} onClose={onClose}>
         <TextField control={form.control} name="name" label="Name" />
-      </FormSheet>
+      </Frame>
     );
   });
   fireEvent.changeText(await screen.findByLabelText('Name'), 'Hassan');
@@ -156,6 +162,31 @@ test.each([
   await open(() => <TextBox label="Weight" inputMode="decimal" onChangeText={onChangeText} />);
   fireEvent.changeText(screen.getByLabelText('Weight'), '1,255');
   expect(onChangeText).toHaveBeenCalledWith(taken);
+});
+
+test("a screen reader says a field's error once, as it appears", async () => {
+  const said = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  await open(function Weighing() {
+    const [typed, setTyped] = useDraft<string>('weight');
+    return <TextBox label="Weight" error={typed ? 'Not a number' : undefined} onChangeText={setTyped} />;
+  });
+  for (const typed of ['x', 'xy']) fireEvent.changeText(screen.getByLabelText('Weight'), typed);
+  expect(said.mock.calls).toEqual([['Weight: Not a number', { queue: true }]]);
+});
+
+test('a screen behind another is not redrawn for a change in the books, and catches up when it comes back', async () => {
+  const drawn = jest.fn();
+  await open(function Connection() {
+    const reachable = useIsReachable();
+    drawn(reachable);
+    return <Text>{reachable ? 'Online' : 'Offline'}</Text>;
+  });
+  await act(async () => router.push('/'));
+  await act(async () => useBooksStore.setState({ books: { reachable: true, pendingCount: 0 } }));
+  expect(drawn).not.toHaveBeenCalledWith(true);
+  await act(async () => router.back());
+  expect(screen.getByText('Online')).toBeOnTheScreen();
+  await act(async () => useBooksStore.setState({ books: null }));
 });
 
 test('a crashed screen offers another try and a way back, and its draft is kept', async () => {

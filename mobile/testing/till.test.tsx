@@ -1,4 +1,5 @@
 import { TestCounter } from '../../domain/src/testing/testCounter';
+import { stockLevelId } from '@butcher/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { TillScreen } from '@/components/sales/TillScreen';
@@ -9,8 +10,10 @@ import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
 import { Formats } from '@/utils/format';
 
-jest.mock('expo-router', () => ({ useSegments: () => ['(tabs)'] }));
-jest.mock('@react-navigation/native', () => ({ useIsFocused: () => true }));
+jest.mock('@react-navigation/native', () => ({
+  ...jest.requireActual('@react-navigation/native'),
+  useIsFocused: () => true,
+}));
 
 async function openTill() {
   startTranslations('en');
@@ -38,6 +41,17 @@ test('a key press draws no tile', async () => {
   fireEvent.press(screen.getByRole('button', { name: /^Lamb leg, / }));
   for (const name of ['1', 'Decimal point', '5']) fireEvent.press(screen.getByRole('button', { name }));
   expect(screen.getByLabelText('Total, 1 line: 60.00')).toBeOnTheScreen();
+  expect(wordPrice).not.toHaveBeenCalledWith(2500, 'kg');
+});
+
+test('a sale redraws the tile that it sold from, and no other', async () => {
+  const { formats, branch } = await openTill();
+  const wordPrice = jest.spyOn(formats, 'price');
+  const { books } = useBooksStore.getState();
+  const lamb = [...books.tables.products.rows.values()].find(({ name }) => name === 'Lamb leg');
+  const rows = new Map(books.tables.stockLevels.rows).set(stockLevelId(branch.id, lamb.id), { qty: 1250 });
+  act(() => useBooksStore.setState({ books: { ...books, tables: { ...books.tables, stockLevels: { rows } } } }));
+  expect(screen.getByRole('button', { name: /^Lamb leg, .*1\.25/ })).toBeOnTheScreen();
   expect(wordPrice).not.toHaveBeenCalledWith(2500, 'kg');
 });
 

@@ -1,6 +1,7 @@
-import type { ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, IconButton } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { color, radius, size, space, tones } from '@/styles/tokens';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -30,6 +31,23 @@ export interface ActionButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
+/** Most saves end sooner, and a spinner would only flicker. */
+const SPINNER_AFTER_MS = 200;
+
+function useIsSlow(busy: boolean | undefined): boolean {
+  const [slow, setSlow] = useState(false);
+  useEffect(() => {
+    if (!busy) return;
+    const timer = setTimeout(setSlow, SPINNER_AFTER_MS, true);
+    return () => {
+      clearTimeout(timer);
+      setSlow(false);
+    };
+  }, [busy]);
+  return slow;
+}
+
+/** Paper's own Button cuts its label off after one line, which long Arabic and large text overrun. */
 export function ActionButton({
   label,
   onPress,
@@ -42,6 +60,7 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { ground, ink } = KINDS[kind];
+  const slow = useIsSlow(busy);
   return (
     <Touchable
       onPress={() => onPress()}
@@ -49,7 +68,7 @@ export function ActionButton({
       aria-busy={busy}
       style={[styles.button, { backgroundColor: ground, flex: grow }, style]}
     >
-      {busy ? (
+      {slow ? (
         <ActivityIndicator size={size.smallIcon} color={ink} aria-hidden />
       ) : (
         icon && <Icon name={icon} color={ink} />
@@ -61,12 +80,20 @@ export function ActionButton({
   );
 }
 
+const StableIconButton = memo(IconButton);
+
 /** An icon alone. The label is for screen readers. */
 export function IconAction({ label, onPress, icon, tint }: Required<Action> & { tint?: string }): ReactElement {
+  const press = useLatestCallback(() => onPress());
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.iconOnly}>
-      <Icon name={icon} color={tint} />
-    </Touchable>
+    <StableIconButton
+      icon={icon}
+      iconColor={tint ?? color.brand}
+      accessibilityLabel={label}
+      hitSlop={0}
+      onPress={press}
+      style={styles.iconOnly}
+    />
   );
 }
 
@@ -79,5 +106,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
   },
   label: { flexShrink: 1 },
-  iconOnly: { width: size.target, alignItems: 'center' },
+  iconOnly: { width: size.target, height: size.target, margin: 0, borderRadius: size.target / 2 },
 });

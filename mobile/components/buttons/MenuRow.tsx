@@ -1,11 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { color, radius, space, tones } from '@/styles/tokens';
-import { AppText } from '../ui/AppText';
+import { ListRow } from '../data/ListRow';
 import { Icon } from '../ui/Icon';
 import { Pill, type PillProps } from '../ui/Pill';
 import type { Action } from './ActionButton';
-import { Touchable } from './Touchable';
 
 export function MenuRow({
   label,
@@ -15,26 +14,22 @@ export function MenuRow({
   danger,
 }: Required<Action> & { pill?: PillProps; danger?: boolean }): ReactElement {
   return (
-    <Touchable onPress={() => onPress()} style={styles.row}>
-      <Icon name={icon} color={danger ? tones.danger.ink : color.brand} />
-      <AppText tone={danger ? 'danger' : undefined} style={styles.label}>
-        {label}
-      </AppText>
-      {pill && <Pill {...pill} />}
-      <Icon name="chevron-right" color={color.outline} />
-    </Touchable>
+    <ListRow
+      label={label}
+      tone={danger ? 'danger' : undefined}
+      leading={<Icon name={icon} color={danger ? tones.danger.ink : color.brand} />}
+      trailing={
+        <>
+          {pill && <Pill {...pill} />}
+          <Icon name="chevron-right" color={color.outline} />
+        </>
+      }
+      onPress={onPress}
+      style={styles.row}
+    />
   );
 }
 
 const styles = StyleSheet.create({
-  row: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.md,
-    paddingHorizontal: space.lg,
-    paddingVertical: space.md,
-    borderRadius: radius.card,
-    backgroundColor: color.brandWash,
-  },
-  label: { flex: 1 },
+  row: { paddingLeft: space.lg, paddingRight: space.lg, borderRadius: radius.card, backgroundColor: color.brandWash },
 });

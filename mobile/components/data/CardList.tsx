@@ -47,6 +47,8 @@ export function CardList<Item>({ items, renderCard, keyOf, header, empty, add }:
         }
         ListEmptyComponent={paged?.loading ? <Spinner /> : <EmptyState {...whenEmpty} />}
         onEndReached={paged?.loadMore}
+        initialNumToRender={8}
+        windowSize={5}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
         contentContainerStyle={[styles.content, add && styles.clearOfButton]}

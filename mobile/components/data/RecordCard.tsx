@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { color, radius, size, space, type Tone } from '@/styles/tokens';
+import { radius, size, space, type Tone } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
+import { OutlinedCard } from '../layout/OutlinedCard';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
@@ -31,48 +32,42 @@ export function RecordCard({
 }: RecordCardProps): ReactElement {
   const Frame = onPress ? Touchable : View;
   return (
-    <Frame onPress={onPress} style={styles.card}>
-      <Row>
-        <AppText bold typed numberOfLines={2} style={styles.title}>
-          {title}
-        </AppText>
-        {figure !== undefined && (
-          <AppText bold tone={figureTone}>
-            {figure}
+    <OutlinedCard>
+      <Frame onPress={onPress} style={styles.content}>
+        <Row>
+          <AppText bold typed numberOfLines={2} style={styles.title}>
+            {title}
           </AppText>
-        )}
-      </Row>
-      <Row>
-        <Row wrap style={styles.facts}>
-          {facts.map(
-            (fact) =>
-              fact && (
-                <Row key={fact.icon + fact.text} style={styles.fact}>
-                  <Icon name={fact.icon} size={size.smallIcon} />
-                  <AppText size="small" tone="neutral" numberOfLines={2} style={styles.factText}>
-                    {fact.text}
-                  </AppText>
-                </Row>
-              ),
+          {figure !== undefined && (
+            <AppText bold tone={figureTone}>
+              {figure}
+            </AppText>
           )}
         </Row>
-        {pills.map((pill) => pill && <Pill key={pill.label} {...pill} />)}
-      </Row>
-      {children}
-    </Frame>
+        <Row>
+          <Row wrap style={styles.facts}>
+            {facts.map(
+              (fact) =>
+                fact && (
+                  <Row key={fact.icon + fact.text} style={styles.fact}>
+                    <Icon name={fact.icon} size={size.smallIcon} />
+                    <AppText size="small" tone="neutral" numberOfLines={2} style={styles.factText}>
+                      {fact.text}
+                    </AppText>
+                  </Row>
+                ),
+            )}
+          </Row>
+          {pills.map((pill) => pill && <Pill key={pill.label} {...pill} />)}
+        </Row>
+        {children}
+      </Frame>
+    </OutlinedCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {
-    gap: space.xs,
-    paddingHorizontal: space.md,
-    paddingVertical: space.sm,
-    borderWidth: 1,
-    borderColor: color.border,
-    borderRadius: radius.card,
-    backgroundColor: color.surface,
-  },
+  content: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card },
   title: { flex: 1 },
   facts: { flex: 1, rowGap: 0, columnGap: space.md },
   fact: { gap: space.xs, maxWidth: '100%' },

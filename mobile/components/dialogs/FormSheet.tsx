@@ -1,8 +1,8 @@
-import { lazy, Suspense, useState, type ReactElement, type ReactNode } from 'react';
+import { lazy, Suspense, type ReactElement, type ReactNode } from 'react';
 import type { FormProgress } from '@/hooks/core/useSavingForm';
 import { FormActions } from '../form/FormActions';
-import { DiscardDialog } from './DiscardDialog';
 import { Popup } from './Popup';
+import { useLeaving } from './useLeaving';
 
 // Loaded on demand, to keep the animation library out of start-up. A browser that has lost its connection by then
 // cannot fetch it, and gets the same form in a dialog.
@@ -17,8 +17,7 @@ interface FormSheetProps {
 
 /** A short form in a bottom sheet. It asks before typed text is lost. */
 export function FormSheet({ form, title, onClose, children }: FormSheetProps): ReactElement {
-  const [asking, setAsking] = useState(false);
-  const leave = form.isDirty ? () => setAsking(true) : onClose;
+  const { leave, question } = useLeaving(form.isDirty, onClose);
   return (
     <Suspense>
       <SheetFrame
@@ -28,7 +27,7 @@ export function FormSheet({ form, title, onClose, children }: FormSheetProps): R
         footer={<FormActions form={form} onCancel={leave} />}
       >
         {children}
-        {asking && <DiscardDialog onDiscard={onClose} onClose={() => setAsking(false)} />}
+        {question}
       </SheetFrame>
     </Suspense>
   );

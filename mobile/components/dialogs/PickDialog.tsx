@@ -3,9 +3,9 @@ import { useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDismissal } from '@/hooks/core/useDismissal';
 import { t } from '@/locales';
-import { color, space } from '@/styles/tokens';
+import { color } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
-import { Touchable } from '../buttons/Touchable';
+import { ListRow } from '../data/ListRow';
 import { SearchBox } from '../form/TextBox';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
@@ -59,25 +59,20 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
           </AppText>
         }
         renderItem={({ item }) => (
-          <Touchable onPress={closeThen(() => onPick(item.value))} style={styles.option}>
-            <AppText style={styles.label}>{item.label}</AppText>
-            <AppText size="small" tone="neutral">
-              {item.detail}
-            </AppText>
-          </Touchable>
+          <ListRow
+            label={item.label}
+            trailing={
+              <AppText size="small" tone="neutral">
+                {item.detail}
+              </AppText>
+            }
+            onPress={closeThen(() => onPick(item.value))}
+            style={styles.option}
+          />
         )}
       />
     </Popup>
   );
 }
 
-const styles = StyleSheet.create({
-  option: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: space.sm,
-    borderBottomWidth: 1,
-    borderBottomColor: color.border,
-  },
-  label: { flex: 1 },
-});
+const styles = StyleSheet.create({ option: { borderBottomWidth: 1, borderBottomColor: color.border } });

@@ -76,6 +76,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.surface,
   },
-  // The padding leaves room for a focused field's ring.
-  content: { gap: space.md, padding: 1 },
+  content: { gap: space.md },
 });

@@ -1,5 +1,6 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useSpoken } from '@/hooks/core/useSpoken';
 import { color, radius, size, space, tones } from '@/styles/tokens';
 import { AppText } from '../ui/AppText';
 
@@ -24,6 +25,7 @@ export function Labelled({
   hideLabel,
   children,
 }: LabelledProps & { children: ReactNode }): ReactElement {
+  useSpoken(error && `${label}: ${error}`);
   return (
     <View style={[styles.field, grow && styles.grow]}>
       {!hideLabel && (
@@ -53,6 +55,7 @@ export function Labelled({
 
 const styles = StyleSheet.create({ field: { gap: space.xs }, grow: { flex: 1, alignSelf: 'flex-start' } });
 
+/** Paper's outlined input, for what looks like one and is not typed in. */
 export const inputBox = StyleSheet.create({
   box: {
     flexDirection: 'row',
@@ -65,6 +68,5 @@ export const inputBox = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.input,
   },
-  focused: { borderColor: color.brand, boxShadow: `0 0 0 1px ${color.brand}` },
-  faulty: { borderColor: tones.danger.fill, boxShadow: `0 0 0 1px ${tones.danger.fill}` },
+  faulty: { borderColor: tones.danger.ink, borderWidth: 2 },
 });

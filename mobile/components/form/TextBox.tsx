@@ -1,13 +1,16 @@
 import { getLocales } from 'expo-localization';
-import { createContext, useContext, useState, type ComponentType, type ReactElement, type Ref } from 'react';
-import { I18nManager, StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
+import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
+import { I18nManager, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { TextInput as PaperInput } from 'react-native-paper';
 import { t } from '@/locales';
-import { color, font, fontSize, size, space } from '@/styles/tokens';
+import { color, fontSize, size, space } from '@/styles/tokens';
+import { Row } from '../layout/Row';
 import { AppText, TEXT_GROWTH } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
-import { inputBox, Labelled, type LabelledProps } from './Labelled';
+import { Labelled, type LabelledProps } from './Labelled';
 
-export type TextBoxProps = LabelledProps & TextInputProps & { suffix?: string; icon?: IconName; ref?: Ref<TextInput> };
+export type TextBoxProps = LabelledProps &
+  Omit<TextInputProps, 'selectionColor' | 'cursorColor'> & { suffix?: string; icon?: IconName; ref?: Ref<TextInput> };
 
 /** A bottom sheet needs its own kind of input to stay above the keyboard. */
 export const InputKind = createContext<ComponentType<TextInputProps & { ref?: Ref<TextInput> }>>(TextInput);
@@ -26,38 +29,34 @@ export function TextBox({
   hideLabel,
   suffix,
   icon,
-  onBlur,
-  onFocus,
   ...input
 }: TextBoxProps): ReactElement {
   const Input = useContext(InputKind);
-  const [focused, setFocused] = useState(false);
   return (
     <Labelled {...{ label, required, hint, error, grow, hideLabel }}>
-      <View style={[inputBox.box, focused && inputBox.focused, !!error && inputBox.faulty]}>
-        {icon && <Icon name={icon} color={color.secondary} />}
-        <Input
-          aria-label={label}
-          placeholderTextColor={color.secondary}
-          maxFontSizeMultiplier={TEXT_GROWTH}
-          {...input}
-          onChangeText={(text) => input.onChangeText?.(input.inputMode === 'decimal' ? withPoint(text) : text)}
-          onFocus={(event) => {
-            setFocused(true);
-            onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            onBlur?.(event);
-          }}
-          style={[styles.input, input.multiline && styles.multiline]}
-        />
-        {suffix && (
-          <AppText size="small" tone="neutral">
-            {suffix}
-          </AppText>
+      <PaperInput
+        mode="outlined"
+        dense
+        error={!!error}
+        aria-label={label}
+        maxFontSizeMultiplier={TEXT_GROWTH}
+        {...input}
+        onChangeText={(text) => input.onChangeText?.(input.inputMode === 'decimal' ? withPoint(text) : text)}
+        style={styles.box}
+        contentStyle={[styles.input, input.multiline && styles.multiline]}
+        // Paper's own affix hides while the field is empty, which is when the unit matters most.
+        render={({ onLayout: _forFloatingLabel, ...props }) => (
+          <Row style={styles.parts}>
+            {icon && <Icon name={icon} color={color.secondary} />}
+            <Input {...props} />
+            {suffix && (
+              <AppText size="small" tone="neutral">
+                {suffix}
+              </AppText>
+            )}
+          </Row>
         )}
-      </View>
+      />
     </Labelled>
   );
 }
@@ -76,19 +75,20 @@ export function SearchBox(props: Pick<TextBoxProps, 'value' | 'onChangeText'> & 
 }
 
 const styles = StyleSheet.create({
+  box: { backgroundColor: color.input, fontSize: fontSize.body },
+  parts: { paddingHorizontal: space.md },
   input: {
     flex: 1,
     minWidth: 0,
+    // It grows with the system's text, where Paper's height is fixed.
+    height: 'auto',
     minHeight: size.target,
-    paddingVertical: 0,
-    color: color.text,
-    fontFamily: font.regular,
-    fontSize: fontSize.body,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+    paddingHorizontal: 0,
+    paddingTop: 0,
+    paddingBottom: 0,
     // Unlike text, an input's alignment is not mirrored on phones.
     textAlign: process.env.EXPO_OS !== 'web' && I18nManager.isRTL ? 'right' : 'left',
     writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr',
   },
-  multiline: { minHeight: size.target + space.xxl, paddingVertical: space.sm, textAlignVertical: 'top' },
+  multiline: { minHeight: size.target + space.xxl, paddingTop: space.sm, paddingBottom: space.sm },
 });

@@ -1,6 +1,6 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ReactElement, ReactNode } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -9,24 +9,34 @@ import { StageContext } from '@/hooks/core/useShop';
 import { useStage } from '@/hooks/core/useStage';
 import { historyCache } from '@/services/core/historyCache';
 import { paperTheme } from '@/styles/paperTheme';
-import { color, space } from '@/styles/tokens';
+import { color } from '@/styles/tokens';
 import { DIRECTION } from '../ui/AppText';
+import { Icon, type IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 
 const TOASTS: ToastConfig = {
   notice: ({ text1, isVisible }) => <Notice tone="success" message={isVisible && text1} />,
 };
 
+/** Above the tab bar or a form's buttons, and clear of the title. */
+const TOAST_LIFT = 84;
+
+const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
+  icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
+};
+
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const stage = useStage();
-  const { top } = useSafeAreaInsets();
+  const { bottom } = useSafeAreaInsets();
   return (
     <StageContext value={stage}>
       <QueryClientProvider client={historyCache}>
         <View style={styles.root} {...DIRECTION}>
-          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
+          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
+            {children}
+          </PaperProvider>
           <View style={styles.toasts}>
-            <Toast config={TOASTS} topOffset={top + space.xs} swipeable={false} />
+            <Toast config={TOASTS} position="bottom" bottomOffset={bottom + TOAST_LIFT} swipeable={false} />
           </View>
         </View>
         <StatusBar style="dark" />

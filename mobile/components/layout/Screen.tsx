@@ -1,5 +1,6 @@
-import { router, useSegments } from 'expo-router';
-import { useState, type ReactElement, type ReactNode } from 'react';
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
+import { router } from 'expo-router';
+import { useContext, type ReactElement, type ReactNode } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { ActivityIndicator } from 'react-native-paper';
 import { SafeAreaView } from 'react-native-safe-area-context';
@@ -60,8 +61,7 @@ function Body({ source, fixed, children }: ScreenProps): ReactNode {
 /** The frame of every screen: safe areas, header, offline banner, loading and error. */
 export function Screen(props: ScreenProps): ReactElement {
   const { title, actions = [], wide, footer, root } = props;
-  // The segments follow the screen in front, so they are read as this one opens.
-  const [inTabs] = useState(useSegments()[0] === '(tabs)');
+  const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
     <SafeAreaView edges={inTabs ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
       <Row style={styles.header}>

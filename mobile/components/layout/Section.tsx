@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { color, radius, space } from '@/styles/tokens';
+import { color, space } from '@/styles/tokens';
 import { AppText } from '../ui/AppText';
+import { OutlinedCard } from './OutlinedCard';
 
 /** A headed group. As a `card` it has a border. */
 export function Section({
@@ -13,7 +14,7 @@ export function Section({
   card?: boolean;
   children?: ReactNode;
 }): ReactElement {
-  return (
+  const section = (
     <View style={[styles.section, card && styles.card]}>
       {title && (
         <AppText role="heading" aria-level={2} size={card ? 'large' : 'section'} bold style={styles.title}>
@@ -23,16 +24,11 @@ export function Section({
       {children}
     </View>
   );
+  return card ? <OutlinedCard>{section}</OutlinedCard> : section;
 }
 
 const styles = StyleSheet.create({
   section: { gap: space.sm },
-  card: {
-    padding: space.md,
-    borderWidth: 1,
-    borderColor: color.border,
-    borderRadius: radius.card,
-    backgroundColor: color.surface,
-  },
+  card: { padding: space.md },
   title: { paddingBottom: space.xs, borderBottomWidth: 1, borderBottomColor: color.border },
 });

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { space, tones } from '@/styles/tokens';
@@ -7,7 +7,7 @@ import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-export function SyncBanner(): ReactElement | null {
+export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
   const summary = useSyncSummary();
   if (!summary) return null;
   const { tint, ink } = tones[summary.tone];
@@ -24,7 +24,7 @@ export function SyncBanner(): ReactElement | null {
       <Icon name="chevron-right" color={ink} />
     </Touchable>
   );
-}
+});
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },

@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSpoken } from '@/hooks/core/useSpoken';
 import type { Advice } from '@/hooks/sales/useLineAdvice';
 import { radius, space, tones } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
@@ -8,6 +9,7 @@ import { AppText } from '../ui/AppText';
 
 /** Tighter than a `Notice`, since it takes its room from the tiles. */
 export function AdviceBar({ advice }: { advice: Advice | null }): ReactElement | null {
+  useSpoken(advice?.message);
   if (!advice) return null;
   const { message, tone, action } = advice;
   return (

@@ -1,7 +1,8 @@
-import { looksLikeLabel, type Product } from '@butcher/domain';
+import { isLowStock, looksLikeLabel, stockLevelId, type Product } from '@butcher/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { FlatList, StyleSheet, View } from 'react-native';
+import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useTiles } from '@/hooks/sales/useTiles';
 import { t } from '@/locales';
@@ -12,14 +13,15 @@ import { EmptyState } from '../ui/EmptyState';
 
 interface TileProps {
   product: Product;
-  qty: number;
-  low: boolean;
   columns: number;
   onPick(product: Product): void;
 }
 
-const Tile = memo(function Tile({ product, qty, low, columns, onPick }: TileProps): ReactElement {
-  const { formats } = useShop();
+/** It reads its own stock, so a sale draws only the tiles that it sold from. */
+const Tile = memo(function Tile({ product, columns, onPick }: TileProps): ReactElement {
+  const { branch, formats } = useShop();
+  const qty = useRow('stockLevels', stockLevelId(branch.id, product.id))?.qty ?? 0;
+  const low = isLowStock(product, qty);
   const price = formats.price(product.priceMinor, product.unit);
   const stock = qty === 0 ? t('till.outOfStock') : formats.qty(qty, product.unit);
   return (
@@ -62,10 +64,11 @@ export const TileGrid = memo(function TileGrid({ query, columns, onPick }: TileG
       key={columns}
       data={useTiles(query)}
       numColumns={columns}
-      keyExtractor={({ product }) => product.id}
-      renderItem={({ item: { product, qty, low } }) => <Tile {...{ product, qty, low, columns, onPick }} />}
+      keyExtractor={({ id }) => id}
+      renderItem={({ item }) => <Tile product={item} columns={columns} onPick={onPick} />}
       ListEmptyComponent={<NoTiles query={query} />}
-      windowSize={5}
+      initialNumToRender={5}
+      windowSize={3}
       keyboardShouldPersistTaps="always"
       style={styles.grid}
       contentContainerStyle={styles.content}

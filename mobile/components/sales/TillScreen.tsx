@@ -1,8 +1,9 @@
 import { looksLikeLabel, type Product, type Shift } from '@butcher/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useCallback, useState, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useShop } from '@/hooks/core/useShop';
 import { useTill, type Till } from '@/hooks/sales/useTill';
 import { t } from '@/locales';
@@ -18,13 +19,15 @@ import { BasketLines } from './BasketLines';
 import { Keypad } from './Keypad';
 import { PayBar } from './PayBar';
 import { PaymentDialog } from './PaymentDialog';
-import { ScannerInput } from './ScannerInput';
+import { ScannerInput, type ScannerInputProps } from './ScannerInput';
 import { TileGrid } from './TileGrid';
 
 const DIALOGS = { basket: BasketDialog, parked: ParkedDialog, payment: PaymentDialog };
 type DialogName = keyof typeof DIALOGS;
 
-const PANEL_WIDTH = 380;
+const PANEL_WIDTH = { wide: 380, sideways: 300 };
+/** Below this height the basket, keys and pay bar no longer fit one above the other. */
+const SIDEWAYS_BELOW = 500;
 const TILE_WIDTH = { phone: 112, wide: 140 };
 const TALL_FROM = 760;
 const TALL_KEY = 56;
@@ -48,35 +51,55 @@ function parkingActions({ basket, parked, swap }: Till, onOpenParked: () => void
   ];
 }
 
+function ScannerInFront(props: ScannerInputProps): ReactElement | null {
+  return useIsFocused() ? <ScannerInput {...props} /> : null;
+}
+
 /** The panel is anchored to the bottom and the tiles take what is left, so no message or banner moves a key. */
 export function TillScreen({ shift }: { shift: Shift }): ReactElement {
   const till = useTill(shift);
   const usesLabels = useShop().settings.scaleLabels.length > 0;
-  const focused = useIsFocused();
   const [dialog, setDialog] = useState<DialogName | null>(null);
   const [query, setQuery] = useState<string | null>(null);
   const { width, height, fontScale } = useWindowDimensions();
 
-  const wide = width >= size.page;
+  const sideways = height < SIDEWAYS_BELOW && width > height;
+  const wide = sideways || width >= size.page;
+  const beside = wide && !sideways;
   const tall = height >= TALL_FROM;
   const keyHeight = tall ? TALL_KEY : size.target;
-  const tilesAcross = wide ? (width - PANEL_WIDTH) / TILE_WIDTH.wide : width / TILE_WIDTH.phone;
+  const panelWidth = PANEL_WIDTH[sideways ? 'sideways' : 'wide'];
+  const tilesAcross = (wide ? width - panelWidth : width) / TILE_WIDTH[beside ? 'wide' : 'phone'];
   const columns = Math.max(2, Math.floor(tilesAcross / Math.max(1, fontScale)));
   const searching = query !== null;
   const isLabel = searching && looksLikeLabel(query);
   const Dialog = dialog && DIALOGS[dialog];
 
-  const { pick } = till;
-  const onPick = useCallback(
-    (product: Product) => {
-      pick(product);
-      setQuery(null);
-    },
-    [pick],
-  );
+  const onPick = useLatestCallback((product: Product) => {
+    till.pick(product);
+    setQuery(null);
+  });
+  const onOtherPayment = useLatestCallback(() => till.review() && setDialog('payment'));
   const addTypedLabel = (): void => {
     if (isLabel && till.scan(query)) setQuery(null);
   };
+
+  const keypad = (
+    <Keypad
+      unit={till.selected?.unit}
+      active={till.basket?.editingPrice ? 'price' : till.selected?.by}
+      edit={till.edit}
+      {...{ keyHeight, onOtherPayment }}
+    />
+  );
+  const counter = (
+    <>
+      <AdviceBar advice={till.advice} />
+      <BasketLines till={till} rows={beside ? Infinity : tall ? 3 : 1} />
+      {!sideways && keypad}
+      <PayBar till={till} height={keyHeight + space.xs} onOpenBasket={() => setDialog('basket')} />
+    </>
+  );
 
   return (
     <Screen
@@ -104,23 +127,25 @@ export function TillScreen({ shift }: { shift: Shift }): ReactElement {
                 onSubmitEditing={addTypedLabel}
               />
               {isLabel && <ActionButton icon="barcode" label={t('till.addLabel')} onPress={addTypedLabel} />}
-              {isLabel && !wide && <AdviceBar advice={till.advice} />}
+              {isLabel && !beside && <AdviceBar advice={till.advice} />}
             </View>
           )}
           <TileGrid query={query ?? ''} columns={columns} onPick={onPick} />
+          {/* On a phone, the system's keyboard takes the panel's place during a search. */}
+          {!beside && !searching && <View style={[styles.panel, styles.below]}>{counter}</View>}
         </View>
-        {/* On a phone, the system's keyboard takes the panel's place during a search. */}
-        {(wide || !searching) && (
-          <View style={[styles.panel, wide ? styles.beside : styles.below]}>
-            <AdviceBar advice={till.advice} />
-            <BasketLines till={till} rows={wide ? Infinity : tall ? 3 : 1} />
-            <Keypad till={till} keyHeight={keyHeight} onOtherPayment={() => till.review() && setDialog('payment')} />
-            <PayBar till={till} height={keyHeight + space.xs} onOpenBasket={() => setDialog('basket')} />
+        {wide && (
+          <View style={[styles.beside, { width: panelWidth }]}>
+            {sideways ? (
+              <ScrollView contentContainerStyle={[styles.panel, styles.atBottom]}>{keypad}</ScrollView>
+            ) : (
+              <View style={[styles.panel, styles.atBottom, styles.fill]}>{counter}</View>
+            )}
           </View>
         )}
       </View>
       {Dialog && <Dialog till={till} onClose={() => setDialog(null)} />}
-      {usesLabels && focused && !dialog && !searching && <ScannerInput onScan={till.scan} />}
+      {usesLabels && !dialog && !searching && <ScannerInFront onScan={till.scan} />}
     </Screen>
   );
 }
@@ -129,7 +154,8 @@ const styles = StyleSheet.create({
   fill: { flex: 1 },
   sideBySide: { flexDirection: 'row' },
   search: { gap: space.sm, paddingHorizontal: space.sm, paddingTop: space.sm },
-  panel: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs, borderColor: color.border },
-  below: { borderTopWidth: 1 },
-  beside: { width: PANEL_WIDTH, justifyContent: 'flex-end', borderStartWidth: 1 },
+  panel: { gap: space.xs, paddingHorizontal: space.sm, paddingVertical: space.xs },
+  below: { borderTopWidth: 1, borderColor: color.border },
+  beside: { borderStartWidth: 1, borderColor: color.border },
+  atBottom: { flexGrow: 1, justifyContent: 'flex-end' },
 });

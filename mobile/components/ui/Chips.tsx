@@ -18,6 +18,7 @@ interface ChipsProps<Value> {
   disabled?: boolean;
 }
 
+/** Paper's own Chip has one line of text, and does not tell a browser's screen reader which is on. */
 export function Chips<Value extends string | number>({
   choices,
   selected,

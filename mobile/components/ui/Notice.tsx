@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
+import { useSpoken } from '@/hooks/core/useSpoken';
 import { radius, space, tones, type Tone } from '@/styles/tokens';
 import { Row } from '../layout/Row';
 import { AppText } from './AppText';
@@ -20,6 +21,7 @@ export function Notice({
   message: string | null | undefined | false;
   tone?: Tone;
 }): ReactElement | null {
+  useSpoken((tone === 'danger' || tone === 'success') && message);
   if (!message) return null;
   return (
     <Row role={tone === 'danger' ? 'alert' : 'status'} style={[styles.notice, { backgroundColor: tones[tone].tint }]}>

@@ -1,13 +1,32 @@
 import type { Rows, SyncedCollection } from '@butcher/domain';
-import { useMemo } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
+import type { QueuedCommand } from '@/services/sync/commandQueue';
 import type { Tables } from '@/services/sync/liveView';
+import type { SyncState } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
 
 const NO_ROWS = { rows: new Map() };
 
+/** Part of the books. A screen behind another is not redrawn for a change until it comes to the front. */
+export function useBooks<Part>(select: (books: SyncState | null) => Part): Part {
+  const screen = useContext(NavigationContext);
+  const subscribe = useCallback(
+    (redraw: () => void) => {
+      const stops = [
+        useBooksStore.subscribe(() => screen?.isFocused() !== false && redraw()),
+        screen?.addListener('focus', redraw),
+      ];
+      return () => stops.forEach((stop) => stop?.());
+    },
+    [screen],
+  );
+  return useSyncExternalStore(subscribe, () => select(useBooksStore.getState().books));
+}
+
 /** A collection by id, with queued commands applied. Depend on the result itself: its `rows` is changed in place. */
 export function useTable<C extends SyncedCollection>(collection: C): Tables[C] {
-  return useBooksStore(({ books }) => books?.tables[collection] ?? (NO_ROWS as Tables[C]));
+  return useBooks((books) => books?.tables[collection] ?? (NO_ROWS as Tables[C]));
 }
 
 export function useRows<C extends SyncedCollection>(collection: C): Rows[C][] {
@@ -16,23 +35,25 @@ export function useRows<C extends SyncedCollection>(collection: C): Rows[C][] {
 }
 
 export function useRow<C extends SyncedCollection>(collection: C, id: string | null | undefined): Rows[C] | undefined {
-  return useBooksStore(({ books }) =>
-    id ? (books?.tables[collection].rows.get(id) as Rows[C] | undefined) : undefined,
-  );
+  return useBooks((books) => (id ? (books?.tables[collection].rows.get(id) as Rows[C] | undefined) : undefined));
 }
 
 export function useIsReachable(): boolean {
-  return useBooksStore(({ books }) => books?.reachable ?? false);
+  return useBooks((books) => books?.reachable ?? false);
 }
 
+const NO_QUEUE: QueuedCommand[] = [];
+// Every card of a list asks, and the queue may be thousands long.
+const pendingIdsByQueue = new WeakMap<QueuedCommand[], Set<string>>();
+
 /** The ids of the records that are waiting in the queue. */
-export function usePendingIds(): Set<string> {
-  const queue = useBooksStore(({ books }) => books?.queue);
-  return useMemo(
-    () =>
-      new Set(
-        queue?.flatMap(({ command: { payload }, rejection }) => ('id' in payload && !rejection ? [payload.id] : [])),
-      ),
-    [queue],
-  );
+export function usePendingIds(): ReadonlySet<string> {
+  const queue = useBooks((books) => books?.queue ?? NO_QUEUE);
+  const ids =
+    pendingIdsByQueue.get(queue) ??
+    new Set(
+      queue.flatMap(({ command: { payload }, rejection }) => ('id' in payload && !rejection ? [payload.id] : [])),
+    );
+  pendingIdsByQueue.set(queue, ids);
+  return ids;
 }

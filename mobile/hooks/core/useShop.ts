@@ -2,9 +2,8 @@ import { businessDay, type Actor, type Branch, type Business, type Settings, typ
 import { createContext, useContext } from 'react';
 import { t } from '@/locales';
 import { shopTime } from '@/services/core/openBooks';
-import { useBooksStore } from '@/stores/booksStore';
 import type { Formats } from '@/utils/format';
-import { useRows } from './useBooks';
+import { useBooks, useRows } from './useBooks';
 
 export interface Shop {
   actor: Actor;
@@ -34,7 +33,7 @@ export function useShop(): Shop {
 export function useToday(): string {
   const { business, settings } = useShop();
   // Read on every publication of the books, so that a screen left open moves on to the new day.
-  return useBooksStore(() => businessDay(shopTime(), business.timeZone, settings.dayStartHour));
+  return useBooks(() => businessDay(shopTime(), business.timeZone, settings.dayStartHour));
 }
 
 /** The user's own open shift in this branch. */

@@ -12,7 +12,7 @@ export interface OpenBasket extends Pick<Saving, 'busy' | 'error'> {
   lines: ReadLine[];
   selected: ReadLine | undefined;
   totalMinor: number;
-  /** Keeps its identity, so that the tiles need not draw again. A basket left with no lines is dropped, id and all. */
+  /** Keeps its identity, so that the keys need not draw again. A basket left with no lines is dropped, id and all. */
   edit(change: (basket: Basket) => Basket | null): void;
   /** Resolves to whether the sale was saved, in which case the basket is gone. */
   record(sale: Payload<'sale.record'>): Promise<boolean>;

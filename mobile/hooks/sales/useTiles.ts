@@ -1,14 +1,18 @@
-import { searchIn } from '@butcher/domain';
+import { searchIn, stockLevelId, type Product } from '@butcher/domain';
 import { useMemo, useState } from 'react';
-import { useStockedProducts, type StockedProduct } from '../products/useProducts';
+import { useBooksStore } from '@/stores/booksStore';
+import { useShop } from '../core/useShop';
+import { useProducts } from '../products/useProducts';
 
 /** The products on sale that match, most sold first. The order is taken once, so that no sale moves a tile. */
-export function useTiles(query: string): StockedProduct[] {
-  const stocked = useStockedProducts();
-  const [timesSold] = useState(() => new Map(stocked.map(({ product, level }) => [product.id, level?.timesSold])));
-  return useMemo(() => {
-    const rank = ({ product }: StockedProduct): number => timesSold.get(product.id) ?? 0;
-    const onSale = stocked.filter(({ product }) => !product.archived).sort((a, b) => rank(b) - rank(a));
-    return searchIn(onSale, query, ({ product }) => `${product.name} ${product.plu ?? ''}`);
-  }, [stocked, timesSold, query]);
+export function useTiles(query: string): Product[] {
+  const branchId = useShop().branch.id;
+  const products = useProducts();
+  const [levels] = useState(() => new Map(useBooksStore.getState().books?.tables.stockLevels.rows));
+  const onSale = useMemo(() => {
+    const timesSold = new Map(products.map(({ id }) => [id, levels.get(stockLevelId(branchId, id))?.timesSold]));
+    const rank = ({ id }: Product): number => timesSold.get(id) ?? 0;
+    return products.filter(({ archived }) => !archived).sort((a, b) => rank(b) - rank(a));
+  }, [products, levels, branchId]);
+  return useMemo(() => searchIn(onSale, query, ({ name, plu }) => `${name} ${plu ?? ''}`), [onSale, query]);
 }

@@ -12,7 +12,7 @@ import {
   type Shift,
 } from '@butcher/domain';
 import { randomUUID } from 'expo-crypto';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { t } from '@/locales';
 import { shopTime } from '@/services/core/openBooks';
 import { useShop } from '../core/useShop';
@@ -53,14 +53,11 @@ export function useTill(shift: Shift): Till {
   const [labelFault, setLabelFault] = useState<{ message: string; basket: Basket | null } | null>(null);
   const [reviewedLines, setReviewedLines] = useState<Basket['lines'] | null>(null);
 
-  const pick = useCallback(
-    (product: Product) => {
-      setLabelFault(null);
-      setLastSale(null);
-      edit((current) => addProduct(current, product, randomUUID()));
-    },
-    [edit],
-  );
+  function pick(product: Product): void {
+    setLabelFault(null);
+    setLastSale(null);
+    edit((current) => addProduct(current, product, randomUUID()));
+  }
 
   function scan(code: string): boolean {
     const label = readScaleLabel(code, settings.scaleLabels);
@@ -88,9 +85,9 @@ export function useTill(shift: Shift): Till {
     if (!basket) return false;
     const { id } = basket;
     const { id: shiftId, branchId } = shift;
-    const saved = await open.record({ id, branchId, shiftId, lines, tenders, roundingMinor, customerId });
-    if (saved) setLastSale({ id, changeMinor });
-    return saved;
+    // It shows once the basket is gone and the books hold the sale, so both change in one frame.
+    setLastSale({ id, changeMinor });
+    return open.record({ id, branchId, shiftId, lines, tenders, roundingMinor, customerId });
   }
 
   function payInFull(method: 'cash' | 'card'): void {

@@ -1,8 +1,8 @@
 import { useShallow } from 'zustand/react/shallow';
 import { t } from '@/locales';
-import { useBooksStore } from '@/stores/booksStore';
 import { usePhotoStore } from '@/stores/photoStore';
 import type { Tone } from '@/styles/tokens';
+import { useBooks } from '../core/useBooks';
 
 interface SyncSummary {
   text: string;
@@ -13,8 +13,8 @@ interface SyncSummary {
 /** What the banner says, or null when all is well. */
 export function useSyncSummary(): SyncSummary | null {
   const refusedPhotos = usePhotoStore(({ refused }) => refused.size);
-  return useBooksStore(
-    useShallow(({ books }): SyncSummary | null => {
+  return useBooks(
+    useShallow((books): SyncSummary | null => {
       if (!books) return null;
       const pending = books.pendingCount;
       const rejected = books.rejectedCount + refusedPhotos;
