@@ -6,7 +6,7 @@ import { pipeline } from 'node:stream/promises';
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import { constants, createGunzip, createGzip } from 'node:zlib';
 import { TableRows, type BusinessTable, type KeyRange } from '../db/businessTables';
-import { SCHEMA } from '../db/migrate';
+import { isKnownSchema, SCHEMA } from '../db/migrate';
 import { COLLECTIONS, type Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { HttpProblem } from '../http/errors';
@@ -117,7 +117,7 @@ export async function withBackupFile<Result>(
   const lines = readLines(path, key);
   try {
     const header = (await lines.next()).value as BackupHeader | undefined;
-    if (header?.schema !== SCHEMA) throw unreadable('was made by another version of the server');
+    if (!header || !isKnownSchema(header.schema)) throw unreadable('was made by a newer version of the server');
     return await work({
       header,
       async copyInto(tx, { except = [], report } = {}) {

@@ -1,5 +1,5 @@
 import type { Collection, Rows } from '@butcher/domain';
-import type { InsertQueryBuilder, Kysely, SelectQueryBuilder } from 'kysely';
+import { sql, type InsertQueryBuilder, type Kysely, type RawBuilder, type SelectQueryBuilder } from 'kysely';
 import { runBuiltOnce } from './builtOnce';
 import { decodeRow, type Columns } from './rowCodec';
 import type { Queries, Tables } from './schema';
@@ -19,6 +19,9 @@ function inChunks<Item>(items: Item[]): Item[][] {
     chunks.push(items.slice(start, start + ROWS_PER_STATEMENT));
   return chunks;
 }
+
+/** SQLite takes all indexes to be equally good, so a column that is not the narrowest is kept from using its own. */
+export const unindexed = (column: string): RawBuilder<string> => sql`${sql.ref(column)} || ''`;
 
 export function selectBook(tx: Queries, businessId: string, collection: Collection): BookQuery {
   return untyped(tx)

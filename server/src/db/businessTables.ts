@@ -72,7 +72,9 @@ export class TableRows {
     const isWanted = (row: Columns): boolean => {
       const match = missing.get(this.keyOf(row));
       return (
-        !!match && Object.keys(row).every((column) => row[column] === match[column]) && missing.delete(this.keyOf(row))
+        !!match &&
+        Object.keys(row).every((column) => row[column] === (match[column] ?? null)) &&
+        missing.delete(this.keyOf(row))
       );
     };
 

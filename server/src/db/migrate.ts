@@ -2,13 +2,21 @@ import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../operatorError';
 import type { Engine } from './database';
 import { firstRelease } from './migrations/001-first-release';
+import { corrections } from './migrations/002-corrections';
 import type { Queries } from './schema';
 
+const MIGRATIONS = { '001-first-release': firstRelease, '002-corrections': corrections };
+
 /** The last migration's name. A backup carries it too. */
-export const SCHEMA = '001-first-release';
+export const SCHEMA: keyof typeof MIGRATIONS = '002-corrections';
+
+/** Migrations so far add only indexes and columns that may be null, so the rows of an earlier schema fit as they are. */
+export function isKnownSchema(schema: string): boolean {
+  return Object.hasOwn(MIGRATIONS, schema);
+}
 
 export async function migrate(db: Queries, engine: Engine): Promise<void> {
-  const migrations = { [SCHEMA]: firstRelease(engine) };
+  const migrations = Object.fromEntries(Object.entries(MIGRATIONS).map(([name, make]) => [name, make(engine)]));
   const migrator = new Migrator({ db, provider: { getMigrations: async () => migrations } });
 
   // Kysely takes a lock and a transaction on PostgreSQL only. Without them a kill would leave half the tables.

@@ -11,11 +11,10 @@ import {
   type Rows,
 } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
-import { sql, type RawBuilder } from 'kysely';
 import { z } from 'zod';
 import { requireMember } from '../auth/caller';
 import type { ServerContext } from '../context';
-import { findRow, selectBook, type BookQuery } from '../db/bookRows';
+import { findRow, selectBook, unindexed, type BookQuery } from '../db/bookRows';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
 import { dayRangeSchema, listPage, pageSchema } from './listPage';
@@ -74,11 +73,8 @@ function visiblePage<C extends Collection>(actor: Actor, collection: C, page: Li
 }
 
 /** Filters that leave a few rows, however old the shop. */
-const narrowestOf = (filters: object): string | undefined =>
-  ['code', 'saleId', 'shiftId'].find((column) => column in filters);
-
-/** SQLite takes all indexes to be equally good, so a column that is not the narrowest is kept from using its own. */
-const unindexed = (column: string): RawBuilder<string> => sql`${sql.ref(column)} || ''`;
+const narrowestOf = (filters: Record<string, unknown>): string | undefined =>
+  filters.status === 'open' ? 'status' : ['code', 'saleId', 'shiftId'].find((column) => column in filters);
 
 function whereEqual(query: BookQuery, values: Record<string, unknown>): BookQuery {
   const narrowest = narrowestOf(values);

@@ -14,7 +14,7 @@ import {
 } from '@butcher/domain';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { selectBook, type BookQuery } from '../db/bookRows';
+import { selectBook, unindexed, type BookQuery } from '../db/bookRows';
 import { decodeRow, type Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { readCursor, writeCursor, type Position } from './cursor';
@@ -40,7 +40,7 @@ function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, t
       all.where(
         'shiftId',
         'in',
-        actor.role === 'owner' ? openShifts : openShifts.where('cashierId', '=', actor.userId),
+        actor.role === 'owner' ? openShifts : openShifts.where(unindexed('cashierId'), '=', actor.userId),
       ),
     ];
   }
@@ -60,11 +60,13 @@ function queriesFor(
   const changed = selectBook(tx, actor.businessId, collection).where('version', '>', floor).orderBy('version');
   if (floor === version) return [changed];
   // As a sum, so that the database narrows by the query's own index rather than walk every version.
-  const unindexed = sql<number>`version + 0`;
+  const rowVersion = sql<number>`version + 0`;
   const standing = standingRows(tx, actor, collection, today);
   return [
     changed,
-    ...standing.map((query) => query.where(unindexed, '>', version).where(unindexed, '<=', floor).orderBy(unindexed)),
+    ...standing.map((query) =>
+      query.where(rowVersion, '>', version).where(rowVersion, '<=', floor).orderBy(rowVersion),
+    ),
   ];
 }
 
