@@ -1,31 +1,23 @@
 import { t } from '@/locales';
-import { color, tones, type Tone } from '@/styles/tokens';
+import { tones, type Tone } from '@/styles/tokens';
 import { markup, printable, type Markup, type PrintableDocument } from './html';
+import { linesTable, SHEET_CSS } from './printedSheet';
 import type { StatementLine, WordedReport } from './reportWording';
 
-const CSS = `
-  @page { margin: 16mm; }
-  body { font: 11pt/1.5 system-ui, sans-serif; color: ${color.text}; -webkit-print-color-adjust: exact; }
-  h1, h2 { margin: 0; color: ${color.brandDark}; }
-  h2 { margin-top: 18pt; font-size: 13pt; break-after: avoid; }
-  p { margin: 2pt 0; }
-  table { width: 100%; border-collapse: collapse; }
-  tr { break-inside: avoid; }
-  th, td { padding: 3pt 6pt; border-bottom: 1px solid ${color.border}; text-align: end; white-space: nowrap; }
-  th:first-child, td:first-child { width: 50%; text-align: start; white-space: normal; overflow-wrap: anywhere; }
-  th, .total { font-weight: bold; background: ${color.brandTint}; }
+const CSS = `${SHEET_CSS}
+  .bars th { overflow-wrap: normal; }
+  .bars td:first-child { width: 40%; }
+  .bars td + td { white-space: nowrap; }
   .bar { height: 4pt; border-radius: 2pt; }
 `;
 
 function table(title: string, headings: string[], rows: Markup[]): Markup | false {
   const head = markup`<thead><tr>${headings.map((heading) => markup`<th>${heading}</th>`)}</tr></thead>`;
-  return rows.length > 0 && markup`<h2>${title}</h2><table>${head}<tbody>${rows}</tbody></table>`;
+  return rows.length > 0 && markup`<h2>${title}</h2><table class="bars">${head}<tbody>${rows}</tbody></table>`;
 }
 
 function statement(lines: StatementLine[]): Markup {
-  return markup`<table>${lines.map(
-    ({ label, amount, total }) => markup`<tr class="${total && 'total'}"><td>${label}</td><td>${amount}</td></tr>`,
-  )}</table>`;
+  return linesTable(lines.map(({ label, amount, total }) => ({ label, value: amount, bold: total })));
 }
 
 function barRow(name: string, percent: number, tone: Tone, cells: string[]): Markup {

@@ -1,7 +1,7 @@
 import { implausibleHeadWeightG, type AnimalType, type BatchCut, type SlaughterBatch } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { saveCommand } from '@/services/core/openBooks';
+import { newId } from '@/services/device/newId';
 import { qtyText, type Formats } from '@/utils/format';
 import { useRows, useTable } from '../core/useBooks';
 import { newestFirst } from '../core/useHistory';
@@ -21,7 +21,7 @@ function listsOf(cuts: (Pick<BatchCut, 'productId' | 'byProduct'> & Partial<Batc
 function retyped(batch: SlaughterBatch, formats: Formats): TypedBatch {
   const { branchId, supplierId, animalType, photoFileId, notes } = batch;
   return {
-    ...{ id: randomUUID(), branchId, supplierId, animalType, photoFileId, notes },
+    ...{ id: newId(), branchId, supplierId, animalType, photoFileId, notes },
     headCount: String(batch.headCount),
     liveWeightG: qtyText(batch.liveWeightG, 'kg'),
     carcassWeightG: qtyText(batch.carcassWeightG, 'kg'),
@@ -52,7 +52,7 @@ export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id:
   function blank(): TypedBatch {
     const animalType = [...batches].sort(newestFirst)[0]?.animalType ?? 'sheep';
     return {
-      ...{ id: randomUUID(), branchId: branch.id, supplierId: '', animalType, headCount: '1' },
+      ...{ id: newId(), branchId: branch.id, supplierId: '', animalType, headCount: '1' },
       ...{ liveWeightG: '', carcassWeightG: '', costMinor: '', photoFileId: null, notes: '' },
       ...lastCutsOf(animalType),
     };

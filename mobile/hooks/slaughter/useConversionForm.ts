@@ -1,7 +1,7 @@
 import { fields } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
+import { newId } from '@/services/device/newId';
 import { useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { WHOLE_FORM } from './batchSchema';
@@ -21,7 +21,7 @@ export function useConversionForm(onSaved: (id: string) => void): DraftForm<Type
     schema: z
       .object({ id: fields.id, branchId: fields.id, inputs: goods, outputs: goods })
       .refine(({ inputs, outputs }) => inputs.length > 0 && outputs.length > 0, WHOLE_FORM),
-    fresh: (): TypedConversion => ({ id: randomUUID(), branchId, inputs: [], outputs: [] }),
+    fresh: (): TypedConversion => ({ id: newId(), branchId, inputs: [], outputs: [] }),
     save: (conversion) => saveCommand('stock.convert', conversion),
     onSaved,
   });

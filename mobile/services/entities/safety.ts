@@ -1,9 +1,9 @@
 import type { Backup, BackupDetail } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
 import { useBooksStore } from '@/stores/booksStore';
 import { historyCache } from '../core/historyCache';
 import { request } from '../core/http';
 import { syncNow } from '../core/openBooks';
+import { newId } from '../device/newId';
 import { saveServerFile } from '../device/serverFiles';
 import { RequestFailure } from '../sync/surroundings';
 
@@ -19,7 +19,7 @@ async function handInQueue(): Promise<void> {
 
 export async function backUpNow(): Promise<void> {
   await handInQueue();
-  await request({ method: 'POST', url: '/backups', data: { clientId: randomUUID() }, timeout: WHOLE_BOOKS_TIMEOUT_MS });
+  await request({ method: 'POST', url: '/backups', data: { clientId: newId() }, timeout: WHOLE_BOOKS_TIMEOUT_MS });
   await historyCache.invalidateQueries({ queryKey: ['/backups'] });
 }
 

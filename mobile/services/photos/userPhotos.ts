@@ -1,10 +1,10 @@
 import type { SignedIn } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
 import { usePhotoStore } from '@/stores/photoStore';
 import { useSessionStore } from '@/stores/sessionStore';
 import { request, type Connection } from '../core/http';
+import { newId } from '../device/newId';
 import { photoShelf } from '../device/photoShelf';
 import { shrinkPicture } from '../device/pictures';
 import type { KeyValueStore } from '../sync/surroundings';
@@ -71,7 +71,7 @@ export async function keepPhotos(
 
 /** Shrinks a picture and holds it on this phone. Resolves to the file id for a command's `photoFileId`. */
 export async function holdPhoto(uri: string): Promise<string> {
-  const id = randomUUID();
+  const id = newId();
   const picture = await shrinkPicture(uri);
   if (!current) throw new Error('Nobody is signed in');
   await current.hold(id, picture);
