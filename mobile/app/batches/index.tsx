@@ -4,8 +4,8 @@ import { useState, type ReactElement } from 'react';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { BatchCard } from '@/components/slaughter/BatchCard';
 import { BatchFilterBoxes, DatesFilter } from '@/components/slaughter/BatchFilterBoxes';
 import { usePendingIds } from '@/hooks/core/useBooks';
@@ -29,7 +29,7 @@ export default function BatchList(): ReactElement {
   const filter = { icon: 'filter-variant', label: t('common.filter'), onPress: () => setFiltering(true) } as const;
   const header = (
     <>
-      <Row>
+      <SideBySide>
         <ActionButton
           kind="secondary"
           grow={1}
@@ -44,7 +44,7 @@ export default function BatchList(): ReactElement {
           label={t('conversions.title')}
           onPress={() => router.push('/conversions')}
         />
-      </Row>
+      </SideBySide>
       {filtering && (
         <>
           <BatchFilterBoxes chosen={chosen} onChange={setChosen} />

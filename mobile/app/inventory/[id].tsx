@@ -8,9 +8,9 @@ import { AdjustmentSheet } from '@/components/inventory/AdjustmentSheet';
 import { MovementCard } from '@/components/inventory/MovementCard';
 import { stockPill } from '@/components/inventory/stockPill';
 import { MissingRecord } from '@/components/layout/MissingRecord';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { useShop } from '@/hooks/core/useShop';
 import { useAdjustmentKinds, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
 import { useMovements } from '@/hooks/inventory/useMovements';
@@ -44,7 +44,7 @@ function ProductStock({ stocked }: { stocked: StockedProduct }): ReactElement {
               <Fact label={t('inventory.value')} value={costed && formats.money(costed.valueMinor)} />
               <Fact label={t('products.lowStock')} value={formats.qty(product.lowStockQty, unit)} />
             </Section>
-            <Row>
+            <SideBySide>
               {kinds.map((kind) => (
                 <ActionButton
                   key={kind}
@@ -54,7 +54,7 @@ function ProductStock({ stocked }: { stocked: StockedProduct }): ReactElement {
                   onPress={() => setAdjusting(kind)}
                 />
               ))}
-            </Row>
+            </SideBySide>
             <Section title={t(isOwner ? 'inventory.movements' : 'parties.ownEntries')} />
           </>
         }

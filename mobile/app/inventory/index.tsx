@@ -7,8 +7,8 @@ import { RecordCard } from '@/components/data/RecordCard';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { SearchBox } from '@/components/form/TextBox';
 import { stockPill } from '@/components/inventory/stockPill';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { Chips } from '@/components/ui/Chips';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { useShop } from '@/hooks/core/useShop';
@@ -25,7 +25,7 @@ function StockSummary({ stock }: { stock: StockedProduct[] }): ReactElement {
   return (
     <>
       <TotalsStrip totals={[weight, { label: t('inventory.value'), value: formats.money(valueMinor) }]} />
-      <Row>
+      <SideBySide>
         <ActionButton
           kind="secondary"
           grow={1}
@@ -38,7 +38,7 @@ function StockSummary({ stock }: { stock: StockedProduct[] }): ReactElement {
           label={t('purchases.title')}
           onPress={() => router.push('/purchases')}
         />
-      </Row>
+      </SideBySide>
     </>
   );
 }

@@ -6,8 +6,8 @@ import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { BranchFilter, FilterBox } from '@/components/form/FilterBox';
-import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
+import { SideBySide } from '@/components/layout/SideBySide';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { useRows } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
@@ -51,7 +51,7 @@ export default function ShiftList(): ReactElement {
       {filtering && (
         <>
           <PeriodPicker period={period} />
-          <Row>
+          <SideBySide>
             <BranchFilter grow value={branchId} onChange={setBranchId} />
             <FilterBox
               grow
@@ -60,7 +60,7 @@ export default function ShiftList(): ReactElement {
               value={cashierId}
               onChange={setCashierId}
             />
-          </Row>
+          </SideBySide>
         </>
       )}
       {isOwner && (

@@ -1,7 +1,7 @@
 import type { Alert } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { useRow, useRows } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
@@ -10,7 +10,7 @@ import { alertLink, alertSentence } from '@/utils/alertWording';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { RecordCard } from '../data/RecordCard';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { AppText } from '../ui/AppText';
 
 export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): void }): ReactElement {
@@ -32,17 +32,19 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
     >
       <AppText>{alertSentence(alert, formats, product)}</AppText>
       <Fact label={t('common.note')} value={alert.note} />
-      <Row style={styles.actions}>
-        <ActionButton
-          grow={1}
-          kind="quiet"
-          label={t('alerts.openRecord')}
-          onPress={() => router.push(alertLink(alert))}
-        />
-        {status === 'open' && (
-          <ActionButton grow={1} kind="secondary" label={t('alerts.resolve')} onPress={onResolve} />
-        )}
-      </Row>
+      <View style={styles.actions}>
+        <SideBySide>
+          <ActionButton
+            grow={1}
+            kind="quiet"
+            label={t('alerts.openRecord')}
+            onPress={() => router.push(alertLink(alert))}
+          />
+          {status === 'open' && (
+            <ActionButton grow={1} kind="secondary" label={t('alerts.resolve')} onPress={onResolve} />
+          )}
+        </SideBySide>
+      </View>
     </RecordCard>
   );
 }

@@ -1,12 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { useBooks } from '@/hooks/core/useBooks';
 import { t } from '@/locales';
 import { signOut } from '@/services/core/session';
-import { useBooksStore } from '@/stores/booksStore';
 import { MenuRow } from '../buttons/MenuRow';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 
 export function SignOutRow(): ReactElement {
-  const count = useBooksStore(({ books }) => books?.pendingCount ?? 0);
+  const count = useBooks((books) => books?.pendingCount ?? 0);
   const [warning, setWarning] = useState(false);
   return (
     <>

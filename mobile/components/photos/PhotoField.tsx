@@ -6,7 +6,7 @@ import { chooseFromLibrary } from '@/services/device/pictures';
 import { ActionButton } from '../buttons/ActionButton';
 import type { Bound } from '../form/fields';
 import { Labelled } from '../form/Labelled';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { StoredPhoto } from './StoredPhoto';
 import { useCamera } from './useCamera';
 
@@ -28,7 +28,7 @@ export function PhotoField<Typed extends FieldValues>({
           <ActionButton kind="quiet" icon="close" label={t('photos.remove')} onPress={() => field.onChange(null)} />
         </>
       ) : (
-        <Row>
+        <SideBySide>
           <ActionButton {...source} icon="camera-outline" label={t('photos.take')} onPress={camera.open} />
           <ActionButton
             {...source}
@@ -36,7 +36,7 @@ export function PhotoField<Typed extends FieldValues>({
             label={t('photos.choose')}
             onPress={() => photo.capture(chooseFromLibrary)}
           />
-        </Row>
+        </SideBySide>
       )}
       {camera.viewfinder}
     </Labelled>

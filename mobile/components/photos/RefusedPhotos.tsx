@@ -4,8 +4,8 @@ import { discardPhoto, sendPhotoAgain } from '@/services/photos/userPhotos';
 import { usePhotoStore } from '@/stores/photoStore';
 import { ActionButton } from '../buttons/ActionButton';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
-import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { SideBySide } from '../layout/SideBySide';
 import { StoredPhoto } from './StoredPhoto';
 
 /** The photos that the server will not take, each with the choice to try again or let it go. */
@@ -17,10 +17,10 @@ export function RefusedPhotos(): ReactElement {
       {[...refused.keys()].map((id) => (
         <Section card key={id} title={t('photos.photo')}>
           <StoredPhoto fileId={id} />
-          <Row>
+          <SideBySide>
             <ActionButton grow={1} kind="danger" label={t('queue.discard')} onPress={() => setDiscarding(id)} />
             <ActionButton grow={1} kind="secondary" label={t('queue.retry')} onPress={() => sendPhotoAgain(id)} />
-          </Row>
+          </SideBySide>
         </Section>
       ))}
       {discarding && (

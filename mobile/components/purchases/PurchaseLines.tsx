@@ -12,6 +12,7 @@ import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { SideBySide } from '../layout/SideBySide';
 import { ProductChooser } from '../products/ProductChooser';
 import { AppText } from '../ui/AppText';
 
@@ -51,7 +52,7 @@ export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): 
                   onPress={() => remove(index)}
                 />
               </Row>
-              <Row>
+              <SideBySide>
                 <NumberField
                   grow
                   control={control}
@@ -67,7 +68,7 @@ export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): 
                   suffix={formats.currency}
                   hint={unitCostMinor === undefined ? undefined : formats.price(unitCostMinor, unit)}
                 />
-              </Row>
+              </SideBySide>
             </Section>
           );
         })}

@@ -7,7 +7,7 @@ import { sharePicture } from '@/services/device/viewPicture';
 import { reportDocument } from '@/utils/reportDocument';
 import type { WordedReport } from '@/utils/reportWording';
 import { ActionButton } from '../buttons/ActionButton';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { Notice } from '../ui/Notice';
 
 export function ShareReport({ report, sheet }: { report: WordedReport; sheet: RefObject<View | null> }): ReactElement {
@@ -15,7 +15,7 @@ export function ShareReport({ report, sheet }: { report: WordedReport; sheet: Re
   return (
     <>
       <Notice message={image.error ?? pdf.error} />
-      <Row>
+      <SideBySide>
         <ActionButton
           grow={1}
           kind="secondary"
@@ -32,7 +32,7 @@ export function ShareReport({ report, sheet }: { report: WordedReport; sheet: Re
           busy={pdf.busy}
           onPress={() => pdf.run(() => shareDocument(reportDocument(report)))}
         />
-      </Row>
+      </SideBySide>
     </>
   );
 }

@@ -6,7 +6,7 @@ import { t } from '@/locales';
 import { saveBackupFile } from '@/services/entities/safety';
 import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { Notice } from '../ui/Notice';
 
 const TONES = { manual: 'brand', nightly: 'neutral', beforeRestore: 'warning' } as const;
@@ -28,7 +28,7 @@ export function BackupCard({ backup, onRestore }: { backup: Backup; onRestore():
       pills={[{ label: t(`safety.kinds.${backup.kind}`), tone: TONES[backup.kind] }]}
     >
       <Notice message={download.error} />
-      <Row>
+      <SideBySide>
         <ActionButton
           kind="quiet"
           grow={1}
@@ -38,7 +38,7 @@ export function BackupCard({ backup, onRestore }: { backup: Backup; onRestore():
           onPress={() => download.run(() => saveBackupFile(backup))}
         />
         <ActionButton kind="secondary" grow={1} icon="backup-restore" label={t('safety.restore')} onPress={onRestore} />
-      </Row>
+      </SideBySide>
     </RecordCard>
   );
 }

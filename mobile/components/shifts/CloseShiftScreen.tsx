@@ -13,6 +13,7 @@ import { TotalsStrip, type Total } from '../data/TotalsStrip';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { TextBox } from '../form/TextBox';
 import { Screen } from '../layout/Screen';
+import { useIsCramped } from '../layout/SideBySide';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
 import { CountInput } from './CountInput';
@@ -21,7 +22,6 @@ import { ShiftLines } from './ShiftLines';
 
 const NOT_YET = '–';
 
-/** It stays in view under a long list of notes and coins. */
 function CountStrip({ shift, closing }: { shift: Shift; closing: ShiftClose }): ReactElement {
   const { formats } = useShop();
   const { count, concealed, varianceMinor } = closing;
@@ -43,6 +43,8 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
   const [question, setQuestion] = useState<string | null>(null);
   const { draft, count, concealed, varianceMinor, noteReason, noteError } = closing;
   const causes = useLikelyCauses(shift, varianceMinor ?? 0);
+  // The figures stay in view under a long list of notes and coins, unless large text makes them fill the screen.
+  const pinned = !useIsCramped(2);
   const noteBox = useRef<TextInput>(null);
   const title = t(shift.status === 'open' ? 'closing.close' : 'closing.countNow');
   const showShift = (): void => router.dismissTo(`/shifts/${shift.id}`);
@@ -68,10 +70,11 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
     setQuestion([t('closing.closeQuestion', { amount, verdict }), ...causes.map(({ label }) => label)].join('\n\n'));
   }
   const action = t(concealed ? 'closing.seal' : 'closing.close');
+  const strip = <CountStrip shift={shift} closing={closing} />;
   const footer = (
     <>
       <Notice message={draft.mode === 'pieces' && closing.countError} />
-      <CountStrip shift={shift} closing={closing} />
+      {pinned && strip}
       <ActionButton icon={concealed ? 'check' : 'lock-outline'} label={action} onPress={ask} />
     </>
   );
@@ -80,6 +83,7 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
     <Screen title={title} footer={footer}>
       <Notice tone="info" message={concealed && t('shifts.blindWhy')} />
       <CountInput closing={closing} />
+      {!pinned && strip}
       {!concealed && (
         <>
           <TextBox

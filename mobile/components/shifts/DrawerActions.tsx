@@ -10,14 +10,16 @@ import type { Action } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { PickDialog } from '../dialogs/PickDialog';
 import { Row } from '../layout/Row';
+import { useIsCramped } from '../layout/SideBySide';
 import { PaymentSheet } from '../parties/PaymentSheet';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { DrawerMoveDialog } from './DrawerMoveDialog';
 
 function DrawerButton({ icon, label, onPress }: Required<Action>): ReactElement {
+  const twoAbreast = useIsCramped(3);
   return (
-    <Touchable onPress={() => onPress()} style={styles.button}>
+    <Touchable onPress={() => onPress()} style={[styles.button, twoAbreast && styles.half]}>
       <Icon name={icon} />
       <AppText size="small" bold centred tone="brand">
         {label}
@@ -36,7 +38,7 @@ export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Wr
 
   return (
     <>
-      <Row style={styles.row}>
+      <Row wrap style={styles.row}>
         <DrawerButton
           icon="receipt-text-minus-outline"
           label={t('shifts.moves.expense')}
@@ -72,7 +74,8 @@ export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Wr
 const styles = StyleSheet.create({
   row: { alignItems: 'stretch' },
   button: {
-    flex: 1,
+    flexGrow: 1,
+    flexBasis: 0,
     alignItems: 'center',
     justifyContent: 'flex-start',
     paddingHorizontal: space.xs,
@@ -80,4 +83,5 @@ const styles = StyleSheet.create({
     borderRadius: radius.card,
     backgroundColor: color.brandTint,
   },
+  half: { flexBasis: '40%' },
 });

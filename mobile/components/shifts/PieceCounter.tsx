@@ -14,6 +14,7 @@ import { NumberField } from '../form/fields';
 import { TextBox } from '../form/TextBox';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
+import { useIsCramped } from '../layout/SideBySide';
 import { AppText } from '../ui/AppText';
 
 function AddValueDialog({ onAdd, onClose }: { onAdd(valueMinor: number): void; onClose(): void }): ReactElement {
@@ -43,6 +44,7 @@ export function PieceCounter({ closing: { draft, change, count } }: { closing: S
   const { formats } = useShop();
   const [added, setAdded] = useDraft<number[]>('addedDenominations');
   const [adding, setAdding] = useState(false);
+  const showSums = !useIsCramped(3);
   const values = denominationValues(formats.currency, added ?? []);
 
   return (
@@ -66,9 +68,11 @@ export function PieceCounter({ closing: { draft, change, count } }: { closing: S
               error={count.pieceErrors[valueMinor]}
               onChangeText={(typed) => change({ pieces: { ...draft.pieces, [valueMinor]: typed } })}
             />
-            <AppText tone="brand" style={[styles.side, styles.sum]}>
-              {pieces ? formats.amount(pieces * valueMinor) : ''}
-            </AppText>
+            {showSums && (
+              <AppText tone="brand" style={[styles.side, styles.sum]}>
+                {pieces ? formats.amount(pieces * valueMinor) : ''}
+              </AppText>
+            )}
           </Row>
         );
       })}

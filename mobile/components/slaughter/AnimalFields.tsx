@@ -6,7 +6,7 @@ import type { BatchForm } from '@/hooks/slaughter/useBatchForm';
 import { t } from '@/locales';
 import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { SupplierField } from '../parties/SupplierField';
 import { Chips } from '../ui/Chips';
 import { LiveDressing, WeightFault } from './LiveBatch';
@@ -29,11 +29,11 @@ export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
           onPress={(chosen) => chosen !== animalType && form.chooseAnimal(chosen)}
         />
       </Labelled>
-      <Row>
+      <SideBySide>
         <NumberField {...number} name="headCount" label={t('batches.headCount')} inputMode="numeric" />
         <NumberField {...number} name="costMinor" label={t('batches.cost')} suffix={currency} />
-      </Row>
-      <Row>
+      </SideBySide>
+      <SideBySide>
         <NumberField {...number} name="liveWeightG" label={t('batches.liveWeight')} suffix={t('units.short.kg')} />
         <NumberField
           {...number}
@@ -41,7 +41,7 @@ export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
           label={t('batches.carcassWeight')}
           suffix={t('units.short.kg')}
         />
-      </Row>
+      </SideBySide>
       <WeightFault code="CARCASS_EXCEEDS_LIVE" />
       <LiveDressing />
     </>

@@ -6,7 +6,7 @@ import type { OptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { t } from '@/locales';
 import { PeriodPicker } from '../dashboard/PeriodPicker';
 import { FilterBox } from '../form/FilterBox';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { Chips } from '../ui/Chips';
 
 export function DatesFilter({ dated, setDated, period }: OptionalPeriod): ReactElement {
@@ -38,7 +38,7 @@ export function BatchFilterBoxes({ chosen, onChange }: BatchFilterBoxesProps): R
   });
   return (
     <>
-      <Row>
+      <SideBySide>
         <FilterBox
           grow
           label={t('batches.animal')}
@@ -54,7 +54,7 @@ export function BatchFilterBoxes({ chosen, onChange }: BatchFilterBoxesProps): R
             { value: 'voided', label: t('common.voided') },
           ]}
         />
-      </Row>
+      </SideBySide>
       <FilterBox label={t('batches.supplier')} {...bound('supplierId')} options={suppliers} />
     </>
   );

@@ -1,12 +1,12 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, type FieldValues } from 'react-hook-form';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
-import { typedLine } from '@/hooks/slaughter/cutLines';
+import { typedLine, type LineLists, type ListName } from '@/hooks/slaughter/cutLines';
 import { t } from '@/locales';
 import { Section } from '../layout/Section';
 import { ProductChooser } from '../products/ProductChooser';
 import { AppText } from '../ui/AppText';
-import { CutRow, type CutRowProps, type LineLists, type ListName } from './CutRow';
+import { CutRow, type CutRowProps } from './CutRow';
 
 interface CutEditorProps<Typed extends FieldValues> extends Pick<CutRowProps, 'weighPieces' | 'Note'> {
   form: SavingForm<Typed>;

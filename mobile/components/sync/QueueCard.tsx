@@ -10,7 +10,7 @@ import type { Failure } from '@/services/sync/syncEngine';
 import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
 import { ReasonDialog } from '../dialogs/ReasonDialog';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { AppText } from '../ui/AppText';
 import { announce, Notice } from '../ui/Notice';
 
@@ -36,10 +36,10 @@ function OwnersChoice({ rejectedClientId }: { rejectedClientId: string }): React
   return (
     <>
       <Notice tone="warning" message={failure && t('queue.retryFailed', { error: reasonFor(failure) })} />
-      <Row>
+      <SideBySide>
         <ActionButton grow={1} kind="danger" label={t('queue.discard')} onPress={() => setDiscarding(true)} />
         <ActionButton grow={1} kind="secondary" label={t('queue.retry')} busy={busy} onPress={() => run(retry)} />
-      </Row>
+      </SideBySide>
       {discarding && (
         <ReasonDialog
           title={t('queue.discard')}

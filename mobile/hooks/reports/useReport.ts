@@ -3,8 +3,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useEffect } from 'react';
 import { failureOf } from '@/services/core/http';
 import { fetchReport, type DatedReport } from '@/services/entities/reports';
-import { useBooksStore } from '@/stores/booksStore';
-import { useIsReachable, useTable } from '../core/useBooks';
+import { useBooks, useIsReachable, useTable } from '../core/useBooks';
 import { useDraft } from '../core/useDraft';
 import { useFailureText } from '../core/useFailureText';
 
@@ -26,7 +25,7 @@ interface ShownReport {
 export function useReport(scope: ReportScope): ShownReport {
   const failureText = useFailureText();
   const reachable = useIsReachable();
-  const unsent = useBooksStore(({ books }) => (books?.pendingCount ?? 0) > 0);
+  const unsent = useBooks((books) => (books?.pendingCount ?? 0) > 0);
   const [last, keepLast] = useDraft<DatedReport>('lastReport');
   const { data, error, refetch } = useQuery({ queryKey: ['report', scope], queryFn: () => fetchReport(scope) });
 

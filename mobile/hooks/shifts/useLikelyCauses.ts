@@ -2,8 +2,7 @@ import { concernsShift, salesMatchingVariance, type Shift } from '@butcher/domai
 import { router } from 'expo-router';
 import type { Action } from '@/components/buttons/ActionButton';
 import { t } from '@/locales';
-import { useBooksStore } from '@/stores/booksStore';
-import { useRows } from '../core/useBooks';
+import { useBooks, useRows } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { useWholeHistory } from '../core/useWholeHistory';
 import { useParkedBaskets } from '../sales/useParkedBaskets';
@@ -12,7 +11,7 @@ import { useParkedBaskets } from '../sales/useParkedBaskets';
 export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<Action>[] {
   const { actor, branch, formats } = useShop();
   const sales = useWholeHistory('sales', { shiftId: shift.id }).rows;
-  const queue = useBooksStore(({ books }) => books?.queue) ?? [];
+  const queue = useBooks((books) => books?.queue) ?? [];
   const rejections = useRows('rejections');
   const { parked } = useParkedBaskets();
   if (varianceMinor === 0) return [];

@@ -8,6 +8,9 @@ export type Catalogue = ReadonlyMap<string, Product>;
 /** One row of the cut editor. `weighings` are the grams already added, and `weightG` is what is on the scale now. */
 export type TypedLine = { productId: string; weighings: number[]; weightG: string; pieces: string };
 
+export type ListName = 'cuts' | 'byProducts' | 'inputs' | 'outputs';
+export type LineLists = Record<ListName, TypedLine[]>;
+
 /** A line in numbers. `qty` is what goes into stock: grams, or pieces for a piece product. */
 export interface WeighedLine {
   product: Product;

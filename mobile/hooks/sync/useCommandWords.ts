@@ -1,9 +1,9 @@
 import { parseCommand, saleCode, sumBy, type Command } from '@butcher/domain';
 import { t } from '@/locales';
 import type { Tables } from '@/services/sync/liveView';
-import { useBooksStore } from '@/stores/booksStore';
 import { categoryName } from '@/utils/expenseCategories';
 import { isolate, type Formats } from '@/utils/format';
+import { useBooks } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 
 type AnyPayload = Command['payload'];
@@ -50,7 +50,7 @@ export function useCommandWords({ type, payload }: { type: string; payload: unkn
   subject?: string;
 } {
   const { formats } = useShop();
-  const tables = useBooksStore(({ books }) => books?.tables);
+  const tables = useBooks((books) => books?.tables);
   const parsed = parseCommand(type, payload);
   if (!parsed.ok || !tables) return { title: t('queue.unreadableItem') };
   const { command } = parsed;

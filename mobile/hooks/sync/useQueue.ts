@@ -1,8 +1,8 @@
 import type { Problem } from '@butcher/domain';
 import { useMemo } from 'react';
 import type { SyncState } from '@/services/sync/syncEngine';
-import { useBooksStore } from '@/stores/booksStore';
 import { usePhotoStore } from '@/stores/photoStore';
+import { useBooks } from '../core/useBooks';
 
 /** A shorter backlog is gone before a progress bar could be read. */
 const LONG_BACKLOG = 20;
@@ -52,7 +52,7 @@ function entriesOf({ actor, queue, acknowledged, tables }: SyncState): QueueEntr
 
 /** This phone's queue, with the rejected items of everyone whose items this user may see. */
 export function useQueue(): QueueOverview | null {
-  const books = useBooksStore((state) => state.books);
+  const books = useBooks((whole) => whole);
   const refusedPhotos = usePhotoStore(({ refused }) => refused.size);
   return useMemo(() => {
     if (!books) return null;
