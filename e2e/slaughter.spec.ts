@@ -1,8 +1,8 @@
 import { salePayload } from '@butcher/domain/testing';
 import { randomUUID } from 'node:crypto';
-import { addProduct, listed } from './support/apiSteps';
+import { addProduct, listed, onServer } from './support/apiSteps';
 import { addLine, fillAnimal, weigh } from './support/batchSteps';
-import { addInPlace } from './support/dialogSteps';
+import { addInPlace, reverseBecause, saveAndClose } from './support/dialogSteps';
 import { kg, money } from './support/figures';
 import { expect, t, test } from './support/fixtures';
 
@@ -41,6 +41,17 @@ test('Acceptance 3: that batch raises a "Low yield" alert @bilingual', async ({ 
   await phone.open('/alerts');
   await phone.sees(t('alerts.rules.lowYield.title'));
   await phone.sees('50%');
+
+  await phone.tap(t('alerts.openRecord'));
+  await phone.tap(t('batches.void'));
+  await phone.fill(t('common.reason'), 'Wrong weights');
+  await saveAndClose(phone, t('batches.void'));
+  await phone.tap(t('batches.reenter'));
+  await phone.fill(t('batches.carcassWeight'), '60');
+  await phone.tap(t('common.save'));
+  await phone.role('button', t('batches.correct')).waitFor();
+  await phone.tap(t('common.back'));
+  await phone.sees(t('alerts.empty'));
 });
 
 const STEER = [
@@ -154,9 +165,11 @@ test('a steer with twelve cuts, by-products and a photo is saved offline, partly
   await phone.page.reload();
   await photoWidth(phone).toBe(1600);
   await phone.tap(t('batches.correct'));
-  await phone.fill(t('common.reason'), 'Wrong price');
+  await phone.tap(t('common.save'));
+  await phone.sees(t('fieldErrors.empty'));
+  await phone.fill(t('batches.correctReason'), 'Wrong price');
   await phone.snap('batch-correct');
-  await phone.tap(t('batches.correct'));
+  expect(await listed(owner, '/batches')).toMatchObject([{ status: 'completed' }]);
   await expect(phone.role('textbox', t('cutEditor.weightOf', { name: 'Mince' }))).toHaveValue('44.5');
   await phone.fill(t('batches.cost'), '9500');
   await weigh(phone, 'Chuck', '50');
@@ -166,12 +179,17 @@ test('a steer with twelve cuts, by-products and a photo is saved offline, partly
   await expect
     .poll(() => listed(owner, '/batches'))
     .toMatchObject([
-      { status: 'completed', costMinor: 950_000, photoFileId: first.photoFileId },
+      { status: 'completed', costMinor: 950_000, photoFileId: first.photoFileId, createdAt: first.createdAt },
       { status: 'voided', voidReason: 'Wrong price' },
     ]);
   const { suppliers, stockLevels } = (await owner.pull()).changes;
   expect(suppliers).toMatchObject([{ balanceMinor: 950_000 }]);
   expect(stockLevels.find((level) => level.productId === chuck.id).qty).toBe(40_000);
+  await expect(fact(phone, t('margins.cost'))).toContainText('9,500.00');
+
+  await phone.open(`/batches/${first.id}`);
+  await expect(phone.role('button', t('batches.seeReplacement'))).toBeVisible();
+  await expect(phone.role('button', t('batches.reenter'))).toBeHidden();
 
   await phone.open('/batches/create');
   await expect(phone.role('textbox', t('cutEditor.weightOf', { name: 'Mince' }))).toHaveValue('');
@@ -319,4 +337,10 @@ test('an owner compares suppliers, sets a threshold for sheep, and breaks a side
   await expect
     .poll(() => listed(owner, '/conversions'))
     .toMatchObject([{ outputs: [{ costMinor: 40_000 }, { costMinor: 20_000 }] }]);
+
+  await phone.tap(/Chops · Mince/);
+  await phone.tap(t('reversal.reverse'));
+  await reverseBecause(phone, 'It was the other side');
+  await phone.snap('conversion-reversed');
+  await onServer(owner, 'stockLevels').toContainEqual(expect.objectContaining({ productId: side.id, qty: 90_000 }));
 });

@@ -4,15 +4,14 @@ import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import type { Purchase } from '../models';
 import { addToDay } from '../reports/dailyTotals';
 import { applyDrawerMove } from '../shifts/drawer';
-import type { StockEvent } from '../stock/movements';
-import { mergeByProduct, undoStockReceipt } from '../stock/receipts';
+import { undoConversion } from '../slaughter/convertStock';
 
+import { undoPurchase } from '../stock/recordPurchase';
 import { postToCustomer, postToSupplier } from './ledgers';
 
-type Reversible = 'purchases' | 'supplierEntries' | 'customerEntries' | 'expenses' | 'drawerMoves';
+type Reversible = 'purchases' | 'conversions' | 'supplierEntries' | 'customerEntries' | 'expenses' | 'drawerMoves';
 
 function markReversed<C extends Reversible>(
   draft: Draft,
@@ -26,27 +25,15 @@ function markReversed<C extends Reversible>(
   return record;
 }
 
-function undoPurchase(draft: Draft, purchase: Purchase, reason: string): void {
-  const { id: refId, branchId, supplierId } = purchase;
-  for (const { productId, qty, costMinor } of mergeByProduct(purchase.lines)) {
-    const event: StockEvent = {
-      branchId,
-      product: draft.require('products', productId),
-      kind: 'purchase',
-      refId,
-      reason,
-    };
-    undoStockReceipt(draft, event, qty, costMinor, purchase.day);
-  }
-  if (supplierId) postToSupplier(draft, supplierId, 'reversal', 0 - purchase.totalMinor, { refId });
-}
-
 export const reverseEntry = defineRule({
   schema: z.object({ id: fields.id, refId: fields.id, reason: fields.reason }),
   creates: 'reversals',
   apply(draft, { id, refId, reason }) {
     const purchase = markReversed(draft, 'purchases', refId, reason);
     if (purchase) undoPurchase(draft, purchase, reason);
+
+    const conversion = markReversed(draft, 'conversions', refId, reason);
+    if (conversion) undoConversion(draft, conversion, reason);
 
     const payment = markReversed(draft, 'supplierEntries', refId, reason);
     const paid = payment?.kind === 'payment';
@@ -63,7 +50,7 @@ export const reverseEntry = defineRule({
     const move = markReversed(draft, 'drawerMoves', refId, reason);
     if (move) applyDrawerMove(draft, move, -1);
 
-    if (!purchase && !paid && !repaid && !expense && !move) refuse('NOT_FOUND', { id: refId });
+    if (!purchase && !conversion && !paid && !repaid && !expense && !move) refuse('NOT_FOUND', { id: refId });
     draft.put('reversals', { id, refId, reason, ...draft.stamp });
   },
 });

@@ -3,6 +3,10 @@ import type { Alert, AlertRule } from '../models';
 
 export type AlertSubject = Pick<Alert, 'branchId' | 'refType' | 'refId'>;
 
+export function alertId(refId: string, rule: AlertRule): string {
+  return `${refId}:${rule}`;
+}
+
 /** Raising it again means that something new happened to the record, so the alert reopens with the new facts. */
 export function raiseAlert(
   draft: Draft,
@@ -14,7 +18,7 @@ export function raiseAlert(
   const { createdAt, day, createdBy } = draft.stamp;
   const { branchId, refType, refId } = subject;
   draft.put('alerts', {
-    id: `${refId}:${rule}`,
+    id: alertId(refId, rule),
     branchId,
     refType,
     refId,
@@ -26,4 +30,12 @@ export function raiseAlert(
     createdAt,
     day,
   });
+}
+
+/** A record that is undone leaves nothing to look into. */
+export function dismissAlerts(draft: Draft, refId: string, rules: AlertRule[], note: string): void {
+  for (const rule of rules) {
+    const alert = draft.get('alerts', alertId(refId, rule));
+    if (alert?.status === 'open') draft.put('alerts', { ...alert, status: 'dismissed', note });
+  }
 }

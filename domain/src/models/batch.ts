@@ -27,6 +27,8 @@ export interface SlaughterBatch extends Stamp, Voidable {
   photoFileId: string | null;
   notes: string;
   status: 'completed' | 'voided';
+  /** The batch that was entered in place of this voided one. */
+  replacedById: string | null;
 }
 
 /** The cuts of an animal's latest batch, from which its next one starts. */
@@ -36,7 +38,7 @@ export interface CutList {
   cuts: Pick<BatchCut, 'productId' | 'byProduct'>[];
 }
 
-export interface Conversion extends Stamp {
+export interface Conversion extends Stamp, Voidable {
   id: string;
   branchId: string;
   inputs: CostedQty[];

@@ -1,11 +1,12 @@
 import { z } from 'zod';
 import { postToSupplier } from '../accounts/ledgers';
+import { dismissAlerts } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { refuse, refuseField, requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
-import { ANIMAL_TYPES, type BatchCut, type SlaughterBatch } from '../models';
+import { ANIMAL_TYPES, type BatchCut, type SlaughterBatch, type Stamp } from '../models';
 import type { StockEvent } from '../stock/movements';
 import { receiveStock, undoStockReceipt } from '../stock/receipts';
 import { shareCostByValue } from './costShares';
@@ -46,6 +47,35 @@ function cutEvent(draft: Draft, batch: SlaughterBatch, cut: BatchCut): StockEven
   };
 }
 
+function undoBatch(draft: Draft, batch: SlaughterBatch, reason: string): void {
+  draft.put('batches', { ...batch, status: 'voided', voidReason: reason });
+  for (const cut of batch.cuts)
+    undoStockReceipt(
+      draft,
+      { ...cutEvent(draft, batch, cut), reason },
+      stockedQty(cut),
+      cut.allocatedCostMinor,
+      batch.day,
+    );
+  postToSupplier(draft, batch.supplierId, 'reversal', 0 - batch.costMinor, { refId: batch.id });
+  dismissAlerts(draft, batch.id, ['lowYield', 'lowCutYield'], reason);
+}
+
+/** Voids the batch if it still stands, and returns its date: the animal was slaughtered then, whatever was mistyped. */
+function replaceBatch(
+  draft: Draft,
+  id: string,
+  replacedById: string,
+  reason: string | null | undefined,
+): Omit<Stamp, 'createdBy'> {
+  const batch = draft.require('batches', id);
+  if (batch.replacedById) refuse('ALREADY_VOIDED');
+  const replaced = { ...batch, replacedById };
+  if (batch.status === 'voided') draft.put('batches', replaced);
+  else undoBatch(draft, replaced, reason || refuse('NOTE_REQUIRED'));
+  return { createdAt: batch.createdAt, day: batch.day };
+}
+
 export const recordBatch = defineRule({
   schema: z.object({
     id: fields.id,
@@ -59,9 +89,12 @@ export const recordBatch = defineRule({
     cuts: linesOf(cutSchema),
     photoFileId: fields.id.nullish(),
     notes: fields.note.nullish(),
+    replacesId: fields.id.nullish(),
+    /** Why, if the replaced batch is not voided yet. */
+    voidReason: fields.note.nullish(),
   }),
   creates: 'batches',
-  apply(draft, input) {
+  apply(draft, { replacesId, voidReason, ...input }) {
     draft.requireBranch(input.branchId);
     requireDistinct(
       'cuts',
@@ -77,15 +110,18 @@ export const recordBatch = defineRule({
       notes: input.notes ?? '',
       status: 'completed',
       voidReason: null,
+      replacedById: null,
       ...draft.stamp,
+      ...(replacesId && replaceBatch(draft, replacesId, input.id, voidReason)),
     };
     draft.put('batches', batch);
     draft.put('cutLists', {
       id: batch.animalType,
       cuts: cuts.map(({ productId, byProduct }) => ({ productId, byProduct })),
     });
-    for (const cut of cuts) receiveStock(draft, cutEvent(draft, batch, cut), stockedQty(cut), cut.allocatedCostMinor);
-    postToSupplier(draft, batch.supplierId, 'purchase', batch.costMinor, { refId: batch.id });
+    for (const cut of cuts)
+      receiveStock(draft, cutEvent(draft, batch, cut), stockedQty(cut), cut.allocatedCostMinor, batch.day);
+    postToSupplier(draft, batch.supplierId, 'purchase', batch.costMinor, { refId: batch.id, date: batch.day });
     checkYields(draft, batch);
   },
 });
@@ -95,16 +131,6 @@ export const voidBatch = defineRule({
   apply(draft, { id, reason }) {
     const batch = draft.require('batches', id);
     if (batch.status === 'voided') refuse('ALREADY_VOIDED');
-    draft.put('batches', { ...batch, status: 'voided', voidReason: reason });
-    for (const cut of batch.cuts) {
-      undoStockReceipt(
-        draft,
-        { ...cutEvent(draft, batch, cut), reason },
-        stockedQty(cut),
-        cut.allocatedCostMinor,
-        batch.day,
-      );
-    }
-    postToSupplier(draft, batch.supplierId, 'reversal', 0 - batch.costMinor, { refId: id });
+    undoBatch(draft, batch, reason);
   },
 });

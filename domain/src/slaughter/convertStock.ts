@@ -1,11 +1,15 @@
 import { z } from 'zod';
+import { dismissAlerts } from '../alerts/raiseAlert';
+import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
+import type { Conversion } from '../models';
 import { sumBy } from '../money/arithmetic';
-import { mergeByProduct, receiveStock } from '../stock/receipts';
+import type { StockEvent } from '../stock/movements';
+import { mergeByProduct, receiveStock, undoStockReceipt } from '../stock/receipts';
 
-import { takeStockOut } from '../stock/stockFlow';
+import { putStockBack, takeStockOut } from '../stock/stockFlow';
 import { shareCostByValue } from './costShares';
 
 const goodsSchema = linesOf(z.object({ productId: fields.id, qty: fields.qty }));
@@ -43,6 +47,23 @@ export const convertStock = defineRule({
         costMinor,
       );
     }
-    draft.put('conversions', { id, branchId, inputs, outputs, ...draft.stamp });
+    draft.put('conversions', { id, branchId, inputs, outputs, voidReason: null, ...draft.stamp });
   },
 });
+
+/** What was made leaves the stock, even if it was sold, and what it was made from comes back at its own cost. */
+export function undoConversion(draft: Draft, conversion: Conversion, reason: string): void {
+  const { id: refId, branchId, day } = conversion;
+  const eventOf = (productId: string, kind: StockEvent['kind']): StockEvent => ({
+    branchId,
+    product: draft.require('products', productId),
+    kind,
+    refId,
+    reason,
+  });
+  for (const { productId, qty, costMinor } of mergeByProduct(conversion.outputs))
+    undoStockReceipt(draft, eventOf(productId, 'convertIn'), qty, costMinor, day);
+  for (const { productId, qty, costMinor } of conversion.inputs)
+    putStockBack(draft, eventOf(productId, 'reversal'), qty, costMinor);
+  dismissAlerts(draft, refId, ['negativeStock'], reason);
+}

@@ -168,3 +168,61 @@ test('shares add up exactly, and each is within one minor unit of its true part'
   });
   fc.assert(addsUp, { seed: 1, numRuns: 1000 });
 });
+
+test('a correction voids the batch and takes its place and its day in one step, and only once', () => {
+  const { shop, cut, payload, record, owed } = slaughterhouse();
+  const leg = shop.addProduct();
+  const wrong = record(100, 5, [cut(2, leg)], { costMinor: 40_000 });
+  shop.now = '2027-02-01T08:00:00.000Z';
+  const correction = (rest) => payload(100, 55, [cut(20, leg)], { replacesId: wrong.id, ...rest });
+  expect(shop.refusalOf('batch.record', correction({}))).toBe('NOTE_REQUIRED');
+
+  const { id } = shop.run('batch.record', correction({ voidReason: 'Lost a digit' }));
+  expect(shop.books.all('batches')).toMatchObject([
+    { status: 'voided', voidReason: 'Lost a digit', replacedById: id },
+    { id, status: 'completed', voidReason: null, day: '2027-01-06', createdAt: wrong.createdAt },
+  ]);
+  expect([owed(), shop.level(leg)]).toMatchObject([100_000, { qty: 20_000, valueMinor: 100_000 }]);
+  expect(shop.books.all('supplierEntries').at(-1)).toMatchObject({ refId: id, date: '2027-01-06' });
+  expect(shop.books.all('dayTotals')).toMatchObject([{ day: '2027-01-06', receivedG: 20_000 }]);
+  expect(shop.refusalOf('batch.record', correction({ voidReason: 'Again' }))).toBe('ALREADY_VOIDED');
+});
+
+test("a voided batch's open alerts are dismissed with its reason, and it can be entered again once", () => {
+  const { shop, cut, payload, record, owed } = slaughterhouse();
+  shop.run('settings.update', { minCutYieldPct: 70 });
+  const { id } = record(100, 40, [cut(20)]);
+  shop.run('alert.resolve', { id: `${id}:lowCutYield`, status: 'reviewed', note: 'Seen' });
+  shop.run('batch.void', { id, reason: 'Wrong weights' });
+  expect(shop.books.all('alerts')).toMatchObject([
+    { rule: 'lowYield', status: 'dismissed', note: 'Wrong weights' },
+    { rule: 'lowCutYield', status: 'reviewed', note: 'Seen' },
+  ]);
+  const enterAgain = () => shop.refusalOf('batch.record', payload(100, 60, [cut(50)], { replacesId: id }));
+  expect([enterAgain(), enterAgain(), owed()]).toEqual([null, 'ALREADY_VOIDED', 100_000]);
+});
+
+test('a reversed conversion leaves the stock, its costs and the weight in as they were, once', () => {
+  const shop = new TestShop();
+  const [side, mince] = [shop.addProduct(), shop.addProduct()];
+  shop.addStock(side, grams(20), 60_000);
+  shop.addStock(mince, grams(5), 10_000);
+  const books = () => [
+    ...[side, mince]
+      .map((product) => shop.level(product))
+      .map(({ qty, valueMinor, avgCostMinor }) => [qty, valueMinor, avgCostMinor]),
+    shop.books.all('dayTotals'),
+  ];
+  const before = books();
+  const inputs = [{ productId: side.id, qty: grams(8) }];
+  const { id: refId } = shop.run('stock.convert', {
+    id: testId(),
+    branchId: shop.branchId,
+    inputs,
+    outputs: [{ productId: mince.id, qty: grams(75) }],
+  });
+  const reverse = () => shop.refusalOf('entry.reverse', { id: testId(), refId, reason: 'It was 7.5' });
+  expect([reverse(), reverse()]).toEqual([null, 'ALREADY_VOIDED']);
+  expect(books()).toEqual(before);
+  expect(shop.books.get('conversions', refId).voidReason).toBe('It was 7.5');
+});

@@ -38,6 +38,7 @@ function payloadsFor({ shop, branchIds, supplierId, products, shifts }, step) {
     'batch.record': {
       ...{ ...record, supplierId, costMinor, animalType: 'sheep', headCount: 1 },
       ...{ liveWeightG: 200_000, carcassWeightG: 110_000 },
+      ...(flag && { replacesId: earlier('batches')?.id, voidReason: 'Test' }),
       cuts: goods.map(({ product, productId, qty }) => ({
         productId,
         weightG: qty,
@@ -45,7 +46,7 @@ function payloadsFor({ shop, branchIds, supplierId, products, shifts }, step) {
       })),
     },
     'batch.void': { id: earlier('batches')?.id, reason: 'Test' },
-    'entry.reverse': { ...record, refId: earlier('purchases')?.id },
+    'entry.reverse': { ...record, refId: earlier(flag ? 'purchases' : 'conversions')?.id },
     'stock.convert': { ...record, inputs: moved.slice(0, 1), outputs: moved.slice(flag ? 0 : -1) },
     'stock.waste': { ...record, ...moved[0] },
     'stock.count': { ...record, ...moved[0], qty: flag ? moved[0].qty : -moved[0].qty },

@@ -11,8 +11,20 @@ function receiptId({ refId, kind, product }: StockEvent): string {
   return `${refId}:${kind}:${product.id}`;
 }
 
+/** What counts toward the weight in, against which waste is measured. A conversion brings nothing new. */
+function addToWeightIn(draft: Draft, event: StockEvent, qty: number, day: string, sign: 1 | -1): void {
+  const { branchId, product, kind } = event;
+  if (kind !== 'convertIn') addToDay(draft, { branchId, day }, { receivedG: gramsOf(qty, product.unit) }, sign);
+}
+
 /** A record receives each product once, so that the receipt can be undone as one. */
-export function receiveStock(draft: Draft, event: StockEvent, qty: number, costMinor: number): void {
+export function receiveStock(
+  draft: Draft,
+  event: StockEvent,
+  qty: number,
+  costMinor: number,
+  receivedDay = draft.stamp.day,
+): void {
   const { branchId, product } = event;
   const level = stockLevelOf(draft, branchId, product.id);
   const id = receiptId(event);
@@ -27,8 +39,7 @@ export function receiveStock(draft: Draft, event: StockEvent, qty: number, costM
 
   const linked = { ...level, lastReceiptId: id, undoneSinceReceipt: false };
   moveLevel(draft, event, linked, receive(level, qty, costMinor, product.unit), unitCostMinor);
-  if (event.kind !== 'convertIn')
-    addToDay(draft, { branchId, day: draft.stamp.day }, { receivedG: gramsOf(qty, product.unit) });
+  addToWeightIn(draft, event, qty, receivedDay, 1);
 }
 
 function averageWithout(draft: Draft, level: StockLevel, undone: StockReceipt): number {
@@ -65,7 +76,7 @@ export function undoStockReceipt(
     costed,
     perUnit(costMinor, qty, product.unit),
   );
-  addToDay(draft, { branchId, day: receivedDay }, { receivedG: gramsOf(qty, product.unit) }, -1);
+  addToWeightIn(draft, event, qty, receivedDay, -1);
 }
 
 export function mergeByProduct(lines: CostedQty[]): CostedQty[] {

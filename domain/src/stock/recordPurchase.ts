@@ -1,10 +1,13 @@
 import { z } from 'zod';
 import { postToSupplier } from '../accounts/ledgers';
+import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
+import type { Purchase } from '../models';
 import { sumBy } from '../money/arithmetic';
-import { mergeByProduct, receiveStock } from './receipts';
+import type { StockEvent } from './movements';
+import { mergeByProduct, receiveStock, undoStockReceipt } from './receipts';
 
 export const recordPurchase = defineRule({
   schema: z.object({
@@ -29,3 +32,18 @@ export const recordPurchase = defineRule({
     if (supplierId) postToSupplier(draft, supplierId, 'purchase', totalMinor, { refId: id });
   },
 });
+
+export function undoPurchase(draft: Draft, purchase: Purchase, reason: string): void {
+  const { id: refId, branchId, supplierId } = purchase;
+  for (const { productId, qty, costMinor } of mergeByProduct(purchase.lines)) {
+    const event: StockEvent = {
+      branchId,
+      product: draft.require('products', productId),
+      kind: 'purchase',
+      refId,
+      reason,
+    };
+    undoStockReceipt(draft, event, qty, costMinor, purchase.day);
+  }
+  if (supplierId) postToSupplier(draft, supplierId, 'reversal', 0 - purchase.totalMinor, { refId });
+}

@@ -7,7 +7,7 @@ import { t } from '@/locales';
 
 function Reentry({ id }: { id: string }): ReactElement {
   const found = useRecord('batches', id);
-  return found.record ? <BatchEntry replaced={found.record} /> : <Screen title={t('batches.reenter')} source={found} />;
+  return found.record ? <BatchEntry replacing={found.record} /> : <Screen title={t('batches.one')} source={found} />;
 }
 
 export default function NewBatch(): ReactElement {

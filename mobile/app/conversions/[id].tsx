@@ -5,6 +5,7 @@ import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { ReverseButton, reversedPill } from '@/components/records/Reversal';
 import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CostedCard } from '@/components/slaughter/CostedCard';
 import { pendingPill } from '@/components/ui/Pill';
@@ -18,6 +19,7 @@ export default function ConversionPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
   const { formats } = useShop();
   const found = useRecord('conversions', id);
+  const voidReason = found.record?.voidReason;
   const pending = usePendingIds().has(id);
   const inputs = useCostedGoods(found.record?.inputs ?? []);
   const outputs = useCostedGoods(found.record?.outputs ?? []);
@@ -26,8 +28,10 @@ export default function ConversionPage(): ReactElement {
       <Headline
         label={found.record && formats.dateTime(found.record.createdAt)}
         value={formats.money(inputs.total.costMinor)}
-        pills={[pending && pendingPill()]}
+        tone={voidReason ? 'neutral' : 'brand'}
+        pills={[pending && pendingPill(), reversedPill(voidReason)]}
       />
+      <Fact label={t('reversal.reason')} value={voidReason} />
       <Section card title={t('cutEditor.inputs.title')}>
         {inputs.goods.map(({ product, qty }, index) => (
           <Fact key={index} label={product.name} value={formats.qty(qty, product.unit)} />
@@ -39,6 +43,9 @@ export default function ConversionPage(): ReactElement {
         ))}
       </Section>
       <ConversionOutcome total={outputs.total} lossG={conversionLossG(inputs.goods, outputs.goods)} />
+      {found.record && (
+        <ReverseButton record={found.record} lookedUp={found.lookedUp} subject={t('conversions.reverseHint')} />
+      )}
     </Screen>
   );
 }

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
+import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
 import { useHistory } from '@/hooks/core/useHistory';
@@ -23,11 +24,12 @@ export default function ConversionList(): ReactElement {
       <CardList
         items={conversions}
         keyOf={byId}
-        renderCard={({ id, inputs, outputs, day }) => (
+        renderCard={({ id, inputs, outputs, day, voidReason }) => (
           <RecordCard
             title={names(inputs)}
             figure={formats.amount(sumBy(inputs, ({ costMinor }) => costMinor))}
-            pills={[pendingIds.has(id) && pendingPill()]}
+            figureTone={voidReason ? 'neutral' : 'brand'}
+            pills={[pendingIds.has(id) && pendingPill(), reversedPill(voidReason)]}
             facts={[
               { icon: 'calendar', text: formats.day(day) },
               { icon: 'arrow-right', text: names(outputs) },

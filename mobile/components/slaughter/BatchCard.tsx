@@ -14,7 +14,7 @@ export function batchTitle({ animalType, headCount }: SlaughterBatch): string {
 export function batchPills(batch: SlaughterBatch, figures: BatchFigures, pending: boolean): (PillProps | false)[] {
   const standing = batch.status === 'completed';
   return [
-    !standing && { label: t('common.voided'), tone: 'neutral' },
+    !standing && { label: t(batch.replacedById ? 'batches.corrected' : 'common.voided'), tone: 'neutral' },
     pending && pendingPill(),
     standing && figures.lowYield && { label: t('batches.lowYield'), tone: 'danger' },
     standing && figures.lowCutYield && { label: t('batches.lowCutYield'), tone: 'warning' },

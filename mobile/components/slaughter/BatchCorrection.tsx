@@ -7,33 +7,39 @@ import { ActionButton } from '../buttons/ActionButton';
 import { ReasonDialog } from '../dialogs/ReasonDialog';
 import { Section } from '../layout/Section';
 
-/** A batch is never edited: it is voided, and entered again if it should have been something else. */
+/** A batch is never edited: it is voided, or replaced by what it should have been. */
 export function BatchCorrection({ batch, lookedUp }: { batch: SlaughterBatch; lookedUp?: Write[] }): ReactElement {
-  const { id } = batch;
-  const [asking, setAsking] = useState<'correct' | 'void' | null>(null);
-  const reenter = (): void => router.replace(`/batches/create?from=${id}`);
+  const { id, replacedById } = batch;
+  const standing = batch.status === 'completed';
+  const [voiding, setVoiding] = useState(false);
+
+  if (replacedById)
+    return (
+      <ActionButton
+        kind="secondary"
+        icon="arrow-right"
+        label={t('batches.seeReplacement')}
+        onPress={() => router.replace(`/batches/${replacedById}`)}
+      />
+    );
+
   return (
     <Section>
-      {batch.status === 'voided' ? (
-        <ActionButton kind="secondary" icon="content-copy" label={t('batches.reenter')} onPress={reenter} />
-      ) : (
-        <>
-          <ActionButton
-            kind="secondary"
-            icon="pencil"
-            label={t('batches.correct')}
-            onPress={() => setAsking('correct')}
-          />
-          <ActionButton kind="danger" icon="cancel" label={t('batches.void')} onPress={() => setAsking('void')} />
-        </>
+      <ActionButton
+        kind="secondary"
+        icon="pencil"
+        label={t(standing ? 'batches.correct' : 'batches.reenter')}
+        onPress={() => router.push(`/batches/create?from=${id}`)}
+      />
+      {standing && (
+        <ActionButton kind="danger" icon="cancel" label={t('batches.void')} onPress={() => setVoiding(true)} />
       )}
-      {asking && (
+      {voiding && (
         <ReasonDialog
-          title={t(`batches.${asking}`)}
-          message={t(`batches.${asking}Effect`)}
+          title={t('batches.void')}
+          message={t('batches.voidEffect')}
           save={(reason) => saveCommand('batch.void', { id, reason }, lookedUp)}
-          onSaved={asking === 'correct' ? reenter : undefined}
-          onClose={() => setAsking(null)}
+          onClose={() => setVoiding(false)}
         />
       )}
     </Section>

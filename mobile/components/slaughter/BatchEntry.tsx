@@ -14,14 +14,18 @@ import { DraftScreen } from './DraftScreen';
 import { LiveBatchProvider, LiveOutcome, LiveStatus, WeightFault } from './LiveBatch';
 import { LiveMargin } from './Margins';
 
-function showSaved(id: string): void {
-  announce(t('common.saved'));
-  router.replace(`/batches/${id}`);
-}
-
-export function BatchEntry({ replaced }: { replaced?: SlaughterBatch }): ReactElement {
+/** A new batch, or the one that takes the place of `replacing`. */
+export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): ReactElement {
+  // The books show it as voided from the moment of saving, which must not change the form under a refusal.
+  const [replaced] = useState(replacing);
+  const correcting = replaced?.status === 'completed';
   const { formats } = useShop();
-  const form = useBatchForm(replaced, showSaved);
+  const form = useBatchForm(replaced, (id) => {
+    announce(t('common.saved'));
+    // The page underneath is the replaced batch's, and gives way too.
+    if (replaced) router.dismissTo(`/batches/${id}`);
+    else router.replace(`/batches/${id}`);
+  });
   const { control } = form;
   const [doubtfulHeadG, setDoubtfulHeadG] = useState<number | null>(null);
 
@@ -34,11 +38,12 @@ export function BatchEntry({ replaced }: { replaced?: SlaughterBatch }): ReactEl
   return (
     <LiveBatchProvider control={control}>
       <DraftScreen
-        title={t(replaced ? 'batches.reenter' : 'batches.add')}
+        title={t(correcting ? 'batches.correct' : replaced ? 'batches.reenter' : 'batches.add')}
         form={{ ...form, submit: askThenSubmit }}
         status={<LiveStatus control={control} />}
       >
-        <Notice tone="info" message={replaced && t('batches.reenterHint')} />
+        <Notice tone="info" message={replaced && t(correcting ? 'batches.correctHint' : 'batches.reenterHint')} />
+        {correcting && <TextField control={control} name="voidReason" label={t('batches.correctReason')} required />}
         <AnimalFields form={form} />
         <CutEditor form={form} list="cuts" sibling="byProducts" weighPieces Note={LiveMargin}>
           <WeightFault code="CUTS_EXCEED_CARCASS" />

@@ -14,6 +14,8 @@ export type TypedBatch = {
   costMinor: string;
   photoFileId: string | null;
   notes: string;
+  /** Only in a correction. */
+  voidReason?: string;
   cuts: TypedLine[];
   byProducts: TypedLine[];
 };
@@ -32,7 +34,11 @@ export function cutsOf(cuts: WeighedLine[], byProducts: WeighedLine[]): BatchPay
   }));
 }
 
-export function batchSchema(catalogue: Catalogue, moneyDecimals: number): z.ZodType<BatchPayload, TypedBatch> {
+export function batchSchema(
+  catalogue: Catalogue,
+  moneyDecimals: number,
+  needsReason: boolean,
+): z.ZodType<BatchPayload, TypedBatch> {
   return z
     .object({
       id: fields.id,
@@ -45,6 +51,7 @@ export function batchSchema(catalogue: Catalogue, moneyDecimals: number): z.ZodT
       costMinor: typedNumber(moneyDecimals, fields.money),
       photoFileId: fields.id.nullable(),
       notes: fields.note,
+      voidReason: needsReason ? fields.reason : fields.note.optional(),
       cuts: linesSchema(catalogue, true),
       byProducts: linesSchema(catalogue, true),
     })

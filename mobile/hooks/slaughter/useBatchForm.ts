@@ -21,7 +21,7 @@ function listsOf(cuts: (Pick<BatchCut, 'productId' | 'byProduct'> & Partial<Batc
 function retyped(batch: SlaughterBatch, formats: Formats): TypedBatch {
   const { branchId, supplierId, animalType, photoFileId, notes } = batch;
   return {
-    ...{ id: newId(), branchId, supplierId, animalType, photoFileId, notes },
+    ...{ id: newId(), branchId, supplierId, animalType, photoFileId, notes, voidReason: '' },
     headCount: String(batch.headCount),
     liveWeightG: qtyText(batch.liveWeightG, 'kg'),
     carcassWeightG: qtyText(batch.carcassWeightG, 'kg'),
@@ -36,13 +36,17 @@ export type BatchForm = DraftForm<TypedBatch> & {
   doubtfulHeadG(): number | null;
 };
 
-/** A new batch, or one filled in from the voided batch that it replaces. */
+/** A new batch, or one filled in from the batch that it replaces. */
 export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id: string) => void): BatchForm {
   const { branch, formats } = useShop();
   const products = useTable('products');
   const cutLists = useTable('cutLists');
   const batches = useRows('batches');
-  const schema = useMemo(() => batchSchema(products.rows, formats.decimals), [products, formats]);
+  const needsReason = replaced?.status === 'completed';
+  const schema = useMemo(
+    () => batchSchema(products.rows, formats.decimals, needsReason),
+    [products, formats, needsReason],
+  );
 
   const lastCutsOf = (animalType: AnimalType): CutLists =>
     listsOf(
@@ -63,7 +67,12 @@ export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id:
     collection: 'batches',
     schema,
     fresh: () => (replaced ? retyped(replaced, formats) : blank()),
-    save: (batch) => saveCommand('batch.record', batch),
+    save: (batch) =>
+      saveCommand(
+        'batch.record',
+        { ...batch, replacesId: replaced?.id },
+        replaced && [{ collection: 'batches', row: replaced }],
+      ),
     onSaved,
   });
 

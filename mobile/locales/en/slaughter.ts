@@ -38,14 +38,17 @@ export const batches = {
   earlierAverage: 'Earlier average',
   noEarlier: 'There is no earlier batch of this animal to compare with.',
   correct: 'Correct batch',
-  correctEffect:
-    'This batch is voided now, then opens in a filled form for you to fix and save. Sales already made stay as they are.',
+  correctHint:
+    'Saving voids the old batch and puts this one in its place, with the same date. Sales already made stay as they are.',
+  correctReason: 'What was wrong',
+  corrected: 'Corrected',
+  seeReplacement: 'See the batch that replaced it',
   void: 'Void batch',
   voidEffect:
     'Its cuts leave the stock, even those already sold, and its cost comes off what you owe the supplier. This cannot be undone.',
   voidedBecause: 'Voided: {{reason}}',
   reenter: 'Enter again',
-  reenterHint: 'Filled in from the voided batch. Its cuts are out of stock until you save this.',
+  reenterHint: 'Filled in from the voided batch, whose date it keeps. Its cuts are out of stock until you save this.',
   filters: {
     status: 'Status',
 
@@ -99,6 +102,7 @@ export const conversions = {
   onHand: '{{qty}} in stock',
   lost: 'Weight lost',
   gained: 'What was made weighs {{weight}} more than what was taken.',
+  reverseHint: 'What was made leaves the stock, even if some was sold, and what was taken goes back.',
   needsBoth: 'Enter what you took from stock, and what you made from it.',
 };
 
