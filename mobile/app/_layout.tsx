@@ -3,11 +3,10 @@ import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { RouteGuard } from '@/components/layout/RouteGuard';
-import { resumeSession } from '@/services/core/session';
 import { font } from '@/styles/tokens';
 
 // The icons too: one first drawn after the connection has gone could not be fetched.
@@ -19,7 +18,6 @@ export const unstable_settings = { anchor: '(tabs)' };
 
 export default function RootLayout(): ReactElement | null {
   const [fontsLoaded, fontError] = useFonts(FONTS);
-  useEffect(() => void resumeSession(), []);
   if (!fontsLoaded && !fontError) return null;
 
   return (

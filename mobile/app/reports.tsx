@@ -1,44 +1,31 @@
-import { useRef, useState, type ReactElement } from 'react';
-import type { View } from 'react-native';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
+import { lazy, Suspense, type ReactElement } from 'react';
 import { Screen, Spinner } from '@/components/layout/Screen';
-import { BranchChips } from '@/components/reports/BranchChips';
-import { ReportSheet } from '@/components/reports/ReportSheet';
-import { ShareReport } from '@/components/reports/ShareReport';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { Notice } from '@/components/ui/Notice';
-import { usePeriod } from '@/hooks/core/usePeriod';
-import { useShop } from '@/hooks/core/useShop';
-import { useReport } from '@/hooks/reports/useReport';
-import { useReportWording } from '@/hooks/reports/useReportWording';
 import { t } from '@/locales';
+import { restartApp } from '@/services/device/layoutDirection';
 
-export default function ReportsScreen(): ReactElement {
-  const [branchId, setBranchId] = useState<string | null>(useShop().branch.id);
-  const period = usePeriod('thisMonth');
-  const { shown, stale, unsent, error, reload } = useReport({ ...period.range, branchId });
-  const report = useReportWording(period.error ? null : shown);
-  const sheet = useRef<View>(null);
-
+/** A browser that lost its connection before it had stored the whole app. */
+function NotLoaded(): ReactElement {
+  const retry = { label: t('common.retry'), onPress: restartApp };
   return (
-    <Screen title={t('menu.reports')} footer={report && <ShareReport report={report} sheet={sheet} />}>
-      <BranchChips branchId={branchId} onChange={setBranchId} />
-      <PeriodPicker period={period} />
-      {report && (
-        <>
-          <Notice tone="warning" message={stale && t('reports.stale', { time: report.madeAt })} />
-          <Notice tone="info" message={unsent && t('reports.unsent')} />
-          <ReportSheet ref={sheet} report={report} />
-        </>
-      )}
-      {!shown && !error && <Spinner />}
-      {!shown && error && (
-        <EmptyState
-          icon="alert-circle-outline"
-          message={error}
-          action={{ label: t('common.retry'), onPress: reload }}
-        />
-      )}
+    <Screen title={t('menu.reports')}>
+      <EmptyState icon="cloud-off-outline" message={t('failures.NO_CONNECTION')} action={retry} />
     </Screen>
+  );
+}
+
+const ReportScreen = lazy(() => import('@/components/reports/ReportScreen').catch(() => ({ default: NotLoaded })));
+
+export default function Reports(): ReactElement {
+  return (
+    <Suspense
+      fallback={
+        <Screen title={t('menu.reports')}>
+          <Spinner />
+        </Screen>
+      }
+    >
+      <ReportScreen />
+    </Suspense>
   );
 }

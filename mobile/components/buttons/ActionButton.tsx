@@ -1,6 +1,6 @@
-import { memo, useEffect, useState, type ReactElement } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { ActivityIndicator, IconButton } from 'react-native-paper';
+import { memo, type ReactElement } from 'react';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { IconButton } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
 import { color, radius, size, space, tones } from '@/styles/tokens';
 import { AppText } from '../ui/AppText';
@@ -31,22 +31,6 @@ export interface ActionButtonProps extends Action {
   style?: StyleProp<ViewStyle>;
 }
 
-/** Most saves end sooner, and a spinner would only flicker. */
-const SPINNER_AFTER_MS = 200;
-
-function useIsSlow(busy: boolean | undefined): boolean {
-  const [slow, setSlow] = useState(false);
-  useEffect(() => {
-    if (!busy) return;
-    const timer = setTimeout(setSlow, SPINNER_AFTER_MS, true);
-    return () => {
-      clearTimeout(timer);
-      setSlow(false);
-    };
-  }, [busy]);
-  return slow;
-}
-
 /** Paper's own Button cuts its label off after one line, which long Arabic and large text overrun. */
 export function ActionButton({
   label,
@@ -60,7 +44,6 @@ export function ActionButton({
   style,
 }: ActionButtonProps): ReactElement {
   const { ground, ink } = KINDS[kind];
-  const slow = useIsSlow(busy);
   return (
     <Touchable
       onPress={() => onPress()}
@@ -68,11 +51,7 @@ export function ActionButton({
       aria-busy={busy}
       style={[styles.button, { backgroundColor: ground, flex: grow }, style]}
     >
-      {slow ? (
-        <ActivityIndicator size={size.smallIcon} color={ink} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} color={ink} />
-      )}
+      {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
       <AppText bold centred allowFontScaling={!fixedText} style={[styles.label, { color: ink }]}>
         {label}
       </AppText>

@@ -1,8 +1,7 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { router } from 'expo-router';
 import { useContext, type ReactElement, type ReactNode } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
-import { ActivityIndicator } from 'react-native-paper';
+import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Loadable } from '@/hooks/core/useHistory';
 import { t } from '@/locales';
@@ -37,7 +36,7 @@ export function goBack(): void {
 }
 
 export function Spinner(): ReactElement {
-  return <ActivityIndicator aria-label={t('common.loading')} size="large" style={styles.spinner} />;
+  return <ActivityIndicator aria-label={t('common.loading')} size="large" color={color.brand} style={styles.spinner} />;
 }
 
 function Body({ source, fixed, children }: ScreenProps): ReactNode {

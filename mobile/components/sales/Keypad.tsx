@@ -35,29 +35,27 @@ function Key({ label, digit, on, style, ...touch }: KeyProps): ReactElement {
   );
 }
 
-interface KeypadProps {
-  /** Of the line being typed. Without one the keys are off. */
-  unit: Unit | undefined;
-  active: EntryField | undefined;
+interface KeysProps {
+  unit: Unit;
+  active: EntryField;
   edit: Till['edit'];
   keyHeight: number;
   onOtherPayment(): void;
 }
 
 /** It knows nothing of what is typed, so a key press draws no key. */
-export const Keypad = memo(function Keypad(props: KeypadProps): ReactElement {
-  const { unit, active, edit, keyHeight, onOtherPayment } = props;
+const Keys = memo(function Keys({ unit, active, edit, keyHeight, onOtherPayment }: KeysProps): ReactElement {
   const { decimals } = useShop().formats;
   const weighed = unit === 'kg';
   const press = (key: string) => () => edit((current) => pressKey(current, key, decimals));
   const row = [styles.row, { height: keyHeight }];
 
   return (
-    <View style={styles.pad}>
+    <>
       {ROWS.map(({ digits, weight, grams, field }) => (
         <View key={field} style={row}>
           {digits.map((digit) => (
-            <Key key={digit} digit label={digit} disabled={!unit} onPress={press(digit)} />
+            <Key key={digit} digit label={digit} onPress={press(digit)} />
           ))}
           <Key
             label={t(`till.weights.${weight}`)}
@@ -68,26 +66,45 @@ export const Keypad = memo(function Keypad(props: KeypadProps): ReactElement {
             role="radio"
             aria-checked={field === active}
             on={field === active}
-            label={t(`till.fields.${field === 'qty' ? (unit ?? 'kg') : field}`)}
-            disabled={field === 'amount' ? !weighed : !unit}
+            label={t(`till.fields.${field === 'qty' ? unit : field}`)}
+            disabled={field === 'amount' && !weighed}
             onPress={() => edit((current) => chooseField(current, field))}
           />
         </View>
       ))}
       <View style={row}>
-        <Key digit label="." aria-label={t('till.point')} disabled={!unit} onPress={press('.')} />
-        <Key digit label="0" disabled={!unit} onPress={press('0')} />
-        <Touchable aria-label={t('till.erase')} disabled={!unit} onPress={press('erase')} style={styles.key}>
+        <Key digit label="." aria-label={t('till.point')} onPress={press('.')} />
+        <Key digit label="0" onPress={press('0')} />
+        <Touchable aria-label={t('till.erase')} onPress={press('erase')} style={styles.key}>
           <Icon name="backspace-outline" color={color.text} />
         </Touchable>
-        <Key label={t('till.otherPayment')} disabled={!unit} onPress={onOtherPayment} style={styles.double} />
+        <Key label={t('till.otherPayment')} onPress={onOtherPayment} style={styles.double} />
       </View>
-    </View>
+    </>
   );
 });
 
+type KeypadProps = Pick<KeysProps, 'keyHeight' | 'onOtherPayment'> & { till: Till };
+
+/** Between customers it is switched off as a whole, which spares drawing each key twice a sale. */
+export function Keypad({ till: { basket, selected, edit }, ...keys }: KeypadProps): ReactElement {
+  const active = basket?.editingPrice ? 'price' : (selected?.by ?? 'qty');
+  return (
+    <View
+      role="group"
+      aria-disabled={!selected}
+      accessibilityElementsHidden={!selected}
+      importantForAccessibility={selected ? 'auto' : 'no-hide-descendants'}
+      style={[styles.pad, !selected && styles.off]}
+    >
+      <Keys unit={selected?.unit ?? 'kg'} active={active} edit={edit} {...keys} />
+    </View>
+  );
+}
+
 const styles = StyleSheet.create({
   pad: { gap: space.xs },
+  off: { opacity: 0.6, pointerEvents: 'none' },
   // Digits run 1 2 3 from the left in Arabic too.
   row: { flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', gap: space.xs },
   key: { flex: 1, alignItems: 'center', borderRadius: radius.card, backgroundColor: tones.neutral.tint },

@@ -84,14 +84,7 @@ export function TillScreen({ shift }: { shift: Shift }): ReactElement {
     if (isLabel && till.scan(query)) setQuery(null);
   };
 
-  const keypad = (
-    <Keypad
-      unit={till.selected?.unit}
-      active={till.basket?.editingPrice ? 'price' : till.selected?.by}
-      edit={till.edit}
-      {...{ keyHeight, onOtherPayment }}
-    />
-  );
+  const keypad = <Keypad till={till} keyHeight={keyHeight} onOtherPayment={onOtherPayment} />;
   const counter = (
     <>
       <AdviceBar advice={till.advice} />

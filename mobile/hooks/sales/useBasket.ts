@@ -1,22 +1,25 @@
 import { emptyBasket, readLine, sumBy, type Basket, type Payload, type ReadLine } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { saveCommand } from '@/services/core/openBooks';
+import { newId } from '@/services/device/newId';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraft } from '../core/useDraft';
 import { useSave, type Saving } from '../core/useSave';
 import { useShop } from '../core/useShop';
 
-export interface OpenBasket extends Pick<Saving, 'busy' | 'error'> {
+export interface OpenBasket extends Pick<Saving, 'busy' | 'running' | 'error'> {
   basket: Basket | null;
   lines: ReadLine[];
   selected: ReadLine | undefined;
   totalMinor: number;
   /** Keeps its identity, so that the keys need not draw again. A basket left with no lines is dropped, id and all. */
   edit(change: (basket: Basket) => Basket | null): void;
-  /** Resolves to whether the sale was saved, in which case the basket is gone. */
-  record(sale: Payload<'sale.record'>): Promise<boolean>;
+  /** Resolves to whether the sale was saved. If so, `onSold` has run in the same step as the basket went. */
+  record(sale: Payload<'sale.record'>, onSold: () => void): Promise<boolean>;
 }
+
+/** Offline a sale is saved sooner, and drawing a spinner first would only hold it up. */
+const SPINNER_AFTER_MS = 200;
 
 /** A sale that the server rejected is in the queue alone, where it waits for the owner. */
 function useIsSold(id: string | undefined): boolean {
@@ -33,35 +36,35 @@ function useIsSold(id: string | undefined): boolean {
 export function useBasket(): OpenBasket {
   const { branch, formats } = useShop();
   const [basket, setBasket] = useDraft<Basket>(`basket/${branch.id}`);
-  const { run, busy, error } = useSave();
+  const { run, busy, running, error } = useSave(SPINNER_AFTER_MS);
   // A refusal is about the basket as it was, and goes when that changes.
   const [tried, setTried] = useState<Basket | null>(null);
-  // A line added while the server is being asked would vanish with the basket.
-  const frozen = useRef(false);
 
   // The app may have stopped between queueing the sale and clearing its basket.
   const sold = useIsSold(basket?.id);
   useEffect(() => {
-    if (sold && !busy) setBasket(null);
-  }, [sold, busy, setBasket]);
+    if (sold && !running.current) setBasket(null);
+  });
 
   const edit = useCallback<OpenBasket['edit']>(
     (change) => {
-      if (frozen.current) return;
+      // A line added while the server is being asked would vanish with the basket.
+      if (running.current) return;
       setBasket((current) => {
-        const next = change(current ?? emptyBasket(randomUUID()));
+        const next = change(current ?? emptyBasket(newId()));
         return next?.lines.length ? next : null;
       });
     },
-    [setBasket],
+    [running, setBasket],
   );
 
-  const record = (sale: Payload<'sale.record'>): Promise<boolean> =>
+  const record: OpenBasket['record'] = (sale, onSold) =>
     run(async () => {
-      frozen.current = true;
-      setTried(basket);
-      const result = await saveCommand('sale.record', sale).finally(() => (frozen.current = false));
-      if (result.ok) setBasket(null);
+      const result = await saveCommand('sale.record', sale);
+      if (result.ok) {
+        setBasket(null);
+        onSold();
+      } else setTried(basket);
       return result;
     });
 
@@ -74,6 +77,7 @@ export function useBasket(): OpenBasket {
     edit,
     record,
     busy,
+    running,
     error: tried === basket ? error : null,
   };
 }

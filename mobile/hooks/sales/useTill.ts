@@ -11,10 +11,10 @@ import {
   type Settlement,
   type Shift,
 } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { t } from '@/locales';
 import { shopTime } from '@/services/core/openBooks';
+import { newId } from '@/services/device/newId';
 import { useShop } from '../core/useShop';
 import { useProducts } from '../products/useProducts';
 import { useBasket, type OpenBasket } from './useBasket';
@@ -56,12 +56,12 @@ export function useTill(shift: Shift): Till {
   function pick(product: Product): void {
     setLabelFault(null);
     setLastSale(null);
-    edit((current) => addProduct(current, product, randomUUID()));
+    edit((current) => addProduct(current, product, newId()));
   }
 
   function scan(code: string): boolean {
     const label = readScaleLabel(code, settings.scaleLabels);
-    const found = label.ok ? lineFromLabel(randomUUID(), label, products, formats.decimals) : label;
+    const found = label.ok ? lineFromLabel(newId(), label, products, formats.decimals) : label;
     setLabelFault(found.ok ? null : { message: t(`scaleLabels.faults.${found.fault}`, { plu: found.plu }), basket });
     if (!found.ok) return false;
     setLastSale(null);
@@ -85,9 +85,8 @@ export function useTill(shift: Shift): Till {
     if (!basket) return false;
     const { id } = basket;
     const { id: shiftId, branchId } = shift;
-    // It shows once the basket is gone and the books hold the sale, so both change in one frame.
-    setLastSale({ id, changeMinor });
-    return open.record({ id, branchId, shiftId, lines, tenders, roundingMinor, customerId });
+    const sale = { id, branchId, shiftId, lines, tenders, roundingMinor, customerId };
+    return open.record(sale, () => setLastSale({ id, changeMinor }));
   }
 
   function payInFull(method: 'cash' | 'card'): void {
@@ -96,7 +95,7 @@ export function useTill(shift: Shift): Till {
   }
 
   function swap(resumed?: ParkedBasket): boolean {
-    if (open.busy) return false;
+    if (open.running.current) return false;
     // Each basket is written to its new place before it leaves its old one, so a crash in between loses neither.
     const others = parked.filter(({ id }) => id !== basket?.id);
     const kept = basket ? [...others, { ...basket, parkedAt: shopTime() }] : others;

@@ -1,7 +1,16 @@
-import type { Actor, CommandType, Payload, PullPage, PushResult, SignedIn, Write } from '@butcher/domain';
-import { randomUUID } from 'expo-crypto';
+import {
+  parseCommand,
+  type Actor,
+  type CommandType,
+  type Payload,
+  type PullPage,
+  type PushResult,
+  type SignedIn,
+  type Write,
+} from '@butcher/domain';
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
+import { newId } from '../device/newId';
 import { keepPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
 import { SyncEngine, type SaveResult } from '../sync/syncEngine';
@@ -11,6 +20,8 @@ import { keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';
 import { userStorage } from './userStorage';
+
+const LOAD_RULES_AFTER_MS = 500;
 
 let engine: SyncEngine | null = null;
 const cleanUps: (() => void)[] = [];
@@ -31,7 +42,7 @@ function phoneSurroundings(store: KeyValueStore, connection: Connection): Surrou
       const timer = setTimeout(action, delayMs);
       return () => clearTimeout(timer);
     },
-    newId: randomUUID,
+    newId,
     random: Math.random,
   };
 }
@@ -55,8 +66,11 @@ export function openBooks(
       onEnded: (ending) => void photos.followWipe().finally(() => onEnded(ending)),
     });
     engine = opened;
+    // The rules load on first use. That is best after the first screen is up, and before the first sale.
+    const loadingRules = setTimeout(parseCommand, LOAD_RULES_AFTER_MS, 'sale.record', {});
     const appState = AppState.addEventListener('change', (state) => opened.setInFront(state === 'active'));
     cleanUps.push(
+      () => clearTimeout(loadingRules),
       () => appState.remove(),
       watchNetwork((connected) => (connected ? void opened.sync() : opened.noteDisconnected())),
     );

@@ -2,6 +2,9 @@
 import 'intl-pluralrules';
 import { prepareOfflineStart } from '../device/offlineStart';
 import { startLanguage } from './language';
+import { resumeSession } from './session';
 
 startLanguage();
 prepareOfflineStart();
+// The books are read from the disk while the first screen is being set up.
+void resumeSession();

@@ -34,6 +34,12 @@ function termsAsSold({ command, at }: Entry): Write[] {
   return terms.map(([id, value]) => ({ collection: 'pastTerms', row: { id, values: [{ value, until: at }] } }));
 }
 
+function holdSameRows(a: ReadonlyMap<string, object>, b: ReadonlyMap<string, object>): boolean {
+  if (a.size !== b.size) return false;
+  for (const [id, row] of a) if (b.get(id) !== row) return false;
+  return true;
+}
+
 /** What the screens show: the local copy with each queued command decided on top. */
 export class LiveView {
   tables: Tables;
@@ -43,12 +49,21 @@ export class LiveView {
     copy: MemoryBooks,
     readonly actor: Actor,
     queued: QueuedCommand[],
+    earlier?: Tables,
   ) {
     this.books = copy.clone();
     this.tables = Object.fromEntries(
       SYNCED_COLLECTIONS.map((collection) => [collection, { rows: this.books.table(collection) }]),
     ) as unknown as Tables;
     for (const item of queued) if (!item.rejection) this.take(item);
+
+    // A table that the new view leaves as it was keeps its wrapper, so a pull redraws only what it changed.
+    const unchanged = SYNCED_COLLECTIONS.flatMap((collection) =>
+      earlier && holdSameRows(earlier[collection].rows, this.tables[collection].rows)
+        ? [[collection, earlier[collection]]]
+        : [],
+    );
+    this.tables = { ...this.tables, ...Object.fromEntries(unchanged) };
   }
 
   /** Applies the online rules, as the server would, and changes nothing. */

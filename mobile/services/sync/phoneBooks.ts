@@ -1,6 +1,6 @@
 import type { Actor, PullPage } from '@butcher/domain';
 import { CommandQueue } from './commandQueue';
-import { LiveView } from './liveView';
+import { LiveView, type Tables } from './liveView';
 import { LocalCopy } from './localCopy';
 import type { Surroundings } from './surroundings';
 
@@ -41,7 +41,7 @@ export class PhoneBooks {
   }
 
   rebuildView(): void {
-    this.view = this.freshView();
+    this.view = this.freshView(this.view.tables);
     this.rejectedCount = this.countRejected();
   }
 
@@ -84,10 +84,10 @@ export class PhoneBooks {
     );
   }
 
-  private freshView(): LiveView {
+  private freshView(earlier?: Tables): LiveView {
     const { branchIds } = this.copy.pointer;
     // The same object while nothing about the user changes, or every screen would draw again after each pull.
     if (branchIds && branchIds.join() !== this.actor.branchIds.join()) this.actor = { ...this.actor, branchIds };
-    return new LiveView(this.copy.books, this.actor, this.queue.items);
+    return new LiveView(this.copy.books, this.actor, this.queue.items, earlier);
   }
 }
