@@ -26,12 +26,14 @@ export function Fact({ label, value, bold, tone, onPress }: FactProps): ReactEle
       onPress={onPress}
       style={styles.fact}
     >
-      <AppText tone={bold ? undefined : 'neutral'} bold={bold} style={styles.label}>
-        {label}
-      </AppText>
-      <AppText bold={bold} tone={tone} style={styles.value}>
-        {value}
-      </AppText>
+      <View style={styles.words}>
+        <AppText tone={bold ? undefined : 'neutral'} bold={bold} style={styles.label}>
+          {label}
+        </AppText>
+        <AppText bold={bold} tone={tone} style={styles.value}>
+          {value}
+        </AppText>
+      </View>
       {onPress && <Icon name="chevron-right" color={color.outline} />}
     </Frame>
   );
@@ -39,6 +41,8 @@ export function Fact({ label, value, bold, tone, onPress }: FactProps): ReactEle
 
 const styles = StyleSheet.create({
   fact: { flexDirection: 'row', alignItems: 'center', gap: space.sm },
-  label: { flexGrow: 1, flexShrink: 1 },
-  value: { flexShrink: 0, maxWidth: '65%', textAlign: 'right' },
+  // The value takes a line of its own when the two do not fit on one.
+  words: { flex: 1, flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', columnGap: space.sm },
+  label: { maxWidth: '100%' },
+  value: { flexGrow: 1, maxWidth: '100%', textAlign: 'right' },
 });

@@ -12,6 +12,9 @@ interface HeadlineProps {
   pills?: (PillProps | false | null | undefined)[];
 }
 
+/** It is large already, and any larger a sum would break across lines. */
+const FIGURE_GROWTH = 1.25;
+
 /** The one large figure at the top of a detail page. */
 export function Headline({ label, value, tone = 'brand', pills = [] }: HeadlineProps): ReactElement {
   return (
@@ -21,7 +24,7 @@ export function Headline({ label, value, tone = 'brand', pills = [] }: HeadlineP
           {label}
         </AppText>
       )}
-      <AppText size="display" bold centred tone={tone}>
+      <AppText size="display" bold centred tone={tone} maxFontSizeMultiplier={FIGURE_GROWTH}>
         {value}
       </AppText>
       <Row wrap style={styles.pills}>

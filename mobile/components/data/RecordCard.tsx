@@ -34,17 +34,17 @@ export function RecordCard({
   return (
     <OutlinedCard>
       <Frame onPress={onPress} style={styles.content}>
-        <Row>
+        <Row wrap style={styles.line}>
           <AppText bold typed numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
           {figure !== undefined && (
-            <AppText bold tone={figureTone}>
+            <AppText bold tone={figureTone} style={styles.figure}>
               {figure}
             </AppText>
           )}
         </Row>
-        <Row>
+        <Row wrap style={styles.line}>
           <Row wrap style={styles.facts}>
             {facts.map(
               (fact) =>
@@ -68,8 +68,11 @@ export function RecordCard({
 
 const styles = StyleSheet.create({
   content: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card },
-  title: { flex: 1 },
-  facts: { flex: 1, rowGap: 0, columnGap: space.md },
+  // A figure or pill that would squeeze the words beside it moves under them.
+  line: { justifyContent: 'flex-end', rowGap: 0 },
+  title: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
+  figure: { maxWidth: '100%' },
+  facts: { flexGrow: 1, flexBasis: '60%', rowGap: 0, columnGap: space.md },
   fact: { gap: space.xs, maxWidth: '100%' },
-  factText: { flexShrink: 1 },
+  factText: { flexShrink: 1, minWidth: 0 },
 });

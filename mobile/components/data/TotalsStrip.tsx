@@ -29,5 +29,5 @@ export function TotalsStrip({ totals }: { totals: Total[] }): ReactElement {
 
 const styles = StyleSheet.create({
   strip: { alignItems: 'flex-start', padding: space.md, borderRadius: radius.card, backgroundColor: color.brandTint },
-  total: { flexGrow: 1 },
+  total: { flexGrow: 1, maxWidth: '100%' },
 });

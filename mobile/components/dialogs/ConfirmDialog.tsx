@@ -48,10 +48,15 @@ export function ConfirmDialog({
     <Popup title={confirmLabel} hideTitle dismissal={dismissal} onClose={onClose} footer={actions}>
       <View style={styles.question}>
         <Icon name={icon} size={size.largeIcon} color={tones[danger ? 'danger' : 'brand'].fill} />
-        <AppText centred>{message}</AppText>
+        <AppText centred style={styles.message}>
+          {message}
+        </AppText>
       </View>
     </Popup>
   );
 }
 
-const styles = StyleSheet.create({ question: { alignItems: 'center', gap: space.md, paddingVertical: space.sm } });
+const styles = StyleSheet.create({
+  question: { alignItems: 'center', gap: space.md, paddingVertical: space.sm },
+  message: { alignSelf: 'stretch' },
+});

@@ -62,7 +62,7 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
           <ListRow
             label={item.label}
             trailing={
-              <AppText size="small" tone="neutral">
+              <AppText size="small" tone="neutral" maxFontSizeMultiplier={1}>
                 {item.detail}
               </AppText>
             }

@@ -8,7 +8,7 @@ import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { RecordCard } from '../data/RecordCard';
 import { Popup } from '../dialogs/Popup';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { BasketRow } from './BasketRow';
 
 export interface TillDialogProps {
@@ -21,8 +21,9 @@ export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
   const footer = (
     <>
       <Fact bold tone="brand" label={t('common.total')} value={formats.money(till.totalMinor)} />
-      <Row>
+      <SideBySide>
         <ActionButton
+          grow={1}
           kind="danger"
           label={t('till.clear')}
           onPress={() => {
@@ -31,7 +32,7 @@ export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
           }}
         />
         <ActionButton grow={1} label={t('common.done')} onPress={onClose} />
-      </Row>
+      </SideBySide>
     </>
   );
   return (
