@@ -48,7 +48,7 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
     throw new HttpProblem('NOT_FOUND', 'No such route');
   });
 
-  await secure(api, { httpsOnly: !!trustProxy });
+  secure(api, { httpsOnly: !!trustProxy });
   await api.register(multipart);
   await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
   await api.register(swagger, {

@@ -1,4 +1,4 @@
-import helmet from '@fastify/helmet';
+import helmet from 'helmet';
 import { isIPv4 } from 'node:net';
 import type { Api } from './api';
 import { HttpProblem } from './errors';
@@ -9,27 +9,29 @@ export function isLoopback(host: string): boolean {
 
 const OWN_AND_MADE_IN_PAGE = ["'self'", 'blob:', 'data:'];
 
-export async function secure(api: Api, { httpsOnly }: { httpsOnly: boolean }): Promise<void> {
-  await api.register(helmet, {
-    contentSecurityPolicy: {
-      useDefaults: false,
-      directives: {
-        defaultSrc: ["'self'"],
-        imgSrc: OWN_AND_MADE_IN_PAGE,
-        connectSrc: OWN_AND_MADE_IN_PAGE,
-        fontSrc: OWN_AND_MADE_IN_PAGE,
-        // react-native-web writes its styles into the page.
-        styleSrc: ["'self'", "'unsafe-inline'"],
-        objectSrc: ["'none'"],
-        baseUri: ["'self'"],
-        formAction: ["'self'"],
-        frameAncestors: ["'self'"],
-      },
+// Made once: Fastify's plugin for it would parse this policy again for every request.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {
+      defaultSrc: ["'self'"],
+      imgSrc: OWN_AND_MADE_IN_PAGE,
+      connectSrc: OWN_AND_MADE_IN_PAGE,
+      fontSrc: OWN_AND_MADE_IN_PAGE,
+      // react-native-web writes its styles into the page.
+      styleSrc: ["'self'", "'unsafe-inline'"],
+      objectSrc: ["'none'"],
+      baseUri: ["'self'"],
+      formAction: ["'self'"],
+      frameAncestors: ["'self'"],
     },
-    // The shop's other subdomains are not ours to decide for.
-    strictTransportSecurity: { includeSubDomains: false },
-  });
+  },
+  // The shop's other subdomains are not ours to decide for.
+  strictTransportSecurity: { includeSubDomains: false },
+});
 
+export function secure(api: Api, { httpsOnly }: { httpsOnly: boolean }): void {
+  api.addHook('onRequest', (request, reply, done) => setSecurityHeaders(request.raw, reply.raw, () => done()));
   api.addHook('onRequest', async (request, reply) => {
     // The web app's own files replace this.
     void reply.header('cache-control', 'no-store');
