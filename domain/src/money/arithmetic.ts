@@ -12,8 +12,8 @@ export function sumBy<Item>(items: readonly Item[], valueOf: (item: Item) => num
 /** Adds signed changes to some of a row's figures. */
 export function addFigures<Row extends object>(row: Row, changes: Figures<Row>, sign: 1 | -1 = 1): Row {
   const sum = { ...row } as Record<string, number>;
-  for (const [field, change] of Object.entries<number | undefined>(changes))
-    sum[field] = (sum[field] ?? 0) + sign * (change ?? 0);
+  for (const field in changes)
+    sum[field] = (sum[field] ?? 0) + sign * ((changes as Record<string, number>)[field] ?? 0);
   return sum as Row;
 }
 export type Figures<Row> = { [Field in keyof Row as Row[Field] extends number ? Field : never]?: number };

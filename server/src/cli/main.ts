@@ -1,3 +1,5 @@
+// First, so that every schema made after it is compiled to plain code.
+import 'zod/compile';
 import { program } from 'commander';
 import { version } from '../../../package.json';
 import { OperatorError } from '../operatorError';

@@ -1,8 +1,8 @@
 import type { Collection } from '@butcher/domain';
-import type { Kysely } from 'kysely';
-import { setImmediate } from 'node:timers/promises';
+import { selectBook, untyped } from './bookRows';
 import type { Columns } from './rowCodec';
 import type { Queries } from './schema';
+import { insertRows } from './writeRows';
 
 /** A table whose key is the business's id and one more column. */
 export type BusinessTable =
@@ -18,15 +18,13 @@ const PAGE_ROWS = 250;
 
 /** One business's rows of one table, as stored, a page at a time so that memory stays flat. */
 export class TableRows {
-  private readonly db: Kysely<Record<string, Columns>>;
   private readonly key: string;
 
   constructor(
-    tx: Queries,
+    private readonly tx: Queries,
     private readonly businessId: string,
     readonly table: BusinessTable,
   ) {
-    this.db = tx as unknown as Kysely<Record<string, Columns>>;
     this.key = table === 'appliedCommands' || table === 'refusedAttempts' ? 'clientId' : 'id';
   }
 
@@ -35,11 +33,9 @@ export class TableRows {
   }
 
   async count(): Promise<number> {
-    await setImmediate();
-    const { rows } = await this.db
-      .selectFrom(this.table as string)
+    const { rows } = await selectBook(this.tx, this.businessId, this.table)
+      .clearSelect()
       .select(({ fn }) => fn.countAll<number>().as('rows'))
-      .where('businessId', '=', this.businessId)
       .executeTakeFirstOrThrow();
     return rows;
   }
@@ -47,12 +43,7 @@ export class TableRows {
   /** In key order. The pages' ranges cover the whole range without gaps, so there is always at least one. */
   async *pages({ after, upTo }: KeyRange = { after: '', upTo: null }): AsyncGenerator<KeyRange & { rows: Columns[] }> {
     for (;;) {
-      // SQLite answers without ever leaving the event loop's turn, which would starve every other request.
-      await setImmediate();
-      const rows: Columns[] = await this.db
-        .selectFrom(this.table as string)
-        .selectAll()
-        .where('businessId', '=', this.businessId)
+      const rows: Columns[] = await selectBook(this.tx, this.businessId, this.table)
         .where(this.key, '>', after)
         .$if(upTo !== null, (query) => query.where(this.key, '<=', upTo))
         .orderBy(this.key)
@@ -81,18 +72,14 @@ export class TableRows {
     for await (const { rows } of this.pages(range)) {
       const unwanted = rows.filter((row) => !isWanted(row)).map((row) => this.keyOf(row));
       if (unwanted.length === 0) continue;
-      await this.db
-        .deleteFrom(this.table as string)
+      await untyped(this.tx)
+        .deleteFrom(this.table as 'book')
         .where('businessId', '=', this.businessId)
         .where(this.key, 'in', unwanted)
         .execute();
     }
     const added = [...missing.values()].map((row) => ({ ...row, businessId: this.businessId }));
-    if (added.length > 0)
-      await this.db
-        .insertInto(this.table as string)
-        .values(added)
-        .execute();
+    await insertRows(this.tx, this.table, added);
   }
 
   clear(): Promise<void> {

@@ -14,6 +14,8 @@ export interface Lanes {
   reads: Queries;
   longReads: Queries;
   writes: Queries;
+  /** Lends a connection on which minutes of writing hold up no read. */
+  longWrites<Result>(work: Work<Result>): Promise<Result>;
 }
 
 const atOneInstant = <Result>(lane: Queries, work: Work<Result>): Promise<Result> =>
@@ -50,8 +52,7 @@ export class Database {
 
   /** A write that may take minutes. */
   longWrite<Result>(work: Work<Result>): Promise<Result> {
-    this.longWrites += 1;
-    return this.write(work).finally(() => (this.longWrites -= 1));
+    return this.onLongWriteLane((lane) => lane.transaction().execute(work));
   }
 
   /** Whether a write begun now might wait for minutes, so that one which can be left out should be. */
@@ -88,11 +89,22 @@ export class Database {
   /** Rewrites SQLite's files, so that deleted rows leave no bytes behind. PostgreSQL vacuums by itself. */
   async scrub(): Promise<void> {
     if (this.engine === 'postgres') return;
-    await sql`vacuum`.execute(this.lanes.writes);
-    await sql`pragma wal_checkpoint(truncate)`.execute(this.lanes.writes);
+    await this.onLongWriteLane((lane) =>
+      lane.connection().execute(async (connection) => {
+        // A vacuum makes a whole scratch copy of the books, which must not be in memory.
+        await sql`pragma temp_store = FILE`.execute(connection);
+        await sql`vacuum`.execute(connection);
+      }),
+    );
   }
 
   async close(): Promise<void> {
-    for (const lane of new Set<Queries>(Object.values(this.lanes))) await lane.destroy();
+    const { reads, longReads, writes } = this.lanes;
+    for (const lane of new Set([reads, longReads, writes])) await lane.destroy();
+  }
+
+  private onLongWriteLane<Result>(work: Work<Result>): Promise<Result> {
+    this.longWrites += 1;
+    return this.lanes.longWrites(work).finally(() => (this.longWrites -= 1));
   }
 }

@@ -7,20 +7,14 @@ import {
   type Shift,
   type Write,
 } from '@butcher/domain';
-import { findRows, findRowsBy, upsertRows, type BookQuery } from './bookRows';
+import { findRows, findRowsBy, type BookQuery } from './bookRows';
 import { runBuiltOnce } from './builtOnce';
-import { encodeRow } from './rowCodec';
 import type { Queries } from './schema';
+import { saveRows, type ChangedRow } from './writeRows';
 
 /** Thrown through a rule that asks for something not yet read. It is no `Error`, since a stack trace would be wasted. */
 class NotLoaded {
   constructor(readonly load: () => Promise<void>) {}
-}
-
-interface ChangedRow {
-  row: object;
-  seq: number;
-  version: number;
 }
 
 /** Updating the row locks it, even by no steps. Answers with the business's version. */
@@ -60,13 +54,7 @@ export class LockedBooks implements BooksView {
     const books = new LockedBooks(tx, businessId, version);
     const result = await work(books);
 
-    for (const [collection, rows] of books.changed) {
-      await upsertRows(
-        tx,
-        collection,
-        [...rows.values()].map(({ row, version, seq }) => encodeRow(collection, row, { businessId, version, seq })),
-      );
-    }
+    for (const [collection, rows] of books.changed) await saveRows(tx, businessId, collection, [...rows.values()]);
     if (books.version !== version) await advanceHead(tx, businessId, books.version - version);
     return result;
   }
@@ -129,11 +117,14 @@ export class LockedBooks implements BooksView {
   /** The writes share one new version, so that a pull never gets half of a command. */
   commit(writes: Write[]): void {
     const version = ++this.version;
-    this.loaded.apply(writes);
     for (const { collection, row } of writes) {
-      const rows = this.changed.get(collection) ?? new Map<string, ChangedRow>();
-      this.changed.set(collection, rows.set(row.id, { row, version, seq: rows.get(row.id)?.seq ?? version }));
+      let rows = this.changed.get(collection);
+      if (!rows) this.changed.set(collection, (rows = new Map()));
+      const earlier = rows.get(row.id);
+      const before = earlier ? earlier.before : this.loaded.get(collection, row.id);
+      rows.set(row.id, { row, before, version, seq: earlier?.seq ?? version });
     }
+    this.loaded.apply(writes);
   }
 
   /** The matching stored rows as they stand now, with this transaction's changes. */

@@ -23,11 +23,13 @@ function connect(url: string, options: pg.PoolConfig): Queries {
 }
 
 export function openPostgres(url: string): Lanes {
+  // Pushes that wait behind one business's restore must give their connections back to the other businesses.
+  const writes = connect(url, { max: 10, lock_timeout: 10_000 });
   return {
     reads: connect(url, { max: 8 }),
     // One holds the lock of the nightly jobs while the other reads for them.
     longReads: connect(url, { max: 2 }),
-    // Pushes that wait behind one business's restore must give their connections back to the other businesses.
-    writes: connect(url, { max: 10, lock_timeout: 10_000 }),
+    writes,
+    longWrites: (work) => work(writes),
   };
 }

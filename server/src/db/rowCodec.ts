@@ -45,23 +45,21 @@ export const COLLECTIONS = Object.keys(ENCODINGS) as Collection[];
 
 export type Columns = Record<string, unknown>;
 
-export function encodeRow(
-  collection: Collection,
-  row: object,
-  keys: { businessId: string; version: number; seq: number },
-): Columns {
-  // Several times faster than spreading both, in V8.
-  const columns: Columns = Object.assign({}, row, keys);
-  for (const [field, encoding] of Object.entries(ENCODINGS[collection])) {
-    columns[field] = encoding === 'flag' ? Number(columns[field]) : JSON.stringify(columns[field] ?? null);
-  }
-  return columns;
+type Encoding = 'flag' | 'json';
+
+const encodingsOf = (collection: Collection): Record<string, Encoding | undefined> => ENCODINGS[collection];
+
+/** Reads one field of a row, as its column holds it. */
+export function fieldEncoder(collection: Collection, field: string): (row: Columns) => unknown {
+  const encoding = encodingsOf(collection)[field];
+  if (encoding === 'json') return (row) => JSON.stringify(row[field] ?? null);
+  return encoding === 'flag' ? (row) => Number(row[field]) : (row) => row[field];
 }
 
 export function decodeRow<C extends Collection>(collection: C, columns: Columns): Rows[C] {
   const { version: _version, seq: _seq, ...row } = columns;
-  for (const [field, encoding] of Object.entries(ENCODINGS[collection])) {
-    row[field] = encoding === 'flag' ? row[field] === 1 : JSON.parse(String(row[field]));
-  }
+  const encodings = encodingsOf(collection);
+  for (const field in encodings)
+    row[field] = encodings[field] === 'flag' ? row[field] === 1 : JSON.parse(String(row[field]));
   return row as unknown as Rows[C];
 }

@@ -15,6 +15,9 @@ export const pageSchema = z.object({
 
 export const dayRangeSchema = z.object({ from: fields.day.optional(), to: fields.day.optional() });
 
+export const pagingSchema = pageSchema.extend(dayRangeSchema.shape);
+export type Paging = z.output<typeof pagingSchema>;
+
 export function requireDayOrder({ from, to }: z.output<typeof dayRangeSchema>): void {
   if (from && to && from > to)
     throw new HttpProblem('INVALID', 'from: The range starts after it ends', { field: 'from' });
@@ -24,7 +27,7 @@ export function requireDayOrder({ from, to }: z.output<typeof dayRangeSchema>): 
 export async function listPage<C extends Collection>(
   collection: C,
   matching: BookQuery,
-  options: z.output<typeof pageSchema> & z.output<typeof dayRangeSchema>,
+  options: Paging,
 ): Promise<ListPage<Rows[C]>> {
   const { limit, after, from, to } = options;
   requireDayOrder(options);

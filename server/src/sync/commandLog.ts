@@ -1,7 +1,7 @@
 import type { Problem, PushItem } from '@butcher/domain';
-import { insertRows } from '../db/bookRows';
-import { runBuiltOnce } from '../db/builtOnce';
+import { findStored } from '../db/bookRows';
 import type { Queries, Tables } from '../db/schema';
+import { insertRows } from '../db/writeRows';
 
 /** Which clientIds have had their answer. It is written in the books' own transaction, so nothing applies twice. */
 export class CommandLog {
@@ -16,25 +16,12 @@ export class CommandLog {
   ) {}
 
   async load(items: Pick<PushItem, 'clientId' | 'once'>[]): Promise<void> {
-    if (items.length === 0) return;
     const ids = items.map((item) => item.clientId);
-    const applied = await runBuiltOnce(this.tx, `applied ${ids.length}`, [this.businessId, ...ids], () =>
-      this.tx
-        .selectFrom('appliedCommands')
-        .select('clientId')
-        .where('businessId', '=', this.businessId)
-        .where('clientId', 'in', ids),
-    );
-    for (const { clientId } of applied) this.applied.add(clientId);
-
+    for (const { clientId } of await findStored(this.tx, this.businessId, 'appliedCommands', 'clientId', ids))
+      this.applied.add(clientId);
     if (!items.some((item) => item.once)) return;
-    const refused = await this.tx
-      .selectFrom('refusedAttempts')
-      .selectAll()
-      .where('businessId', '=', this.businessId)
-      .where('clientId', 'in', ids)
-      .execute();
-    for (const { clientId, error } of refused) this.refused.set(clientId, JSON.parse(error) as Problem);
+    for (const { clientId, error } of await findStored(this.tx, this.businessId, 'refusedAttempts', 'clientId', ids))
+      this.refused.set(clientId, JSON.parse(error) as Problem);
   }
 
   wasApplied(clientId: string): boolean {

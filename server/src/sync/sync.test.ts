@@ -1,6 +1,6 @@
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { afterAll, beforeAll, expect, test } from 'vitest';
-import { upsertRows } from '../db/bookRows';
+import { insertRows } from '../db/writeRows';
 import { TestServer } from '../testing';
 import { MAX_OPEN_REJECTIONS } from './rejections';
 
@@ -112,7 +112,7 @@ test('past the cap on open rejections an item is not kept, until the owner clear
   await cashier.push(first);
   await server.context.database.write(async (tx) => {
     const kept = await tx.selectFrom('rejections').selectAll().where('businessId', '=', businessId).executeTakeFirst();
-    await upsertRows(
+    await insertRows(
       tx,
       'rejections',
       Array.from({ length: MAX_OPEN_REJECTIONS - 1 }, () => ({ ...kept, id: testId(), payload: 'null' })),

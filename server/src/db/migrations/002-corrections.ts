@@ -2,7 +2,7 @@ import type { Migration } from 'kysely';
 import type { Engine } from '../database';
 import { columnType, createIndex } from './createTable';
 
-/** A conversion can be reversed, a batch names the one that corrected it, and shifts are listed by branch or cashier. */
+/** A conversion can be reversed, a batch names the one that corrected it, and some indexes change. */
 export function corrections(engine: Engine): Migration {
   return {
     async up(db) {
@@ -10,6 +10,10 @@ export function corrections(engine: Engine): Migration {
       await db.schema.alterTable('batches').addColumn('replacedById', columnType(engine, 'text')).execute();
       await createIndex(db, 'shifts', 'businessId branchId day openedAt');
       await createIndex(db, 'shifts', 'businessId cashierId day openedAt');
+      await createIndex(db, 'adjustments', 'businessId createdBy day createdAt');
+      // Codes are random, so each sale rewrites its own page of this index. Alone they fill a sixth as many pages.
+      await db.schema.dropIndex('sales_businessId_code_day_createdAt').execute();
+      await createIndex(db, 'sales', 'code');
     },
   };
 }
