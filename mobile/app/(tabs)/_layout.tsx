@@ -4,14 +4,16 @@ import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { Icon, type IconName } from '@/components/ui/Icon';
+import { useIsSideways } from '@/hooks/core/useIsSideways';
 import { t } from '@/locales';
-import { color, font, fontSize } from '@/styles/tokens';
+import { color, font, fontSize, size } from '@/styles/tokens';
 
 // Taller than the default, since Cairo's line would be clipped.
-const BAR_HEIGHT = 60;
+const BAR_HEIGHT = { upright: 60, sideways: size.target + StyleSheet.hairlineWidth };
 
 export default function TabsLayout(): ReactElement {
   const { bottom } = useSafeAreaInsets();
+  const sideways = useIsSideways();
   const tabs: [route: string, title: string, icon: IconName][] = [
     ['index', t('home.title'), 'home'],
     ['sale', t('menu.sale'), 'cart'],
@@ -28,7 +30,7 @@ export default function TabsLayout(): ReactElement {
         tabBarActiveTintColor: color.brand,
         tabBarInactiveTintColor: color.secondary,
         tabBarLabelStyle: styles.label,
-        tabBarStyle: { height: BAR_HEIGHT + bottom },
+        tabBarStyle: { height: BAR_HEIGHT[sideways ? 'sideways' : 'upright'] + bottom },
       }}
     >
       {tabs.map(([route, title, icon]) => (

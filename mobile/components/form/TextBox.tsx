@@ -1,7 +1,14 @@
 import { getLocales } from 'expo-localization';
-import { createContext, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
-import { I18nManager, StyleSheet, TextInput, type TextInputProps } from 'react-native';
+import { createContext, memo, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
+import {
+  I18nManager,
+  StyleSheet,
+  TextInput,
+  type TextInputProps,
+  type TextInputSubmitEditingEvent,
+} from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
+import useLatestCallback from 'use-latest-callback';
 import { t } from '@/locales';
 import { color, fontSize, size, space } from '@/styles/tokens';
 import { Row } from '../layout/Row';
@@ -20,7 +27,7 @@ function withPoint(typed: string): string {
   return /^[^.,]*,[^.,]*$/.test(typed) && getLocales()[0].decimalSeparator === ',' ? typed.replace(',', '.') : typed;
 }
 
-export function TextBox({
+const Box = memo(function Box({
   label,
   required,
   hint,
@@ -41,7 +48,6 @@ export function TextBox({
         aria-label={label}
         maxFontSizeMultiplier={TEXT_GROWTH}
         {...input}
-        onChangeText={(text) => input.onChangeText?.(input.inputMode === 'decimal' ? withPoint(text) : text)}
         style={styles.box}
         contentStyle={[styles.input, input.multiline && styles.multiline]}
         // Paper's own affix hides while the field is empty, which is when the unit matters most.
@@ -58,6 +64,19 @@ export function TextBox({
         )}
       />
     </Labelled>
+  );
+});
+
+/** Its handlers keep their identity, so a key in one field of a form draws no other. */
+export function TextBox({ onChangeText, onSubmitEditing, ...box }: TextBoxProps): ReactElement {
+  return (
+    <Box
+      {...box}
+      onChangeText={useLatestCallback((text: string) =>
+        onChangeText?.(box.inputMode === 'decimal' ? withPoint(text) : text),
+      )}
+      onSubmitEditing={useLatestCallback((event: TextInputSubmitEditingEvent) => onSubmitEditing?.(event))}
+    />
   );
 }
 

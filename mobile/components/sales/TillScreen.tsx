@@ -4,6 +4,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
+import { useIsSideways } from '@/hooks/core/useIsSideways';
 import { useShop } from '@/hooks/core/useShop';
 import { useTill, type Till } from '@/hooks/sales/useTill';
 import { t } from '@/locales';
@@ -26,8 +27,6 @@ const DIALOGS = { basket: BasketDialog, parked: ParkedDialog, payment: PaymentDi
 type DialogName = keyof typeof DIALOGS;
 
 const PANEL_WIDTH = { wide: 380, sideways: 300 };
-/** Below this height the basket, keys and pay bar no longer fit one above the other. */
-const SIDEWAYS_BELOW = 500;
 const TILE_WIDTH = { phone: 112, wide: 140 };
 const TALL_FROM = 760;
 const TALL_KEY = 56;
@@ -63,7 +62,7 @@ export function TillScreen({ shift }: { shift: Shift }): ReactElement {
   const [query, setQuery] = useState<string | null>(null);
   const { width, height, fontScale } = useWindowDimensions();
 
-  const sideways = height < SIDEWAYS_BELOW && width > height;
+  const sideways = useIsSideways();
   const wide = sideways || width >= size.page;
   const beside = wide && !sideways;
   const tall = height >= TALL_FROM;
