@@ -27,6 +27,9 @@ function withPoint(typed: string): string {
   return /^[^.,]*,[^.,]*$/.test(typed) && getLocales()[0].decimalSeparator === ',' ? typed.replace(',', '.') : typed;
 }
 
+// Paper would animate a floating label on every key, though the label stands above the field.
+const STILL = { animation: { scale: 0 } };
+
 const Box = memo(function Box({
   label,
   required,
@@ -44,6 +47,7 @@ const Box = memo(function Box({
       <PaperInput
         mode="outlined"
         dense
+        theme={STILL}
         error={!!error}
         aria-label={label}
         maxFontSizeMultiplier={TEXT_GROWTH}
