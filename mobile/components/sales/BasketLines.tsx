@@ -3,6 +3,7 @@ import { useRef, type ReactElement } from 'react';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
+import { useSpoken } from '@/hooks/core/useSpoken';
 import type { LastSale, Till } from '@/hooks/sales/useTill';
 import { t } from '@/locales';
 import { radius, size, space, tones } from '@/styles/tokens';
@@ -16,7 +17,10 @@ import { PrintButton } from './ReceiptActions';
 function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactElement {
   const { formats } = useShop();
   const sale = useRow('sales', lastSale?.id);
-  if (!lastSale || sale?.status !== 'completed')
+  const sold = sale?.status === 'completed' && t('till.sold', { amount: formats.amount(sale.totalMinor) });
+  const change = !!lastSale?.changeMinor && t('till.changeDue', { amount: formats.amount(lastSale.changeMinor) });
+  useSpoken(sold && (change || sold));
+  if (!sale || !sold)
     return (
       <Row style={styles.prompt}>
         <AppText size="small" tone="neutral" centred>
@@ -24,18 +28,17 @@ function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactEle
         </AppText>
       </Row>
     );
-  const { changeMinor } = lastSale;
   return (
     <Row role="status" style={styles.sold}>
       <Touchable onPress={() => router.push(`/sales/${sale.id}`)} style={styles.summary}>
         <Icon name="check-circle-outline" color={tones.success.ink} />
         <Row wrap style={styles.figures}>
-          <AppText size={changeMinor > 0 ? 'small' : 'body'} bold={changeMinor === 0} tone="success">
-            {t('till.sold', { amount: formats.amount(sale.totalMinor) })}
+          <AppText size={change ? 'small' : 'body'} bold={!change} tone="success">
+            {sold}
           </AppText>
-          {changeMinor > 0 && (
+          {change && (
             <AppText size="section" bold tone="success">
-              {t('till.changeDue', { amount: formats.amount(changeMinor) })}
+              {change}
             </AppText>
           )}
         </Row>
