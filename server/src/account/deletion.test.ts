@@ -14,8 +14,7 @@ import { runUpkeep } from '../upkeep/upkeep';
 let server, folder;
 beforeEach(async () => {
   folder = mkdtempSync(join(tmpdir(), 'butcher-test-'));
-  const location = await emptyDatabase();
-  if (location.engine === 'sqlite') location.file = join(folder, 'books.sqlite');
+  const location = await emptyDatabase(join(folder, 'books.sqlite'));
   server = await TestServer.start(location, { files: new FileStore(folder) });
 });
 afterEach(() => server.stop());

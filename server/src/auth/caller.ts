@@ -4,7 +4,7 @@ import type { ServerContext } from '../context';
 import { findRowsBy } from '../db/bookRows';
 import { runBuiltOnce } from '../db/builtOnce';
 import { HttpProblem } from '../http/errors';
-import { sha256 } from './signInCodes';
+import { sha256 } from '../sha256';
 
 export const TOKEN_IDLE_MS = 30 * DAY_MS;
 const HAND_IN_MS = 30 * DAY_MS;

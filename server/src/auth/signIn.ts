@@ -5,8 +5,8 @@ import { findRows } from '../db/bookRows';
 import { LockedBooks } from '../db/lockedBooks';
 import { decodeRow } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
+import { sha256 } from '../sha256';
 import { TOKEN_IDLE_MS } from './caller';
-import { sha256 } from './signInCodes';
 
 type Membership = Member & { businessId: string };
 

@@ -1,17 +1,14 @@
-import { createHash, randomInt } from 'node:crypto';
+import { randomInt } from 'node:crypto';
 import { v7 as uuidv7 } from 'uuid';
 import type { ServerContext } from '../context';
 import { HttpProblem } from '../http/errors';
+import { sha256 } from '../sha256';
 
 const MINUTE_MS = 60_000;
 const CODE_LIFE_MS = 10 * MINUTE_MS;
 const TRIES = 5;
 export const LIMIT_WINDOW_MS = 15 * MINUTE_MS;
 const CODES_PER_WINDOW = { email: 5, networkAddress: 60 };
-
-export function sha256(text: string): string {
-  return createHash('sha256').update(text).digest('hex');
-}
 
 export async function issueSignInCode(
   { database, now }: ServerContext,

@@ -1,7 +1,9 @@
 import { DAY_MS } from '@butcher/domain';
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { generateX25519Identity } from 'age-encryption';
-import { mkdirSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
 import { afterEach, beforeEach, expect, test } from 'vitest';
 import { bookDifferences, emptyDatabase, TestServer } from '../testing';
 import { everyRow } from '../testing/everyRow';
@@ -10,12 +12,17 @@ import { runUpkeep } from '../upkeep/upkeep';
 import { backupPath } from './backupList';
 import { rebuildBusiness } from './rebuildBusiness';
 
-let server, location;
+let server, location, folder;
 beforeEach(async () => {
-  location = await emptyDatabase();
+  // In a file, since only then do backups run on a connection of their own.
+  folder = mkdtempSync(join(tmpdir(), 'butcher-test-'));
+  location = await emptyDatabase(join(folder, 'books.sqlite'));
   server = await TestServer.start(location);
 });
-afterEach(() => server.stop());
+afterEach(async () => {
+  await server.stop();
+  rmSync(folder, { recursive: true });
+});
 
 const backUp = async (owner, body?) => (await owner.post('/backups', body)).body;
 const restore = (owner, { id }, body?) => owner.post(`/backups/${id}/restore`, body);

@@ -2,20 +2,15 @@ import type { Business, Member } from '@butcher/domain';
 import type { ServerContext } from '../context';
 import { findRows } from '../db/bookRows';
 import type { Queries } from '../db/schema';
+import { worksElsewhere } from '../db/worksElsewhere';
 import { OperatorError } from '../operatorError';
 import { withBackupFile } from './backupFile';
 
 /** The books name people by their user id, so each must get the same one back. */
 async function bringBackUser(tx: Queries, businessId: string, id: string, member: Member): Promise<void> {
   const { email, invitedAt: createdAt } = member;
-  const elsewhere = await tx
-    .selectFrom('members')
-    .select('id')
-    .where('email', '=', email)
-    .where('status', '=', 'active')
-    .where('businessId', '!=', businessId)
-    .executeTakeFirst();
-  if (elsewhere) throw new OperatorError(`${email} already belongs to another business on this server.`);
+  if (await worksElsewhere(tx, businessId, email))
+    throw new OperatorError(`${email} already belongs to another business on this server.`);
 
   // They may have signed in to the empty server while waiting, and been given a new id.
   const newcomer = tx.selectFrom('users').select('id').where('email', '=', email).where('id', '!=', id);

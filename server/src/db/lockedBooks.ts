@@ -10,6 +10,7 @@ import {
 import { findRows, findRowsBy, type BookQuery } from './bookRows';
 import { runBuiltOnce } from './builtOnce';
 import type { Queries } from './schema';
+import { worksElsewhere } from './worksElsewhere';
 import { saveRows, type ChangedRow } from './writeRows';
 
 /** Thrown through a rule that asks for something not yet read. It is no `Error`, since a stack trace would be wasted. */
@@ -103,14 +104,7 @@ export class LockedBooks implements BooksView {
         this.members().some((member) => member.email === email && member.status === 'active')
       );
     throw new NotLoaded(async () => {
-      const elsewhere = await this.tx
-        .selectFrom('members')
-        .select('id')
-        .where('email', '=', email)
-        .where('status', '=', 'active')
-        .where('businessId', '!=', this.businessId)
-        .executeTakeFirst();
-      this.emailsInUse.set(email, elsewhere !== undefined);
+      this.emailsInUse.set(email, await worksElsewhere(this.tx, this.businessId, email));
     });
   }
 

@@ -2,7 +2,8 @@ import { sumBy } from '@butcher/domain';
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { afterAll, beforeAll, describe, expect, test } from 'vitest';
 import { bookDifferences, TestServer } from '../testing';
-import { tradeRandomMonth, wholeList } from '../testing/randomMonth';
+import { tradeRandomMonth } from '../testing/randomMonth';
+import { wholeList } from '../testing/wholeList';
 
 let server;
 beforeAll(async () => void (server = await TestServer.start()));

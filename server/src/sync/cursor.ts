@@ -1,5 +1,5 @@
 import { RECENT_COMMANDS, type Actor } from '@butcher/domain';
-import { sha256 } from '../auth/signInCodes';
+import { sha256 } from '../sha256';
 
 /** Further behind than this, a fresh copy is less to send than the changes. */
 const MAX_VERSIONS_BEHIND = 20_000;

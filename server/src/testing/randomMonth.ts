@@ -100,7 +100,7 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
       return send(cashier, 'sale.return', { id: testId(), saleId: sale.id, shiftId, lines, method: refundBy, reason });
     }
 
-    function slaughter(): Promise<void> {
+    function slaughter(correction: { replacesId?: string; voidReason?: string } = {}): Promise<void> {
       const weights = { headCount: 1, liveWeightG: between(40_000, 50_000), carcassWeightG: between(20_000, 26_000) };
       const cuts = [
         { productId: lamb.id, weightG: between(5000, 10_000) },
@@ -108,13 +108,18 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
         { productId: head.id, weightG: 2000, pieces: 6, byProduct: true },
       ];
       const batch = { id: idKeptIn(batchIds), branchId, supplierId, animalType: 'sheep' as const, ...weights, cuts };
-      return send(owner, 'batch.record', { ...batch, costMinor: between(30_000, 60_000) });
+      return send(owner, 'batch.record', { ...batch, ...correction, costMinor: between(30_000, 60_000) });
     }
 
     function buy(): Promise<void> {
       const lines = [someGoods(), someGoods()].map((goods) => ({ ...goods, costMinor: between(0, 9000) }));
       const seller = oneOf([supplierId, null]);
       return send(owner, 'purchase.record', { id: idKeptIn(reversible), branchId, supplierId: seller, lines });
+    }
+
+    function convert(): Promise<void> {
+      const goods = { inputs: [someGoods()], outputs: [someGoods()] };
+      return send(owner, 'stock.convert', { id: idKeptIn(reversible), branchId, ...goods });
     }
 
     const stock = (): Payload<'stock.count'> => ({ id: testId(), branchId, ...someGoods(), reason });
@@ -125,13 +130,14 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
       () => sell(oneOf([earlierShiftId, earlierShiftId, testId()]), yesterday()),
       giveBack,
       slaughter,
+      () => slaughter({ replacesId: lately(batchIds), voidReason: reason }),
       buy,
+      convert,
       () => send(cashier, 'sale.void', { id: lately(sales).id, reason }),
       () => send(owner, 'batch.void', { id: oneOf([lately(batchIds), testId()]), reason }),
       () => send(cashier, 'stock.waste', stock(), oneOf([{}, yesterday()])),
       () => send(owner, 'stock.count', { ...stock(), qty: between(-900, 900), productId: oneOf([lamb, mince]).id }),
       () => send(owner, 'stock.transfer', { ...stock(), toBranchId }),
-      () => send(owner, 'stock.convert', { id: testId(), branchId, inputs: [someGoods()], outputs: [someGoods()] }),
       () => send(cashier, 'expense.record', { ...cash(), branchId, shiftId, category: 'Ice' }),
       () => send(owner, 'expense.record', { ...cash(), branchId, shiftId: anyDrawer(), category: 'Rent' }),
       () => send(oneOf([cashier, owner]), 'customer.repay', { ...cash(), customerId, shiftId, method: method() }),
@@ -155,16 +161,4 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
   }
   const cashiers = tills.map((till) => till.cashier);
   return { owner, cashiers, businessId, branchIds: [main, harbour], from, to, applied };
-}
-
-/** Every row of a list route, page by page. */
-export async function wholeList<Row>(client: ApiUser, path: string): Promise<Row[]> {
-  const rows: Row[] = [];
-  for (let after: string | null = ''; after !== null;) {
-    const query: string = after ? `&after=${encodeURIComponent(after)}` : '';
-    const { body } = await client.get<{ data: Row[]; next: string | null }>(`${path}?limit=500${query}`);
-    rows.push(...body.data);
-    after = body.next;
-  }
-  return rows;
 }
