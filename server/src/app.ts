@@ -50,7 +50,8 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
 
   secure(api, { httpsOnly: !!trustProxy });
   await api.register(multipart);
-  await api.register(compress, { encodings: ['gzip'], globalDecompression: false });
+  // A page of a list or a pull is zipped in less time than it takes to hand it to another thread.
+  await api.register(compress, { encodings: ['gzip'], globalDecompression: false, syncThreshold: 64 * 1024 });
   await api.register(swagger, {
     openapi: {
       info: { title: 'Butcher Shop', version },

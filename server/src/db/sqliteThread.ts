@@ -9,21 +9,25 @@ type Reply = { columns: { name: string }[]; rows: unknown[][] } | { error: { mes
 // As text, so that the server stays one bundled file.
 const THREAD = `
   const { parentPort, workerData } = require('node:worker_threads');
-  let sqlite;
+  let sqlite, statement;
 
   function execute({ sql, parameters }) {
     if (!sqlite) {
       sqlite = new (require(workerData.library))(workerData.file);
       for (const pragma of workerData.pragmas) sqlite.pragma(pragma);
     }
-    const statement = sqlite.prepare(sql);
+    // Page after page asks the same.
+    if (statement?.source !== sql) statement = sqlite.prepare(sql);
     if (statement.reader) return { columns: statement.columns(), rows: statement.raw().all(parameters) };
     statement.run(parameters);
     return { columns: [], rows: [] };
   }
 
   parentPort.on('message', (query) => {
-    if (!query) return sqlite?.close(), parentPort.close();
+    if (!query) {
+      sqlite?.close();
+      return parentPort.close();
+    }
     try {
       parentPort.postMessage(execute(query));
     } catch ({ message, code }) {
