@@ -5,6 +5,8 @@ import { CASHIER, expect, t, test } from './support/fixtures';
 import { Phone } from './support/phone';
 import { openTill, ringSale } from './support/saleSteps';
 
+test.use({ serviceWorkers: 'allow' });
+
 const offline = (pending) => t('banner.offline', { pending });
 const banner = (phone, text) => phone.role('button', text);
 

@@ -12,6 +12,8 @@ export default defineConfig({
   use: {
     viewport: { width: 390, height: 844 },
     hasTouch: true,
+    // The app's worker downloads all of the app for each phone. Tests that start offline allow it.
+    serviceWorkers: 'block',
     timezoneId: 'Asia/Riyadh',
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',

@@ -25,6 +25,7 @@ const card = (phone, name) => phone.role('button', new RegExp(name));
 
 test.use({
   locale: 'ar-SA',
+  serviceWorkers: 'allow',
   serverStart: {
     env: { CLOCK_STARTS_AT: '2030-03-02T08:00:00+03:00' },
     nodeOptions: ['--import', fileURLToPath(new URL('support/shiftedClock.mjs', import.meta.url))],

@@ -3,13 +3,14 @@ import { randomUUID as newId } from 'node:crypto';
 import { readdirSync } from 'node:fs';
 import type { ApiUser } from '../../server/src/testing/apiUser';
 
-const LONG_NAME = 'Slow-roast shoulder of milk-fed lamb كتف خروف رضيع بلدي للتحمير';
+export const LONG_NAME = 'Slow-roast shoulder of milk-fed lamb كتف خروف رضيع بلدي للتحمير';
 
 /** The id that stands for `[id]` under each folder of routes. */
 export type SampleIds = Record<string, string>;
 
-/** Gives a shop one record of every kind, with long names and large amounts. */
-export async function fillShop(owner: ApiUser, branchId: string): Promise<SampleIds> {
+/** Gives a shop one record of every kind, with long names and large amounts. `seller` runs its shifts. */
+export async function fillShop(owner: ApiUser, branchId: string, seller = owner): Promise<SampleIds> {
+  await owner.run('branch.save', { id: newId(), name: 'فرع سوق الجملة المركزي Central Wholesale Market' });
   const lamb = await owner.run(
     'product.save',
     productPayload({ name: LONG_NAME, priceMinor: 98_765_400, plu: '12345' }),
@@ -42,25 +43,27 @@ export async function fillShop(owner: ApiUser, branchId: string): Promise<Sample
     inputs: [{ productId: lamb.id, qty: 2000 }],
     outputs: [goods],
   });
-  const waste = await owner.run('stock.waste', { ...here(), productId: lamb.id, qty: 400_000, reason: LONG_NAME });
+  const waste = await seller.run('stock.waste', { ...here(), productId: lamb.id, qty: 400_000, reason: LONG_NAME });
 
-  const earlier = await owner.run('shift.open', { ...here(), openingFloatMinor: 500_000_000 });
-  await owner.run('shift.close', { id: earlier.id, countedCashMinor: 376_543_211, closeNote: LONG_NAME });
-  const shift = await owner.run('shift.open', { ...here(), openingFloatMinor: 500_000_000 });
-  const sale = await owner.run(
+  const earlier = await seller.run('shift.open', { ...here(), openingFloatMinor: 500_000_000 });
+  await seller.run('shift.close', { id: earlier.id, countedCashMinor: 376_543_211, closeNote: LONG_NAME });
+  const shift = await seller.run('shift.open', { ...here(), openingFloatMinor: 500_000_000 });
+  const sale = await seller.run(
     'sale.record',
     salePayload(shift, [
       [lamb, 123_456],
       [mince, 500],
     ]),
   );
-  await owner.run('sale.record', { ...salePayload(shift, [[lamb, 20_000]], 'credit'), customerId: customer.id });
-  const expense = await owner.run('expense.record', {
+  await seller.run('sale.record', { ...salePayload(shift, [[lamb, 20_000]], 'credit'), customerId: customer.id });
+  const expense = await seller.run('expense.record', {
     ...here(),
     shiftId: shift.id,
     category: LONG_NAME,
     amountMinor: 123_456_789,
   });
+
+  await owner.post('/backups', {});
 
   const records = {
     products: lamb,
@@ -68,7 +71,7 @@ export async function fillShop(owner: ApiUser, branchId: string): Promise<Sample
     suppliers: supplier,
     customers: customer,
     batches: batch,
-    records: batch,
+    records: waste,
     purchases: purchase,
     conversions: conversion,
     adjustments: waste,

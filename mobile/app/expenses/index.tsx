@@ -14,6 +14,7 @@ import { useShop } from '@/hooks/core/useShop';
 import { useWholeHistory } from '@/hooks/core/useWholeHistory';
 import { t } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
+import { onceKnown } from '@/utils/unknownFigure';
 
 export default function ExpenseList(): ReactElement {
   const { branch, formats } = useShop();
@@ -29,7 +30,7 @@ export default function ExpenseList(): ReactElement {
         keyOf={byId}
         header={
           <>
-            <TotalsStrip totals={[{ label: branch.name, value: formats.money(totalMinor) }]} />
+            <TotalsStrip totals={onceKnown(expenses, [{ label: branch.name, value: formats.money(totalMinor) }])} />
             <PeriodPicker period={period} />
           </>
         }

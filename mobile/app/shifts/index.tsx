@@ -16,6 +16,7 @@ import { useWholeHistory } from '@/hooks/core/useWholeHistory';
 import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { varianceVerdict } from '@/utils/shiftWording';
+import { onceKnown } from '@/utils/unknownFigure';
 
 export default function ShiftList(): ReactElement {
   const { isOwner, formats } = useShop();
@@ -38,7 +39,7 @@ export default function ShiftList(): ReactElement {
   const header = (
     <>
       <TotalsStrip
-        totals={[
+        totals={onceKnown(shifts, [
           { label: t(filtering ? 'menu.shifts' : 'common.thisMonth'), value: String(shifts.rows.length) },
           { label: t('shifts.toCount'), value: String(rows.filter((shift) => !isCounted(shift)).length) },
           {
@@ -46,7 +47,7 @@ export default function ShiftList(): ReactElement {
             value: signed(varianceMinor, formats.amount),
             tone: varianceVerdict(varianceMinor, formats).tone,
           },
-        ]}
+        ])}
       />
       {filtering && (
         <>

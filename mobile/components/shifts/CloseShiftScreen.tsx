@@ -8,6 +8,7 @@ import { useShiftClose, type ShiftClose } from '@/hooks/shifts/useShiftClose';
 import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { drawerSection, varianceVerdict } from '@/utils/shiftWording';
+import { UNKNOWN } from '@/utils/unknownFigure';
 import { ActionButton } from '../buttons/ActionButton';
 import { TotalsStrip, type Total } from '../data/TotalsStrip';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
@@ -20,19 +21,17 @@ import { CountInput } from './CountInput';
 import { LikelyCauses } from './LikelyCauses';
 import { ShiftLines } from './ShiftLines';
 
-const NOT_YET = '–';
-
 function CountStrip({ shift, closing }: { shift: Shift; closing: ShiftClose }): ReactElement {
   const { formats } = useShop();
   const { count, concealed, varianceMinor } = closing;
   const counted: Total = {
     label: t('shifts.counted'),
-    value: count.countedCashMinor === null ? NOT_YET : formats.amount(count.countedCashMinor),
+    value: count.countedCashMinor === null ? UNKNOWN : formats.amount(count.countedCashMinor),
   };
   const expected: Total = { label: t('shifts.expected'), value: formats.amount(expectedCash(shift)) };
   const variance: Total =
     varianceMinor === null
-      ? { label: t('shifts.variance'), value: NOT_YET }
+      ? { label: t('shifts.variance'), value: UNKNOWN }
       : { ...varianceVerdict(varianceMinor, formats), value: signed(varianceMinor, formats.amount) };
   return <TotalsStrip totals={concealed ? [counted] : [expected, counted, variance]} />;
 }

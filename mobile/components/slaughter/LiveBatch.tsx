@@ -7,6 +7,7 @@ import { useShop } from '@/hooks/core/useShop';
 import type { TypedBatch } from '@/hooks/slaughter/batchSchema';
 import { useLiveBatch, type LiveBatch } from '@/hooks/slaughter/useLiveFigures';
 import { t } from '@/locales';
+import { UNKNOWN } from '@/utils/unknownFigure';
 import { TotalsStrip } from '../data/TotalsStrip';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
@@ -18,7 +19,6 @@ import { MarginsContext, ProfitFacts } from './Margins';
 
 const LiveBatchContext = createContext<LiveBatch | null>(null);
 const useLive = (): LiveBatch => useContext(LiveBatchContext)!;
-const UNKNOWN = '–';
 
 /** Follows the typing, so that only the figures below it redraw and the inputs do not. */
 export function LiveBatchProvider({
