@@ -8,7 +8,6 @@ import { test as base, BRANCH, CASHIER, expect, OWNER, t } from './support/fixtu
 
 /** A mail server of the test's own, which refuses everything while it is `down`. */
 const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern
   async post({}, provide) {
     const post = { down: false, letters: [], url: '' };
     const smtp = new SMTPServer({

@@ -18,7 +18,7 @@ interface ReasonDialogProps {
   onClose(): void;
 }
 
-/** Asks why, before a void, a reversal or a dismissal. */
+/** Asks why, before a void, a reversal or a dismissal. It has no Cancel, which in Arabic is also the word for void. */
 export function ReasonDialog({ title, message, save, onSaved, onClose }: ReasonDialogProps): ReactElement {
   const form = useSavingForm({
     schema: z.object({ reason: fields.reason }),
@@ -30,7 +30,14 @@ export function ReasonDialog({ title, message, save, onSaved, onClose }: ReasonD
     },
   });
   return (
-    <FormDialog form={form} title={title} saveLabel={title} kind="danger" onClose={onClose}>
+    <FormDialog
+      form={form}
+      title={title}
+      saveLabel={title}
+      cancelLabel={t('common.goBack')}
+      kind="danger"
+      onClose={onClose}
+    >
       <AppText tone="neutral">{message}</AppText>
       <TextField control={form.control} name="reason" label={t('common.reason')} required multiline autoFocus />
     </FormDialog>

@@ -5,6 +5,7 @@ export const common = {
   cancel: 'إلغاء',
   close: 'إغلاق',
   back: 'رجوع',
+  goBack: 'عودة',
   add: 'إضافة',
   edit: 'تعديل',
   delete: 'حذف',

@@ -5,6 +5,7 @@ export const common = {
   cancel: 'Cancel',
   close: 'Close',
   back: 'Back',
+  goBack: 'Go back',
   add: 'Add',
   edit: 'Edit',
   delete: 'Delete',
