@@ -66,8 +66,11 @@ export default defineConfig(
     ignores: TESTS,
     extends: [importPlugin.flatConfigs.typescript],
     // The app's tsconfig holds the only alias.
-    settings: { 'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } } },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true }] },
+    settings: {
+      'import/ignore': ['node_modules'],
+      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
+    },
+    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
   },
   { files: TESTS, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
 
