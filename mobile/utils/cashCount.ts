@@ -17,11 +17,12 @@ export interface ReadCount {
   pieceErrors: Record<number, string | undefined>;
 }
 
+const howMany = blankOr(typedNumber(0, fields.qtyOrZero));
+
 function readPieces(pieces: TypedCount['pieces']): ReadCount {
-  const rule = blankOr(typedNumber(0, fields.qtyOrZero));
   const rows = Object.entries(pieces).map(([value, typed]) => ({
     valueMinor: Number(value),
-    ...rule.safeParse(typed),
+    ...howMany.safeParse(typed),
   }));
   const denominations = rows
     .flatMap(({ valueMinor, data }) => (data ? [{ valueMinor, count: data }] : []))

@@ -13,7 +13,7 @@ export const SHEET_CSS = `
   th, td { padding: 3pt 6pt; border-bottom: 1px solid ${color.border}; text-align: right; }
   th:first-child, td:first-child { text-align: start; }
   th, .total { font-weight: bold; background: ${color.brandTint}; }
-  .lines td:last-child { width: 48%; }
+  .lines td:last-child { width: 48%; overflow-wrap: break-word; }
 `;
 
 /** Labels beside their values. */

@@ -1,6 +1,6 @@
 import { expectedCash, isCounted, type Shift, type Write } from '@butcher/domain';
 import { router } from 'expo-router';
-import { useRef, useState, type ReactElement } from 'react';
+import { memo, useRef, useState, type ComponentProps, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
@@ -36,12 +36,34 @@ function CountStrip({ shift, closing }: { shift: Shift; closing: ShiftClose }): 
   return <TotalsStrip totals={concealed ? [counted] : [expected, counted, variance]} />;
 }
 
-export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
+const DrawerSum = memo(function DrawerSum({ shift }: { shift: Shift }): ReactElement {
+  return <ShiftLines shiftId={shift.id} section={drawerSection(shift, useShop().formats)} />;
+});
+
+interface CloseQuestionProps extends Omit<ComponentProps<typeof ConfirmDialog>, 'message'> {
+  shift: Shift;
+  closing: ShiftClose;
+}
+
+function CloseQuestion({ shift, closing, ...dialog }: CloseQuestionProps): ReactElement {
   const { formats } = useShop();
+  // As they were when it was asked: saving clears the count.
+  const [{ count, varianceMinor }] = useState(closing);
+  // Under a long list of notes and coins the causes may never have been on the screen.
+  const causes = useLikelyCauses(shift, varianceMinor ?? 0).map(({ label }) => label);
+  const amount = formats.money(count.countedCashMinor ?? 0);
+  const question =
+    varianceMinor === null
+      ? t('closing.sealQuestion', { amount })
+      : t('closing.closeQuestion', { amount, verdict: varianceVerdict(varianceMinor, formats).label });
+  return <ConfirmDialog icon="lock-outline" message={[question, ...causes].join('\n\n')} {...dialog} />;
+}
+
+export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
   const closing = useShiftClose(shift, lookedUp);
-  const [question, setQuestion] = useState<string | null>(null);
+  const [asking, setAsking] = useState(false);
   const { draft, count, concealed, varianceMinor, noteReason, noteError } = closing;
-  const causes = useLikelyCauses(shift, varianceMinor ?? 0);
+
   // The figures stay in view under a long list of notes and coins, unless large text makes them fill the screen.
   const pinned = !useIsCramped(2);
   const noteBox = useRef<TextInput>(null);
@@ -49,7 +71,7 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
   const showShift = (): void => router.dismissTo(`/shifts/${shift.id}`);
 
   // The books show the close before the server answers, and its refusal must still find the dialog.
-  if (isCounted(shift) && !question)
+  if (isCounted(shift) && !asking)
     return (
       <Screen title={t('menu.shift')}>
         <EmptyState
@@ -61,12 +83,8 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
     );
 
   function ask(): void {
-    if (!closing.validate()) return count.error ? undefined : noteBox.current?.focus();
-    const amount = formats.money(count.countedCashMinor ?? 0);
-    if (varianceMinor === null) return setQuestion(t('closing.sealQuestion', { amount }));
-    const verdict = varianceVerdict(varianceMinor, formats).label;
-    // Under a long list of notes and coins the causes may never have been on the screen.
-    setQuestion([t('closing.closeQuestion', { amount, verdict }), ...causes.map(({ label }) => label)].join('\n\n'));
+    if (closing.validate()) setAsking(true);
+    else if (!count.error) noteBox.current?.focus();
   }
   const action = t(concealed ? 'closing.seal' : 'closing.close');
   const strip = <CountStrip shift={shift} closing={closing} />;
@@ -95,19 +113,19 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
             value={draft.note}
             onChangeText={(note) => closing.change({ note })}
           />
-          {!!varianceMinor && <LikelyCauses causes={causes} short={varianceMinor < 0} />}
-          <ShiftLines shiftId={shift.id} section={drawerSection(shift, formats)} />
+          <LikelyCauses shift={shift} varianceMinor={varianceMinor ?? 0} />
+          <DrawerSum shift={shift} />
         </>
       )}
-      {question && (
-        <ConfirmDialog
-          icon="lock-outline"
-          message={question}
+      {asking && (
+        <CloseQuestion
+          shift={shift}
+          closing={closing}
           confirmLabel={action}
           onConfirm={async () =>
             concealed ? closing.seal() : closing.save().then((result) => (result.ok ? showShift() : result))
           }
-          onClose={() => setQuestion(null)}
+          onClose={() => setAsking(false)}
         />
       )}
     </Screen>

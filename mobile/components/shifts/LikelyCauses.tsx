@@ -1,19 +1,32 @@
-import type { ReactElement } from 'react';
+import type { Shift } from '@butcher/domain';
+import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
 import { t } from '@/locales';
-import type { Action } from '../buttons/ActionButton';
 import { MenuRow } from '../buttons/MenuRow';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 
-export function LikelyCauses({ causes, short }: { causes: Required<Action>[]; short: boolean }): ReactElement {
+interface LikelyCausesProps {
+  shift: Shift;
+  varianceMinor: number;
+}
+
+const Causes = memo(function Causes({ shift, varianceMinor }: LikelyCausesProps): ReactElement | null {
+  const causes = useLikelyCauses(shift, varianceMinor);
+  if (varianceMinor === 0) return null;
   return (
     <Section title={t('closing.causes')}>
       {causes.map((cause, index) => (
         <MenuRow key={index} {...cause} />
       ))}
       <AppText size="small" tone="neutral">
-        {t(short ? 'closing.check.short' : 'closing.check.over')}
+        {t(varianceMinor < 0 ? 'closing.check.short' : 'closing.check.over')}
       </AppText>
     </Section>
   );
+});
+
+/** Each key of the count changes the variance, so the shift's sales are searched after the key is drawn. */
+export function LikelyCauses({ shift, varianceMinor }: LikelyCausesProps): ReactElement {
+  return <Causes shift={shift} varianceMinor={useDeferredValue(varianceMinor)} />;
 }

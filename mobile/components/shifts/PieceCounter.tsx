@@ -1,5 +1,5 @@
 import { denominationValues, fields, LIMITS } from '@butcher/domain';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useDraft } from '@/hooks/core/useDraft';
@@ -39,43 +39,64 @@ function AddValueDialog({ onAdd, onClose }: { onAdd(valueMinor: number): void; o
   );
 }
 
+interface PieceRowProps {
+  valueMinor: number;
+  typed: string;
+  /** What `typed` reads as. */
+  pieces: number | undefined;
+  error: string | undefined;
+  onType: ShiftClose['typePieces'];
+}
+
+const PieceRow = memo(function PieceRow({ valueMinor, typed, pieces, error, onType }: PieceRowProps): ReactElement {
+  const { formats } = useShop();
+  const showSum = !useIsCramped(3);
+  return (
+    <Row>
+      <AppText bold style={styles.side}>
+        {formats.amount(valueMinor)}
+      </AppText>
+      <AppText tone="neutral">×</AppText>
+      <TextBox
+        grow
+        hideLabel
+        label={t('closing.howMany', { value: formats.amount(valueMinor) })}
+        inputMode="numeric"
+        autoComplete="off"
+        value={typed}
+        error={error}
+        onChangeText={(text) => onType(valueMinor, text)}
+      />
+      {showSum && (
+        <AppText tone="brand" style={[styles.side, styles.sum]}>
+          {pieces ? formats.amount(pieces * valueMinor) : ''}
+        </AppText>
+      )}
+    </Row>
+  );
+});
+
 /** A row for each note and coin. Values that were added stay for the next count. */
-export function PieceCounter({ closing: { draft, change, count } }: { closing: ShiftClose }): ReactElement {
+export function PieceCounter({ closing: { draft, typePieces, count } }: { closing: ShiftClose }): ReactElement {
   const { formats } = useShop();
   const [added, setAdded] = useDraft<number[]>('addedDenominations');
   const [adding, setAdding] = useState(false);
-  const showSums = !useIsCramped(3);
+
   const values = denominationValues(formats.currency, added ?? []);
 
   return (
     <Section>
       {values.length === 0 && <AppText tone="neutral">{t('closing.noValues')}</AppText>}
-      {values.map((valueMinor) => {
-        const pieces = count.denominations.find((row) => row.valueMinor === valueMinor)?.count;
-        return (
-          <Row key={valueMinor}>
-            <AppText bold style={styles.side}>
-              {formats.amount(valueMinor)}
-            </AppText>
-            <AppText tone="neutral">×</AppText>
-            <TextBox
-              grow
-              hideLabel
-              label={t('closing.howMany', { value: formats.amount(valueMinor) })}
-              inputMode="numeric"
-              autoComplete="off"
-              value={draft.pieces[valueMinor] ?? ''}
-              error={count.pieceErrors[valueMinor]}
-              onChangeText={(typed) => change({ pieces: { ...draft.pieces, [valueMinor]: typed } })}
-            />
-            {showSums && (
-              <AppText tone="brand" style={[styles.side, styles.sum]}>
-                {pieces ? formats.amount(pieces * valueMinor) : ''}
-              </AppText>
-            )}
-          </Row>
-        );
-      })}
+      {values.map((valueMinor) => (
+        <PieceRow
+          key={valueMinor}
+          valueMinor={valueMinor}
+          typed={draft.pieces[valueMinor] ?? ''}
+          pieces={count.denominations.find((row) => row.valueMinor === valueMinor)?.count}
+          error={count.pieceErrors[valueMinor]}
+          onType={typePieces}
+        />
+      ))}
       {values.length < LIMITS.lines && (
         <ActionButton kind="secondary" icon="plus" label={t('closing.addValue')} onPress={() => setAdding(true)} />
       )}

@@ -5,7 +5,6 @@ import { useShop } from '@/hooks/core/useShop';
 import { gramsSoFar, lineWeightG, weighingFault, type LineLists, type ListName } from '@/hooks/slaughter/cutLines';
 import { t } from '@/locales';
 import { color, radius, size, space } from '@/styles/tokens';
-import { qtyText } from '@/utils/format';
 import { IconAction } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { TextBox } from '../form/TextBox';
@@ -68,7 +67,7 @@ export function Weighings({ control, setFocus, list, index, name }: LinePlace & 
               onPress={() => earlier.onChange(earlier.value.filter((_, other) => other !== position))}
               style={styles.weighing}
             >
-              <AppText size="small">{qtyText(grams, 'kg')}</AppText>
+              <AppText size="small">{formats.weight(grams)}</AppText>
               <Icon name="close" size={size.smallIcon} />
             </Touchable>
           ))}

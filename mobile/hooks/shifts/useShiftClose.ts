@@ -1,5 +1,5 @@
 import { countVariance, exceedsVarianceLimit, fields, type Shift, type Write } from '@butcher/domain';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import type { SaveResult } from '@/services/sync/syncEngine';
@@ -28,6 +28,8 @@ const NO_COUNT: CountDraft = {
 export interface ShiftClose {
   draft: CountDraft;
   change(changes: Partial<CountDraft>): void;
+  /** The same function at every draw. */
+  typePieces(valueMinor: number, typed: string): void;
   count: ReadCount;
   countError: string | undefined;
   /** The expected cash must not show yet. */
@@ -53,6 +55,12 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
   const change = (changes: Partial<CountDraft>): void =>
     setDraft((current) => ({ ...(current ?? NO_COUNT), ...changes }));
 
+  const typePieces = useCallback(
+    (valueMinor: number, typed: string) =>
+      setDraft((current) => ({ ...(current ?? NO_COUNT), pieces: { ...current?.pieces, [valueMinor]: typed } })),
+    [setDraft],
+  );
+
   const count = readCount(draft, formats.decimals);
   const { countedCashMinor, denominations } = count;
   const concealed = settings.blindCount && !isOwner && !draft.sealed;
@@ -73,6 +81,7 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
   return {
     draft,
     change,
+    typePieces,
     count,
     concealed,
     noteReason,
