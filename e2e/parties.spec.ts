@@ -107,6 +107,7 @@ test('a purchase adds stock and debt, and its reversal takes both back @bilingua
   await phone.tap(t('common.save'));
   await onServer(shop.owner, 'stockLevels').toMatchObject([{ qty: 24, avgCostMinor: 1250 }]);
   await onServer(shop.owner, 'suppliers').toMatchObject([{ balanceMinor: 30_000 }]);
+  await phone.role('button', /^Delta Poultry.*300\.00/).waitFor();
   await phone.snap('purchases');
 
   await phone.open('/suppliers');

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { addProduct } from './support/apiSteps';
+import { addProduct, onServer } from './support/apiSteps';
 import { CASHIER, expect, t, test } from './support/fixtures';
 
 const storedKeys = (phone) =>
@@ -35,7 +35,8 @@ test('Acceptance 11: the owner backs up, deletes a product and restores, and it 
   await phone.open(`/products/${lamb.id}`);
   await phone.tap(t('common.delete'));
   await phone.tap(t('common.delete'));
-  await expect.poll(async () => (await shop.owner.pull()).changes.products).toBeUndefined();
+  await phone.role('button', t('home.newSale')).waitFor();
+  await onServer(shop.owner, 'products').toBeUndefined();
 
   await phone.open('/settings/backups');
   await phone.page.route(/\/backups\/[\w-]{36}$/, (route) => route.abort(), { times: 1 });

@@ -9,7 +9,7 @@ export class Phone {
     private readonly server: RunningServer,
   ) {}
 
-  /** Loads the app afresh at a route. */
+  /** Loads the app afresh at a route. First see a saved form leave, or its going back may undo this. */
   async open(route = '/'): Promise<void> {
     await this.page.goto(`${this.server.url}/app${route}`);
   }
