@@ -1,37 +1,54 @@
-// The samples were written by the first release and never change: every later version must open them whole.
+// The samples never change: every later version must open them whole.
 import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
+import { withBackupFile } from '../backups/backupFile';
 import { rebuildBusiness } from '../backups/rebuildBusiness';
 import { bookDifferences, TestServer } from '../testing';
 
 const sample = (name) => fileURLToPath(new URL(`../../samples/${name}`, import.meta.url));
 
-async function expectTheSampleShop(server) {
+const backupKey = readFileSync(sample('backup-001.key'), 'utf8').trim();
+const REVERSED_CONVERSIONS = { '001': [], '002': ['Wrong cut'] };
+const FORMATS = Object.keys(REVERSED_CONVERSIONS);
+
+async function expectTheSampleShop(server, format) {
   onTestFinished(() => server.stop());
   const owner = await server.signIn('owner@example.com');
   const report = await owner.get('/reports/profit-loss?from=2027-01-06&to=2027-01-06');
   expect(report.body).toMatchObject({ revenueMinor: 14_168_491_222, netProfitMinor: -12_799_276_098 });
   expect((await owner.get('/sales')).body.data).toMatchObject([{ number: 2, method: 'credit' }, { number: 1 }]);
   expect((await owner.pull()).changes.suppliers).toMatchObject([{ balanceMinor: 123_456_794_000 }]);
+  const reasons = (await owner.get('/conversions')).body.data.map(({ voidReason }) => voidReason);
+  expect(reasons.filter((reason) => reason !== null)).toEqual(REVERSED_CONVERSIONS[format]);
   expect(await bookDifferences(server.context.database)).toEqual([]);
 }
 
-test('a database of format 001 opens', async () => {
+function startOnDatabase(format) {
   const folder = mkdtempSync(join(tmpdir(), 'butcher-sample-'));
   onTestFinished(() => rmSync(folder, { recursive: true }));
   const file = join(folder, 'books.sqlite');
-  writeFileSync(file, gunzipSync(readFileSync(sample('database-001.sqlite.gz'))));
-  await expectTheSampleShop(await TestServer.start({ engine: 'sqlite', file }));
+  writeFileSync(file, gunzipSync(readFileSync(sample(`database-${format}.sqlite.gz`))));
+  return TestServer.start({ engine: 'sqlite', file });
+}
+
+test.each(FORMATS)('a database of format %s opens', async (format) => {
+  await expectTheSampleShop(await startOnDatabase(format), format);
 });
 
-test('a backup of format 001 opens', async () => {
-  const server = await TestServer.start(undefined, {
-    backupKey: readFileSync(sample('backup-001.key'), 'utf8').trim(),
-  });
-  await rebuildBusiness(server.context, sample('backup-001.age'));
-  await expectTheSampleShop(server);
+test.each(FORMATS)('a backup of format %s opens', async (format) => {
+  const server = await TestServer.start(undefined, { backupKey });
+  await rebuildBusiness(server.context, sample(`backup-${format}.age`));
+  await expectTheSampleShop(server, format);
+});
+
+test('a backup of format 001 rolls back books of format 002', async () => {
+  const server = await startOnDatabase('002');
+  await withBackupFile({ path: sample('backup-001.age'), key: backupKey }, ({ copyInto }) =>
+    server.context.database.longWrite(copyInto),
+  );
+  await expectTheSampleShop(server, '001');
 });
