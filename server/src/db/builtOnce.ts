@@ -16,7 +16,7 @@ export function inChunks<Item>(items: Item[]): Item[][] {
 }
 
 /**
- * For the queries of every push, which take longer to build than SQLite takes to run them.
+ * For the queries of every push and pull, which take longer to build than SQLite takes to run them.
  * `shape` must name all that the SQL text depends on, and `parameters` lists the query's values in order.
  */
 export async function runBuiltOnce<Row>(

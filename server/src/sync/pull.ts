@@ -15,6 +15,7 @@ import {
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { selectBook, unindexed, type BookQuery } from '../db/bookRows';
+import { runBuiltOnce } from '../db/builtOnce';
 import { decodeRow, type Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { readCursor, writeCursor, type Position } from './cursor';
@@ -49,25 +50,31 @@ function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, t
   return [...open, all.where('status', '!=', 'open').where('day', '>=', addDays(today, -CLOSED_SHIFT_DAYS))];
 }
 
-function queriesFor(
+/** Lists in version order, each with one row more than a page holds if there are that many. */
+async function readChanges(
   tx: Queries,
   actor: Actor,
   collection: SyncedCollection,
   { version, resetFloor }: Position,
   today: string,
-): BookQuery[] {
+): Promise<Columns[][]> {
+  const { businessId } = actor;
   const floor = Math.max(version, resetFloor ?? 0);
-  const changed = selectBook(tx, actor.businessId, collection).where('version', '>', floor).orderBy('version');
-  if (floor === version) return [changed];
-  // As a sum, so that the database narrows by the query's own index rather than walk every version.
-  const rowVersion = sql<number>`version + 0`;
-  const standing = standingRows(tx, actor, collection, today);
-  return [
-    changed,
-    ...standing.map((query) =>
-      query.where(rowVersion, '>', version).where(rowVersion, '<=', floor).orderBy(rowVersion),
+  const limit = PAGE_ROWS + 1;
+  const lists = [
+    await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor, limit], () =>
+      selectBook(tx, businessId, collection).where('version', '>', floor).orderBy('version').limit(limit),
     ),
   ];
+  if (floor === version) return lists;
+
+  // As a sum, so that the database narrows by the query's own index rather than walk every version.
+  const rowVersion = sql<number>`version + 0`;
+  for (const standing of standingRows(tx, actor, collection, today)) {
+    const older = standing.where(rowVersion, '>', version).where(rowVersion, '<=', floor);
+    lists.push(await older.orderBy(rowVersion).limit(limit).execute());
+  }
+  return lists;
 }
 
 function sortIntoPage(
@@ -104,8 +111,7 @@ export function pull({ database, now }: ServerContext, actor: Actor, since: stri
     let upTo = head.version;
     const found: [SyncedCollection, Columns[]][] = [];
     for (const collection of collections) {
-      for (const query of queriesFor(tx, actor, collection, from, serverTime.slice(0, 10))) {
-        const stored = await query.limit(PAGE_ROWS + 1).execute();
+      for (const stored of await readChanges(tx, actor, collection, from, serverTime.slice(0, 10))) {
         const firstLeftOut = stored[PAGE_ROWS];
         if (firstLeftOut) upTo = Math.min(upTo, Number(firstLeftOut.version) - 1);
         found.push([collection, stored]);
