@@ -1,50 +1,99 @@
+// Named one by one, so that the app runs a module when it first needs it. `export *` would run them all at start-up.
 export * from './models';
-export * from './accounts/balances';
-export * from './books/collections';
-export * from './books/commands';
-export * from './books/decide';
-export * from './books/fields';
-export * from './books/limits';
-export * from './books/memoryBooks';
-export * from './books/openingBooks';
-export * from './books/refusal';
-export * from './books/rule';
-export * from './books/timeOrderedId';
-export * from './catalog/pastTerms';
-export * from './catalog/productRules';
-export * from './catalog/searchKey';
-export * from './catalog/textOrder';
-export * from './money/arithmetic';
-export * from './money/currency';
-export * from './money/quantity';
-export * from './money/typedNumber';
-export * from './reports/dailyTotals';
-export * from './reports/profitLoss';
-export * from './reports/revenueTrend';
-export * from './sales/basket';
-export * from './sales/basketLine';
-export * from './sales/pricing';
-export * from './sales/scaleLabels';
-export * from './sales/tender';
-export * from './sales/refunds';
-export * from './shifts/cashierFigures';
-export * from './shifts/denominations';
-export * from './shifts/likelyCauses';
-export * from './shifts/shiftEntries';
-export * from './shifts/drawer';
-export * from './shifts/expectedCash';
-export * from './shifts/shiftFigures';
-export * from './slaughter/animals';
-export * from './slaughter/batchFigures';
-export * from './slaughter/conversionFigures';
-export * from './slaughter/costShares';
-export * from './slaughter/margins';
-export * from './slaughter/weights';
-export * from './stock/costing';
-export * from './stock/levels';
-export * from './sync/localCopy';
-export * from './sync/protocol';
-export * from './sync/visibility';
-export * from './team/settingsRules';
-export * from './time/businessDay';
+export { balanceAfterPaying, standingOf, totalBalances } from './accounts/balances';
+export { type BooksView, type Collection, type Rows, type Write } from './books/collections';
+export { RULES, type Command, type CommandType, type Payload } from './books/commands';
+export { decide, invalidInput, parseCommand, type Outcome, type ParsedCommand } from './books/decide';
+export { fields, linesOf } from './books/fields';
+export { LIMITS } from './books/limits';
+export { MemoryBooks } from './books/memoryBooks';
+export { businessSetupSchema, openingBooks, type BusinessSetup } from './books/openingBooks';
+export { REFUSALS, type Refusal } from './books/refusal';
+export { type Rule } from './books/rule';
+export { timeOrderedId } from './books/timeOrderedId';
+export { withRetiredValue } from './catalog/pastTerms';
+export { pluSchema } from './catalog/productRules';
+export { confirmsName, searchIn, searchKey } from './catalog/searchKey';
+export { compareText } from './catalog/textOrder';
+export { sumBy } from './money/arithmetic';
+export { currencyDecimals, isCurrency } from './money/currency';
+export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
+export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
+export { dayTotalsId, productDayId, sellerDayId, type BranchDay } from './reports/dailyTotals';
+export {
+  profitLoss,
+  REPORTED_BATCH_FIELDS,
+  REPORTED_TOTALS,
+  type ProfitLoss,
+  type ReportScope,
+} from './reports/profitLoss';
+export { revenueTrend } from './reports/revenueTrend';
+export {
+  addLine,
+  addProduct,
+  addWeight,
+  changeLine,
+  chooseField,
+  emptyBasket,
+  pressKey,
+  removeLine,
+  selectLine,
+  type Basket,
+  type EntryField,
+} from './sales/basket';
+export {
+  isOutdated,
+  MAX_LINE_QTY,
+  readLine,
+  requote,
+  type BasketLine,
+  type LineFault,
+  type ReadLine,
+} from './sales/basketLine';
+export { lowestAllowedPrice, priceRefusal, roundToCashStep, saleCode, tenderedBy } from './sales/pricing';
+export { lineFromLabel, looksLikeLabel, readScaleLabel, valueDigits } from './sales/scaleLabels';
+export { likelyHanded, settle, type Settlement } from './sales/tender';
+export { refundFor } from './sales/refunds';
+export { cashierFigures, type CashierFigures } from './shifts/cashierFigures';
+export { denominationsTotal, denominationValues } from './shifts/denominations';
+export { concernsShift, salesMatchingVariance } from './shifts/likelyCauses';
+export { shiftEntries, type ShiftEntry, type ShiftTerm } from './shifts/shiftEntries';
+export { CASH_TERMS, cashEffect, EMPTY_SHIFT_TOTALS, exceedsVarianceLimit, expectedCash } from './shifts/expectedCash';
+export { cashTakings, countVariance, isCounted, lastCount, settledVariance, shiftTakings } from './shifts/shiftFigures';
+export { implausibleHeadWeightG, USUAL_YIELD_PCT } from './slaughter/animals';
+export {
+  batchFigures,
+  dressingFigures,
+  pooledDressing,
+  type BatchFigures,
+  type Dressing,
+  type SupplierYield,
+} from './slaughter/batchFigures';
+export { conversionLossG, inputsCostMinor } from './slaughter/conversionFigures';
+export { cutMargin, previewMargins, totalMargin, type CutMargin, type Margin } from './slaughter/margins';
+export { isLowYield, stockedQty, weightFaults } from './slaughter/weights';
+export { isLowStock, stockLevelId } from './stock/levels';
+export {
+  DAY_COLLECTIONS,
+  isOneOf,
+  OPEN_COLLECTIONS,
+  RECENT_COLLECTIONS,
+  RECENT_COMMANDS,
+  SHIFT_COLLECTIONS,
+  STATE_COLLECTIONS,
+  SYNCED_COLLECTIONS,
+  type SyncedCollection,
+} from './sync/localCopy';
+export {
+  pushItemSchema,
+  type Changes,
+  type ListPage,
+  type PullPage,
+  type PushItem,
+  type PushResult,
+  type SignedIn,
+} from './sync/protocol';
+export { maySeeCollection, saleAsOnReceipt, visibleRow, withBlankCosts } from './sync/visibility';
+export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './team/settingsRules';
+export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
 export type { Circumstances } from './books/draft';
