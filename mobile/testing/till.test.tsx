@@ -29,7 +29,7 @@ async function openTill() {
   const shop = { actor, isOwner: false, business, settings, branch, formats: new Formats(business) };
   render(
     <StageContext value={{ name: 'ready', shop }}>
-      <TillScreen shift={counter.shift(counter.till)} />
+      <TillScreen shiftId={counter.till.id} />
     </StageContext>,
   );
   await act(async () => {});

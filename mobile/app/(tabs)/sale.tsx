@@ -7,7 +7,7 @@ import { t } from '@/locales';
 
 export default function NewSale(): ReactElement {
   const shift = useOpenShift();
-  if (shift) return <TillScreen key={shift.id} shift={shift} />;
+  if (shift) return <TillScreen key={shift.id} shiftId={shift.id} />;
   return (
     <Screen title={t('home.newSale')}>
       <OpenShiftPrompt />

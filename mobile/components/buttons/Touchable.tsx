@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type ViewProps } from 'react-native';
 import { TouchableRipple } from 'react-native-paper';
 import { size } from '@/styles/tokens';
 
@@ -11,14 +11,21 @@ export interface TouchableProps extends ViewProps {
 
 /** Anything that can be tapped: large enough for a wet thumb, and it shows the press as its platform does. */
 export function Touchable({ style, children, ...props }: TouchableProps): ReactElement {
-  return (
-    <TouchableRipple role="button" {...props} style={[styles.target, style, props.disabled && styles.dimmed]}>
+  const look = [styles.target, style, props.disabled && styles.dimmed];
+  // A phone ripples off our thread. In a browser Paper's ripple would add a fifth to the wait for a sale.
+  return process.env.EXPO_OS === 'web' ? (
+    <Pressable role="button" {...props} style={({ pressed }) => [look, pressed && styles.dimmed]}>
+      {children}
+    </Pressable>
+  ) : (
+    <TouchableRipple role="button" {...props} style={[look, styles.clipped]}>
       <>{children}</>
     </TouchableRipple>
   );
 }
 
 const styles = StyleSheet.create({
-  target: { minHeight: size.target, justifyContent: 'center', overflow: 'hidden' },
+  target: { minHeight: size.target, justifyContent: 'center' },
+  clipped: { overflow: 'hidden' },
   dimmed: { opacity: 0.6 },
 });

@@ -47,7 +47,7 @@ export function CardList<Item>({ items, renderCard, keyOf, header, empty, add }:
         }
         ListEmptyComponent={paged?.loading ? <Spinner /> : <EmptyState {...whenEmpty} />}
         onEndReached={paged?.loadMore}
-        initialNumToRender={8}
+        initialNumToRender={6}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}

@@ -1,7 +1,7 @@
-import { looksLikeLabel, type Product, type Shift } from '@butcher/domain';
+import { looksLikeLabel, type Product } from '@butcher/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useIsSideways } from '@/hooks/core/useIsSideways';
@@ -55,8 +55,8 @@ function ScannerInFront(props: ScannerInputProps): ReactElement | null {
 }
 
 /** The panel is anchored to the bottom and the tiles take what is left, so no message or banner moves a key. */
-export function TillScreen({ shift }: { shift: Shift }): ReactElement {
-  const till = useTill(shift);
+export const TillScreen = memo(function TillScreen({ shiftId }: { shiftId: string }): ReactElement {
+  const till = useTill(shiftId);
   const usesLabels = useShop().settings.scaleLabels.length > 0;
   const [dialog, setDialog] = useState<DialogName | null>(null);
   const [query, setQuery] = useState<string | null>(null);
@@ -140,7 +140,7 @@ export function TillScreen({ shift }: { shift: Shift }): ReactElement {
       {usesLabels && !dialog && !searching && <ScannerInFront onScan={till.scan} />}
     </Screen>
   );
-}
+});
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },

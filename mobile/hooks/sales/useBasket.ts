@@ -2,6 +2,7 @@ import { emptyBasket, readLine, sumBy, type Basket, type Payload, type ReadLine 
 import { useCallback, useEffect, useState } from 'react';
 import { saveCommand } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
+import type { SyncState } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraft } from '../core/useDraft';
 import { useSave, type Saving } from '../core/useSave';
@@ -22,13 +23,10 @@ export interface OpenBasket extends Pick<Saving, 'busy' | 'running' | 'error'> {
 const SPINNER_AFTER_MS = 200;
 
 /** A sale that the server rejected is in the queue alone, where it waits for the owner. */
-function useIsSold(id: string | undefined): boolean {
-  return useBooksStore(
-    ({ books }) =>
-      !!id &&
-      !!books &&
-      (books.tables.sales.rows.has(id) ||
-        books.queue.some(({ command }) => command.type === 'sale.record' && command.payload.id === id)),
+function isSold({ tables, queue }: SyncState, id: string): boolean {
+  return (
+    tables.sales.rows.has(id) ||
+    queue.some(({ command }) => command.type === 'sale.record' && command.payload.id === id)
   );
 }
 
@@ -41,10 +39,10 @@ export function useBasket(): OpenBasket {
   const [tried, setTried] = useState<Basket | null>(null);
 
   // The app may have stopped between queueing the sale and clearing its basket.
-  const sold = useIsSold(basket?.id);
+  const sold = useBooksStore(({ books }) => !running.current && !!books && !!basket && isSold(books, basket.id));
   useEffect(() => {
-    if (sold && !running.current) setBasket(null);
-  });
+    if (sold) setBasket(null);
+  }, [sold, setBasket]);
 
   const edit = useCallback<OpenBasket['edit']>(
     (change) => {

@@ -15,7 +15,7 @@ import type { Action } from '@/components/buttons/ActionButton';
 import { t } from '@/locales';
 import type { Tone } from '@/styles/tokens';
 import { isolate } from '@/utils/format';
-import { useTable } from '../core/useBooks';
+import { useBooks, useTable } from '../core/useBooks';
 import { useFailureText } from '../core/useFailureText';
 import { useShop } from '../core/useShop';
 import type { OpenBasket } from './useBasket';
@@ -32,15 +32,16 @@ export interface Advice {
 interface LineAdvice {
   /** Why the line cannot be sold as it stands. */
   obstacle(line: ReadLine): Advice | null;
-  /** What is worth knowing about a line, though it stops nothing. */
-  remark(line: ReadLine): Advice | null;
+  /** What is worth knowing about the line being typed, though it stops nothing. */
+  remark(): Advice | null;
 }
 
-export function useLineAdvice({ basket, edit }: OpenBasket): LineAdvice {
+export function useLineAdvice({ basket, selected, edit }: OpenBasket): LineAdvice {
   const { isOwner, branch, settings, formats } = useShop();
   const failureText = useFailureText();
   const products = useTable('products').rows;
-  const levels = useTable('stockLevels').rows;
+  const levelId = stockLevelId(branch.id, selected?.productId ?? '');
+  const costMinor = useBooks((books) => books?.tables.stockLevels.rows.get(levelId)?.avgCostMinor ?? 0);
 
   const change = (label: string, { id }: ReadLine, changed: (line: BasketLine) => BasketLine): Action => ({
     label,
@@ -87,8 +88,9 @@ export function useLineAdvice({ basket, edit }: OpenBasket): LineAdvice {
     );
   }
 
-  function remark({ name, productId, unitPriceMinor, listPriceMinor }: ReadLine): Advice | null {
-    const costMinor = levels.get(stockLevelId(branch.id, productId))?.avgCostMinor ?? 0;
+  function remark(): Advice | null {
+    if (!selected) return null;
+    const { name, unitPriceMinor, listPriceMinor } = selected;
     if (isOwner && unitPriceMinor < costMinor)
       return {
         tone: 'warning',

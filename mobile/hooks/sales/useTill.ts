@@ -9,7 +9,6 @@ import {
   type Basket,
   type Product,
   type Settlement,
-  type Shift,
 } from '@butcher/domain';
 import { useState } from 'react';
 import { t } from '@/locales';
@@ -42,8 +41,8 @@ export interface Till extends OpenBasket {
   swap(resumed?: ParkedBasket): boolean;
 }
 
-export function useTill(shift: Shift): Till {
-  const { settings, formats } = useShop();
+export function useTill(shiftId: string): Till {
+  const { branch, settings, formats } = useShop();
   const products = useProducts();
   const open = useBasket();
   const { basket, lines, selected, totalMinor, edit } = open;
@@ -84,8 +83,7 @@ export function useTill(shift: Shift): Till {
   ): Promise<boolean> {
     if (!basket) return false;
     const { id } = basket;
-    const { id: shiftId, branchId } = shift;
-    const sale = { id, branchId, shiftId, lines, tenders, roundingMinor, customerId };
+    const sale = { id, branchId: branch.id, shiftId, lines, tenders, roundingMinor, customerId };
     return open.record(sale, () => setLastSale({ id, changeMinor }));
   }
 
@@ -112,7 +110,7 @@ export function useTill(shift: Shift): Till {
     const own = selected && obstacle(selected);
     if (own && (!own.mayBeHalfTyped || reviewedLines === basket?.lines)) return own;
     const other = lines.map(obstacle).find((advice) => advice && !advice.mayBeHalfTyped);
-    return other ?? (open.error ? { tone: 'danger', message: open.error } : selected ? remark(selected) : null);
+    return other ?? (open.error ? { tone: 'danger', message: open.error } : remark());
   }
 
   return { ...open, advice: advise(), lastSale, parked, pick, scan, review, pay, payInFull, swap };
