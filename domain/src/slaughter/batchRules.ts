@@ -6,9 +6,9 @@ import { fields, linesOf } from '../books/fields';
 import { refuse, refuseField, requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
-import { ANIMAL_TYPES, type BatchCut, type SlaughterBatch, type Stamp } from '../models';
+import { ANIMAL_TYPES, type BatchCut, type SlaughterBatch } from '../models';
 import type { StockEvent } from '../stock/movements';
-import { receiveStock, undoStockReceipt } from '../stock/receipts';
+import { handOverReceipt, receiveStock, undoStockReceipt } from '../stock/receipts';
 import { shareCostByValue } from './costShares';
 import { stockedQty, weightFaults } from './weights';
 import { checkYields } from './yieldAlerts';
@@ -47,9 +47,9 @@ function cutEvent(draft: Draft, batch: SlaughterBatch, cut: BatchCut): StockEven
   };
 }
 
-function undoBatch(draft: Draft, batch: SlaughterBatch, reason: string): void {
+function undoBatch(draft: Draft, batch: SlaughterBatch, reason: string, cuts = batch.cuts): void {
   draft.put('batches', { ...batch, status: 'voided', voidReason: reason });
-  for (const cut of batch.cuts)
+  for (const cut of cuts)
     undoStockReceipt(
       draft,
       { ...cutEvent(draft, batch, cut), reason },
@@ -61,19 +61,28 @@ function undoBatch(draft: Draft, batch: SlaughterBatch, reason: string): void {
   dismissAlerts(draft, batch.id, ['lowYield', 'lowCutYield'], reason);
 }
 
-/** Voids the batch if it still stands, and returns its date: the animal was slaughtered then, whatever was mistyped. */
-function replaceBatch(
-  draft: Draft,
-  id: string,
-  replacedById: string,
-  reason: string | null | undefined,
-): Omit<Stamp, 'createdBy'> {
-  const batch = draft.require('batches', id);
-  if (batch.replacedById) refuse('ALREADY_VOIDED');
-  const replaced = { ...batch, replacedById };
-  if (batch.status === 'voided') draft.put('batches', replaced);
-  else undoBatch(draft, replaced, reason || refuse('NOTE_REQUIRED'));
-  return { createdAt: batch.createdAt, day: batch.day };
+function stocksTheSame(a: BatchCut, b: BatchCut): boolean {
+  return (
+    a.productId === b.productId && stockedQty(a) === stockedQty(b) && a.allocatedCostMinor === b.allocatedCostMinor
+  );
+}
+
+/** Voids `old` if it still stands, and returns the cuts of its replacement that are not in stock yet. */
+function replaceBatch(draft: Draft, old: SlaughterBatch, batch: SlaughterBatch, reason?: string | null): BatchCut[] {
+  if (old.replacedById) refuse('ALREADY_VOIDED');
+  const replaced = { ...old, replacedById: batch.id };
+  if (old.status === 'voided') {
+    draft.put('batches', replaced);
+    return batch.cuts;
+  }
+
+  // Undoing a cut and receiving it again would revalue today's stock at that batch's cost.
+  const changed = (cuts: BatchCut[], others: BatchCut[]): BatchCut[] =>
+    cuts.filter((cut) => old.branchId !== batch.branchId || !others.some((other) => stocksTheSame(cut, other)));
+  const undone = changed(old.cuts, batch.cuts);
+  undoBatch(draft, replaced, reason || refuse('NOTE_REQUIRED'), undone);
+  for (const cut of old.cuts) if (!undone.includes(cut)) handOverReceipt(draft, cutEvent(draft, old, cut), batch.id);
+  return changed(batch.cuts, old.cuts);
 }
 
 export const recordBatch = defineRule({
@@ -103,6 +112,7 @@ export const recordBatch = defineRule({
     for (const fault of weightFaults(input)) refuse(fault.code, fault.details);
 
     const cuts = costCuts(draft, input.cuts, input.costMinor);
+    const old = replacesId ? draft.require('batches', replacesId) : null;
     const batch: SlaughterBatch = {
       ...input,
       cuts,
@@ -112,14 +122,16 @@ export const recordBatch = defineRule({
       voidReason: null,
       replacedById: null,
       ...draft.stamp,
-      ...(replacesId && replaceBatch(draft, replacesId, input.id, voidReason)),
+      // The animal was slaughtered then, whatever was mistyped.
+      ...(old && { createdAt: old.createdAt, day: old.day }),
     };
+    const unstocked = old ? replaceBatch(draft, old, batch, voidReason) : cuts;
     draft.put('batches', batch);
     draft.put('cutLists', {
       id: batch.animalType,
       cuts: cuts.map(({ productId, byProduct }) => ({ productId, byProduct })),
     });
-    for (const cut of cuts)
+    for (const cut of unstocked)
       receiveStock(draft, cutEvent(draft, batch, cut), stockedQty(cut), cut.allocatedCostMinor, batch.day);
     postToSupplier(draft, batch.supplierId, 'purchase', batch.costMinor, { refId: batch.id, date: batch.day });
     checkYields(draft, batch);

@@ -188,6 +188,48 @@ test('a correction voids the batch and takes its place and its day in one step, 
   expect(shop.refusalOf('batch.record', correction({ voidReason: 'Again' }))).toBe('ALREADY_VOIDED');
 });
 
+describe('a correction that changes no cut', () => {
+  const correct = ({ shop, payload }, { id, cuts, costMinor }) =>
+    shop.run('batch.record', payload(95, 55, cuts, { costMinor, replacesId: id, voidReason: 'Live weight' }));
+
+  test("of a batch long sold leaves today's stock at today's cost", () => {
+    const house = slaughterhouse();
+    const { shop, cut, record, owed } = house;
+    const leg = shop.addProduct();
+    const old = record(100, 55, [cut(20, leg)], { costMinor: 20_000 });
+    shop.run('sale.record', salePayload(shop.openShift(), [[leg, 20_000]]), { by: shop.cashier });
+    record(100, 55, [cut(10, leg)], { costMinor: 30_000 });
+
+    correct(house, old);
+    expect(shop.level(leg)).toMatchObject({ qty: 10_000, avgCostMinor: 3000, valueMinor: 30_000 });
+    expect(shop.books.all('dayTotals')).toMatchObject([{ costCorrectionMinor: 0, receivedG: 30_000 }]);
+    expect(owed()).toBe(50_000);
+  });
+
+  test.each([[['batch']], [['batch', 'later']], [['later', 'batch']], [['earlier', 'batch']]])(
+    'makes no difference to undoing %j afterwards',
+    (undone) => {
+      const levels = (corrected) => {
+        const house = slaughterhouse();
+        const { shop, cut, record } = house;
+        const leg = shop.addProduct();
+        shop.addStock(leg, 1000, 5000);
+        const earlier = shop.addStock(leg, 5000, 5000);
+        const first = record(100, 55, [cut(20, leg)], { costMinor: 40_000 });
+        const later = undone.includes('later') && shop.addStock(leg, 5000, 15_000);
+        const { id } = corrected ? correct(house, first) : first;
+        return undone.map((name) => {
+          if (name === 'batch') shop.run('batch.void', { id, reason: 'Twice' });
+          else shop.run('entry.reverse', { id: testId(), refId: { earlier, later }[name].id, reason: 'Twice' });
+          const { qty, valueMinor, avgCostMinor } = shop.level(leg);
+          return [qty, valueMinor, avgCostMinor];
+        });
+      };
+      expect(levels(true)).toEqual(levels(false));
+    },
+  );
+});
+
 test("a voided batch's open alerts are dismissed with its reason, and it can be entered again once", () => {
   const { shop, cut, payload, record, owed } = slaughterhouse();
   shop.run('settings.update', { minCutYieldPct: 70 });

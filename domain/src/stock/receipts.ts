@@ -79,6 +79,18 @@ export function undoStockReceipt(
   addToWeightIn(draft, event, qty, receivedDay, -1);
 }
 
+/** Makes the receipt of `event` another record's, at the same place in the level's chain. No stock moves. */
+export function handOverReceipt(draft: Draft, event: StockEvent, refId: string): void {
+  const receipt = draft.get('receipts', receiptId(event));
+  if (!receipt) return;
+  const id = receiptId({ ...event, refId });
+  draft.put('receipts', { ...receipt, id });
+  // A later receipt still links to the old one, so that leads on to the new.
+  draft.put('receipts', { ...receipt, previousId: id, undone: true });
+  const level = stockLevelOf(draft, event.branchId, event.product.id);
+  if (level.lastReceiptId === receipt.id) draft.put('stockLevels', { ...level, lastReceiptId: id });
+}
+
 export function mergeByProduct(lines: CostedQty[]): CostedQty[] {
   const merged = new Map<string, CostedQty>();
   for (const { productId, qty, costMinor } of lines) {
