@@ -1,10 +1,19 @@
 import { DAY_MS } from '@butcher/domain';
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { generateX25519Identity } from 'age-encryption';
-import { mkdirSync, mkdtempSync, readdirSync, readFileSync, rmSync, utimesSync, writeFileSync } from 'node:fs';
+import {
+  existsSync,
+  mkdirSync,
+  mkdtempSync,
+  readdirSync,
+  readFileSync,
+  rmSync,
+  utimesSync,
+  writeFileSync,
+} from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
-import { afterEach, beforeEach, expect, test } from 'vitest';
+import { afterEach, beforeEach, expect, onTestFinished, test } from 'vitest';
 import { bookDifferences, emptyDatabase, TestServer } from '../testing';
 import { everyRow } from '../testing/everyRow';
 import { tradeRandomMonth } from '../testing/randomMonth';
@@ -162,7 +171,7 @@ test('one backup is taken each night, 14 are kept, and a killed process’s left
   const { owner, businessId } = await server.openShop();
   const manual = await backUp(owner);
   const { files } = server.context;
-  const stray = files.pathOf(businessId, 'backups', 'stray.age');
+  const stray = files.pathOf(businessId, 'incoming', 'stray');
   writeFileSync(stray, '');
   for (const path of [stray, pathOf(manual)]) utimesSync(path, 0, 0);
 
@@ -174,6 +183,7 @@ test('one backup is taken each night, 14 are kept, and a killed process’s left
   expect(list.map(({ kind }) => kind)).toEqual([...Array(14).fill('nightly'), 'manual']);
   expect(list[0].createdAt).toBe('2027-01-23T02:00:00.000Z');
   expect(readdirSync(files.pathOf(businessId, 'backups')).sort()).toEqual(list.map(({ id }) => `${id}.age`).sort());
+  expect(existsSync(stray)).toBe(false);
 
   const { data, next } = (await owner.get('/backups?limit=10')).body;
   expect((await owner.get(`/backups?limit=10&after=${next}`)).body).toEqual({
@@ -204,4 +214,18 @@ test('a dead SQLite server is rebuilt from a downloaded backup, with the same re
   expect(await bookDifferences(server.context.database)).toEqual([]);
   await ownerAgain.run('product.save', productPayload());
   await expect(rebuildBusiness(server.context, file)).rejects.toThrow('already has that business');
+});
+
+test('when only the database was lost, rebuilding from one backup costs none of the others', async () => {
+  const { files, backupKey } = server.context;
+  const lost = await TestServer.start({ engine: 'sqlite', file: ':memory:' }, { files, backupKey });
+  onTestFinished(() => lost.stop());
+  const { owner } = await lost.openShop();
+  const paths = [pathOf(await backUp(owner)), pathOf(await backUp(owner))];
+  for (const path of paths) utimesSync(path, 0, 0);
+
+  await rebuildBusiness(server.context, paths[0]);
+  server.time += DAY_MS;
+  await runUpkeep(server.context, server.api.log);
+  expect(paths.map(existsSync)).toEqual([true, true]);
 });

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
 import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
@@ -32,13 +33,13 @@ export class FileStore {
     for (const folder of [dirname(path), dirname(dirname(path)), this.root]) await flushToDisk(folder);
   }
 
-  /** Deletes what a killed process left on a shelf. A newer file may be another process's work in hand. */
-  async dropStrays(businessId: string, shelf: Shelf, before: Date, wanted: string[] = []): Promise<void> {
-    const folder = this.pathOf(businessId, shelf);
+  /** Deletes the drafts that a killed process left. A newer one may be another process's work in hand. */
+  async dropOldDrafts(businessId: string): Promise<void> {
+    const folder = this.pathOf(businessId, 'incoming');
     await mkdir(folder, { recursive: true });
     for (const name of await readdir(folder)) {
       const path = join(folder, name);
-      if (!wanted.includes(path) && (await stat(path)).mtime < before) await rm(path);
+      if ((await stat(path)).mtimeMs < Date.now() - DAY_MS) await rm(path);
     }
   }
 

@@ -2,7 +2,7 @@ import { businessDay, DAY_MS, ERASED_AFTER_DAYS, type Business } from '@butcher/
 import { Cron } from 'croner';
 import type { FastifyBaseLogger } from 'fastify';
 import { eraseBusiness } from '../account/eraseBusiness';
-import { backupPath, findBackup, selectBackups } from '../backups/backupList';
+import { findBackup } from '../backups/backupList';
 import { takeBackup } from '../backups/takeBackup';
 import type { ServerContext } from '../context';
 import { sweep } from './sweep';
@@ -19,13 +19,7 @@ async function backUpIfDue(context: ServerContext, { id: businessId, timeZone, c
   if (businessDay(createdAt, timeZone, BACKUP_HOUR) >= night) return;
   if (await findBackup(database.queries, businessId, 'clientId', clientId)) return;
 
-  // By the real clock, as the files' own times are.
-  const yesterday = new Date(Date.now() - DAY_MS);
-  const listed = (await selectBackups(database.queries, businessId).execute()).map((backup) =>
-    backupPath(files, backup),
-  );
-  await files.dropStrays(businessId, 'incoming', yesterday);
-  await files.dropStrays(businessId, 'backups', yesterday, listed);
+  await files.dropOldDrafts(businessId);
   await takeBackup(context, { businessId, clientId, kind: 'nightly', createdBy: null });
 }
 
