@@ -70,6 +70,18 @@ test('an invited cashier signs in to their branch, and cannot found or join anot
   expect((await rival.owner.push(invitation))[0].error.code).toBe('EMAIL_IN_USE');
 });
 
+test('a cashier who is removed and invited again does not bring their lost phone back in', async () => {
+  const { owner, branchId } = await server.openShop();
+  const invitation = await owner.run('member.invite', { id: crypto.randomUUID(), email, branchIds: [branchId] });
+  const lostPhone = await server.signIn(email);
+  await owner.run('member.remove', invitation);
+  await owner.run('member.invite', invitation);
+  const newPhone = await server.signIn(email);
+  const secondPhone = await server.signIn(email);
+  expect((await lostPhone.get('/sync')).body.error?.code).toBe('UNAUTHENTICATED');
+  for (const phone of [newPhone, secondPhone]) expect((await phone.get('/sync')).status).toBe(200);
+});
+
 test('a bad setup names its field and creates nothing', async () => {
   const owner = await server.signIn(email);
   const answer = await owner.post('/business', {

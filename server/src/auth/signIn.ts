@@ -36,6 +36,8 @@ async function acceptNewestInvitation(tx: Queries, email: string, userId: string
     if (current?.status !== 'invited' || current.email !== email) return undefined;
     const row: Member = { ...current, userId, status: 'active' };
     books.commit([{ collection: 'members', row }]);
+    // Removal is how an owner shuts out a lost phone, so sign-ins from before it must not come back to life.
+    await tx.deleteFrom('tokens').where('userId', '=', userId).where('businessId', '=', businessId).execute();
     return { ...row, businessId };
   });
 }
