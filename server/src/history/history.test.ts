@@ -61,3 +61,11 @@ test("a cashier who asks for someone else's shifts gets none", async () => {
   expect(await listed(cashier, `/shifts?cashierId=${cashier.session.userId}`, 'id')).toEqual([shift.id]);
   expect(await listed(cashier, `/shifts?cashierId=${owner.session.userId}`, 'id')).toEqual([]);
 });
+
+test('a record saved under an id in capitals is found by that id', async () => {
+  const saleId = 'ABCDEF00-0000-4000-8000-0000ABCDEF00';
+  const { owner } = await tradingShop(saleId);
+  const customer = await owner.run('customer.save', { id: saleId, name: 'Salem' });
+  for (const path of [`/sales/${saleId}`, `/customers/${customer.id}/entries`])
+    expect((await owner.get(path)).status).toBe(200);
+});

@@ -15,7 +15,8 @@ const LEDGERS = [
   { parties: 'customers', collection: 'customerEntries', column: 'customerId' },
 ] as const;
 
-const paramsSchema = z.object({ id: fields.name });
+// An alert's id is not a UUID.
+const paramsSchema = z.object({ id: z.union([fields.id, fields.name]) });
 const forbidden = (): HttpProblem => new HttpProblem('FORBIDDEN', 'This user may not see that');
 
 export function historyRoutes(api: Api, context: ServerContext): void {
