@@ -17,6 +17,8 @@ import type { PushRun } from './pushRun';
 export const MAX_OPEN_REJECTIONS = 10_000;
 // Three times the largest real command. Anything bigger would only weigh down the owner's phone.
 const MAX_KEPT_PAYLOAD_CHARS = 64_000;
+// A real command has three levels. Very many would overflow the stack of whoever writes them as JSON.
+const MAX_KEPT_PAYLOAD_DEPTH = 10;
 
 const SAVED_IN: Partial<Record<CommandType, Collection>> = {
   'branch.save': 'branches',
@@ -24,6 +26,15 @@ const SAVED_IN: Partial<Record<CommandType, Collection>> = {
   'supplier.save': 'suppliers',
   'customer.save': 'customers',
 };
+
+function nestsWithin(levels: number, value: unknown): boolean {
+  if (typeof value !== 'object' || value === null) return true;
+  return levels > 0 && Object.values(value).every((inner) => nestsWithin(levels - 1, inner));
+}
+
+function isSmallEnough(payload: unknown): boolean {
+  return nestsWithin(MAX_KEPT_PAYLOAD_DEPTH, payload) && JSON.stringify(payload).length <= MAX_KEPT_PAYLOAD_CHARS;
+}
 
 async function hasRoom({ books }: PushRun): Promise<boolean> {
   const { open } = await books.tx
@@ -40,7 +51,7 @@ export async function keepRejection(run: PushRun, item: PushItem, error: Problem
   const { clientId, type, at, payload = null } = item;
   const createdBy = run.caller.userId;
   const earlier = run.books.get('rejections', clientId);
-  if (type === 'rejection.resolve' || JSON.stringify(payload).length > MAX_KEPT_PAYLOAD_CHARS) return false;
+  if (type === 'rejection.resolve' || !isSmallEnough(payload)) return false;
   if (earlier ? earlier.createdBy !== createdBy : !(await hasRoom(run))) return false;
 
   const createdAt = earlier?.createdAt ?? run.now;

@@ -78,6 +78,21 @@ test('a bad item is rejected alone and changes nothing', async () => {
   expect((await owner.pull()).changes.stockLevels[0].qty).toBe(19_500);
 });
 
+test('an offline item nested deeper than any command is rejected alone, and is not passed on to the owner', async () => {
+  const { owner, cashier, sale } = await stockedShop();
+  for (const depth of [600, 20_000]) {
+    const items = [sale(1, { offline: true, payload: 'NESTED' }), sale(500)];
+    const response = await server.api.inject({
+      method: 'POST',
+      url: '/sync/push',
+      headers: { authorization: `Bearer ${cashier.session.token}`, 'content-type': 'application/json' },
+      payload: JSON.stringify({ items }).replace('"NESTED"', '['.repeat(depth) + ']'.repeat(depth)),
+    });
+    expect.soft(response.json()).toMatchObject({ results: [{ error: { code: 'INVALID' } }, { status: 'applied' }] });
+  }
+  expect((await owner.pull()).changes.rejections?.length).toBeUndefined();
+});
+
 test('a late copy of a refused online attempt stays refused, but the item may still be sent as offline', async () => {
   const { owner, cashier, sale, lamb, branchId } = await stockedShop();
   const item = sale(21_000, { once: true });
