@@ -18,7 +18,6 @@ import { privateLogger } from './http/logging';
 import { secure } from './http/security';
 import { serveWebApp } from './http/webApp';
 import { reportRoutes } from './reports/reportRoutes';
-import { supplierYieldRoutes } from './reports/supplierYieldRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 
 export interface AppOptions {
@@ -70,7 +69,6 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
   syncRoutes(api, context);
   historyRoutes(api, context);
   reportRoutes(api, context);
-  supplierYieldRoutes(api, context);
   fileRoutes(api, context);
   backupRoutes(api, context);
   deletionRoutes(api, context);

@@ -69,7 +69,7 @@ const ROUTES = {
   'GET /alerts/:id': [OUR_OWNER, record('alert')],
   'GET /suppliers/:id/entries': [OUR_OWNER, record('supplier')],
   'GET /customers/:id/entries': [OUR_STAFF, record('customer')],
-  'GET /reports/supplier-yields': [ANY_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
+  'GET /reports/supplier-yields': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
   'GET /reports/profit-loss': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
   'POST /files': [ANY_MEMBER, () => ({ payload: photoForm(testId()) })],
   'GET /files/:id': [OUR_BRANCH, cashiersPhoto],

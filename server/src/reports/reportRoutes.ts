@@ -1,4 +1,4 @@
-import { cashierFigures, fields } from '@butcher/domain';
+import { ANIMAL_TYPES, cashierFigures, fields } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireOwner } from '../auth/caller';
@@ -8,14 +8,16 @@ import { requireDayOrder } from '../history/listPage';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
 import { readProfitLoss } from './readProfitLoss';
+import { readSupplierYields } from './readSupplierYields';
 
 const scopeSchema = z.object({ from: fields.day, to: fields.day, branchId: fields.id.optional() });
+const yieldScopeSchema = scopeSchema.extend({ animalType: z.enum(ANIMAL_TYPES) }).partial();
 
 export function reportRoutes(api: Api, context: ServerContext): void {
   const { database } = context;
 
   /** Resolves to the business whose report may be read. */
-  async function requireScope(request: FastifyRequest, scope: z.output<typeof scopeSchema>): Promise<string> {
+  async function requireScope(request: FastifyRequest, scope: Partial<z.output<typeof scopeSchema>>): Promise<string> {
     const { businessId } = await requireOwner(context, request);
     requireDayOrder(scope);
     if (scope.branchId && !(await findRow(database.queries, businessId, 'branches', scope.branchId)))
@@ -37,5 +39,10 @@ export function reportRoutes(api: Api, context: ServerContext): void {
       return branchId ? inRange.where('branchId', '=', branchId) : inRange;
     });
     return { cashiers: cashierFigures(shifts) };
+  });
+
+  api.get('/reports/supplier-yields', { schema: { querystring: yieldScopeSchema } }, async (request) => {
+    const businessId = await requireScope(request, request.query);
+    return { data: await readSupplierYields(database.queries, businessId, request.query), next: null };
   });
 }

@@ -33,6 +33,6 @@ test("each supplier's standing batches are pooled by animal, with the cheapest d
   ]);
   expect((await report('from=2027-01-03&animalType=sheep')).data).toMatchObject([{ supplierId: wadi.id }]);
   expect((await report('to=2027-01-02')).data).toMatchObject([{ supplierId: hill.id }]);
-  expect((await report(`branchId=${randomUUID()}`)).data).toEqual([]);
+  expect((await report(`branchId=${randomUUID()}`)).error?.code).toBe('NOT_FOUND');
   expect((await report('from=2027-01-03&to=2027-01-02')).error.code).toBe('INVALID');
 });
