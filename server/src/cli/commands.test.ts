@@ -78,6 +78,32 @@ test('a snapshot of a live install serves the same books, photos and backups, to
   expect((await clientOf(revived, owner).post(`/backups/${empty.id}/restore`)).status).toBe(200);
 });
 
+test('a phone that saw more than a snapshot holds starts a fresh copy, however far the revived books have got', async () => {
+  const live = await serve({ DATA_DIR: newFolder() });
+  const { owner } = await trade(live, 0);
+  const copy = join(newFolder(), 'copy');
+  run({ DATA_DIR: live.dataDir }, 'snapshot', copy);
+  await owner.run('customer.save', { id: testId(), name: 'Lost with the server' });
+  const { cursor } = await owner.pull();
+
+  const ownerAgain = clientOf(await serve({ DATA_DIR: copy }), owner);
+  await ownerAgain.run('customer.save', { id: testId(), name: 'From the queue' });
+  expect(await ownerAgain.pull(cursor)).toMatchObject({
+    reset: true,
+    changes: { customers: [{ name: 'From the queue' }] },
+  });
+});
+
+test('`check` tells books that it cannot open from books that differ', () => {
+  const DATA_DIR = newFolder();
+  expect(run({ DATA_DIR }, 'check')).toMatchObject({ status: 2, stderr: expect.stringMatching(/^There are no books/) });
+  writeFileSync(join(DATA_DIR, 'books.sqlite'), 'Not a database');
+  expect(run({ DATA_DIR }, 'check')).toMatchObject({
+    status: 2,
+    stderr: 'DATA_DIR cannot be used: file is not a database\n',
+  });
+});
+
 test('`restore` fills an empty server that has the key, and refuses without it or with a cut-off file', async () => {
   const old = await serve({ DATA_DIR: newFolder() });
   const { owner, revenue } = await trade(old, 1);

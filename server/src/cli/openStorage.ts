@@ -2,7 +2,7 @@ import { generateX25519Identity, identityToRecipient } from 'age-encryption';
 import { accessSync, constants, existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { JobQueue } from '../backups/jobQueue';
 import type { ServerContext } from '../context';
-import { Database } from '../db/database';
+import { Database, type DatabaseLocation } from '../db/database';
 import { FileStore } from '../files/fileStore';
 import { blaming, type StorageSettings } from './settings';
 
@@ -37,6 +37,10 @@ async function readKey(setting: string, mayMake: boolean): Promise<string> {
   return key;
 }
 
+export function openDatabase(location: DatabaseLocation): Promise<Database> {
+  return blaming(location.engine === 'sqlite' ? 'DATA_DIR' : 'DATABASE_URL', () => Database.open(location));
+}
+
 /** Opens the database, the files and the key. All that it creates is readable by this user alone. */
 export async function openStorage(
   settings: StorageSettings,
@@ -46,8 +50,6 @@ export async function openStorage(
   await blaming('DATA_DIR', () => prepareFolder(settings.dataDir));
   await blaming('FILES_DIR', () => prepareFolder(settings.filesDir));
   const backupKey = await blaming('BACKUP_KEY', () => readKey(settings.backupKey, mayMakeKey));
-  const database = await blaming(settings.database.engine === 'sqlite' ? 'DATA_DIR' : 'DATABASE_URL', () =>
-    Database.open(settings.database),
-  );
+  const database = await openDatabase(settings.database);
   return { database, backupKey, files: new FileStore(settings.filesDir), jobs: new JobQueue(), now: () => new Date() };
 }

@@ -7,6 +7,16 @@ import { OperatorError } from '../operatorError';
 import { isKeyItself } from './openStorage';
 import { blaming, BOOKS_FILE, FILES_FOLDER, KEY_FILE, storageSettings } from './settings';
 
+function copyBooks(from: string, to: string): void {
+  const live = new Sqlite(from);
+  live.prepare('vacuum into ?').run(to);
+  live.close();
+  // The live books move on, and the copy will give their later versions to other changes. No cursor may carry over.
+  const copy = new Sqlite(to);
+  copy.prepare('update heads set epoch = ?').run(Date.now());
+  copy.close();
+}
+
 async function copyToDisk(from: string, to: string): Promise<void> {
   await mkdir(dirname(to), { recursive: true });
   await copyFile(from, to);
@@ -39,9 +49,7 @@ export async function snapshot(folder: string): Promise<void> {
     // The books first, so that every file which they name is there to be copied. They get their name last, so that an
     // interrupted snapshot cannot be taken for a whole one.
     const unfinished = join(folder, `${BOOKS_FILE}.unfinished`);
-    const live = new Sqlite(database.file);
-    live.prepare('vacuum into ?').run(unfinished);
-    live.close();
+    copyBooks(database.file, unfinished);
     await flushToDisk(unfinished);
     await copyFiles(filesDir, join(folder, FILES_FOLDER));
     if (isKeyItself(backupKey)) console.log('The key in BACKUP_KEY is not part of the snapshot.');
