@@ -7,7 +7,6 @@ import { defineRule } from '../books/rule';
 import { addToDay } from '../reports/dailyTotals';
 import { applyDrawerMove } from '../shifts/drawer';
 import { undoConversion } from '../slaughter/convertStock';
-
 import { undoPurchase } from '../stock/recordPurchase';
 import { postToCustomer, postToSupplier } from './ledgers';
 

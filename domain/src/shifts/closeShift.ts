@@ -7,6 +7,7 @@ import { defineRule } from '../books/rule';
 import { addToDay } from '../reports/dailyTotals';
 import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
+import { isCounted } from './shiftFigures';
 import { checkVoidCount } from './voidAlert';
 
 export const closeShift = defineRule({
@@ -25,7 +26,7 @@ export const closeShift = defineRule({
     const shift = draft.require('shifts', id);
     if (!draft.byOwner && shift.cashierId !== draft.actor.userId) refuse('FORBIDDEN');
     draft.requireBranch(shift.branchId);
-    if (shift.countedCashMinor !== null) refuse('SHIFT_CLOSED');
+    if (isCounted(shift)) refuse('SHIFT_CLOSED');
     if (denominations?.length && denominationsTotal(denominations) !== countedCashMinor)
       refuse('AMOUNT_MISMATCH', { field: 'denominations' });
 

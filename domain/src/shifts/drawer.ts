@@ -5,11 +5,12 @@ import { addFigures } from '../money/arithmetic';
 import { addToDay } from '../reports/dailyTotals';
 import { cashEffect, EMPTY_SHIFT_TOTALS, expectedCash } from './expectedCash';
 import type { Drawer } from './shiftAccess';
+import { isCounted } from './shiftFigures';
 
 /** A counted shift's figures never change, so cash that comes later is summed beside them. */
 export function addToShift(draft: Draft, shiftId: string, changes: Partial<ShiftTotals>): void {
   const shift = draft.get('shifts', shiftId);
-  if (shift?.closedDay && shift.countedCashMinor !== null) {
+  if (shift?.closedDay && isCounted(shift)) {
     const cashMinor = cashEffect(changes);
     draft.put('shifts', { ...shift, lateCashMinor: shift.lateCashMinor + cashMinor });
     addToDay(draft, { branchId: shift.branchId, day: shift.closedDay }, { cashVarianceMinor: cashMinor }, -1);

@@ -8,7 +8,6 @@ import type { Conversion } from '../models';
 import { sumBy } from '../money/arithmetic';
 import type { StockEvent } from '../stock/movements';
 import { mergeByProduct, receiveStock, undoStockReceipt } from '../stock/receipts';
-
 import { putStockBack, takeStockOut } from '../stock/stockFlow';
 import { shareCostByValue } from './costShares';
 

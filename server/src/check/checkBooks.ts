@@ -1,8 +1,9 @@
 import type { Database } from '../db/database';
 import { Audit, type Difference } from './audit';
+import { checkBalances } from './checkBalances';
 import { checkDays } from './checkDays';
-import { checkBalances, checkMeatIsAccountedFor, checkStockLevels } from './checkLevels';
 import { checkShifts } from './checkShifts';
+import { checkMeatIsAccountedFor, checkStockLevels } from './checkStock';
 
 /**
  * Recomputes every running total from the records, and returns how many businesses it looked at. It shares no posting

@@ -18,21 +18,6 @@ export async function checkStockLevels(audit: Audit): Promise<void> {
   await audit.compareAll('stockLevels', ['qty', 'valueMinor'], levels);
 }
 
-export async function checkBalances(audit: Audit): Promise<void> {
-  for (const [parties, entries, partyId] of [
-    ['suppliers', 'supplierEntries', 'supplierId'],
-    ['customers', 'customerEntries', 'customerId'],
-  ] as const) {
-    const owed = await audit.tx
-      .selectFrom(entries)
-      .select([sql.ref<string>(partyId).as('id'), sql<number>`sum("changeMinor")`.as('balanceMinor')])
-      .where('businessId', '=', audit.businessId)
-      .groupBy(partyId)
-      .execute();
-    await audit.compareAll(parties, ['balanceMinor'], new Tally(owed.map(({ id, ...sums }) => [id, sums])));
-  }
-}
-
 /** Every coin spent on meat is in stock, or was sold, wasted or corrected. This ties the records to the movements. */
 export async function checkMeatIsAccountedFor(audit: Audit): Promise<void> {
   const { tx, businessId } = audit;
