@@ -21,7 +21,8 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
 
 export function isTimeZone(timeZone: string): boolean {
   try {
-    formatterFor(timeZone);
+    // Not kept, or every spelling that anyone sends would stay in memory.
+    Intl.DateTimeFormat('en-US', { timeZone });
     return true;
   } catch {
     return false;

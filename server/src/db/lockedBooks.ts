@@ -98,11 +98,8 @@ export class LockedBooks implements BooksView {
   }
 
   isEmailInUse(email: string): boolean {
-    if (this.emailsInUse.has(email))
-      return (
-        this.emailsInUse.get(email) ||
-        this.members().some((member) => member.email === email && member.status === 'active')
-      );
+    this.search('members', (query) => query);
+    if (this.emailsInUse.has(email)) return this.emailsInUse.get(email) || this.loaded.isEmailInUse(email);
     throw new NotLoaded(async () => {
       this.emailsInUse.set(email, await worksElsewhere(this.tx, this.businessId, email));
     });

@@ -83,7 +83,14 @@ function openFile(file: string): SqliteDatabase {
     sizeCalculation: (_statement, text) => text.length,
     memoMethod: (text) => prepare(sqlite, text),
   });
-  return { prepare: (text) => statements.get(text) ?? statements.memo(text), close: () => void sqlite.close() };
+  return {
+    prepare: (text) => statements.get(text) ?? statements.memo(text),
+    close: () => void sqlite.close(),
+    // A full disk ends the transaction. Unless Kysely sees that, its failed rollback hides the cause.
+    get inTransaction() {
+      return sqlite.inTransaction;
+    },
+  };
 }
 
 function connect(file: string, Driver: typeof EagerLockDriver | typeof ThreadDriver): Queries {
@@ -107,8 +114,8 @@ export function openSqlite(file: string): Lanes {
     longWrites: (work) =>
       writes.connection().execute(async () => {
         const result = await work(threads);
-        // Or the next push would be left to copy the whole log into the books.
-        await sql`pragma wal_checkpoint(truncate)`.execute(threads);
+        // Or the next push would be left to copy the whole log into the books. The work stands even if this fails.
+        await sql`pragma wal_checkpoint(truncate)`.execute(threads).catch(() => undefined);
         return result;
       }),
   };
