@@ -12,7 +12,7 @@ const dayOf = (at) => businessDay(at, 'Asia/Riyadh', 0);
 async function lists(phone, names, shown) {
   for (const name of names) {
     // A filter's own button is named "Supplier: Wadi Farm".
-const cards = phone.page.getByRole('button', { name: new RegExp(`^(?!\\w+: ).*${name}`) });
+    const cards = phone.page.getByRole('button', { name: new RegExp(`^(?!\\w+: ).*${name}`) });
     await expect(cards, name).toHaveCount(shown.includes(name) ? 1 : 0);
   }
 }
@@ -101,11 +101,15 @@ test("each list's filters and search narrow it, and widen it again", async ({ sh
     await expect(phone.role('heading', OWNER)).toBeHidden();
   });
 
-  await test.step('expenses', async () => {
+  await test.step('expenses, which fill in by themselves when the connection is back', async () => {
     await openFromMore(phone, t('menu.expenses'));
     await lists(phone, ['Rent', 'Wages'], ['Wages']);
+    await phone.setOffline(true);
     await chooseDays(phone, ...aroundThen);
     await lists(phone, ['Rent', 'Wages'], ['Rent']);
+    await phone.sees(t('common.recentOnly'));
+    await phone.setOffline(false);
+    await expect(phone.text(t('common.recentOnly'))).toBeHidden();
   });
 
   await test.step('products, stock and suppliers', async () => {

@@ -7,10 +7,10 @@ import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { Screen } from '@/components/layout/Screen';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { BatchCard } from '@/components/slaughter/BatchCard';
-import { BatchFilterBoxes, DatesFilter } from '@/components/slaughter/BatchFilterBoxes';
+import { BatchFilterBoxes, DatesFilter, type BatchFilters } from '@/components/slaughter/BatchFilterBoxes';
 import { usePendingIds } from '@/hooks/core/useBooks';
+import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { useBatches, type BatchFilters } from '@/hooks/slaughter/useBatches';
 import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { t } from '@/locales';
 
@@ -21,7 +21,7 @@ export default function BatchList(): ReactElement {
   const [filtering, setFiltering] = useState(false);
 
   const [chosen, setChosen] = useState<BatchFilters>({});
-  const batches = useBatches({ branchId: branch.id, ...chosen, ...dates.range });
+  const batches = useRecords('batches', { branchId: branch.id, ...chosen, ...dates.range });
   const standing = batches.rows.filter(({ status }) => status === 'completed');
   const { carcassWeightG, costMinor } = pooledDressing(standing);
   const filtered = dates.dated || Object.values(chosen).some(Boolean);

@@ -6,8 +6,8 @@ import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
 import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
-import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
-import { useHistory } from '@/hooks/core/useHistory';
+import { usePendingIds, useTable } from '@/hooks/core/useBooks';
+import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 
@@ -15,8 +15,7 @@ export default function ConversionList(): ReactElement {
   const { branch, formats } = useShop();
   const products = useTable('products');
   const pendingIds = usePendingIds();
-  const local = useRows('conversions').filter(({ branchId }) => branchId === branch.id);
-  const conversions = useHistory('/conversions', { branchId: branch.id }, local);
+  const conversions = useRecords('conversions', { branchId: branch.id });
   const names = (lines: CostedQty[]): string =>
     lines.map(({ productId }) => products.rows.get(productId)?.name).join(' · ');
   return (

@@ -10,8 +10,8 @@ import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
+import { useAllRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { useWholeHistory } from '@/hooks/core/useWholeHistory';
 import { t } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
 import { onceKnown } from '@/utils/unknownFigure';
@@ -19,7 +19,7 @@ import { onceKnown } from '@/utils/unknownFigure';
 export default function ExpenseList(): ReactElement {
   const { branch, formats } = useShop();
   const period = usePeriod('thisMonth');
-  const expenses = useWholeHistory('expenses', { ...period.range, branchId: branch.id });
+  const expenses = useAllRecords('expenses', { ...period.range, branchId: branch.id });
   const pendingIds = usePendingIds();
   const totalMinor = sumBy(expenses.rows, ({ amountMinor, voidReason }) => (voidReason ? 0 : amountMinor));
 

@@ -5,8 +5,8 @@ import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
 import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
-import { usePendingIds, useRows, useTable } from '@/hooks/core/useBooks';
-import { useHistory } from '@/hooks/core/useHistory';
+import { usePendingIds, useTable } from '@/hooks/core/useBooks';
+import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 
@@ -15,8 +15,7 @@ export default function PurchaseList(): ReactElement {
   const suppliers = useTable('suppliers');
   const products = useTable('products');
   const pendingIds = usePendingIds();
-  const local = useRows('purchases').filter((purchase) => purchase.branchId === branch.id);
-  const purchases = useHistory('/purchases', { branchId: branch.id }, local);
+  const purchases = useRecords('purchases', { branchId: branch.id });
 
   return (
     <Screen fixed title={t('purchases.title')}>

@@ -9,8 +9,9 @@ import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { SaleCard } from '@/components/sales/SaleCard';
 import { Chips } from '@/components/ui/Chips';
+import { useRecords } from '@/hooks/core/useRecords';
 import { useOpenShift, useShop, useToday } from '@/hooks/core/useShop';
-import { useDaySales, useShiftSales } from '@/hooks/sales/useSalesList';
+import { useShiftSales } from '@/hooks/sales/useSalesList';
 import { t } from '@/locales';
 
 type ListProps = { tabs: ReactElement | false };
@@ -41,11 +42,12 @@ function ShiftSales({ tabs }: ListProps): ReactElement {
 function DaySales({ tabs }: ListProps): ReactElement {
   const today = useToday();
   const [{ typed, day }, setChoice] = useState({ typed: today, day: today });
+  const sales = useRecords('sales', { branchId: useShop().branch.id, from: day, to: day });
   const choose = (next: string): void =>
     setChoice({ typed: next, day: fields.day.safeParse(next).success ? next : day });
   return (
     <CardList
-      items={useDaySales(day)}
+      items={sales}
       keyOf={byId}
       header={
         <>

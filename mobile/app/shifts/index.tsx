@@ -11,8 +11,8 @@ import { SideBySide } from '@/components/layout/SideBySide';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { useRows } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
+import { useAllRecords } from '@/hooks/core/useRecords';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { useWholeHistory } from '@/hooks/core/useWholeHistory';
 import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { varianceVerdict } from '@/utils/shiftWording';
@@ -25,7 +25,7 @@ export default function ShiftList(): ReactElement {
   const [filtering, setFiltering] = useState(false);
   const [branchId, setBranchId] = useState<string>();
   const [cashierId, setCashierId] = useState<string>();
-  const shifts = useWholeHistory('shifts', { ...period.range, branchId, cashierId });
+  const shifts = useAllRecords('shifts', { ...period.range, branchId, cashierId });
   // A forgotten shift must not drop out of sight when the month turns.
   const forgotten = useRows('shifts').filter(
     (shift) => !filtering && !isCounted(shift) && shift.day < period.range.from,

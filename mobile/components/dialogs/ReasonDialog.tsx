@@ -14,20 +14,16 @@ interface ReasonDialogProps {
   /** Says what will happen. */
   message: string;
   save(reason: string): Promise<SaveResult>;
-  onSaved?(): void;
   onClose(): void;
 }
 
 /** Asks why, before a void, a reversal or a dismissal. It has no Cancel, which in Arabic is also the word for void. */
-export function ReasonDialog({ title, message, save, onSaved, onClose }: ReasonDialogProps): ReactElement {
+export function ReasonDialog({ title, message, save, onClose }: ReasonDialogProps): ReactElement {
   const form = useSavingForm({
     schema: z.object({ reason: fields.reason }),
     defaults: { reason: '' },
     save: ({ reason }) => save(reason),
-    onSaved() {
-      onClose();
-      onSaved?.();
-    },
+    onSaved: onClose,
   });
   return (
     <FormDialog

@@ -11,18 +11,17 @@ interface ReverseDialogProps {
   lookedUp?: Write[];
   /** Names the record, where the screen behind shows several. */
   subject?: string;
-  onSaved?(): void;
   onClose(): void;
 }
 
-export function ReverseDialog({ refId, lookedUp, subject, ...events }: ReverseDialogProps): ReactElement {
+export function ReverseDialog({ refId, lookedUp, subject, onClose }: ReverseDialogProps): ReactElement {
   const id = useNewId();
   return (
     <ReasonDialog
       title={t('reversal.reverse')}
       message={[subject, t('reversal.explanation')].filter(Boolean).join('\n')}
       save={(reason) => saveCommand('entry.reverse', { id, refId, reason }, lookedUp)}
-      {...events}
+      onClose={onClose}
     />
   );
 }

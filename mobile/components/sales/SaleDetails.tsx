@@ -1,9 +1,9 @@
-import type { Sale, SaleReturn } from '@butcher/domain';
+import type { Sale } from '@butcher/domain';
 import { router } from 'expo-router';
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRow, useRows } from '@/hooks/core/useBooks';
-import { useHistory } from '@/hooks/core/useHistory';
+import { useRow } from '@/hooks/core/useBooks';
+import { useRecords } from '@/hooks/core/useRecords';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useNamedLines, type NamedLine } from '@/hooks/sales/useSaleWording';
 import { t } from '@/locales';
@@ -37,9 +37,7 @@ function SoldLine({ line }: { line: NamedLine }): ReactElement {
 function Returns({ saleId, lines }: { saleId: string; lines: NamedLine[] }): ReactElement | null {
   const { isOwner, formats } = useShop();
   const personName = usePersonName();
-  const onPhone = useRows('returns');
-  const local = useMemo(() => onPhone.filter((row) => row.saleId === saleId), [onPhone, saleId]);
-  const { rows } = useHistory<SaleReturn>('/returns', { saleId }, local);
+  const { rows } = useRecords('returns', { saleId });
   if (rows.length === 0) return null;
   return (
     <Section title={t('returns.title')}>

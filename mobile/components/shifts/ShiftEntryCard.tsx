@@ -18,7 +18,7 @@ function describe(entry: ShiftEntry): { title: string; detail?: string; saleId?:
   return { title: t(`shifts.moves.${kind}`), detail: kind === 'expense' ? categoryName(reason) : reason };
 }
 
-export function ShiftEntryCard({ entry, onReversed }: { entry: ShiftEntry; onReversed(): void }): ReactElement {
+export function ShiftEntryCard({ entry }: { entry: ShiftEntry }): ReactElement {
   const { formats, isOwner } = useShop();
   const personName = usePersonName();
   const { record } = entry;
@@ -48,7 +48,6 @@ export function ShiftEntryCard({ entry, onReversed }: { entry: ShiftEntry; onRev
           kind="quiet"
           record={entry.record}
           lookedUp={[{ collection: 'drawerMoves', row: entry.record }]}
-          onSaved={onReversed}
         />
       )}
     </RecordCard>

@@ -1,7 +1,7 @@
 import { ANIMAL_TYPES } from '@butcher/domain';
 import type { ComponentProps, ReactElement } from 'react';
+import type { RecordFilters } from '@/hooks/core/useRecords';
 import { useSupplierChoices } from '@/hooks/parties/useSupplierChoices';
-import type { BatchFilters } from '@/hooks/slaughter/useBatches';
 import type { OptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { t } from '@/locales';
 import { PeriodPicker } from '../dashboard/PeriodPicker';
@@ -24,6 +24,8 @@ export function DatesFilter({ dated, setDated, period }: OptionalPeriod): ReactE
     </>
   );
 }
+
+export type BatchFilters = Pick<RecordFilters<'batches'>, 'animalType' | 'status' | 'supplierId'>;
 
 interface BatchFilterBoxesProps {
   chosen: BatchFilters;

@@ -1,7 +1,7 @@
 import { dressingFigures, pooledDressing, type Dressing, type SlaughterBatch } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { useBatches } from '@/hooks/slaughter/useBatches';
 import { t } from '@/locales';
 import { ShareBars, type Bar } from '../dashboard/ShareBars';
 import { Fact } from '../data/Fact';
@@ -16,7 +16,11 @@ const yieldOf = (dressing: Dressing): number => dressingFigures(dressing).yieldP
 /** This batch's yield beside the same animal's batches before it, in any branch. */
 export function EarlierYields({ batch }: { batch: SlaughterBatch }): ReactElement {
   const { formats } = useShop();
-  const { rows, loading, error } = useBatches({ animalType: batch.animalType, status: 'completed', to: batch.day });
+  const { rows, loading, error } = useRecords('batches', {
+    animalType: batch.animalType,
+    status: 'completed',
+    to: batch.day,
+  });
   const earlier = rows.filter(({ id, createdAt }) => id !== batch.id && createdAt <= batch.createdAt).slice(0, SHOWN);
   const bar = (of: SlaughterBatch, label: string, tone: Bar['tone']): Bar => ({
     ...{ key: of.id, label, tone },

@@ -1,11 +1,11 @@
 import type { Rows, Write } from '@butcher/domain';
 import { useInfiniteQuery, useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
 import { useCallback, useMemo } from 'react';
 import { failureOf } from '@/services/core/http';
 import { fetchPage, fetchRecord, type Filters, type HistoryCollection } from '@/services/entities/history';
 import { useRow } from './useBooks';
 import { useFailureText } from './useFailureText';
+import { useKeptFresh } from './useKeptFresh';
 
 export interface Loadable {
   loading: boolean;
@@ -31,13 +31,14 @@ export function newestFirst(a: Dated, b: Dated): number {
  */
 export function useHistory<Row extends Dated>(path: string, filters: Filters, localRows: Row[] = []): PagedRows<Row> {
   const failureText = useFailureText();
-  const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } = useInfiniteQuery({
+  const query = useInfiniteQuery({
     queryKey: [path, filters],
     queryFn: ({ pageParam }) => fetchPage<Row>(path, { ...filters, after: pageParam }),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.next ?? undefined,
   });
-  useFocusEffect(useCallback(() => void refetch({ cancelRefetch: false }), [refetch]));
+  useKeptFresh(query);
+  const { data, error, isPending, isFetching, hasNextPage, fetchNextPage, refetch } = query;
 
   const rows = useMemo(() => {
     const fetched = data?.pages.flatMap((page) => page.data) ?? [];
@@ -66,11 +67,13 @@ export interface FoundRecord<Row> extends Loadable {
 export function useRecord<C extends HistoryCollection>(collection: C, id: string): FoundRecord<Rows[C]> {
   const failureText = useFailureText();
   const local = useRow(collection, id);
-  const { data, error, refetch } = useQuery({
+  const query = useQuery({
     queryKey: [collection, id],
     queryFn: () => fetchRecord(collection, id),
     enabled: !local,
   });
+  useKeptFresh(query);
+  const { data, error, refetch } = query;
   const record = local ?? data;
   return {
     record,

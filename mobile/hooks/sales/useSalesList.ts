@@ -3,7 +3,7 @@ import { useMemo } from 'react';
 import type { Total } from '@/components/data/TotalsStrip';
 import { t } from '@/locales';
 import { useRows } from '../core/useBooks';
-import { newestFirst, useHistory, type PagedRows } from '../core/useHistory';
+import { newestFirst } from '../core/useHistory';
 import { useShop } from '../core/useShop';
 
 /** The branch's sales that are on this phone, newest first. */
@@ -27,10 +27,4 @@ export function useShiftSales(shift: Shift | undefined): { sales: Sale[]; totals
       { label: t('home.weightSold'), value: formats.weight(shift.totals.soldG) },
     ],
   };
-}
-
-export function useDaySales(day: string): PagedRows<Sale> {
-  const recent = useRecentSales();
-  const local = useMemo(() => recent.filter((sale) => sale.day === day), [recent, day]);
-  return useHistory('/sales', { branchId: useShop().branch.id, from: day, to: day }, local);
 }

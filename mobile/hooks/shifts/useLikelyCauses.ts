@@ -3,14 +3,14 @@ import { router } from 'expo-router';
 import type { Action } from '@/components/buttons/ActionButton';
 import { t } from '@/locales';
 import { useBooks, useRows } from '../core/useBooks';
+import { useAllRecords } from '../core/useRecords';
 import { useShop } from '../core/useShop';
-import { useWholeHistory } from '../core/useWholeHistory';
 import { useParkedBaskets } from '../sales/useParkedBaskets';
 
 /** What in this shift could explain a variance, each with the way to it. */
 export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<Action>[] {
   const { actor, branch, formats } = useShop();
-  const sales = useWholeHistory('sales', { shiftId: shift.id }).rows;
+  const sales = useAllRecords('sales', { shiftId: shift.id }).rows;
   const queue = useBooks((books) => books?.queue) ?? [];
   const rejections = useRows('rejections');
   const { parked } = useParkedBaskets();

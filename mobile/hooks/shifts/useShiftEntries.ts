@@ -1,11 +1,11 @@
 import { shiftEntries, type ShiftEntry, type ShiftTerm } from '@butcher/domain';
 import type { PagedRows } from '../core/useHistory';
-import { useWholeHistory } from '../core/useWholeHistory';
+import { useAllRecords } from '../core/useRecords';
 
 export function useShiftEntries(shiftId: string, term: ShiftTerm): PagedRows<ShiftEntry> {
-  const sales = useWholeHistory('sales', { shiftId });
-  const returns = useWholeHistory('returns', { shiftId });
-  const moves = useWholeHistory('drawerMoves', { shiftId });
+  const sales = useAllRecords('sales', { shiftId });
+  const returns = useAllRecords('returns', { shiftId });
+  const moves = useAllRecords('drawerMoves', { shiftId });
   const lists = [sales, returns, moves];
   return {
     rows: shiftEntries({ sales: sales.rows, returns: returns.rows, moves: moves.rows }, term),

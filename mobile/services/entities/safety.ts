@@ -37,6 +37,8 @@ export async function restoreBackup(id: string, clientId: string): Promise<void>
   await handInQueue();
   await request({ method: 'POST', url: `/backups/${id}/restore`, data: { clientId }, timeout: WHOLE_BOOKS_TIMEOUT_MS });
   await syncNow();
+  // Pages read before the restore may show records that no longer exist.
+  historyCache.removeQueries({ type: 'inactive' });
   await historyCache.invalidateQueries({ queryKey: ['/backups'] });
 }
 

@@ -15,7 +15,7 @@ function TermEntries({ shiftId, term }: { shiftId: string; term: ShiftTerm }): R
       <CardList
         items={entries}
         keyOf={({ record }) => record.id}
-        renderCard={(entry) => <ShiftEntryCard entry={entry} onReversed={entries.reload} />}
+        renderCard={(entry) => <ShiftEntryCard entry={entry} />}
         empty={{ icon: 'cash-register', message: t('shifts.noEntries') }}
       />
     </Screen>
