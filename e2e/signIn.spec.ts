@@ -23,7 +23,7 @@ test('Acceptance 1: a new owner signs in, sets up, and sees the branch with zero
   await phone.snap('home-empty');
 });
 
-test('a wrong code is refused beside its field, and a new one can be asked for', async ({ newPhone, server }) => {
+test('a wrong code is refused beside its field, and a new one works after a restart', async ({ newPhone, server }) => {
   const phone = await newPhone();
   await phone.setOffline(true);
   await phone.sees('Connect to sign in');
@@ -38,6 +38,7 @@ test('a wrong code is refused beside its field, and a new one can be asked for',
 
   await phone.tap(t('auth.newCode'));
   await phone.sees(t('auth.newCodeSent'));
+  await phone.page.reload();
   await phone.fill(t('auth.code'), await server.codeFor(OWNER));
   await phone.tap(t('auth.signIn'));
   await phone.sees(t('auth.setupTitle'));

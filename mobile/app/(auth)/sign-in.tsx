@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { LanguageChips } from '@/components/auth/LanguageChips';
 import { CodeStep, EmailStep } from '@/components/auth/SignInSteps';
@@ -6,13 +6,13 @@ import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { useHasNetwork } from '@/hooks/auth/useSignIn';
+import { useHasNetwork, useSignInStep } from '@/hooks/auth/useSignIn';
 import { t } from '@/locales';
 import { useSessionStore } from '@/stores/sessionStore';
 import { size, space } from '@/styles/tokens';
 
 export default function SignIn(): ReactElement {
-  const [{ email, sent }, setStep] = useState({ email: '', sent: false });
+  const { email, codeSent, noteSent, startOver } = useSignInStep();
   const ending = useSessionStore((state) => state.ending);
   const hasNetwork = useHasNetwork();
   return (
@@ -28,11 +28,7 @@ export default function SignIn(): ReactElement {
         <LanguageChips />
       </View>
       <Notice tone="warning" message={!hasNetwork ? t('auth.connectToSignIn') : ending && t(`failures.${ending}`)} />
-      {sent ? (
-        <CodeStep email={email} onBack={() => setStep({ email, sent: false })} />
-      ) : (
-        <EmailStep lastEmail={email} onSent={(to) => setStep({ email: to, sent: true })} />
-      )}
+      {codeSent ? <CodeStep email={email} onBack={startOver} /> : <EmailStep lastEmail={email} onSent={noteSent} />}
     </Screen>
   );
 }

@@ -6,6 +6,7 @@ import { failureOf } from '@/services/core/http';
 import { watchNetwork } from '@/services/core/network';
 import { requestSignInCode, signIn } from '@/services/core/session';
 import { builtInServer } from '@/services/device/builtInServer';
+import { secureStorage } from '@/services/device/secureStorage';
 import { useSessionStore } from '@/stores/sessionStore';
 import { readServerAddress } from '@/utils/serverAddress';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -14,6 +15,35 @@ export function useHasNetwork(): boolean {
   const [connected, setConnected] = useState(true);
   useEffect(() => watchNetwork(setConnected), []);
   return connected;
+}
+
+const SENT_TO_KEY = 'codeSentTo';
+
+interface SignInStep {
+  email: string;
+  codeSent: boolean;
+  noteSent(email: string): void;
+  startOver(): void;
+}
+
+/** A cheap phone may close the app while its user reads the e-mail, and asking again would cancel that code. */
+export function useSignInStep(): SignInStep {
+  const [email, setEmail] = useState(() => secureStorage.get(SENT_TO_KEY) ?? '');
+  const [codeSent, setCodeSent] = useState(email !== '');
+  useEffect(() => {
+    if (!codeSent) return;
+    secureStorage.set(SENT_TO_KEY, email);
+    return () => void secureStorage.remove(SENT_TO_KEY);
+  }, [email, codeSent]);
+  return {
+    email,
+    codeSent,
+    noteSent(to) {
+      setEmail(to);
+      setCodeSent(true);
+    },
+    startOver: () => setCodeSent(false),
+  };
 }
 
 const serverField = z.string().transform((typed, context) => {
