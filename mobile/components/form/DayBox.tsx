@@ -1,6 +1,7 @@
-import DateTimePicker from '@react-native-community/datetimepicker';
+import DateTimePicker, { type DateTimePickerEvent } from '@react-native-community/datetimepicker';
 import dayjs from 'dayjs';
 import { useState, type ReactElement } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { useShop } from '@/hooks/core/useShop';
 import { color } from '@/styles/tokens';
 import { Popup } from '../dialogs/Popup';
@@ -17,15 +18,17 @@ export function DayBox({ value, onChange, ...labelled }: DayBoxProps): ReactElem
   const shown = useShop().formats.day(value);
   const [picking, setPicking] = useState(false);
   const onIos = process.env.EXPO_OS === 'ios';
+  // Given a new handler, Android's picker would jump back to `value` from the day that the user has moved to.
+  const finishPicking = useLatestCallback(({ type }: DateTimePickerEvent, date?: Date) => {
+    setPicking(false);
+    if (type === 'set') onChange(dayjs(date).format('YYYY-MM-DD'));
+  });
   const picker = (
     <DateTimePicker
       value={dayjs(value).toDate()}
       display={onIos ? 'inline' : 'default'}
       accentColor={color.brand}
-      onChange={({ type }, date) => {
-        setPicking(false);
-        if (type === 'set') onChange(dayjs(date).format('YYYY-MM-DD'));
-      }}
+      onChange={finishPicking}
     />
   );
   return (
