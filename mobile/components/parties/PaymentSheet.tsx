@@ -1,16 +1,14 @@
 import { PAYMENT_METHODS, type Party } from '@butcher/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useRows, useTable } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
 import { NO_DRAWER, usePaymentForm } from '@/hooks/parties/usePaymentForm';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
-import { ActionButton } from '../buttons/ActionButton';
 import { FormSheet } from '../dialogs/FormSheet';
-import { Popup } from '../dialogs/Popup';
 import { ChoiceField, DayField, NumberField, SelectField } from '../form/fields';
-import { OpenShiftPrompt } from '../shifts/OpenShiftPrompt';
+import { OpenShiftDialog } from '../shifts/OpenShiftDialog';
 import { AppText } from '../ui/AppText';
 import type { Choice } from '../ui/Chips';
 import { announce } from '../ui/Notice';
@@ -42,22 +40,15 @@ export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProp
     announce(t('common.saved'));
     onClose();
   });
+  const [openingShift, setOpeningShift] = useState(needsShift);
   const { control } = form;
+  const title = t(`parties.${kind}.pay`);
   const inWords = (balanceMinor: number): string => balanceWords(kind, balanceMinor, formats).sentence;
 
-  if (needsShift)
-    return (
-      <Popup
-        title={t('parties.customer.pay')}
-        onClose={onClose}
-        footer={<ActionButton kind="quiet" label={t('common.cancel')} onPress={onClose} />}
-      >
-        <OpenShiftPrompt />
-      </Popup>
-    );
+  if (openingShift) return <OpenShiftDialog title={title} onOpened={() => setOpeningShift(false)} onClose={onClose} />;
 
   return (
-    <FormSheet form={form} title={t(`parties.${kind}.pay`)} onClose={onClose}>
+    <FormSheet form={form} title={title} onClose={onClose}>
       <AppText tone="neutral">{`${isolate(party.name)} · ${inWords(party.balanceMinor)}`}</AppText>
       <NumberField
         control={control}

@@ -11,9 +11,9 @@ import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 
 /** The body of any screen that needs an open shift. It opens one in place. */
-export function OpenShiftPrompt(): ReactElement {
+export function OpenShiftPrompt({ onOpened }: { onOpened?(): void }): ReactElement {
   const { formats } = useShop();
-  const { form, lastCountMinor } = useOpenShiftForm();
+  const { form, lastCountMinor } = useOpenShiftForm(onOpened);
   return (
     <View style={styles.prompt}>
       <View style={styles.intro}>

@@ -10,7 +10,10 @@ import { useShop } from '../core/useShop';
 /** The very last may have closed without a count. */
 const SHIFTS_SEARCHED = 5;
 
-export function useOpenShiftForm(): { form: SavingForm<{ float: string }>; lastCountMinor: number | null } {
+export function useOpenShiftForm(onOpened?: () => void): {
+  form: SavingForm<{ float: string }>;
+  lastCountMinor: number | null;
+} {
   const { branch, formats } = useShop();
   const id = useNewId();
   const recent = useRecords('shifts', { branchId: branch.id, status: 'closed' }, SHIFTS_SEARCHED);
@@ -18,6 +21,7 @@ export function useOpenShiftForm(): { form: SavingForm<{ float: string }>; lastC
     schema: z.object({ float: typedNumber(formats.decimals, fields.money) }),
     defaults: { float: '' },
     save: ({ float }) => saveCommand('shift.open', { id, branchId: branch.id, openingFloatMinor: float }),
+    onSaved: onOpened,
   });
   return { form, lastCountMinor: lastCount(recent.rows) };
 }
