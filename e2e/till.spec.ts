@@ -174,8 +174,12 @@ test('change, a mix of card and cash, and credit to a customer added in place @b
   await phone.fill(t('common.search'), 'أبو سالم');
   await phone.tap(t('common.addNamed', { name: 'أبو سالم' }));
   await phone.tap(t('common.save'));
-  await phone.sees(t('payment.owesAfter', { balance: t('payment.owes', { amount: '30.00' }) }));
+  const debtAfter = t('payment.owesAfter', { balance: t('payment.owes', { amount: '30.00' }) });
+  await phone.sees(debtAfter);
   await phone.snap('till-credit');
+  await phone.page.keyboard.press('Escape');
+  await phone.tap(t('common.keepEditing'));
+  await phone.page.route('**/sync/push', (route) => phone.sees(debtAfter).then(() => route.continue()), { times: 1 });
   await phone.tap(t('payment.complete'));
   await phone.sees(t('till.sold', { amount: '150.00' }));
 

@@ -1,4 +1,4 @@
-import { compareText, tenderedBy } from '@butcher/domain';
+import { compareText } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useRows } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
@@ -6,6 +6,7 @@ import { useTenderEntry, type TenderEntry } from '@/hooks/sales/useTenderEntry';
 import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 import { Popup } from '../dialogs/Popup';
+import { useLeaving } from '../dialogs/useLeaving';
 import { FormActions } from '../form/FormActions';
 import { Labelled } from '../form/Labelled';
 import { SelectBox } from '../form/SelectBox';
@@ -15,19 +16,18 @@ import { NewPartyDialog } from '../parties/NewPartyDialog';
 import { Chips } from '../ui/Chips';
 import type { TillDialogProps } from './BasketDialogs';
 
-function CustomerChoice({ form: { customerId, setCustomerId, settlement } }: { form: TenderEntry }): ReactElement {
+function CustomerChoice({ form: { customerId, setCustomerId, addedDebtMinor } }: { form: TenderEntry }): ReactElement {
   const { formats } = useShop();
   const customers = [...useRows('customers')].sort((a, b) => compareText(a.name, b.name));
   const [newName, setNewName] = useState<string | null>(null);
   const chosen = customers.find(({ id }) => id === customerId);
   const balance = (minor: number): string =>
     t(minor < 0 ? 'payment.inAdvance' : 'payment.owes', { amount: formats.amount(Math.abs(minor)) });
-  const creditMinor = tenderedBy(settlement?.tenders ?? [], 'credit');
   return (
     <>
       <SelectBox
         label={t('payment.customer')}
-        hint={chosen && t('payment.owesAfter', { balance: balance(chosen.balanceMinor + creditMinor) })}
+        hint={chosen && t('payment.owesAfter', { balance: balance(chosen.balanceMinor + addedDebtMinor) })}
         value={customerId}
         options={[
           ...(chosen ? [{ value: '', label: t('payment.noCredit') }] : []),
@@ -48,6 +48,7 @@ export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement 
   const { formats } = useShop();
   const form = useTenderEntry(till, onClose);
   const { settlement, handed } = form;
+  const { leave, question } = useLeaving(form.isDirty, onClose);
   const footer = (
     <>
       {settlement?.tenders.map(({ method, amountMinor }) => (
@@ -63,7 +64,7 @@ export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement 
     <Popup
       keepOpen
       title={t('payment.title', { amount: formats.money(till.totalMinor) })}
-      onClose={onClose}
+      onClose={leave}
       footer={footer}
     >
       <Labelled label={t('payment.notes')}>
@@ -81,6 +82,7 @@ export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement 
         <TextBox grow label={t('payment.byCard')} inputMode="decimal" {...form.card} />
       </Row>
       <CustomerChoice form={form} />
+      {question}
     </Popup>
   );
 }

@@ -1,7 +1,8 @@
-import { fields, likelyHanded, roundToCashStep, settle, type Settlement } from '@butcher/domain';
+import { fields, likelyHanded, roundToCashStep, settle, tenderedBy, type Settlement } from '@butcher/domain';
 import { useState } from 'react';
 import { t } from '@/locales';
 import { blankOr, typedNumber } from '@/utils/formFields';
+import { useRow } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import type { Till } from './useTill';
 
@@ -20,6 +21,9 @@ export interface TenderEntry {
   suggestions: number[];
   /** Null while the figures do not pay for the basket. */
   settlement: Settlement | null;
+  /** What the sale will add to the customer's debt. */
+  addedDebtMinor: number;
+  isDirty: boolean;
   error: string | null;
   busy: boolean;
   submit(): Promise<void>;
@@ -31,6 +35,8 @@ export function useTenderEntry(till: Till, onDone: () => void): TenderEntry {
   const [typed, setTyped] = useState({ handed: '', card: '' });
   const [customerId, setCustomerId] = useState<string | null>(null);
   const [submitted, setSubmitted] = useState(false);
+  // While the server is being asked, the customer's balance already holds this sale.
+  const booked = useRow('sales', till.basket?.id);
 
   const schema = blankOr(typedNumber(formats.decimals, fields.money));
   const read = { handed: schema.safeParse(typed.handed), card: schema.safeParse(typed.card) };
@@ -60,6 +66,8 @@ export function useTenderEntry(till: Till, onDone: () => void): TenderEntry {
     setCustomerId,
     suggestions: cashDueMinor > 0 ? likelyHanded(cashDueMinor) : [],
     settlement,
+    addedDebtMinor: settlement && !booked ? tenderedBy(settlement.tenders, 'credit') : 0,
+    isDirty: !!(typed.handed || typed.card || customerId),
     error: submitted ? fault || till.error : null,
     busy: till.busy,
     submit,
