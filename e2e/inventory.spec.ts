@@ -83,9 +83,18 @@ test('a cashier records waste with a photo and sees no cost; the owner sees both
   await phone.fill(t('common.reason'), 'Fridge failed');
   const chooser = phone.page.waitForEvent('filechooser');
   await phone.tap(t('photos.choose'));
+  await chooser;
+  // As on a slow phone, the picture is not ready until Save has been tapped.
+  await phone.page.evaluate(() => {
+    const { toBlob } = HTMLCanvasElement.prototype;
+    const tapped = new Promise((resolve) => addEventListener('click', () => setTimeout(resolve, 200), true));
+    HTMLCanvasElement.prototype.toBlob = function (...request) {
+      void tapped.then(() => toBlob.apply(this, request));
+    };
+  });
   await (await chooser).setFiles({ name: 'waste.png', mimeType: 'image/png', buffer: await phone.page.screenshot() });
-  await phone.sees(t('photos.remove'));
-  await snapSheet(phone, 'waste-sheet');
+  await phone.sees(t('photos.preparing'));
+  await phone.snap('waste-sheet');
   await phone.page.route('**/files', (route) => route.fulfill({ status: 413 }), { times: 1 });
   await saveAndClose(phone);
   await phone.sees('Fridge failed');

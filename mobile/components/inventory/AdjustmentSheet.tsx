@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { useShop } from '@/hooks/core/useShop';
 import { useAdjustmentForm, useOtherBranches, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
+import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import type { StockedProduct } from '@/hooks/products/useProducts';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
@@ -24,9 +25,14 @@ export function AdjustmentSheet({ kind, stocked: { product, qty }, onClose }: Ad
     onClose();
   });
   const { control } = form;
+  const photo = usePhotoCapture(control, 'photoFileId');
 
   return (
-    <FormSheet form={form} title={t(`inventory.${kind}.title`)} onClose={onClose}>
+    <FormSheet
+      form={{ ...form, submit: () => photo.whenReady(form.submit) }}
+      title={t(`inventory.${kind}.title`)}
+      onClose={onClose}
+    >
       <AppText tone="neutral">
         {t('inventory.inBooks', { name: isolate(product.name), qty: formats.qty(qty, product.unit) })}
       </AppText>
@@ -54,7 +60,7 @@ export function AdjustmentSheet({ kind, stocked: { product, qty }, onClose }: Ad
         label={t('common.reason')}
         placeholder={t(`inventory.${kind}.example`)}
       />
-      {kind === 'waste' && <PhotoField control={control} name="photoFileId" label={t('inventory.photo')} />}
+      {kind === 'waste' && <PhotoField photo={photo} label={t('inventory.photo')} />}
     </FormSheet>
   );
 }

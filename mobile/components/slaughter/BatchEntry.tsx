@@ -2,6 +2,7 @@ import type { SlaughterBatch } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useShop } from '@/hooks/core/useShop';
+import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import { useBatchForm } from '@/hooks/slaughter/useBatchForm';
 import { t } from '@/locales';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
@@ -27,6 +28,7 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
     else router.replace(`/batches/${id}`);
   });
   const { control } = form;
+  const photo = usePhotoCapture(control, 'photoFileId');
   const [doubtfulHeadG, setDoubtfulHeadG] = useState<number | null>(null);
 
   async function askThenSubmit(): Promise<void> {
@@ -39,7 +41,7 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
     <LiveBatchProvider control={control}>
       <DraftScreen
         title={t(correcting ? 'batches.correct' : replaced ? 'batches.reenter' : 'batches.add')}
-        form={{ ...form, submit: askThenSubmit }}
+        form={{ ...form, submit: () => photo.whenReady(askThenSubmit) }}
         status={<LiveStatus control={control} />}
       >
         <Notice tone="info" message={replaced && t(correcting ? 'batches.correctHint' : 'batches.reenterHint')} />
@@ -52,7 +54,7 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
           <WeightFault code="BY_PRODUCTS_EXCEED_LIVE" />
         </CutEditor>
         <LiveOutcome />
-        <PhotoField control={control} name="photoFileId" label={t('photos.photo')} />
+        <PhotoField photo={photo} label={t('photos.photo')} />
         <TextField control={control} name="notes" label={t('batches.notes')} multiline />
         {doubtfulHeadG !== null && (
           <ConfirmDialog
