@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { addProduct, onServer } from './support/apiSteps';
 import { expect, t, test } from './support/fixtures';
 
@@ -38,7 +39,9 @@ test('an owner adds a product offline, typed in Arabic digits, and it reaches th
   await expect.poll(async () => (await shop.owner.pull()).changes.products).toBeUndefined();
 });
 
-test("an archived product does not go back on sale with another's item number", async ({ shop }) => {
+test("an archived product does not go back on sale with another's item number, and a used one is not deleted", async ({
+  shop,
+}) => {
   const { id } = await addProduct(shop, { plu: '7', archived: true });
   await addProduct(shop, { name: 'Liver', plu: '7' });
   const phone = await shop.ownerPhone();
@@ -50,4 +53,15 @@ test("an archived product does not go back on sale with another's item number", 
   await phone.tap(t('common.save'));
   await phone.tap(t('products.unarchive'));
   await onServer(shop.owner, 'products').toContainEqual(expect.objectContaining({ id, plu: '8', archived: false }));
+
+  // Another phone stocks it just as the deletion is sent, so only the server can know.
+  const purchase = { id: randomUUID(), branchId: shop.branchId, lines: [{ productId: id, qty: 1000, costMinor: 0 }] };
+  await phone.page.route(
+    '**/sync/push',
+    (route) => shop.owner.run('purchase.record', purchase).then(() => route.continue()),
+    { times: 1 },
+  );
+  await phone.tap(t('common.delete'));
+  await phone.tap(t('common.delete'));
+  await phone.sees(t('failures.PRODUCT_IN_USE', { product: 'Lamb leg' }));
 });
