@@ -274,6 +274,7 @@ test('the owner records rent outside a shift, and reverses it and a pay-out', as
   await owner.tap(t('common.save'));
   for (const error of [t('fieldErrors.aboveZero'), t('expenses.chooseCategory'), t('expenses.chooseSource')])
     await owner.sees(error);
+  await owner.sees(t('fieldErrors.checkFields'));
   await owner.snap('expense-form');
   await owner.fill(t('common.amount'), '3000');
   await owner.tap(t('expenses.categories.Rent'), 'radio');

@@ -1,6 +1,7 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
-import type { FormProgress } from '@/hooks/core/useSavingForm';
+import { useFormState, type FieldValues } from 'react-hook-form';
+import type { SavingForm } from '@/hooks/core/useSavingForm';
 import { t } from '@/locales';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { goBack, Screen, type ScreenProps } from '../layout/Screen';
@@ -14,20 +15,23 @@ export function leaveSaved(): void {
 }
 
 /** A screen of fields with Cancel and Save. It asks before typed text is lost, also on Android's back button. */
-export function FormScreen({
+export function FormScreen<Typed extends FieldValues>({
   form,
   saveLabel,
   children,
   ...screen
-}: ScreenProps & { form: FormProgress; saveLabel?: string }): ReactElement {
+}: ScreenProps & { form: SavingForm<Typed>; saveLabel?: string }): ReactElement {
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(form.isDirty, ({ data }) =>
     form.wasSaved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
+  // The field at fault may be under the keyboard or scrolled away, and Save would seem to do nothing.
+  const { errors } = useFormState({ control: form.control });
+  const error = form.error ?? (Object.keys(errors).length > 0 ? t('fieldErrors.checkFields') : null);
 
   return (
-    <Screen {...screen} footer={<FormActions form={form} saveLabel={saveLabel} onCancel={goBack} />}>
+    <Screen {...screen} footer={<FormActions form={{ ...form, error }} saveLabel={saveLabel} onCancel={goBack} />}>
       {children}
       {leaving && <DiscardDialog onDiscard={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />}
     </Screen>

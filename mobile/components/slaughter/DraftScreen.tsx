@@ -57,5 +57,5 @@ export function SaveFault<Typed extends FieldValues>({
 }): ReactElement {
   const { errors, isSubmitted } = useFormState({ control });
   const inFields = Object.keys(errors).some((name) => name !== 'whole');
-  return <Notice message={inFields ? t('cutEditor.checkFields') : isSubmitted && missing} />;
+  return <Notice message={inFields ? t('fieldErrors.checkFields') : isSubmitted && missing} />;
 }

@@ -73,6 +73,7 @@ export const fieldErrors = {
   email: 'أدخل بريدًا مثل name@example.com',
   tooLong: 'الحد الأقصى لعدد الحروف {{limit}}.',
   tooMany: 'الحد الأقصى لعدد الأسطر {{limit}}.',
+  checkFields: 'لم يتم الحفظ بعد. راجع الحقول المعلّمة بالأحمر.',
   chooseOne: 'اختر واحدًا على الأقل.',
   notANumber: 'أدخل رقمًا، مثل 12.5',
   ambiguous: 'هل تقصد {{whole}} أم {{fraction}}؟ اكتبه بهذا الشكل.',

@@ -81,7 +81,6 @@ export const cutEditor = {
   inAll: 'المجموع {{weight}}',
   remove: 'إزالة {{name}}',
   resumed: 'هذه المسودة التي تركتها. زر الإلغاء يحذفها.',
-  checkFields: 'لم يتم الحفظ بعد. راجع الحقول المعلّمة بالأحمر.',
 };
 
 export const margins = {

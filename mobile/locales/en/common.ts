@@ -69,6 +69,7 @@ export const fieldErrors = {
   email: 'Enter an address such as name@example.com.',
   tooLong: 'Use at most {{limit}} characters.',
   tooMany: 'Use at most {{limit}} lines.',
+  checkFields: 'Not saved yet. Check the fields marked in red.',
   chooseOne: 'Choose at least one.',
   notANumber: 'Enter a number, such as 12.5.',
   ambiguous: 'Do you mean {{whole}} or {{fraction}}? Type it that way.',

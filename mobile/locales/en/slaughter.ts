@@ -79,7 +79,6 @@ export const cutEditor = {
   inAll: '{{weight}} in all',
   remove: 'Remove {{name}}',
   resumed: 'This is the draft that you left. Cancel throws it away.',
-  checkFields: 'Not saved yet. Check the fields marked in red.',
 };
 
 export const margins = {
