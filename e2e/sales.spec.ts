@@ -100,7 +100,8 @@ test("a cashier finds the owner's sale of yesterday by its code, and refunds the
   const ownerPhone = await shop.ownerPhone();
   await ownerPhone.open('/sales');
   await ownerPhone.tap(t('sales.byDay'), 'radio');
-  await ownerPhone.sees(t('sales.noneOnDay'));
+  await ownerPhone.sees(t('sales.noneToday'));
+  await ownerPhone.snap('sales-none-today');
   await ownerPhone.tap(t('sales.dayBefore'));
   await ownerPhone.snap('sales-by-day');
   await ownerPhone.tap(/Lamb leg.*95\.00/);

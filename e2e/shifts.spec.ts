@@ -38,6 +38,7 @@ test('Acceptance 6: a float of 100, a sale of 80 and a count of 170 is 10 short 
   await till.sell((await till.shifts())[0], 2000);
   await phone.open('/shift');
   await seesFigure(phone, t('shifts.expected'), '180.00');
+  await seesFigure(phone, t('shifts.terms.cashExpensesMinor'), '0.00');
 
   await phone.tap(t('closing.start'));
   await phone.tap(t('closing.close'));

@@ -46,10 +46,12 @@ export function shiftVerdict(shift: Shift, formats: Formats): Verdict {
     : { label: t('shifts.uncounted'), tone: 'warning' };
 }
 
-/** The expected cash as a sum. Terms that are zero are left out, but for the sales. */
+/** The expected cash as a sum. Terms that are zero are left out, but for the sales and expenses. */
 export function drawerSection(shift: Shift, formats: Formats): ShiftSection {
   const { totals } = shift;
-  const terms = CASH_TERMS.filter(({ total }) => totals[total] !== 0 || total === 'cashSalesMinor');
+  const terms = CASH_TERMS.filter(
+    ({ total }) => totals[total] !== 0 || total === 'cashSalesMinor' || total === 'cashExpensesMinor',
+  );
   return {
     title: t('shifts.drawer'),
     lines: [

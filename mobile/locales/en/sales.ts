@@ -75,6 +75,7 @@ export const sales = {
   dayAfter: 'Day after',
   noneInShift: 'No sales in this shift yet.',
   noShift: 'You have no open shift. Open one to start selling.',
+  noneToday: 'No sales today yet. Ring one up, or choose an earlier day.',
   noneOnDay: 'No sales on this day. Choose another.',
   items: 'Items',
   code: 'Receipt code',
