@@ -57,7 +57,7 @@ export const menu = {
   more: 'المزيد',
   selling: 'البيع',
   stock: 'اللحوم والمخزون',
-  money: 'الحسابات',
+  money: 'المالية',
   account: 'الحساب',
   sales: 'المبيعات',
   returns: 'تسجيل مرتجع',

@@ -87,7 +87,8 @@ export const sales = {
   returnedQty: 'Returned {{qty}}',
   voidReason: 'Why it was voided',
   void: 'Void sale',
-  voidMessage: 'The goods go back into stock, and {{amount}} comes off the sales. Give the customer their money back.',
+  voidMessage:
+    'The goods go back into stock, and {{amount}} comes off the sales. Give back whatever the customer paid.',
   voidClosed: 'Its shift is closed, so it cannot be voided. Take a return instead.',
 };
 
