@@ -1,47 +1,16 @@
-import { gramsOf, searchIn, sumBy } from '@butcher/domain';
+import { searchIn } from '@butcher/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ActionButton } from '@/components/buttons/ActionButton';
 import { CardList } from '@/components/data/CardList';
-import { RecordCard } from '@/components/data/RecordCard';
-import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { SearchBox } from '@/components/form/TextBox';
-import { stockPill } from '@/components/inventory/stockPill';
+import { StockCard } from '@/components/inventory/StockCard';
+import { StockSummary } from '@/components/inventory/StockSummary';
 import { Screen } from '@/components/layout/Screen';
-import { SideBySide } from '@/components/layout/SideBySide';
 import { Chips } from '@/components/ui/Chips';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { useShop } from '@/hooks/core/useShop';
-import { useStockedProducts, type StockedProduct } from '@/hooks/products/useProducts';
+import { useStockedProducts } from '@/hooks/products/useProducts';
 import { t } from '@/locales';
-
-function StockSummary({ stock }: { stock: StockedProduct[] }): ReactElement {
-  const { formats, isOwner } = useShop();
-  const weightG = sumBy(stock, ({ product, qty }) => gramsOf(qty, product.unit));
-  const weight = { label: t('inventory.weight'), value: formats.weight(weightG) };
-  if (!isOwner) return <TotalsStrip totals={[weight]} />;
-
-  const valueMinor = sumBy(stock, ({ level }) => level?.valueMinor ?? 0);
-  return (
-    <>
-      <TotalsStrip totals={[weight, { label: t('inventory.value'), value: formats.money(valueMinor) }]} />
-      <SideBySide>
-        <ActionButton
-          kind="secondary"
-          grow={1}
-          label={t('purchases.opening')}
-          onPress={() => router.push('/inventory/opening')}
-        />
-        <ActionButton
-          kind="secondary"
-          grow={1}
-          label={t('purchases.title')}
-          onPress={() => router.push('/purchases')}
-        />
-      </SideBySide>
-    </>
-  );
-}
 
 function noProducts(isOwner: boolean): EmptyStateProps {
   return {
@@ -52,7 +21,7 @@ function noProducts(isOwner: boolean): EmptyStateProps {
 }
 
 export default function StockList(): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { isOwner } = useShop();
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [shown, setShown] = useState(show === 'low' ? 'low' : 'all');
   const [query, setQuery] = useState('');
@@ -80,20 +49,7 @@ export default function StockList(): ReactElement {
             </>
           )
         }
-        renderCard={(stocked) => {
-          const { product, level, qty } = stocked;
-          const cost = isOwner && level && formats.price(level.avgCostMinor, product.unit);
-          return (
-            <RecordCard
-              title={product.name}
-              figure={formats.qty(qty, product.unit)}
-              figureTone={qty < 0 ? 'danger' : 'brand'}
-              facts={[!!cost && { icon: 'cash', text: t('inventory.costs', { cost }) }]}
-              pills={[stockPill(stocked)]}
-              onPress={() => router.push(`/inventory/${product.id}`)}
-            />
-          );
-        }}
+        renderCard={(stocked) => <StockCard stocked={stocked} />}
         empty={
           stock.length === 0
             ? noProducts(isOwner)

@@ -1,47 +1,14 @@
 import type { Sale, Shift } from '@butcher/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { ActionButton } from '@/components/buttons/ActionButton';
-import { byId, CardList } from '@/components/data/CardList';
-import { TextBox } from '@/components/form/TextBox';
 import { goBack, Screen } from '@/components/layout/Screen';
+import { FindSale } from '@/components/sales/FindSale';
 import { ReturnForm } from '@/components/sales/ReturnForm';
-import { SaleCard } from '@/components/sales/SaleCard';
 import { OpenShiftPrompt } from '@/components/shifts/OpenShiftPrompt';
 import { announce } from '@/components/ui/Notice';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useOpenShift, useShop } from '@/hooks/core/useShop';
-import { useSaleLookup } from '@/hooks/sales/useSaleLookup';
 import { t } from '@/locales';
-
-function FindSale({ onFound }: { onFound(sale: Sale): void }): ReactElement {
-  const { typed, setTyped, find, busy, error, candidates } = useSaleLookup(onFound);
-  return (
-    <Screen fixed title={t('menu.returns')}>
-      <CardList
-        items={candidates}
-        keyOf={byId}
-        header={
-          <>
-            <TextBox
-              label={t('sales.code')}
-              hint={t('returns.codeHint')}
-              error={error}
-              autoCapitalize="characters"
-              autoCorrect={false}
-              value={typed}
-              onChangeText={setTyped}
-              onSubmitEditing={find}
-            />
-            <ActionButton icon="magnify" label={t('returns.find')} busy={busy} onPress={find} />
-          </>
-        }
-        renderCard={(sale) => <SaleCard sale={sale} onPress={() => onFound(sale)} />}
-        empty={{ icon: 'receipt-text-outline', message: t('returns.noRecent') }}
-      />
-    </Screen>
-  );
-}
 
 type FormProps = { shift: Shift; onSaved(refundMinor: number): void };
 

@@ -1,4 +1,3 @@
-import { isCounted, settledVariance, sumBy } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { MenuRow } from '@/components/buttons/MenuRow';
@@ -11,44 +10,25 @@ import { SideBySide } from '@/components/layout/SideBySide';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { useRows } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
-import { useAllRecords } from '@/hooks/core/useRecords';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { useShiftList } from '@/hooks/shifts/useShiftList';
 import { t } from '@/locales';
-import { signed } from '@/utils/format';
-import { varianceVerdict } from '@/utils/shiftWording';
-import { onceKnown } from '@/utils/unknownFigure';
 
 export default function ShiftList(): ReactElement {
-  const { isOwner, formats } = useShop();
+  const { isOwner } = useShop();
   const personName = usePersonName();
   const period = usePeriod('thisMonth');
   const [filtering, setFiltering] = useState(false);
   const [branchId, setBranchId] = useState<string>();
   const [cashierId, setCashierId] = useState<string>();
-  const shifts = useAllRecords('shifts', { ...period.range, branchId, cashierId });
-  // A forgotten shift must not drop out of sight when the month turns.
-  const forgotten = useRows('shifts').filter(
-    (shift) => !filtering && !isCounted(shift) && shift.day < period.range.from,
-  );
-  const rows = [...forgotten, ...shifts.rows];
+  const { shifts, totals } = useShiftList({ ...period.range, branchId, cashierId }, filtering);
   const people = useRows('members').flatMap(({ userId }) =>
     userId ? [{ value: userId, label: personName(userId) }] : [],
   );
-  const varianceMinor = sumBy(rows, settledVariance);
 
   const header = (
     <>
-      <TotalsStrip
-        totals={onceKnown(shifts, [
-          { label: t(filtering ? 'menu.shifts' : 'common.thisMonth'), value: String(shifts.rows.length) },
-          { label: t('shifts.toCount'), value: String(rows.filter((shift) => !isCounted(shift)).length) },
-          {
-            label: t('shifts.variance'),
-            value: signed(varianceMinor, formats.amount),
-            tone: varianceVerdict(varianceMinor, formats).tone,
-          },
-        ])}
-      />
+      <TotalsStrip totals={totals} />
       {filtering && (
         <>
           <PeriodPicker period={period} />
@@ -78,7 +58,7 @@ export default function ShiftList(): ReactElement {
       }
     >
       <CardList
-        items={{ ...shifts, rows }}
+        items={shifts}
         keyOf={byId}
         header={header}
         renderCard={(shift) => <ShiftCard shift={shift} />}
