@@ -3,6 +3,9 @@ import { z } from 'zod';
 import { t } from '@/locales';
 import { qtyText } from './format';
 
+/** Among a form's drawers, the choice for cash that went through none. */
+export const NO_DRAWER = 'none';
+
 /** Puts the domain's rules for a field into the user's language. */
 export function describeIssue(issue: z.core.$ZodRawIssue): string {
   if (issue.input === '' || issue.input == null) return t('fieldErrors.empty');

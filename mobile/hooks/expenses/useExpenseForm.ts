@@ -2,13 +2,12 @@ import { fields, type Shift } from '@butcher/domain';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
-import { typedNumber } from '@/utils/formFields';
+import { NO_DRAWER, typedNumber } from '@/utils/formFields';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
 export const OTHER_CATEGORY = 'other';
-export const NO_DRAWER = 'none';
 
 type TypedExpense = Record<'amountMinor' | 'category' | 'ownCategory' | 'drawer' | 'note', string>;
 

@@ -3,13 +3,12 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
-import { typedNumber } from '@/utils/formFields';
+import { NO_DRAWER, typedNumber } from '@/utils/formFields';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useOpenShift, useShop, useToday } from '../core/useShop';
 import type { PartyKind } from './usePartyForm';
 
-export const NO_DRAWER = 'none';
 type TypedPayment = { amountMinor: string; date: string; method: PaymentMethod; drawer: string };
 
 interface PaymentEntry {

@@ -5,6 +5,7 @@ import { t } from '@/locales';
 import { useRows } from '../core/useBooks';
 import { newestFirst } from '../core/useHistory';
 import { useShop } from '../core/useShop';
+import { useBlindCount } from '../shifts/useBlindCount';
 
 /** The branch's sales that are on this phone, newest first. */
 export function useRecentSales(): Sale[] {
@@ -15,9 +16,10 @@ export function useRecentSales(): Sale[] {
 
 /** An open shift's sales are all on the phone. There are no totals for a cashier who counts blind. */
 export function useShiftSales(shift: Shift | undefined): { sales: Sale[]; totals: Total[] | null } {
-  const { isOwner, settings, formats } = useShop();
+  const { formats } = useShop();
+  const isBlind = useBlindCount();
   const sales = useRecentSales().filter((sale) => shift && sale.shiftId === shift.id);
-  if (!shift || (settings.blindCount && !isOwner)) return { sales, totals: null };
+  if (!shift || isBlind(shift)) return { sales, totals: null };
   const completed = sales.filter((sale) => sale.status === 'completed');
   return {
     sales,

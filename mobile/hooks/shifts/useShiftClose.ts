@@ -7,6 +7,7 @@ import { readCount, type ReadCount, type TypedCount } from '@/utils/cashCount';
 import { describeIssue } from '@/utils/formFields';
 import { useDraft } from '../core/useDraft';
 import { useShop } from '../core/useShop';
+import { useBlindCount } from './useBlindCount';
 
 export interface CountDraft extends TypedCount {
   note: string;
@@ -47,7 +48,8 @@ export interface ShiftClose {
 
 /** A count in progress. It survives a restart. */
 export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): ShiftClose {
-  const { formats, settings, isOwner } = useShop();
+  const { formats, settings } = useShop();
+  const isBlind = useBlindCount();
   const [stored, setDraft] = useDraft<CountDraft>(`count/${shift.id}`);
   const [tried, setTried] = useState(false);
   const draft = stored ?? NO_COUNT;
@@ -63,7 +65,7 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
 
   const count = readCount(draft, formats.decimals);
   const { countedCashMinor, denominations } = count;
-  const concealed = settings.blindCount && !isOwner && !draft.sealed;
+  const concealed = isBlind(shift) && !draft.sealed;
   const varianceMinor = countedCashMinor === null ? null : countVariance(shift, countedCashMinor);
 
   function reasonForNote(): string | undefined {
