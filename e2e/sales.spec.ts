@@ -89,6 +89,7 @@ test("a cashier finds the owner's sale of yesterday by its code, and refunds the
     .getByRole('button', { name: t('common.all'), exact: true })
     .first()
     .click();
+  await expect(phone.text(t('fieldErrors.checkFields'))).toBeHidden();
   await phone.snap('return-form');
   await phone.tap(t('returns.save', { amount: '35.00' }));
   await phone.role('button', t('menu.returns')).waitFor();
@@ -96,6 +97,11 @@ test("a cashier finds the owner's sale of yesterday by its code, and refunds the
     { refundedMinor: 3500, lines: [{ returnedQty: 1000 }, { returnedQty: 500 }] },
   ]);
   expect((await stockOnServer(shop)).sort()).toEqual([18_000, 20_000]);
+  await phone.tap(new RegExp(t('menu.shift')), 'tab');
+  await phone.tap(new RegExp(`^${t('shifts.terms.cashRefundsMinor')}:`));
+  await phone.tap(/Smells off/);
+  await phone.sees(t('sales.colleagues'));
+  await phone.snap('sale-of-colleague');
 
   const ownerPhone = await shop.ownerPhone();
   await ownerPhone.open('/sales');

@@ -61,6 +61,8 @@ export interface FoundRecord<Row> extends Loadable {
   record: Row | undefined;
   /** Pass it to `saveCommand` with any command about this record. */
   lookedUp: Write[] | undefined;
+  /** The server has it, but not for this user to see. */
+  forbidden: boolean;
 }
 
 /** One record: from this phone if it has it, otherwise from the server. */
@@ -78,6 +80,7 @@ export function useRecord<C extends HistoryCollection>(collection: C, id: string
   return {
     record,
     lookedUp: record && [{ collection, row: record } as Write],
+    forbidden: !record && failureOf(error).code === 'FORBIDDEN',
     loading: !record && !error,
     error: !record && error ? failureText(failureOf(error)) : null,
     reload: () => void refetch(),

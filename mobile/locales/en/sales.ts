@@ -77,6 +77,7 @@ export const sales = {
   noShift: 'You have no open shift. Open one to start selling.',
   noneToday: 'No sales today yet. Ring one up, or choose an earlier day.',
   noneOnDay: 'No sales on this day. Choose another.',
+  colleagues: 'Someone else rang up this sale. Only they and the owner can open it.',
   items: 'Items',
   code: 'Receipt code',
   soldBy: 'Sold by',
