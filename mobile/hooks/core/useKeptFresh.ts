@@ -2,22 +2,24 @@ import type { RefetchOptions } from '@tanstack/react-query';
 import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
+import { failureOf } from '@/services/core/http';
 import type { SyncState } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
 
 interface ServerQuery {
   isEnabled: boolean;
-  isError: boolean;
+  error: unknown;
   refetch(options?: RefetchOptions): unknown;
 }
 
 /** Asks the server again when the screen comes to the front, the queue has been sent, or a lost connection is back. */
-export function useKeptFresh({ isEnabled, isError, refetch }: ServerQuery): void {
+export function useKeptFresh({ isEnabled, error, refetch }: ServerQuery): void {
+  const unanswered = failureOf(error).code === 'NO_CONNECTION';
   const askAgain = useLatestCallback((options?: RefetchOptions) => void (isEnabled && refetch(options)));
   const follow = useLatestCallback((now: SyncState, before: SyncState) => {
     // The phone drops an old record once its change is sent, which would bring back the answer from before the change.
     if (now.pendingCount === 0 && before.pendingCount > 0) askAgain();
-    else if (isError && now.syncedAt !== before.syncedAt) askAgain({ cancelRefetch: false });
+    else if (unanswered && now.syncedAt !== before.syncedAt) askAgain({ cancelRefetch: false });
   });
   useFocusEffect(
     useCallback(() => {
