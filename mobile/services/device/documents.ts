@@ -3,6 +3,8 @@ import * as Sharing from 'expo-sharing';
 import type { PrintableDocument } from '@/utils/html';
 
 const POINTS_PER_MM = 72 / 25.4;
+/** A share sheet that fails to open says so well within this. */
+const SHEET_OPENS_MS = 1000;
 
 function printOptions({ html, pageMm }: PrintableDocument): Print.FilePrintOptions {
   if (!pageMm) return { html };
@@ -21,6 +23,8 @@ export async function shareDocument(document: PrintableDocument): Promise<void> 
   await shareFile(uri, document.title, 'application/pdf');
 }
 
-export function shareFile(uri: string, name: string, mimeType: string): Promise<void> {
-  return Sharing.shareAsync(uri, { mimeType, dialogTitle: name });
+/** It does not wait for the sheet to close: on iOS no answer comes if the user picks an app and then backs out. */
+export async function shareFile(uri: string, name: string, mimeType: string): Promise<void> {
+  const opened = new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS));
+  await Promise.race([Sharing.shareAsync(uri, { mimeType, dialogTitle: name }), opened]);
 }
