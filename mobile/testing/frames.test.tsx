@@ -8,6 +8,7 @@ import { FormDialog } from '@/components/dialogs/FormDialog';
 import { FormSheet } from '@/components/dialogs/FormSheet';
 import { PickDialog } from '@/components/dialogs/PickDialog';
 import { Popup } from '@/components/dialogs/Popup';
+import { DayBox } from '@/components/form/DayBox';
 import { TextField } from '@/components/form/fields';
 import { FormScreen } from '@/components/form/FormScreen';
 import { TextBox } from '@/components/form/TextBox';
@@ -17,6 +18,7 @@ import { Screen } from '@/components/layout/Screen';
 import { useIsReachable } from '@/hooks/core/useBooks';
 import { useDraft } from '@/hooks/core/useDraft';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
+import { StageContext } from '@/hooks/core/useShop';
 import { startTranslations } from '@/locales';
 import { useBooksStore } from '@/stores/booksStore';
 
@@ -162,6 +164,24 @@ test.each([
   await open(() => <TextBox label="Weight" inputMode="decimal" onChangeText={onChangeText} />);
   fireEvent.changeText(screen.getByLabelText('Weight'), '1,255');
   expect(onChangeText).toHaveBeenCalledWith(taken);
+});
+
+test("a redraw gives the date picker no new handler, which on Android would undo the user's choice", async () => {
+  await open(function Day() {
+    const [note, setNote] = useDraft<string>('besideDay');
+    return (
+      <StageContext value={{ name: 'ready', shop: { formats: { day: String } } }}>
+        <TextBox label="Note" value={note ?? ''} onChangeText={setNote} />
+        <DayBox label="From" value="2025-03-04" onChange={() => {}} />
+      </StageContext>
+    );
+  });
+  const note = screen.getByLabelText('Note');
+  await tap('From: 2025-03-04');
+  const handler = () => screen.UNSAFE_getByType('DateTimePicker').props.onChange;
+  const first = handler();
+  fireEvent.changeText(note, 'x');
+  expect(handler()).toBe(first);
 });
 
 test("a screen reader says a field's error once, as it appears", async () => {
