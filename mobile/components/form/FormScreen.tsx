@@ -26,9 +26,11 @@ export function FormScreen<Typed extends FieldValues>({
   usePreventRemove(form.isDirty, ({ data }) =>
     form.wasSaved.current ? navigation.dispatch(data.action) : setLeaving(data.action),
   );
+  const state = useFormState({ control: form.control });
+  // An error of several fields together stays in `errors` until the next Save, even once it is put right.
+  const faulty = Object.keys(state.errors).length > 0 && !state.isValid;
   // The field at fault may be under the keyboard or scrolled away, and Save would seem to do nothing.
-  const { errors } = useFormState({ control: form.control });
-  const error = form.error ?? (Object.keys(errors).length > 0 ? t('fieldErrors.checkFields') : null);
+  const error = form.error ?? (faulty ? t('fieldErrors.checkFields') : null);
 
   return (
     <Screen {...screen} footer={<FormActions form={{ ...form, error }} saveLabel={saveLabel} onCancel={goBack} />}>
