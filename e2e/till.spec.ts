@@ -179,8 +179,13 @@ test('change, a mix of card and cash, and credit to a customer added in place @b
   await phone.snap('till-credit');
   await phone.page.keyboard.press('Escape');
   await phone.tap(t('common.keepEditing'));
-  await phone.page.route('**/sync/push', (route) => phone.sees(debtAfter).then(() => route.continue()), { times: 1 });
+  let answer;
+  const slowServer = new Promise((resolve) => (answer = resolve));
+  await phone.page.route('**/sync/push', (route) => slowServer.then(() => route.continue()), { times: 1 });
   await phone.tap(t('payment.complete'));
+  await expect(phone.role('button', t('payment.complete'))).toHaveAttribute('aria-busy', 'true');
+  await phone.sees(debtAfter);
+  answer();
   await phone.sees(t('till.sold', { amount: '150.00' }));
 
   expect(await salesOnServer(shop)).toMatchObject([
