@@ -42,6 +42,17 @@ test('a wrong code is refused beside its field, and a new one works after a rest
   await phone.fill(t('auth.code'), await server.codeFor(OWNER));
   await phone.tap(t('auth.signIn'));
   await phone.sees(t('auth.setupTitle'));
+
+  await test.step('a set-up whose answer is lost says how to get in', async () => {
+    await phone.fill(t('auth.businessName'), 'Al Noor Butchers');
+    await phone.fill(t('auth.branchName'), 'Old Market');
+    await phone.fill(t('auth.currency'), 'SAR');
+    await phone.page.route('**/business', (route) => route.fetch().then(() => route.abort()), { times: 1 });
+    for (const failure of ['NO_CONNECTION', 'ALREADY_SET_UP'] as const) {
+      await phone.tap(t('auth.create'));
+      await phone.sees(t(`failures.${failure}`));
+    }
+  });
 });
 
 test('Acceptance 9: a cashier sees neither Reports nor Suppliers, even by address @bilingual', async ({ shop }) => {
