@@ -89,6 +89,10 @@ export default defineConfig(
         'error',
         { selector: 'Literal[value=/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/]', message: 'Colours live in styles/tokens.ts.' },
       ],
+      'no-restricted-properties': [
+        'error',
+        { object: 'router', property: 'push', message: 'A double tap would open the screen twice. Use navigate.' },
+      ],
     },
   },
 );

@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, Text, View } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
 import { z } from 'zod';
+import More from '@/app/(tabs)/more';
 import { FormDialog } from '@/components/dialogs/FormDialog';
 import { FormSheet } from '@/components/dialogs/FormSheet';
 import { PickDialog } from '@/components/dialogs/PickDialog';
@@ -67,6 +68,23 @@ function NameScreen() {
     </FormScreen>
   );
 }
+
+test('a double tap opens a screen once', async () => {
+  renderRouter({
+    _layout: () => <Stack />,
+    index: () => (
+      <StageContext value={{ name: 'ready', shop: { isOwner: true } }}>
+        <More />
+      </StageContext>
+    ),
+    sales: () => <Screen title="Sales" />,
+  });
+  const row = screen.getByRole('button', { name: 'Sales' });
+  await act(async () => [row, row].forEach((tapped) => fireEvent.press(tapped)));
+  expect(screen).toHavePathname('/sales');
+  await goBack();
+  expect(screen).toHavePathname('/');
+});
 
 test('going back leaves an untouched form at once', async () => {
   await open(NameScreen);

@@ -30,7 +30,7 @@ export default function Home(): ReactElement {
     <Screen
       title={branch.name}
       actions={[
-        { icon: 'storefront-outline', label: t('menu.switchBranch'), onPress: () => router.push('/branch-picker') },
+        { icon: 'storefront-outline', label: t('menu.switchBranch'), onPress: () => router.navigate('/branch-picker') },
       ]}
     >
       <Headline
@@ -53,32 +53,32 @@ export default function Home(): ReactElement {
           <MenuRow
             icon="tag-plus-outline"
             label={t('home.firstProduct')}
-            onPress={() => router.push('/products/create')}
+            onPress={() => router.navigate('/products/create')}
           />
         )}
         <MenuRow
           icon="trending-down"
           label={t('home.lowStock')}
           pill={countPill(figures.lowStockCount, 'warning')}
-          onPress={() => router.push('/inventory?show=low')}
+          onPress={() => router.navigate('/inventory?show=low')}
         />
         {isOwner && (
           <MenuRow
             icon="bell-outline"
             label={t('home.openAlerts')}
             pill={countPill(figures.openAlertCount, 'danger')}
-            onPress={() => router.push('/alerts')}
+            onPress={() => router.navigate('/alerts')}
           />
         )}
       </Section>
       <Row wrap>
         {isOwner && (
-          <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.push('/batches/create')} />
+          <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.navigate('/batches/create')} />
         )}
-        <ShortcutTile icon="fridge-outline" label={t('menu.inventory')} onPress={() => router.push('/inventory')} />
+        <ShortcutTile icon="fridge-outline" label={t('menu.inventory')} onPress={() => router.navigate('/inventory')} />
         <ShortcutTile icon="cash-register" label={t('menu.shift')} onPress={() => router.navigate('/shift')} />
         {isOwner && (
-          <ShortcutTile icon="chart-line" label={t('menu.reports')} onPress={() => router.push('/reports')} />
+          <ShortcutTile icon="chart-line" label={t('menu.reports')} onPress={() => router.navigate('/reports')} />
         )}
       </Row>
     </Screen>

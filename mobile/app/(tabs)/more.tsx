@@ -55,7 +55,7 @@ export default function More(): ReactElement {
           {entries.map(
             ([name, href, icon]) =>
               (isOwner || cashierMayOpen(href.slice(1))) && (
-                <MenuRow key={name} icon={icon} label={t(`menu.${name}`)} onPress={() => router.push(href)} />
+                <MenuRow key={name} icon={icon} label={t(`menu.${name}`)} onPress={() => router.navigate(href)} />
               ),
           )}
         </Section>

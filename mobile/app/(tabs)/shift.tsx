@@ -13,7 +13,7 @@ export default function ShiftTab(): ReactElement {
   return (
     <Screen title={t('menu.shift')}>
       <OpenShiftPrompt />
-      <MenuRow icon="clock-outline" label={t('shifts.allShifts')} onPress={() => router.push('/shifts')} />
+      <MenuRow icon="clock-outline" label={t('shifts.allShifts')} onPress={() => router.navigate('/shifts')} />
     </Screen>
   );
 }

@@ -38,7 +38,7 @@ export default function AdjustmentPage(): ReactElement {
         <Fact
           label={t('inventory.product')}
           value={product?.name}
-          onPress={branch?.id === activeBranch.id ? () => router.push(`/inventory/${productId}`) : undefined}
+          onPress={branch?.id === activeBranch.id ? () => router.navigate(`/inventory/${productId}`) : undefined}
         />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('inventory.toBranch')} value={toBranch?.name} />

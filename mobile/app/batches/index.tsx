@@ -35,14 +35,14 @@ export default function BatchList(): ReactElement {
           grow={1}
           icon="truck-outline"
           label={t('supplierYields.open')}
-          onPress={() => router.push('/batches/suppliers')}
+          onPress={() => router.navigate('/batches/suppliers')}
         />
         <ActionButton
           kind="secondary"
           grow={1}
           icon="knife"
           label={t('conversions.title')}
-          onPress={() => router.push('/conversions')}
+          onPress={() => router.navigate('/conversions')}
         />
       </SideBySide>
       {filtering && (
@@ -69,7 +69,7 @@ export default function BatchList(): ReactElement {
       title={t('menu.batches')}
       actions={[
         ...(filtering ? [] : [filter]),
-        { icon: 'bell-cog-outline', label: t('yieldLimits.title'), onPress: () => router.push('/settings/yields') },
+        { icon: 'bell-cog-outline', label: t('yieldLimits.title'), onPress: () => router.navigate('/settings/yields') },
       ]}
     >
       <CardList
@@ -78,7 +78,7 @@ export default function BatchList(): ReactElement {
         header={header}
         renderCard={(batch) => <BatchCard batch={batch} pending={pendingIds.has(batch.id)} />}
         empty={{ icon: 'cow', message: t(filtered ? 'batches.noMatches' : 'batches.empty') }}
-        add={{ label: t('batches.add'), onPress: () => router.push('/batches/create') }}
+        add={{ label: t('batches.add'), onPress: () => router.navigate('/batches/create') }}
       />
     </Screen>
   );

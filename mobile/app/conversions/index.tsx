@@ -33,11 +33,11 @@ export default function ConversionList(): ReactElement {
               { icon: 'calendar', text: formats.day(day) },
               { icon: 'arrow-right', text: names(outputs) },
             ]}
-            onPress={() => router.push(`/conversions/${id}`)}
+            onPress={() => router.navigate(`/conversions/${id}`)}
           />
         )}
         empty={{ icon: 'knife', message: t('conversions.empty') }}
-        add={{ label: t('conversions.add'), onPress: () => router.push('/conversions/create') }}
+        add={{ label: t('conversions.add'), onPress: () => router.navigate('/conversions/create') }}
       />
     </Screen>
   );

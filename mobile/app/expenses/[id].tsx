@@ -36,7 +36,7 @@ export default function ExpensePage(): ReactElement {
         <Fact
           label={t('expenses.paidFrom')}
           value={t(shiftId ? 'expenses.fromDrawer' : 'expenses.noDrawer')}
-          onPress={shiftId ? () => router.push(`/shifts/${shiftId}`) : undefined}
+          onPress={shiftId ? () => router.navigate(`/shifts/${shiftId}`) : undefined}
         />
         <Fact label={t('common.note')} value={note} />
         <Fact label={t('reversal.reason')} value={voidReason} />

@@ -45,11 +45,11 @@ export default function ExpenseList(): ReactElement {
               !!note && { icon: 'text', text: note },
             ]}
             pills={[reversedPill(voidReason), pendingIds.has(id) && pendingPill()]}
-            onPress={() => router.push(`/expenses/${id}`)}
+            onPress={() => router.navigate(`/expenses/${id}`)}
           />
         )}
         empty={{ icon: 'cash-minus', message: t('expenses.empty') }}
-        add={{ label: t('expenses.add'), onPress: () => router.push('/expenses/create') }}
+        add={{ label: t('expenses.add'), onPress: () => router.navigate('/expenses/create') }}
       />
     </Screen>
   );

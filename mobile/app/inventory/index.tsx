@@ -16,7 +16,7 @@ function noProducts(isOwner: boolean): EmptyStateProps {
   return {
     icon: 'fridge-outline',
     message: t(isOwner ? 'inventory.empty' : 'inventory.emptyForCashier'),
-    action: isOwner ? { label: t('products.add'), onPress: () => router.push('/products/create') } : undefined,
+    action: isOwner ? { label: t('products.add'), onPress: () => router.navigate('/products/create') } : undefined,
   };
 }
 

@@ -43,11 +43,11 @@ export default function ProductList(): ReactElement {
               { icon: unit === 'kg' ? 'scale' : 'numeric', text: t(`products.units.${unit}`) },
               plu !== null && { icon: 'barcode', text: plu },
             ]}
-            onPress={() => router.push(`/products/${id}`)}
+            onPress={() => router.navigate(`/products/${id}`)}
           />
         )}
         empty={{ icon: 'tag-outline', message: t(whenEmpty) }}
-        add={{ label: t('products.add'), onPress: () => router.push('/products/create') }}
+        add={{ label: t('products.add'), onPress: () => router.navigate('/products/create') }}
       />
     </Screen>
   );

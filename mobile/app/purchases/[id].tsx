@@ -51,7 +51,7 @@ export default function PurchasePage(): ReactElement {
         <Fact
           label={t('purchases.supplier')}
           value={supplier?.name}
-          onPress={() => router.push(`/suppliers/${supplier?.id}`)}
+          onPress={() => router.navigate(`/suppliers/${supplier?.id}`)}
         />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('common.date')} value={formats.dateTime(purchase.createdAt)} />

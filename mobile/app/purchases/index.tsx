@@ -32,11 +32,11 @@ export default function PurchaseList(): ReactElement {
               { icon: 'tag-outline', text: lines.map((line) => products.rows.get(line.productId)?.name).join(' · ') },
             ]}
             pills={[pendingIds.has(id) && pendingPill(), reversedPill(voidReason)]}
-            onPress={() => router.push(`/purchases/${id}`)}
+            onPress={() => router.navigate(`/purchases/${id}`)}
           />
         )}
         empty={{ icon: 'basket-outline', message: t('purchases.empty') }}
-        add={{ label: t('purchases.add'), onPress: () => router.push('/purchases/create') }}
+        add={{ label: t('purchases.add'), onPress: () => router.navigate('/purchases/create') }}
       />
     </Screen>
   );

@@ -26,7 +26,7 @@ export default function SettingsMenu(): ReactElement {
       {isOwner && (
         <Section title={business.name}>
           {OWNERS_PAGES.map(([label, href, icon]) => (
-            <MenuRow key={href} icon={icon} label={t(label)} onPress={() => router.push(href)} />
+            <MenuRow key={href} icon={icon} label={t(label)} onPress={() => router.navigate(href)} />
           ))}
         </Section>
       )}
@@ -40,7 +40,7 @@ export default function SettingsMenu(): ReactElement {
           danger
           icon="delete-forever-outline"
           label={t('settings.deleteAccount')}
-          onPress={() => router.push('/settings/delete-account')}
+          onPress={() => router.navigate('/settings/delete-account')}
         />
       </Section>
     </Screen>

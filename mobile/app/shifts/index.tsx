@@ -45,7 +45,7 @@ export default function ShiftList(): ReactElement {
         </>
       )}
       {isOwner && (
-        <MenuRow icon="chart-line" label={t('cashiers.title')} onPress={() => router.push('/shifts/cashiers')} />
+        <MenuRow icon="chart-line" label={t('cashiers.title')} onPress={() => router.navigate('/shifts/cashiers')} />
       )}
     </>
   );

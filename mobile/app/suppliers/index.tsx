@@ -7,7 +7,7 @@ export default function Suppliers(): ReactElement {
   return (
     <PartyList
       kind="supplier"
-      actions={[{ icon: 'basket-outline', label: t('purchases.title'), onPress: () => router.push('/purchases') }]}
+      actions={[{ icon: 'basket-outline', label: t('purchases.title'), onPress: () => router.navigate('/purchases') }]}
     />
   );
 }

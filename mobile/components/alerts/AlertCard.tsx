@@ -38,7 +38,7 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
             grow={1}
             kind="quiet"
             label={t('alerts.openRecord')}
-            onPress={() => router.push(alertLink(alert))}
+            onPress={() => router.navigate(alertLink(alert))}
           />
           {status === 'open' && (
             <ActionButton grow={1} kind="secondary" label={t('alerts.resolve')} onPress={onResolve} />

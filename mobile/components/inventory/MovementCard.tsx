@@ -20,7 +20,7 @@ export function MovementCard({ movement, unit }: { movement: StockMovement; unit
         !!reason && { icon: 'text', text: reason },
         !!movement.photoFileId && { icon: 'camera-outline', text: t('inventory.photo') },
       ]}
-      onPress={() => router.push(`/records/${refId}`)}
+      onPress={() => router.navigate(`/records/${refId}`)}
     />
   );
 }

@@ -17,7 +17,7 @@ export function StockCard({ stocked }: { stocked: StockedProduct }): ReactElemen
       figureTone={qty < 0 ? 'danger' : 'brand'}
       facts={[!!cost && { icon: 'cash', text: t('inventory.costs', { cost }) }]}
       pills={[stockPill(stocked)]}
-      onPress={() => router.push(`/inventory/${product.id}`)}
+      onPress={() => router.navigate(`/inventory/${product.id}`)}
     />
   );
 }

@@ -23,13 +23,13 @@ export function StockSummary({ stock }: { stock: StockedProduct[] }): ReactEleme
           kind="secondary"
           grow={1}
           label={t('purchases.opening')}
-          onPress={() => router.push('/inventory/opening')}
+          onPress={() => router.navigate('/inventory/opening')}
         />
         <ActionButton
           kind="secondary"
           grow={1}
           label={t('purchases.title')}
-          onPress={() => router.push('/purchases')}
+          onPress={() => router.navigate('/purchases')}
         />
       </SideBySide>
     </>

@@ -24,7 +24,7 @@ export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: bool
   const reversible = isOwner && !voidReason && (kind === 'payment' || kind === 'repayment');
   // A cashier's refund may be of a colleague's sale, which is not theirs to open.
   const linked = kind === 'purchase' || kind === 'credit' || (kind === 'refund' && isOwner);
-  const open = linked ? () => router.push(`/records/${refId}`) : undefined;
+  const open = linked ? () => router.navigate(`/records/${refId}`) : undefined;
 
   return (
     <>

@@ -28,7 +28,7 @@ export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party })
   const edit: Required<Action> = {
     icon: 'pencil',
     label: t('common.edit'),
-    onPress: () => router.push(`/${kind}s/edit/${id}`),
+    onPress: () => router.navigate(`/${kind}s/edit/${id}`),
   };
 
   return (
@@ -46,7 +46,7 @@ export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party })
                 kind="secondary"
                 icon="basket-plus-outline"
                 label={t('purchases.add')}
-                onPress={() => router.push(`/purchases/create?supplierId=${id}`)}
+                onPress={() => router.navigate(`/purchases/create?supplierId=${id}`)}
               />
             )}
             <Section title={t(isOwner ? 'parties.entries' : 'parties.ownEntries')}>

@@ -45,7 +45,7 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
               figure={formats.amount(amountMinor)}
               pills={[{ label, tone }]}
               facts={[!!phone && { icon: 'phone-outline', text: leftToRight(phone) }]}
-              onPress={() => router.push(`/${kind}s/${id}`)}
+              onPress={() => router.navigate(`/${kind}s/${id}`)}
             />
           );
         }}
@@ -53,7 +53,7 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
           icon: kind === 'supplier' ? 'truck-outline' : 'account-group-outline',
           message: t(query ? 'common.noMatches' : `parties.${kind}.empty`),
         }}
-        add={{ label: t(`parties.${kind}.add`), onPress: () => router.push(`/${kind}s/create`) }}
+        add={{ label: t(`parties.${kind}.add`), onPress: () => router.navigate(`/${kind}s/create`) }}
       />
     </Screen>
   );

@@ -39,7 +39,7 @@ function ProductDetails({ product, qty, onDelete }: StockedProduct & { onDelete(
       <Notice message={archiving.error} />
       <Notice tone="info" message={clash && t('products.cannotUnarchive', { reason: clash })} />
       <Section>
-        <ActionButton icon="pencil" label={t('common.edit')} onPress={() => router.push(`/products/edit/${id}`)} />
+        <ActionButton icon="pencil" label={t('common.edit')} onPress={() => router.navigate(`/products/edit/${id}`)} />
         <ActionButton
           kind="secondary"
           icon="archive-outline"

@@ -61,7 +61,7 @@ const batchBar = (batch: WordedReport['batches'][number]): Bar => ({
   text: batch.yield,
   detail: t('reports.batchDetail', { live: batch.live, carcass: batch.carcass }),
   tone: batch.low ? 'warning' : 'brand',
-  onPress: () => router.push(`/batches/${batch.id}`),
+  onPress: () => router.navigate(`/batches/${batch.id}`),
 });
 
 /** What is shared as an image, so it says by itself whose report it is and of when. */

@@ -30,7 +30,7 @@ function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactEle
     );
   return (
     <Row role="status" style={styles.sold}>
-      <Touchable onPress={() => router.push(`/sales/${sale.id}`)} style={styles.summary}>
+      <Touchable onPress={() => router.navigate(`/sales/${sale.id}`)} style={styles.summary}>
         <Icon name="check-circle-outline" color={tones.success.ink} />
         <Row wrap style={styles.figures}>
           <AppText size={change ? 'small' : 'body'} bold={!change} tone="success">

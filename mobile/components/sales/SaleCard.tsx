@@ -34,7 +34,7 @@ export function SaleCard({ sale, onPress }: { sale: Sale; onPress?(): void }): R
         { icon: 'clock-outline', text: when },
         { icon: 'wallet-outline', text: sale.tenders.map(({ method }) => t(`common.methods.${method}`)).join(' + ') },
       ]}
-      onPress={onPress ?? (() => router.push(`/sales/${sale.id}`))}
+      onPress={onPress ?? (() => router.navigate(`/sales/${sale.id}`))}
     />
   );
 }

@@ -24,7 +24,7 @@ export function SaleCorrections({ sale, lookedUp }: { sale: Sale; lookedUp: Writ
           kind="secondary"
           icon="keyboard-return"
           label={t('menu.returns')}
-          onPress={() => router.push(`/returns/create?saleId=${sale.id}`)}
+          onPress={() => router.navigate(`/returns/create?saleId=${sale.id}`)}
         />
       )}
       {untouched && shiftOpen && (

@@ -91,7 +91,7 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
         <Fact
           label={t('sales.customer')}
           value={customer?.name}
-          onPress={() => router.push(`/customers/${sale.customerId}`)}
+          onPress={() => router.navigate(`/customers/${sale.customerId}`)}
         />
         <Fact label={t('common.date')} value={formats.dateTime(sale.createdAt)} />
         <Fact label={t('sales.code')} value={sale.code.toUpperCase()} />

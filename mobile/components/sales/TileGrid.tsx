@@ -45,7 +45,7 @@ function NoTiles({ query }: { query: string }): ReactElement | null {
   const { isOwner } = useShop();
   if (looksLikeLabel(query)) return null;
   if (query) return <EmptyState icon="magnify" message={t('common.noMatches')} />;
-  const add = { label: t('products.add'), onPress: () => router.push('/products/create') };
+  const add = { label: t('products.add'), onPress: () => router.navigate('/products/create') };
   return (
     <EmptyState
       icon="tag-outline"

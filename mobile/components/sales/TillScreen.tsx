@@ -103,7 +103,7 @@ export const TillScreen = memo(function TillScreen({ shiftId }: { shiftId: strin
         searching
           ? { icon: 'close', label: t('common.close'), onPress: () => setQuery(null) }
           : { icon: 'magnify', label: t('common.search'), onPress: () => setQuery('') },
-        { icon: 'receipt-text-outline', label: t('menu.sales'), onPress: () => router.push('/sales') },
+        { icon: 'receipt-text-outline', label: t('menu.sales'), onPress: () => router.navigate('/sales') },
       ]}
     >
       <View style={[styles.fill, wide && styles.sideBySide]}>

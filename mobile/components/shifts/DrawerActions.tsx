@@ -42,7 +42,7 @@ export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Wr
         <DrawerButton
           icon="receipt-text-minus-outline"
           label={t('shifts.moves.expense')}
-          onPress={() => router.push(`/expenses/create?shiftId=${shift.id}`)}
+          onPress={() => router.navigate(`/expenses/create?shiftId=${shift.id}`)}
         />
         <DrawerButton icon="cash-plus" label={t('shifts.moves.payIn')} onPress={() => setDialog('in')} />
         <DrawerButton icon="cash-minus" label={t('shifts.moves.payOut')} onPress={() => setDialog('out')} />

@@ -30,7 +30,7 @@ export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
         },
       ]}
       pills={[shiftVerdict(shift, formats)]}
-      onPress={() => router.push(`/shifts/${shift.id}`)}
+      onPress={() => router.navigate(`/shifts/${shift.id}`)}
     />
   );
 }

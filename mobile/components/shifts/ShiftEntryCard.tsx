@@ -41,7 +41,7 @@ export function ShiftEntryCard({ entry }: { entry: ShiftEntry }): ReactElement {
         record.late && { label: t('shifts.late'), tone: 'warning' },
         pending && pendingPill(),
       ]}
-      onPress={saleId ? () => router.push(`/sales/${saleId}`) : undefined}
+      onPress={saleId ? () => router.navigate(`/sales/${saleId}`) : undefined}
     >
       {isOwner && entry.type === 'move' && (
         <ReverseButton

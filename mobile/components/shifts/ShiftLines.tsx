@@ -13,7 +13,11 @@ export function ShiftLines({ shiftId, section }: { shiftId: string; section: Shi
       <View>
         {section.lines.map(({ term, ...line }) =>
           term ? (
-            <Fact key={line.label} {...line} onPress={() => router.push(`/shifts/entries/${shiftId}?term=${term}`)} />
+            <Fact
+              key={line.label}
+              {...line}
+              onPress={() => router.navigate(`/shifts/entries/${shiftId}?term=${term}`)}
+            />
           ) : (
             <View key={line.label} style={[styles.plain, hasLinks && styles.besideLinks]}>
               <Fact {...line} />

@@ -48,7 +48,7 @@ export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Writ
     <ActionButton
       icon="lock-outline"
       label={t(open ? 'closing.start' : 'closing.countNow')}
-      onPress={() => router.push(`/shifts/close/${shift.id}`)}
+      onPress={() => router.navigate(`/shifts/close/${shift.id}`)}
     />
   );
   const drawerActions = <DrawerActions shift={shift} lookedUp={lookedUp} />;
@@ -73,7 +73,7 @@ export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Writ
       <Notice tone="info" message={blind && t('shifts.blindWhy')} />
       {open && drawerActions}
       {open && blind && (
-        <MenuRow icon="receipt-text-outline" label={t('menu.sales')} onPress={() => router.push('/sales')} />
+        <MenuRow icon="receipt-text-outline" label={t('menu.sales')} onPress={() => router.navigate('/sales')} />
       )}
       {shift.closeNote && (
         <Section card title={t('common.note')}>

@@ -38,7 +38,7 @@ export function BatchCard({ batch, pending }: { batch: SlaughterBatch; pending: 
         supplier && { icon: 'truck-outline', text: supplier.name },
         { icon: 'cash', text: formats.price(figures.costPerCarcassKgMinor ?? 0, 'kg') },
       ]}
-      onPress={() => router.push(`/batches/${batch.id}`)}
+      onPress={() => router.navigate(`/batches/${batch.id}`)}
     />
   );
 }

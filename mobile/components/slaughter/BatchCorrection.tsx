@@ -29,7 +29,7 @@ export function BatchCorrection({ batch, lookedUp }: { batch: SlaughterBatch; lo
         kind="secondary"
         icon="pencil"
         label={t(standing ? 'batches.correct' : 'batches.reenter')}
-        onPress={() => router.push(`/batches/create?from=${id}`)}
+        onPress={() => router.navigate(`/batches/create?from=${id}`)}
       />
       {standing && (
         <ActionButton kind="danger" icon="cancel" label={t('batches.void')} onPress={() => setVoiding(true)} />

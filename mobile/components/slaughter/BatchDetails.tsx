@@ -65,7 +65,7 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
         <Fact
           label={t('batches.supplier')}
           value={supplier?.name}
-          onPress={() => router.push(`/suppliers/${batch.supplierId}`)}
+          onPress={() => router.navigate(`/suppliers/${batch.supplierId}`)}
         />
         <Fact label={t('common.date')} value={formats.dateTime(batch.createdAt)} />
         <Fact label={t('common.branch')} value={branch?.name} />

@@ -23,7 +23,7 @@ export function SupplierYieldCard({ row, rivals }: { row: SupplierYield; rivals:
           { icon: 'cash', text: t('supplierYields.live', { price: formats.price(row.costPerLiveKgMinor ?? 0, 'kg') }) },
           { icon: 'cow', text: t('supplierYields.basis', { batches: row.batchCount, heads: row.headCount }) },
         ]}
-        onPress={() => router.push(`/suppliers/${row.supplierId}`)}
+        onPress={() => router.navigate(`/suppliers/${row.supplierId}`)}
       />
     </Section>
   );

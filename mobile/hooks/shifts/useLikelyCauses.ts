@@ -23,7 +23,7 @@ export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<A
     return {
       icon: 'receipt-text-outline',
       label: `${finding} ${t(`closing.ask.${question}`)}`,
-      onPress: () => router.push(`/sales/${sale.id}`),
+      onPress: () => router.navigate(`/sales/${sale.id}`),
     };
   });
 
@@ -32,7 +32,11 @@ export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<A
     ...queue.flatMap(({ command, rejection }) => (rejection ? [command] : [])),
   ];
   if (rejected.some(({ payload }) => concernsShift(payload, shift.id, sales)))
-    causes.push({ icon: 'cloud-alert-outline', label: t('closing.rejected'), onPress: () => router.push('/queue') });
+    causes.push({
+      icon: 'cloud-alert-outline',
+      label: t('closing.rejected'),
+      onPress: () => router.navigate('/queue'),
+    });
   if (parked.length > 0 && shift.cashierId === actor.userId && shift.branchId === branch.id)
     causes.push({ icon: 'basket-outline', label: t('closing.parked'), onPress: () => router.dismissTo('/sale') });
   return causes;
