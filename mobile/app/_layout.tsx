@@ -1,16 +1,10 @@
-import { Cairo_400Regular } from '@expo-google-fonts/cairo/400Regular';
-import { Cairo_700Bold } from '@expo-google-fonts/cairo/700Bold';
-import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
 import { useFonts } from 'expo-font';
 import { Stack } from 'expo-router';
 import type { ReactElement } from 'react';
 import { AppFrame } from '@/components/layout/AppFrame';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { RouteGuard } from '@/components/layout/RouteGuard';
-import { font } from '@/styles/tokens';
-
-// The icons too: one first drawn after the connection has gone could not be fetched.
-const FONTS = { [font.regular]: Cairo_400Regular, [font.bold]: Cairo_700Bold, ...MaterialCommunityIcons.font };
+import { FONTS } from '@/styles/fonts';
 
 export { AppCrash as ErrorBoundary } from '@/components/layout/AppCrash';
 

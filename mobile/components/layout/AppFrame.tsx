@@ -1,6 +1,7 @@
+import { parseCommand } from '@butcher/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import type { ComponentProps, ReactElement, ReactNode } from 'react';
+import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -25,8 +26,20 @@ const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
 
+const LOAD_RULES_AFTER_MS = 200;
+
+/** The rules load on first use. That is best after the first screen is up, and before the first sale. */
+function useRulesLoadedSoon(inShop: boolean): void {
+  useEffect(() => {
+    if (!inShop) return;
+    const timer = setTimeout(() => parseCommand('sale.record', {}), LOAD_RULES_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [inShop]);
+}
+
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const stage = useStage();
+  useRulesLoadedSoon(stage.name === 'ready');
   const { bottom } = useSafeAreaInsets();
   return (
     <StageContext value={stage}>

@@ -24,6 +24,10 @@ const sizes = StyleSheet.create(
   ),
 );
 
+const inks = StyleSheet.create(
+  Object.fromEntries(Object.entries(tones).map(([name, { ink }]): [string, TextStyle] => [name, { color: ink }])),
+);
+
 export function AppText({ size = 'body', bold, tone, centred, typed, style, ...props }: AppTextProps): ReactElement {
   return (
     <Text
@@ -33,7 +37,7 @@ export function AppText({ size = 'body', bold, tone, centred, typed, style, ...p
         styles.text,
         sizes[size],
         bold && styles.bold,
-        tone && { color: tones[tone].ink },
+        tone && inks[tone],
         centred && styles.centred,
         typed && styles.ownDirection,
         style,

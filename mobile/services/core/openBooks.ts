@@ -1,13 +1,4 @@
-import {
-  parseCommand,
-  type Actor,
-  type CommandType,
-  type Payload,
-  type PullPage,
-  type PushResult,
-  type SignedIn,
-  type Write,
-} from '@butcher/domain';
+import type { Actor, CommandType, Payload, PullPage, PushResult, SignedIn, Write } from '@butcher/domain';
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
 import { newId } from '../device/newId';
@@ -20,8 +11,6 @@ import { keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';
 import { userStorage } from './userStorage';
-
-const LOAD_RULES_AFTER_MS = 500;
 
 let engine: SyncEngine | null = null;
 const cleanUps: (() => void)[] = [];
@@ -66,11 +55,8 @@ export function openBooks(
       onEnded: (ending) => void photos.followWipe().finally(() => onEnded(ending)),
     });
     engine = opened;
-    // The rules load on first use. That is best after the first screen is up, and before the first sale.
-    const loadingRules = setTimeout(parseCommand, LOAD_RULES_AFTER_MS, 'sale.record', {});
     const appState = AppState.addEventListener('change', (state) => opened.setInFront(state === 'active'));
     cleanUps.push(
-      () => clearTimeout(loadingRules),
       () => appState.remove(),
       watchNetwork((connected) => (connected ? void opened.sync() : opened.noteDisconnected())),
     );
