@@ -66,6 +66,14 @@ test('Acceptance 6: a float of 100, a sale of 80 and a count of 170 is 10 short 
   await phone.open('/shift');
   await phone.tap(t('shifts.useLastCount', { amount: '170.00' }));
   await expect(phone.role('textbox', t('shifts.float'))).toHaveValue('170.00');
+
+  await test.step('a shift that another phone opened first is not taken for the one typed here', async () => {
+    await phone.page.route('**/sync/push', (route) => till.open().then(() => route.continue()), { times: 1 });
+    await phone.tap(t('shifts.open'));
+    await phone.sees(t('failures.SHIFT_ALREADY_OPEN'));
+    await seesFigure(phone, t('shifts.expected'), '100.00');
+    await phone.snap('shift-open-elsewhere');
+  });
 });
 
 test('a shift with every kind of cash movement is closed offline and reviewed by the owner @bilingual', async ({

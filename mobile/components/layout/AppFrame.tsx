@@ -17,6 +17,7 @@ import { Notice } from '../ui/Notice';
 
 const TOASTS: ToastConfig = {
   notice: ({ text1, isVisible }) => <Notice tone="success" message={isVisible && text1} />,
+  refusal: ({ text1, isVisible }) => <Notice message={isVisible && text1} />,
 };
 
 /** Above the tab bar or a form's buttons, and clear of the title. */

@@ -1,4 +1,5 @@
-import { useRef, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
+import Toast from 'react-native-toast-message';
 import { failureOf } from '@/services/core/http';
 import { newId } from '@/services/device/newId';
 import type { Failure, SaveResult } from '@/services/sync/syncEngine';
@@ -15,12 +16,25 @@ export interface Saving {
   clearError(): void;
 }
 
+const REFUSAL_TOAST_MS = 8000;
+
 /** Runs a command or request on behalf of a button. A save that ends within `busyAfterMs` is never drawn as busy. */
 export function useSave(busyAfterMs?: number): Saving {
   const failureText = useFailureText();
   const running = useRef(false);
   const [busy, setBusy] = useState(false);
   const [failure, setFailure] = useState<Failure | null>(null);
+  const onScreen = useRef(false);
+  useEffect(() => {
+    onScreen.current = true;
+    return () => void (onScreen.current = false);
+  }, []);
+
+  // The books show a command before the server answers, which can take away the form that would show its refusal.
+  function showRefusal(refusal: Failure): void {
+    if (onScreen.current) setFailure(refusal);
+    else Toast.show({ type: 'refusal', text1: failureText(refusal), visibilityTime: REFUSAL_TOAST_MS });
+  }
 
   async function run(task: () => Promise<SaveResult | void>): Promise<boolean> {
     if (running.current) return false;
@@ -31,7 +45,7 @@ export function useSave(busyAfterMs?: number): Saving {
     clearTimeout(timer);
     running.current = false;
     setBusy(false);
-    if (result && !result.ok) setFailure(result.failure);
+    if (result && !result.ok) showRefusal(result.failure);
     return !result || result.ok;
   }
 
