@@ -37,8 +37,8 @@ function productTable({ products, rounding }: WordedReport): Markup | false {
   return table(t('reports.perProduct'), headings, rows);
 }
 
-function batchTable({ batches }: WordedReport): Markup | false {
-  const rows = batches.map((batch) =>
+function batchTable({ batches, batchCount }: WordedReport): Markup | false {
+  const rows = batches(batchCount).map((batch) =>
     barRow(batch.name, batch.yieldPct, batch.low ? 'warning' : 'brand', [batch.live, batch.carcass, batch.yield]),
   );
   const headings = (['batch', 'liveWeight', 'carcassWeight', 'yield'] as const).map((key) => t(`reports.${key}`));

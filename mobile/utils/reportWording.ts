@@ -35,7 +35,9 @@ export interface WordedReport {
   trend: { title: string; description: string; points: { label: string; value: number }[] } | null;
   products: WordedProduct[];
   rounding: string | null;
-  batches: WordedBatch[];
+  batchCount: number;
+  /** The newest ones. A year has thousands, so they are worded only when shown. */
+  batches(count: number): WordedBatch[];
 }
 
 interface ReportContext {
@@ -123,6 +125,7 @@ export function wordReport({ report, madeAt }: DatedReport, context: ReportConte
       revenueMinor,
     })),
     rounding: report.roundingMinor === 0 ? null : formats.amount(report.roundingMinor),
-    batches: report.batches.map((batch) => wordBatch(batch, context)),
+    batchCount: report.batches.length,
+    batches: (count) => report.batches.slice(0, count).map((batch) => wordBatch(batch, context)),
   };
 }

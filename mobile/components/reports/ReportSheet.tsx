@@ -27,18 +27,25 @@ function Statement({ title, lines }: { title: string; lines: StatementLine[] }):
   );
 }
 
-function BarCard(props: { title: string; bars: Bar[]; whole?: number; children?: ReactNode }): ReactElement | null {
-  const { title, bars, whole, children } = props;
+interface BarCardProps {
+  title: string;
+  count: number;
+  firstBars(shown: number): Bar[];
+  whole?: number;
+  children?: ReactNode;
+}
+
+function BarCard({ title, count, firstBars, whole, children }: BarCardProps): ReactElement | null {
   const [shown, setShown] = useState(FIRST_BARS);
-  if (bars.length === 0) return null;
+  if (count === 0) return null;
   return (
     <Section card title={title}>
-      <ShareBars bars={bars.slice(0, shown)} whole={whole} />
+      <ShareBars bars={firstBars(shown)} whole={whole} />
       {children}
-      {bars.length > shown && (
+      {count > shown && (
         <ActionButton
           kind="secondary"
-          label={t('reports.showMore', { left: bars.length - shown })}
+          label={t('reports.showMore', { left: count - shown })}
           onPress={() => setShown(shown + MORE_BARS)}
         />
       )}
@@ -93,10 +100,19 @@ export function ReportSheet({ report, ref }: { report: WordedReport; ref: Ref<Vi
           <TrendChart description={trend.description} points={trend.points} formatValue={formats.amount} fromZero />
         </Section>
       )}
-      <BarCard title={t('reports.perProduct')} bars={report.products.map(productBar)}>
+      <BarCard
+        title={t('reports.perProduct')}
+        count={report.products.length}
+        firstBars={(shown) => report.products.slice(0, shown).map(productBar)}
+      >
         <Fact label={t('reports.rounding')} value={report.rounding} />
       </BarCard>
-      <BarCard title={t('reports.perBatch')} bars={report.batches.map(batchBar)} whole={100} />
+      <BarCard
+        title={t('reports.perBatch')}
+        count={report.batchCount}
+        firstBars={(shown) => report.batches(shown).map(batchBar)}
+        whole={100}
+      />
       <AppText size="caption" tone="neutral" centred>
         {t('reports.madeAt', { time: report.madeAt })}
       </AppText>
