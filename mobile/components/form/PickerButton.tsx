@@ -20,7 +20,12 @@ export function PickerButton({ label, error, chosen, icon, numberOfLines, onPres
   const shown = chosen ?? t('common.choose');
   return (
     <Touchable aria-label={`${label}: ${shown}`} onPress={onPress} style={[inputBox.box, !!error && inputBox.faulty]}>
-      <AppText tone={chosen === undefined ? 'neutral' : undefined} numberOfLines={numberOfLines} style={styles.shown}>
+      <AppText
+        typed
+        tone={chosen === undefined ? 'neutral' : undefined}
+        numberOfLines={numberOfLines}
+        style={styles.shown}
+      >
         {shown}
       </AppText>
       <Icon name={icon} color={color.secondary} />

@@ -48,7 +48,7 @@ export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElem
     <Row style={[styles.row, selected && styles.selected]}>
       <Touchable aria-live={selected ? 'polite' : 'off'} onPress={select} style={styles.line}>
         <View style={styles.words}>
-          <AppText size="small" bold numberOfLines={1}>
+          <AppText size="small" bold typed numberOfLines={1}>
             {name}
           </AppText>
           <AppText

@@ -27,7 +27,7 @@ const Tile = memo(function Tile({ product, columns, onPick }: TileProps): ReactE
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable aria-label={`${product.name}, ${price}, ${stock}`} onPress={() => onPick(product)} style={styles.tile}>
-        <AppText size="small" bold numberOfLines={2} style={styles.name}>
+        <AppText size="small" bold typed numberOfLines={2} style={styles.name}>
           {product.name}
         </AppText>
         <AppText size="caption" bold tone="brand" numberOfLines={1}>

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { saleTitle } from '@/hooks/sales/useSaleWording';
 import { t } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
 import { RecordCard } from '../data/RecordCard';
@@ -10,8 +11,7 @@ import { ReverseButton } from '../records/Reversal';
 import { pendingPill } from '../ui/Pill';
 
 function describe(entry: ShiftEntry): { title: string; detail?: string; saleId?: string } {
-  if (entry.type === 'sale')
-    return { title: t('shifts.saleCode', { code: entry.record.code.toUpperCase() }), saleId: entry.record.id };
+  if (entry.type === 'sale') return { title: saleTitle(entry.record), saleId: entry.record.id };
   if (entry.type === 'return')
     return { title: t('shifts.return'), detail: entry.record.reason, saleId: entry.record.saleId };
   const { kind, reason } = entry.record;

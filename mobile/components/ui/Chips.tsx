@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
-import { color, radius, size, space } from '@/styles/tokens';
+import { color, size, space } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
 import { AppText } from './AppText';
@@ -55,7 +55,7 @@ const styles = StyleSheet.create({
     maxWidth: '100%',
     alignItems: 'center',
     paddingHorizontal: space.lg,
-    borderRadius: radius.full,
+    borderRadius: size.target / 2,
     backgroundColor: color.brandTint,
   },
   on: { backgroundColor: color.brand },

@@ -41,7 +41,6 @@ export const shifts = {
   noSuppliers: 'No suppliers yet. Add them under More.',
   payInHint: 'Cash put into the drawer that is not a sale, such as small change.',
   payOutHint: 'Cash taken from the drawer that is not an expense, such as a drop to the safe.',
-  saleCode: 'Sale {{code}}',
   return: 'Return',
   noEntries: 'This shift has nothing of this kind.',
   terms: {
