@@ -15,7 +15,7 @@ interface WordedProduct extends Record<'id' | 'name' | 'qty' | 'revenue' | 'cost
   revenueMinor: number;
 }
 
-interface WordedBatch extends Record<'id' | 'name' | 'live' | 'carcass' | 'yield', string> {
+export interface WordedBatch extends Record<'id' | 'name' | 'live' | 'carcass' | 'yield', string> {
   yieldPct: number;
   low: boolean;
 }

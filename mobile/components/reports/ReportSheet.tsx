@@ -4,7 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 import { color, space } from '@/styles/tokens';
-import type { StatementLine, WordedReport } from '@/utils/reportWording';
+import type { StatementLine, WordedBatch, WordedReport } from '@/utils/reportWording';
 import { ActionButton } from '../buttons/ActionButton';
 import { ShareBars, type Bar } from '../dashboard/ShareBars';
 import { TrendChart } from '../dashboard/TrendChart';
@@ -61,7 +61,7 @@ const productBar = ({ id, name, qty, revenue, profit, revenueMinor }: WordedRepo
   detail: t('reports.productDetail', { qty, profit }),
 });
 
-const batchBar = (batch: WordedReport['batches'][number]): Bar => ({
+const batchBar = (batch: WordedBatch): Bar => ({
   key: batch.id,
   label: batch.name,
   value: batch.yieldPct,
