@@ -15,19 +15,24 @@ export function visiblePage<C extends Collection>(
   return { ...page, data: page.data.flatMap((row) => visibleRow(actor, collection, row) ?? []) };
 }
 
-/** The filter that leaves only a few rows, however old the shop. */
+/** The filter that leaves the fewest rows, where that is known. */
 function narrowestOf(filters: Filters): string | undefined {
-  if (filters.status === 'open') return 'status';
-  return ['code', 'saleId', 'shiftId'].find((column) => column in filters);
+  if (filters.status === 'open' || filters.status === 'voided') return 'status';
+  return ['code', 'saleId', 'shiftId', 'supplierId'].find((column) => column in filters);
+}
+
+/** Nearly every old record has the same status, so any other filter's index is better. */
+function mayUseIndex(column: string, filters: Filters): boolean {
+  const narrowest = narrowestOf(filters);
+  return narrowest ? column === narrowest : column !== 'status' || Object.keys(filters).length === 1;
 }
 
 function selectMatching(tx: Queries, actor: Actor, collection: Collection, filters: Filters): BookQuery {
-  const narrowest = narrowestOf(filters);
   let query = selectBook(tx, actor.businessId, collection);
   // The index of codes does not start with the business, so it must be the only one left to choose.
-  if (narrowest === 'code') query = query.clearWhere().where(unindexed('businessId'), '=', actor.businessId);
+  if (filters.code) query = query.clearWhere().where(unindexed('businessId'), '=', actor.businessId);
   for (const [column, value] of Object.entries(filters))
-    query = query.where(narrowest && column !== narrowest ? unindexed(column) : column, '=', value);
+    query = query.where(mayUseIndex(column, filters) ? column : unindexed(column), '=', value);
 
   if (actor.role === 'owner') return query;
   return actor.branchIds.length > 0

@@ -11,6 +11,9 @@ export function corrections(engine: Engine): Migration {
       await createIndex(db, 'shifts', 'businessId branchId day openedAt');
       await createIndex(db, 'shifts', 'businessId cashierId day openedAt');
       await createIndex(db, 'adjustments', 'businessId createdBy day createdAt');
+      for (const filter of ['animalType', 'branchId animalType', 'status'])
+        await createIndex(db, 'batches', `businessId ${filter} day createdAt`);
+      for (const filter of ['branchId', 'rule']) await createIndex(db, 'alerts', `businessId ${filter} day createdAt`);
       // Codes are random, so each sale rewrites its own page of this index. Alone they fill a sixth as many pages.
       await db.schema.dropIndex('sales_businessId_code_day_createdAt').execute();
       await createIndex(db, 'sales', 'code');
