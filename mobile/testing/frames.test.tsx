@@ -4,6 +4,7 @@ import { renderRouter } from 'expo-router/testing-library';
 import { AccessibilityInfo, DeviceEventEmitter, KeyboardAvoidingView, Modal, Platform, Text, View } from 'react-native';
 import { SafeAreaInsetsContext, SafeAreaView } from 'react-native-safe-area-context';
 import { z } from 'zod';
+import { create } from 'zustand';
 import More from '@/app/(tabs)/more';
 import { FormDialog } from '@/components/dialogs/FormDialog';
 import { FormSheet } from '@/components/dialogs/FormSheet';
@@ -244,6 +245,24 @@ test('a crashed screen offers another try and a way back, and its draft is kept'
   faulty = false;
   await tap('Try again');
   expect(screen.getByLabelText('Note')).toHaveDisplayValue('Two sheep');
+  logged.mockRestore();
+});
+
+test.each([
+  ['gets its text back', false, 'Hassan'],
+  ['does not offer again what it had saved', true, ''],
+])('after a crash, a form with no draft %s', async (_, saved, shown) => {
+  const logged = jest.spyOn(console, 'error').mockImplementation(() => {});
+  const useFaulty = create(() => false);
+  await open(function Fragile() {
+    if (useFaulty()) throw new Error('A fault in drawing');
+    return <NameScreen />;
+  });
+  await act(async () => fireEvent.changeText(screen.getByLabelText('Name'), 'Hassan'));
+  if (saved) await tap('Save');
+  for (const faulty of [true, false]) await act(async () => useFaulty.setState(faulty));
+  await tap('Try again');
+  expect(screen.getByLabelText('Name')).toHaveDisplayValue(shown);
   logged.mockRestore();
 });
 

@@ -1,18 +1,20 @@
 import { Component, type ReactNode } from 'react';
+import { RescueContext, type Rescue } from '@/hooks/core/useCrashRescue';
 import { t } from '@/locales';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from './Screen';
 
-/** Keeps a crash inside its own screen. The queue and the drafts live outside React, so nothing is lost. */
+/** Keeps a crash inside its own screen. The queue and the drafts live outside React, and a form's text waits here. */
 export class CrashBoundary extends Component<{ children: ReactNode }, { crashed: boolean }> {
   override state = { crashed: false };
+  private readonly rescue: Rescue = { hasCrashed: () => this.state.crashed, typed: new Map() };
 
   static getDerivedStateFromError(): { crashed: boolean } {
     return { crashed: true };
   }
 
   override render(): ReactNode {
-    if (!this.state.crashed) return this.props.children;
+    if (!this.state.crashed) return <RescueContext value={this.rescue}>{this.props.children}</RescueContext>;
     const retry = { label: t('common.retry'), onPress: () => this.setState({ crashed: false }) };
     return (
       <Screen title={t('common.appName')}>

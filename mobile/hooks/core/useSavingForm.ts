@@ -4,6 +4,7 @@ import { useForm, type Control, type DefaultValues, type FieldValues, type UseFo
 import type { z } from 'zod';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { describeIssue } from '@/utils/formFields';
+import { useCrashRescue } from './useCrashRescue';
 import { useSave } from './useSave';
 
 interface SavingFormOptions<Typed extends FieldValues, Parsed> {
@@ -38,8 +39,10 @@ export function useSavingForm<Typed extends FieldValues, Parsed>({
     defaultValues: defaults,
     resolver: zodResolver(schema, { error: describeIssue }),
   });
-  const { busy, error, run } = useSave();
+  const { busy, running, error, run } = useSave();
   const wasSaved = useRef(false);
+  const { isDirty } = form.formState;
+  useCrashRescue(form, () => isDirty && !running.current && !wasSaved.current);
 
   const submit = (): Promise<void> =>
     form.handleSubmit(async (values) => {
@@ -48,5 +51,5 @@ export function useSavingForm<Typed extends FieldValues, Parsed>({
       onSaved?.(values);
     })();
 
-  return { ...form, submit, busy, error, wasSaved, isDirty: form.formState.isDirty } as unknown as SavingForm<Typed>;
+  return { ...form, submit, busy, error, wasSaved, isDirty } as unknown as SavingForm<Typed>;
 }
