@@ -133,7 +133,7 @@ test('a steer with twelve cuts, by-products and a photo is saved offline, partly
   await photoWidth(phone).toBe(1600);
 
   await phone.page.reload();
-  await phone.sees(t('cutEditor.resumed'));
+  await phone.sees(t('common.draftResumed'));
   await expect(fact(phone, t('margins.profit'))).toContainText(money('3,421.50'));
   await photoWidth(phone).toBe(1600);
   await scrollTo(phone, t('batches.outcome'));

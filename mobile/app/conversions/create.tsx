@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CutEditor } from '@/components/slaughter/CutEditor';
-import { DraftScreen, SaveFault } from '@/components/slaughter/DraftScreen';
+import { DraftScreen, SaveFault } from '@/components/form/DraftScreen';
 import { LiveMargin, MarginsContext } from '@/components/slaughter/Margins';
 import { AppText } from '@/components/ui/AppText';
 import { announce } from '@/components/ui/Notice';

@@ -4,7 +4,8 @@ import { usePurchaseForm } from '@/hooks/purchases/usePurchaseForm';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { Fact } from '../data/Fact';
-import { FormScreen, leaveSaved } from '../form/FormScreen';
+import { DraftScreen, SaveFault } from '../form/DraftScreen';
+import { leaveSaved } from '../form/FormScreen';
 import { SupplierField } from '../parties/SupplierField';
 import { AppText } from '../ui/AppText';
 import { PurchaseLines } from './PurchaseLines';
@@ -17,17 +18,20 @@ export function PurchaseForm({
   supplierId?: string;
 }): ReactElement {
   const { branch, formats } = useShop();
-
   const { form, unitCostsMinor, totalMinor } = usePurchaseForm(opening, supplierId ?? null, leaveSaved);
 
   return (
-    <FormScreen form={form} title={t(opening ? 'purchases.opening' : 'purchases.add')}>
+    <DraftScreen
+      form={form}
+      status={<SaveFault control={form.control} />}
+      title={t(opening ? 'purchases.opening' : 'purchases.add')}
+    >
       <AppText tone="neutral">
         {t(opening ? 'purchases.openingHint' : 'purchases.purchaseHint', { branch: isolate(branch.name) })}
       </AppText>
       {!opening && <SupplierField control={form.control} name="supplierId" />}
       <PurchaseLines control={form.control} unitCostsMinor={unitCostsMinor} />
       <Fact bold label={t('common.total')} value={formats.money(totalMinor)} />
-    </FormScreen>
+    </DraftScreen>
   );
 }

@@ -11,7 +11,7 @@ import { PhotoField } from '../photos/PhotoField';
 import { announce, Notice } from '../ui/Notice';
 import { AnimalFields } from './AnimalFields';
 import { CutEditor } from './CutEditor';
-import { DraftScreen } from './DraftScreen';
+import { DraftScreen } from '../form/DraftScreen';
 import { LiveBatchProvider, LiveOutcome, LiveStatus, WeightFault } from './LiveBatch';
 import { LiveMargin } from './Margins';
 

@@ -14,7 +14,7 @@ import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { CuttingFacts } from './CuttingFacts';
-import { SaveFault } from './DraftScreen';
+import { SaveFault } from '../form/DraftScreen';
 import { MarginsContext, ProfitFacts } from './Margins';
 
 const LiveBatchContext = createContext<LiveBatch | null>(null);

@@ -2,16 +2,17 @@ import { fields, linesOf, perUnit, sumBy, UNITS, type Unit } from '@butcher/doma
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
+import { newId } from '@/services/device/newId';
 import { typedNumber, typedQty } from '@/utils/formFields';
-import { useNewId } from '../core/useSave';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useTable } from '../core/useBooks';
+import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 import { useShop } from '../core/useShop';
 
 type TypedLine = { productId: string; unit: Unit; qty: string; costMinor: string };
-export type TypedPurchase = { supplierId: string | null; lines: TypedLine[] };
+export type TypedPurchase = { id: string; supplierId: string | null; lines: TypedLine[] };
 
 interface PurchaseEntry {
-  form: SavingForm<TypedPurchase>;
+  form: DraftForm<TypedPurchase>;
   /** Each line's cost per kilogram or piece, once both its figures can be read. */
   unitCostsMinor: (number | undefined)[];
   totalMinor: number;
@@ -20,18 +21,23 @@ interface PurchaseEntry {
 /** Goods bought ready to sell. Opening stock is a purchase from nobody. */
 export function usePurchaseForm(opening: boolean, supplierId: string | null, onSaved: () => void): PurchaseEntry {
   const { branch, formats } = useShop();
-  const id = useNewId();
+  const products = useTable('products').rows;
+  // 20 typed as kilograms must not become 20,000 pieces.
+  const stillFits = ({ productId, unit }: TypedLine): boolean => products.get(productId)?.unit === unit;
   const cost = typedNumber(formats.decimals, fields.money);
   const [byWeight, byPiece] = UNITS.map((unit) =>
     z.object({ productId: fields.id, unit: z.literal(unit), qty: typedQty(unit), costMinor: cost }),
   );
   const line = z.discriminatedUnion('unit', [byWeight!, byPiece!]);
-  const defaults: TypedPurchase = { supplierId, lines: [] };
 
-  const form = useSavingForm({
-    schema: z.object({ supplierId: opening ? z.null() : fields.id, lines: linesOf(line) }),
-    defaults,
-    save: (purchase) => saveCommand('purchase.record', { id, branchId: branch.id, ...purchase }),
+  const form = useDraftForm({
+    // One begun on a supplier's page must not open on another's.
+    draftName: opening ? `openingStock/${branch.id}` : `purchase/${branch.id}/${supplierId ?? ''}`,
+    collection: 'purchases',
+    schema: z.object({ id: fields.id, supplierId: opening ? z.null() : fields.id, lines: linesOf(line) }),
+    fresh: (): TypedPurchase => ({ id: newId(), supplierId, lines: [] }),
+    refresh: (draft) => ({ ...draft, lines: draft.lines.filter(stillFits) }),
+    save: (purchase) => saveCommand('purchase.record', { branchId: branch.id, ...purchase }),
     onSaved,
   });
 

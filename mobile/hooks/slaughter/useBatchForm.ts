@@ -8,7 +8,7 @@ import { newestFirst } from '../core/useHistory';
 import { useShop } from '../core/useShop';
 import { batchSchema, type TypedBatch } from './batchSchema';
 import { isBlankLine, typedLine } from './cutLines';
-import { useDraftForm, type DraftForm } from './useDraftForm';
+import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 
 type CutLists = Pick<TypedBatch, 'cuts' | 'byProducts'>;
 

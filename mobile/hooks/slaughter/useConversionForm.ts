@@ -6,7 +6,7 @@ import { useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { WHOLE_FORM } from './batchSchema';
 import { linesSchema, type TypedLine } from './cutLines';
-import { useDraftForm, type DraftForm } from './useDraftForm';
+import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 
 export type TypedConversion = { id: string; branchId: string; inputs: TypedLine[]; outputs: TypedLine[] };
 

@@ -33,6 +33,7 @@ export const common = {
   addNamed: 'إضافة «{{name}}»',
   noMatches: 'لا توجد نتائج. جرّب حروفًا أقل.',
   discard: 'تجاهل',
+  draftResumed: 'هذه المسودة التي تركتها. زر الإلغاء يحذفها.',
   keepEditing: 'متابعة التعديل',
   discardQuestion: 'هل تريد الخروج دون حفظ ما كتبته؟',
   recentOnly: 'لا يوجد اتصال: يظهر ما على هذا الهاتف فقط.',

@@ -80,7 +80,6 @@ export const cutEditor = {
   removeWeighing: 'إزالة وزنة {{weight}}',
   inAll: 'المجموع {{weight}}',
   remove: 'إزالة {{name}}',
-  resumed: 'هذه المسودة التي تركتها. زر الإلغاء يحذفها.',
 };
 
 export const margins = {

@@ -33,6 +33,7 @@ export const common = {
   addNamed: 'Add "{{name}}"',
   noMatches: 'Nothing matches. Try fewer letters.',
   discard: 'Discard',
+  draftResumed: 'This is the draft that you left. Cancel throws it away.',
   keepEditing: 'Keep editing',
   discardQuestion: 'Leave without saving what you typed?',
   recentOnly: 'No connection: showing only what is on this phone.',

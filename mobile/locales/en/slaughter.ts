@@ -78,7 +78,6 @@ export const cutEditor = {
   removeWeighing: 'Remove the weighing of {{weight}}',
   inAll: '{{weight}} in all',
   remove: 'Remove {{name}}',
-  resumed: 'This is the draft that you left. Cancel throws it away.',
 };
 
 export const margins = {

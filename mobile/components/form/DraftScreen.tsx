@@ -1,9 +1,9 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
-import type { DraftForm } from '@/hooks/slaughter/useDraftForm';
+import type { DraftForm } from '@/hooks/core/useDraftForm';
 import { t } from '@/locales';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
-import { FormActions } from '../form/FormActions';
+import { FormActions } from './FormActions';
 import { goBack, Screen } from '../layout/Screen';
 import { Notice } from '../ui/Notice';
 
@@ -31,7 +31,7 @@ export function DraftScreen<Typed extends FieldValues>({
   );
   return (
     <Screen title={title} footer={footer}>
-      <Notice tone="info" message={form.resumed && t('cutEditor.resumed')} />
+      <Notice tone="info" message={form.resumed && t('common.draftResumed')} />
       {children}
       {cancelling && (
         <DiscardDialog
@@ -53,7 +53,7 @@ export function SaveFault<Typed extends FieldValues>({
 }: {
   control: Control<Typed>;
   /** What the form as a whole still lacks. */
-  missing: string | false;
+  missing?: string | false;
 }): ReactElement {
   const { errors, isSubmitted } = useFormState({ control });
   const inFields = Object.keys(errors).some((name) => name !== 'whole');

@@ -4,14 +4,16 @@ import type { z } from 'zod';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useSavingForm, type SavingForm } from './useSavingForm';
 
 interface DraftFormOptions<Typed, Parsed> {
   draftName: string;
   /** Where the record will be once saved. */
-  collection: 'batches' | 'conversions';
+  collection: 'batches' | 'conversions' | 'purchases';
   schema: z.ZodType<Parsed, Typed>;
   fresh(): Typed;
+  /** Brings a draft in line with what has changed since it was left. */
+  refresh?(draft: Typed): Typed;
   save(values: Parsed): Promise<SaveResult>;
   onSaved(id: string): void;
 }
@@ -28,6 +30,7 @@ export function useDraftForm<Typed extends { id: string }, Parsed extends { id: 
   collection,
   schema,
   fresh,
+  refresh = (draft) => draft,
   save,
   onSaved,
 }: DraftFormOptions<Typed, Parsed>): DraftForm<Typed> {
@@ -35,7 +38,7 @@ export function useDraftForm<Typed extends { id: string }, Parsed extends { id: 
     const draft = useDraftStore.getState()[draftName] as Typed | null | undefined;
     // The app may have been killed between saving the record and clearing its draft.
     const unsaved = draft && !useBooksStore.getState().books?.tables[collection].rows.has(draft.id);
-    return { defaults: (unsaved ? draft : fresh()) as DefaultValues<Typed>, resumed: !!unsaved };
+    return { defaults: (unsaved ? refresh(draft) : fresh()) as DefaultValues<Typed>, resumed: !!unsaved };
   });
   const discard = (): void => useDraftStore.setState({ [draftName]: null });
   const form = useSavingForm({
