@@ -43,15 +43,17 @@ test('a wrong code is refused beside its field, and a new one works after a rest
   await phone.tap(t('auth.signIn'));
   await phone.sees(t('auth.setupTitle'));
 
-  await test.step('a set-up whose answer is lost says how to get in', async () => {
+  await test.step('a set-up whose answer is lost gets in at the next try', async () => {
     await phone.fill(t('auth.businessName'), 'Al Noor Butchers');
     await phone.fill(t('auth.branchName'), 'Old Market');
     await phone.fill(t('auth.currency'), 'SAR');
     await phone.page.route('**/business', (route) => route.fetch().then(() => route.abort()), { times: 1 });
-    for (const failure of ['NO_CONNECTION', 'ALREADY_SET_UP'] as const) {
-      await phone.tap(t('auth.create'));
-      await phone.sees(t(`failures.${failure}`));
-    }
+    await phone.tap(t('auth.create'));
+    await phone.sees(t('failures.NO_CONNECTION'));
+    await phone.tap(t('auth.create'));
+    await phone.sees(t('auth.alreadySetUp'));
+    await expect(phone.role('heading', 'Old Market')).toBeVisible();
+    await expect(phone.role('button', t('menu.reports'))).toBeVisible();
   });
 });
 

@@ -2,13 +2,13 @@ import type { ReactElement } from 'react';
 import { TextField } from '@/components/form/fields';
 import { FormActions } from '@/components/form/FormActions';
 import { Screen } from '@/components/layout/Screen';
-import { Notice } from '@/components/ui/Notice';
+import { announce, Notice } from '@/components/ui/Notice';
 import { useBusinessSetup } from '@/hooks/auth/useBusinessSetup';
 import { t } from '@/locales';
 import { signOut } from '@/services/core/session';
 
 export default function BusinessSetup(): ReactElement {
-  const form = useBusinessSetup();
+  const form = useBusinessSetup(() => announce(t('auth.alreadySetUp')));
   const { control } = form;
   return (
     <Screen

@@ -15,6 +15,7 @@ export const auth = {
   otherEmail: 'استخدام بريد آخر',
   connectToSignIn: 'اتصل بالشبكة لتسجيل الدخول',
   setupTitle: 'إعداد المنشأة',
+  alreadySetUp: 'تم إنشاء منشأتك من قبل',
   setupIntro: 'هل أنت كاشير؟ اطلب من المالك دعوة بريدك، ثم سجّل الدخول من جديد.',
   businessName: 'اسم المنشأة',
   currency: 'العملة',

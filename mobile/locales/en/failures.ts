@@ -47,7 +47,6 @@ export const failures = {
   INVITATION_NOT_MAILED:
     'The invitation is saved, but no e-mail went out. Send it again, or tell the cashier to sign in with this address.',
   BACKUP_UNREADABLE: 'This backup is damaged or cannot be read. Nothing was changed. Choose another.',
-  ALREADY_SET_UP: 'Your business is already set up. Sign out, then sign in again to open it.',
   QUEUE_NOT_EMPTY: 'This phone still has records to send. Try again once they are sent.',
   NO_CONNECTION: 'The server cannot be reached. Connect and try again.',
   NOT_SAVED: "Not saved: the phone's storage is full or failing. Free some space and try again.",

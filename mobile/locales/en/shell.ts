@@ -15,6 +15,7 @@ export const auth = {
   otherEmail: 'Use another address',
   connectToSignIn: 'Connect to sign in',
   setupTitle: 'Set up your business',
+  alreadySetUp: 'Your business was already set up',
   setupIntro: 'Are you a cashier? Ask the owner to invite your address, then sign in again.',
   businessName: 'Business name',
   currency: 'Currency',

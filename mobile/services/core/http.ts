@@ -35,8 +35,9 @@ export async function request<Answer>(
     return (await axios.request<Answer>({ ...config, baseURL: serverUrl, headers, signal: deadline.signal })).data;
   } catch (error) {
     const response = axios.isAxiosError<{ error?: Problem } | null>(error) ? error.response : undefined;
+    const { code, details } = response?.data?.error ?? {};
     // A proxy's 413 has no body of ours.
-    throw new RequestFailure(response?.data?.error?.code ?? (response?.status === 413 ? 'TOO_LARGE' : 'NO_CONNECTION'));
+    throw new RequestFailure(code ?? (response?.status === 413 ? 'TOO_LARGE' : 'NO_CONNECTION'), details);
   } finally {
     clearTimeout(timer);
   }

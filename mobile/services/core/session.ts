@@ -4,6 +4,7 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { builtInServer } from '../device/builtInServer';
 import { secureStorage } from '../device/secureStorage';
 import { becomeSoleInstance } from '../device/soleInstance';
+import { RequestFailure } from '../sync/surroundings';
 import type { Ending } from '../sync/syncLoop';
 import { historyCache } from './historyCache';
 import { request } from './http';
@@ -64,9 +65,17 @@ export async function signIn(email: string, code: string): Promise<void> {
   await remember(await request<SignedIn>({ method: 'POST', url: '/auth/verify', data: { email, code } }));
 }
 
-export async function setUpBusiness(session: SignedIn, setup: BusinessSetup): Promise<void> {
-  const { businessId } = await request<{ businessId: string }>({ method: 'POST', url: '/business', data: setup });
-  await remember({ ...session, businessId, role: 'owner' });
+/** After a lost answer, or a set-up on another phone, the user already has a business and enters that one. */
+export async function setUpBusiness(session: SignedIn, setup: BusinessSetup): Promise<'created' | 'existing'> {
+  try {
+    const { businessId } = await request<{ businessId: string }>({ method: 'POST', url: '/business', data: setup });
+    await remember({ ...session, businessId, role: 'owner' });
+    return 'created';
+  } catch (error) {
+    if (!(error instanceof RequestFailure && error.code === 'ALREADY_EXISTS')) throw error;
+    await remember({ ...session, ...(error.details as Pick<SignedIn, 'businessId' | 'role'>) });
+    return 'existing';
+  }
 }
 
 export async function signOut(): Promise<void> {

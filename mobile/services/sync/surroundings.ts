@@ -1,4 +1,4 @@
-import type { PullPage, PushItem, PushResult } from '@butcher/domain';
+import type { Problem, PullPage, PushItem, PushResult } from '@butcher/domain';
 
 /** Storage for one user, business and server. Only a single key's write is atomic. */
 export interface KeyValueStore {
@@ -10,7 +10,10 @@ export interface KeyValueStore {
 
 /** A request that got no usable answer. `code` is the contract's, or NO_CONNECTION when the server was not heard. */
 export class RequestFailure extends Error {
-  constructor(readonly code: string) {
+  constructor(
+    readonly code: string,
+    readonly details?: Problem['details'],
+  ) {
     super(code);
   }
 }

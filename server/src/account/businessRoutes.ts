@@ -24,8 +24,11 @@ export function businessRoutes(api: Api, context: ServerContext): void {
         .where('id', '=', userId)
         .returning('email')
         .executeTakeFirstOrThrow();
-      if (await findMembership(tx, email, 'active'))
-        throw new HttpProblem('ALREADY_EXISTS', 'This user already belongs to a business');
+      const member = await findMembership(tx, email, 'active');
+      if (member) {
+        const details = { businessId: member.businessId, role: member.role };
+        throw new HttpProblem('ALREADY_EXISTS', 'This user already belongs to a business', details);
+      }
 
       await tx.insertInto('heads').values({ businessId, version: 0, epoch: 0 }).execute();
       const founding = { businessId, branchId, userId, email, now: context.now().toISOString() };

@@ -82,6 +82,21 @@ test('a cashier who is removed and invited again does not bring their lost phone
   for (const phone of [newPhone, secondPhone]) expect((await phone.get('/sync')).status).toBe(200);
 });
 
+test('a second setup names the business that the first one made, also to another phone', async () => {
+  const phones = [await server.signIn(email), await server.signIn(email)];
+  const { businessId } = await phones[0].setUpBusiness();
+  for (const phone of phones) {
+    const again = await phone.post('/business', {
+      name: 'Other',
+      currency: 'EGP',
+      timeZone: 'UTC',
+      branchName: 'Main',
+    });
+    expect(again.body.error).toMatchObject({ code: 'ALREADY_EXISTS', details: { businessId, role: 'owner' } });
+    expect((await phone.get('/sync')).body.changes.business).toMatchObject([{ id: businessId, currency: 'SAR' }]);
+  }
+});
+
 test('a bad setup names its field and creates nothing', async () => {
   const owner = await server.signIn(email);
   const answer = await owner.post('/business', {
