@@ -3,6 +3,7 @@ import { setTimeout } from 'node:timers/promises';
 import { productPayload } from '../domain/src/testing';
 import { currentLanguage } from '../mobile/locales';
 import { salesOnServer, stockProduct } from './support/apiSteps';
+import { tapAndConfirm } from './support/dialogSteps';
 import { expect, t, test } from './support/fixtures';
 import { addToBasket, openTill, pressKeys, ringSale, seesTotal, tile } from './support/saleSteps';
 import { openShift } from './support/shiftSteps';
@@ -347,4 +348,19 @@ test('switching language in the middle of a sale mirrors the till, but not its d
   const leftOf = async (name) => (await phone.role('button', name).boundingBox())!.x;
   expect(await leftOf('1')).toBeLessThan(await leftOf('3'));
   expect(await leftOf('نقدًا')).toBeLessThan(await leftOf('بطاقة'));
+});
+
+test('emptying a basket asks first @bilingual', async ({ shop }) => {
+  await stockProduct(shop);
+  const phone = await shop.cashierPhone();
+  await openTill(phone);
+  await addToBasket(phone, LAMB, '2');
+  await phone.tap(new RegExp(`^${t('till.totalOf', { count: 1 })}`));
+  await phone.tap(t('till.clear'));
+  await phone.snap('till-empty-question');
+  await phone.tap(t('common.keepEditing'));
+  await expect(phone.role('dialog', t('till.basket'))).toContainText(LAMB);
+  await tapAndConfirm(phone, t('till.clear'));
+  await expect(phone.page.getByRole('dialog')).toHaveCount(0);
+  await seesTotal(phone, 0, '0.00');
 });

@@ -3,13 +3,25 @@ import { useDismissal } from '@/hooks/core/useDismissal';
 import { t } from '@/locales';
 import { ConfirmDialog } from './ConfirmDialog';
 
-export function DiscardDialog({ onDiscard, onClose }: { onDiscard(): void; onClose(): void }): ReactElement {
+interface DiscardDialogProps {
+  message?: string;
+  confirmLabel?: string;
+  onDiscard(): void;
+  onClose(): void;
+}
+
+export function DiscardDialog({
+  message = t('common.discardQuestion'),
+  confirmLabel = t('common.discard'),
+  onDiscard,
+  onClose,
+}: DiscardDialogProps): ReactElement {
   const { dismissal, dismiss } = useDismissal();
   return (
     <ConfirmDialog
       danger
-      message={t('common.discardQuestion')}
-      confirmLabel={t('common.discard')}
+      message={message}
+      confirmLabel={confirmLabel}
       cancelLabel={t('common.keepEditing')}
       dismissal={dismissal}
       onConfirm={() => dismiss().then(onDiscard)}

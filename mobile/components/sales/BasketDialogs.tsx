@@ -1,5 +1,5 @@
 import { readLine, sumBy } from '@butcher/domain';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
 import { t } from '@/locales';
@@ -7,6 +7,7 @@ import { isolate } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { RecordCard } from '../data/RecordCard';
+import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { Popup } from '../dialogs/Popup';
 import { SideBySide } from '../layout/SideBySide';
 import { BasketRow } from './BasketRow';
@@ -18,19 +19,12 @@ export interface TillDialogProps {
 
 export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
   const { formats } = useShop();
+  const [emptying, setEmptying] = useState(false);
   const footer = (
     <>
       <Fact bold tone="brand" label={t('common.total')} value={formats.money(till.totalMinor)} />
       <SideBySide>
-        <ActionButton
-          grow={1}
-          kind="danger"
-          label={t('till.clear')}
-          onPress={() => {
-            till.edit(() => null);
-            onClose();
-          }}
-        />
+        <ActionButton grow={1} kind="danger" label={t('till.clear')} onPress={() => setEmptying(true)} />
         <ActionButton grow={1} label={t('common.done')} onPress={onClose} />
       </SideBySide>
     </>
@@ -40,6 +34,17 @@ export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
       {till.lines.map((line) => (
         <BasketRow key={line.id} till={{ ...till, selected: undefined }} line={line} onSelected={onClose} />
       ))}
+      {emptying && (
+        <DiscardDialog
+          message={t('till.clearQuestion')}
+          confirmLabel={t('till.clear')}
+          onDiscard={() => {
+            till.edit(() => null);
+            onClose();
+          }}
+          onClose={() => setEmptying(false)}
+        />
+      )}
     </Popup>
   );
 }

@@ -17,6 +17,7 @@ export const till = {
   totalOf_many: 'إجمالي {{count}} صنفًا',
   totalOf_other: 'إجمالي {{count}} صنف',
   clear: 'إفراغ السلة',
+  clearQuestion: 'هل تريد حذف كل الأصناف من هذه السلة؟',
   park: 'تعليق هذه السلة',
   parkedNotice: 'تم تعليق السلة',
   parked: 'السلال المعلّقة',

@@ -13,6 +13,7 @@ export const till = {
   totalOf_one: 'Total, {{count}} line',
   totalOf_other: 'Total, {{count}} lines',
   clear: 'Empty the basket',
+  clearQuestion: 'Remove every line from this basket?',
   park: 'Park this basket',
   parkedNotice: 'Basket parked',
   parked: 'Parked baskets',
