@@ -17,6 +17,7 @@ import { TextBox } from '@/components/form/TextBox';
 import { AppCrash } from '@/components/layout/AppCrash';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { Screen } from '@/components/layout/Screen';
+import { BannerForVoiceOver } from '@/components/layout/SyncBanner';
 import { useIsReachable } from '@/hooks/core/useBooks';
 import { useDraft } from '@/hooks/core/useDraft';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
@@ -211,6 +212,19 @@ test("a screen reader says a field's error once, as it appears", async () => {
   });
   for (const typed of ['x', 'xy']) fireEvent.changeText(screen.getByLabelText('Weight'), typed);
   expect(said.mock.calls).toEqual([['Weight: Not a number', { queue: true }]]);
+});
+
+test('VoiceOver is told of a lost connection, which TalkBack reads from the banner', async () => {
+  const said = jest.spyOn(AccessibilityInfo, 'announceForAccessibilityWithOptions').mockClear();
+  await open(() => (
+    <Screen title="Page">
+      <BannerForVoiceOver />
+    </Screen>
+  ));
+  await act(async () => useBooksStore.setState({ books: { reachable: false, pendingCount: 2 } }));
+  expect(screen.getByText('Offline – 2 pending')).toBeOnTheScreen();
+  expect(said.mock.calls).toEqual(onIos ? [['Offline – 2 pending', { queue: true }]] : []);
+  await act(async () => useBooksStore.setState({ books: null }));
 });
 
 test('a screen behind another is not redrawn for a change in the books, and catches up when it comes back', async () => {

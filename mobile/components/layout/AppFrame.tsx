@@ -14,6 +14,7 @@ import { color } from '@/styles/tokens';
 import { DIRECTION } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
+import { BannerForVoiceOver } from './SyncBanner';
 
 const TOASTS: ToastConfig = {
   notice: ({ text1, isVisible }) => <Notice tone="success" message={isVisible && text1} />,
@@ -54,6 +55,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
           </View>
         </View>
         <StatusBar style="dark" />
+        <BannerForVoiceOver />
       </QueryClientProvider>
     </StageContext>
   );

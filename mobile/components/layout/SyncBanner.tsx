@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
+import { useSpoken } from '@/hooks/core/useSpoken';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
 import { space, tones } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
@@ -25,6 +26,13 @@ export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
     </Touchable>
   );
 });
+
+/** iOS has no live regions. Each screen has a banner of its own, so this stands once, above them all. */
+export function BannerForVoiceOver(): null {
+  const summary = useSyncSummary();
+  useSpoken(process.env.EXPO_OS === 'ios' && summary?.text);
+  return null;
+}
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
