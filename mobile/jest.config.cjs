@@ -4,6 +4,8 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   setupFiles: ['react-native-gesture-handler/jestSetup', '<rootDir>/testing/nativeModules.cjs'],
+  // Node's event loop spins for good once a fake immediate, such as the status bar's, is cleared under real timers.
+  fakeTimers: { doNotFake: ['setImmediate', 'clearImmediate'] },
   // Left to itself, Babel applies .babelrc to this workspace alone.
   transform: {
     '\\.[jt]sx?$': [
