@@ -1,5 +1,10 @@
 import { defineConfig } from '@playwright/test';
-import { execSync } from 'node:child_process';
+import { spawnSync } from 'node:child_process';
+
+const chromium =
+  process.env.CHROMIUM ??
+  spawnSync('command -v chromium || command -v chromium-browser', { shell: true, encoding: 'utf8' }).stdout.trim();
+if (!chromium) throw new Error('Chromium is not on the PATH. Install it, or name its binary in CHROMIUM.');
 
 export default defineConfig({
   outputDir: '../test-results',
@@ -7,7 +12,6 @@ export default defineConfig({
   expect: { timeout: 15_000 },
   fullyParallel: true,
   workers: process.env.CI ? '100%' : 1,
-
   reporter: 'line',
   use: {
     viewport: { width: 390, height: 844 },
@@ -18,8 +22,7 @@ export default defineConfig({
     actionTimeout: 15_000,
     screenshot: 'only-on-failure',
     launchOptions: {
-      executablePath:
-        process.env.CHROMIUM ?? execSync('command -v chromium || command -v chromium-browser').toString().trim(),
+      executablePath: chromium,
       args: [
         '--disable-gpu',
         '--disable-quic',
