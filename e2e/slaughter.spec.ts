@@ -236,7 +236,7 @@ test('impossible weights are explained with their numbers, and grams for kilogra
   expect(await listed(shop.owner, '/batches')).toEqual([]);
   await phone.fill(t('batches.liveWeight'), '210');
   await phone.tap(t('common.save'));
-  await phone.tap(t('batches.saveAnyway'));
+  await phone.tap(t('common.saveAnyway'));
   await expect
     .poll(() => listed(shop.owner, '/batches'))
     .toMatchObject([{ liveWeightG: 210_000, cuts: [{ weightG: 6000 }, { weightG: 2400, pieces: 1 }] }]);

@@ -39,6 +39,6 @@ test('a queue written by a newer app is left untouched', async () => {
 });
 
 test('a copy written by a newer app is pulled afresh', async () => {
-  const copy = await LocalCopy.open(storeOf({ copy: { ...copySample.copy, format: 2 } }));
+  const copy = await LocalCopy.open(storeOf({ copy: { ...copySample.copy, format: 3 } }));
   expect(copy.pointer.cursor).toBeNull();
 });

@@ -1,7 +1,8 @@
 // Named one by one, so that the app runs a module when it first needs it. `export *` would run them all at start-up.
 export * from './models';
+export { closedByItself } from './alerts/raiseAlert';
 export { balanceAfterPaying, standingOf, totalBalances } from './accounts/balances';
-export { type BooksView, type Collection, type Rows, type Write } from './books/collections';
+export { type BooksView, type Collection, type RowKey, type Rows, type Write } from './books/collections';
 export { RULES, type Command, type CommandType, type Payload } from './books/commands';
 export { decide, invalidInput, parseCommand, type Outcome, type ParsedCommand } from './books/decide';
 export { fields, linesOf } from './books/fields';
@@ -11,10 +12,15 @@ export { businessSetupSchema, openingBooks, type BusinessSetup } from './books/o
 export { REFUSALS, type Refusal } from './books/refusal';
 export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
+export { Worksheet } from './books/worksheet';
 export { withRetiredValue } from './catalog/pastTerms';
 export { pluSchema } from './catalog/productRules';
 export { confirmsName, searchIn, searchKey } from './catalog/searchKey';
 export { compareText } from './catalog/textOrder';
+export { addToCorrection } from './ledger/corrections';
+export { post } from './ledger/post';
+export { postingsOf } from './ledger/postings';
+export { Totals } from './ledger/totals';
 export { sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
@@ -70,12 +76,21 @@ export {
   type SupplierYield,
 } from './slaughter/batchFigures';
 export { conversionLossG, inputsCostMinor } from './slaughter/conversionFigures';
+export { sharingPrice, withCostShares, worthOf } from './slaughter/costShares';
 export { cutMargin, previewMargins, totalMargin, type CutMargin, type Margin } from './slaughter/margins';
 export { isLowYield, stockedQty, weightFaults } from './slaughter/weights';
+export { bookCosts, settleLevel, type TimelineEnd } from './stock/bookCosts';
+export { costTimelines, CostWalk, type PlacedMove } from './stock/costWalk';
+export { holdingAfter, isSettled, NOTHING_HELD, unwalked, type Holding } from './stock/holding';
 export { isLowStock, stockLevelId } from './stock/levels';
+export { collectionBehind, movesOf, STOCK_RECORDS, withCosts, type StockRecord } from './stock/moves';
+export { undoingOf } from './stock/moveStock';
+export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';
 export {
+  COSTED_COLLECTIONS,
   DAY_COLLECTIONS,
   isOneOf,
+  oldestHeldDay,
   OPEN_COLLECTIONS,
   RECENT_COLLECTIONS,
   RECENT_COMMANDS,
@@ -97,3 +112,4 @@ export { maySeeCollection, saleAsOnReceipt, visibleRow, withBlankCosts } from '.
 export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './team/settingsRules';
 export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
 export type { Circumstances } from './books/draft';
+export { timeAmongCounts, timeOnDay, type Happening } from './time/placing';

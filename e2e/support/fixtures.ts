@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
 import { startTranslations, t } from '../../mobile/locales';
 import type { ApiUser } from '../../server/src/testing/apiUser';
+import { emptyDatabase } from '../../server/src/testing/testDatabase';
 import { waitOutTheServer } from './formWait';
 import { Phone } from './phone';
 import { RunningServer } from '../../server/src/testing/runningServer';
@@ -39,8 +40,9 @@ export const test = base.extend<Fixtures>({
 
   async server({ locale, serverStart: { env = {}, nodeOptions = [] } }, provide) {
     startTranslations(locale?.startsWith('ar') ? 'ar' : 'en');
+    const database = await emptyDatabase();
     const server = await RunningServer.startWith(
-      env,
+      { ...(database.engine === 'postgres' && { DATABASE_URL: database.url }), ...env },
       ...nodeOptions,
       fileURLToPath(new URL('../../dist/cli.js', import.meta.url)),
     );

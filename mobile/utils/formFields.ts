@@ -42,6 +42,12 @@ export function typedQty(unit: Unit, rule: z.ZodNumber = fields.qty): z.ZodType<
   return typedNumber(QTY_DECIMALS[unit], rule);
 }
 
+export function dayUpTo(today: string): z.ZodType<string, string> {
+  return fields.day
+    .refine((day) => day <= today, t('fieldErrors.futureDay'))
+    .refine((day) => day >= '2000', t('fieldErrors.ancientDay'));
+}
+
 /** Up to 100, with two decimals. */
 export function typedPercent(): z.ZodType<number, string> {
   return typedNumber(2, z.int().min(0).max(10_000)).transform((hundredths) => hundredths / 100);

@@ -53,6 +53,7 @@ export function reportDocument(report: WordedReport): PrintableDocument {
     <p>${report.range}</p>
     <p>${t('reports.madeAt', { time: report.madeAt })}</p>
     <h2>${t('reports.netProfit')}: ${report.net.amount}</h2>
+    ${!!report.guess && markup`<p>${report.guess}</p>`}
     ${statement(report.statement)}
     <h2>${t('reports.corrections')}</h2>
     ${statement(report.corrections)}

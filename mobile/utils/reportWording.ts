@@ -29,6 +29,8 @@ export interface WordedReport {
   empty: boolean;
   net: { amount: string; negative: boolean };
   volume: string[];
+  /** Says how much of the cost is a guess, if any is. */
+  guess: string | null;
   statement: StatementLine[];
   corrections: StatementLine[];
   /** Null with fewer than two points, which make no line. */
@@ -65,7 +67,7 @@ function wordStatement(report: ProfitLoss, formats: Formats): Pick<WordedReport,
     ],
     corrections: [
       line(t('reports.countCorrections'), report.adjustments.countMinor),
-      line(t('reports.costCorrections'), report.adjustments.costMinor),
+      ...(report.adjustments.costMinor ? [line(t('reports.costCorrections'), report.adjustments.costMinor)] : []),
       line(t('reports.cashVariance'), report.adjustments.cashVarianceMinor),
       line(t('reports.result'), report.resultMinor, true),
     ],
@@ -110,9 +112,12 @@ export function wordReport({ report, madeAt }: DatedReport, context: ReportConte
     place: `${isolate(businessName)} · ${isolate(branchName)}`,
     range: from === to ? formats.day(from) : t('reports.range', { from: formats.day(from), to: formats.day(to) }),
     madeAt: formats.dateTime(madeAt),
-    empty: report.days.length === 0,
+    empty: report.days.length === 0 && report.batches.length === 0,
     net: { amount: formats.money(report.netProfitMinor), negative: report.netProfitMinor < 0 },
     volume: [t('reports.sales', { count: report.saleCount }), formats.weight(report.soldG)],
+    guess: report.guessCount
+      ? t('reports.guess', { lines: report.guessCount, amount: formats.money(report.guessedCostMinor) })
+      : null,
     ...wordStatement(report, formats),
     trend: wordTrend(report, formats),
     products: report.products.map(({ productId, name, unit, qty, revenueMinor, cogsMinor, grossProfitMinor }) => ({

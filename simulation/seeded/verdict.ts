@@ -2,7 +2,6 @@ import {
   addDays,
   isOneOf,
   OPEN_COLLECTIONS,
-  stockLevelId,
   SYNCED_COLLECTIONS,
   visibleRow,
   type Command,
@@ -12,6 +11,7 @@ import { isDeepStrictEqual } from 'node:util';
 import { checkBusiness } from '../../server/src/check/checkBooks';
 import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
+import { costProblems, undoneIds } from './costVerdict';
 
 type Row = { id: string; status?: string; day?: string };
 
@@ -37,39 +37,20 @@ async function* fateProblems(world: World, applied: Set<string>, note: (fate: st
   }
 }
 
-/** Adds up stock and debt from what the users did, with none of the product's rules. */
+/** Works out stock, cost and debt from what the users did, with none of the product's rules. */
 async function* ledgerProblems(world: World, applied: Set<string>): AsyncGenerator<string> {
   const done = world.phones.flatMap(({ attempts }) => attempts.filter(({ clientId }) => applied.has(clientId ?? '')));
   const commands = done as unknown as Command[];
   const sales = commands.flatMap((command) => (command.type === 'sale.record' ? [command.payload] : []));
-  const expected = new Map<string, number>();
-  const add = (id: string, change: number): unknown => expected.set(id, (expected.get(id) ?? 0) + change);
-  const stock = (branchId: string, productId: string, qty: number): unknown =>
-    add(stockLevelId(branchId, productId), qty);
+  const undone = undoneIds(commands);
+  yield* await costProblems(world, commands);
 
-  for (const { branchId, lines } of await world.serverRows('purchases'))
-    for (const { productId, qty } of lines) stock(branchId, productId, qty);
-  for (const { type, payload } of commands) {
-    if (type === 'stock.waste') stock(payload.branchId, payload.productId, -payload.qty);
-    if (type === 'batch.record') for (const cut of payload.cuts) stock(payload.branchId, cut.productId, cut.weightG);
-    if (type === 'customer.repay') add(world.customerId, -payload.amountMinor);
-  }
-  for (const { id, branchId, lines, tenders } of sales) {
-    if (commands.some(({ type, payload }) => type === 'sale.void' && payload.id === id)) continue;
-    for (const { method, amountMinor } of tenders) if (method === 'credit') add(world.customerId, amountMinor);
-    for (const line of lines) {
-      stock(branchId, line.productId, -line.qty);
-      for (const back of commands.flatMap(({ type, payload }) => (type === 'sale.return' ? payload.lines : [])))
-        if (back.saleLineId === line.id && back.restock) stock(branchId, line.productId, back.qty);
-    }
-  }
-
-  const booked = [
-    ...(await world.serverRows('stockLevels')).map(({ id, qty }) => ({ id, figure: qty })),
-    ...(await world.serverRows('customers')).map(({ id, balanceMinor }) => ({ id, figure: balanceMinor })),
-  ];
-  for (const { id, figure } of booked)
-    if (figure !== (expected.get(id) ?? 0)) yield `Miscounted: ${id} is ${figure}, not ${expected.get(id)}`;
+  let owedMinor = 0;
+  for (const { type, payload } of commands) if (type === 'customer.repay') owedMinor -= payload.amountMinor;
+  for (const { tenders } of sales.filter(({ id }) => !undone.has(id)))
+    for (const { method, amountMinor } of tenders) if (method === 'credit') owedMinor += amountMinor;
+  for (const { balanceMinor } of await world.serverRows('customers'))
+    if (balanceMinor !== owedMinor) yield `Miscounted: the customer owes ${balanceMinor}, not ${owedMinor}`;
 
   const bookedSales = await world.serverRows('sales');
   if (bookedSales.length !== sales.length) yield `Miscounted: ${bookedSales.length} sales, not ${sales.length}`;

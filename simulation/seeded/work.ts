@@ -1,6 +1,16 @@
-import { amountFor, lowestAllowedPrice, roundToCashStep, sumBy, type Payload, type Shift } from '@butcher/domain';
+import {
+  amountFor,
+  DAY_MS,
+  lowestAllowedPrice,
+  roundToCashStep,
+  sumBy,
+  type Payload,
+  type Shift,
+} from '@butcher/domain';
 import type { Phone } from '../world/phone';
 import type { World } from '../world/world';
+
+type Product = World['products'][number];
 
 /** Something a person may do, and how often. It returns nothing if their screen gives no occasion for it. */
 type Job = [weight: number, start: () => Promise<unknown> | undefined];
@@ -36,7 +46,8 @@ function tillJobs(world: World, phone: Phone, shift: Shift): Job[] {
   const reason = 'Because';
   const sales = phone.rows('sales').filter((sale) => sale.branchId === branchId && sale.status === 'completed');
   const sale = sales.length > 0 ? dice.pick(sales) : undefined;
-  const lines = sale?.lines.map((line) => ({ saleLineId: line.id, qty: 1, restock: dice.chance(0.5) })) ?? [];
+  const lines =
+    sale?.lines.map((line) => ({ saleLineId: line.id, qty: Math.ceil(line.qty / 2), restock: dice.chance(0.5) })) ?? [];
   const productId = dice.pick(world.products).id;
   return [
     [12, () => phone.save('sale.record', basket(world, phone, shift))],
@@ -50,20 +61,53 @@ function tillJobs(world: World, phone: Phone, shift: Shift): Job[] {
   ];
 }
 
-function ownerJobs({ dice, branchIds, supplierId, products }: World, phone: Phone): Job[] {
-  const product = dice.pick(products);
-  const delivery = { id: dice.id(), branchId: dice.pick(branchIds), supplierId };
+/** Goods move one way only, from lamb to mince and from the first branch to the second, as the cost model needs. */
+function stockJobs({ clock, dice, branchIds, supplierId, products }: World, phone: Phone): Job[] {
+  const [lamb, , mince] = products as [Product, Product, Product];
+  const [main, market] = branchIds as [string, string];
+  const { id: productId, unit } = dice.pick(products);
+  const qty = unit === 'kg' ? dice.around(3000, 0.5) : dice.pick([2, 4]);
+  const agoMs = dice.pick([0, 0, 5000, 40_000, DAY_MS]);
+  const happenedAt = agoMs ? new Date(clock.now - agoMs).toISOString() : undefined;
+  const record = { id: dice.id(), branchId: dice.pick(branchIds), happenedAt };
   const costMinor = dice.around(9000, 0.5);
-  const lines = [{ productId: product.id, qty: product.unit === 'kg' ? 3000 : 4, costMinor }];
-  const cuts = products.filter(({ unit }) => unit === 'kg').map(({ id }) => ({ productId: id, weightG: 4000 }));
-  const animal = { animalType: 'goat', headCount: 1, liveWeightG: 9000, carcassWeightG: 4500 } as const;
+  const reason = 'Because';
+  const animal = { animalType: 'goat', headCount: 1, liveWeightG: 12_000, carcassWeightG: 7000 } as const;
+  const batch = {
+    ...record,
+    ...animal,
+    supplierId,
+    costMinor,
+    cuts: [{ productId: lamb.id, weightG: dice.around(4000, 0.5) }],
+  };
+  const sides = { inputs: [{ productId: lamb.id, qty: 2000 }], outputs: [{ productId: mince.id, qty: 1900 }] };
+  const standing = (...rows: { id: string; voidReason: string | null }[]): string | undefined =>
+    dice.pick([...rows.filter(({ voidReason }) => !voidReason), undefined].map((row) => ({ row }))).row?.id;
+  const replacesId = standing(...phone.rows('batches'));
+  const refId = standing(...phone.rows('purchases'), ...phone.rows('conversions'), ...phone.rows('adjustments'));
+  const when = (id: string | undefined, start: (id: string) => Promise<unknown>) => () => (id ? start(id) : undefined);
+  return [
+    [2, () => phone.save('purchase.record', { ...record, supplierId, lines: [{ productId, qty, costMinor }] })],
+    [3, () => phone.save('batch.record', batch)],
+    [4, when(replacesId, () => phone.save('batch.record', { ...batch, replacesId, voidReason: reason }))],
+    [1, when(replacesId, (id) => phone.save('batch.void', { id, reason }))],
+    [2, when(refId, (id) => phone.save('entry.reverse', { id: record.id, refId: id, reason }))],
+    [2, () => phone.save('stock.convert', { ...record, ...sides })],
+    [2, () => phone.save('stock.transfer', { ...record, branchId: main, toBranchId: market, productId, qty, reason })],
+    [
+      2,
+      () => phone.save('stock.count', { id: record.id, branchId: record.branchId, productId, countedQty: qty, reason }),
+    ],
+  ];
+}
+
+function ownerJobs({ dice, products }: World, phone: Phone): Job[] {
+  const product = dice.pick(products);
   const othersShift = phone.rows('shifts').find(({ status }) => status === 'open');
   const [rejection] = phone.rows('rejections');
   const action = dice.pick(['retry', 'discard'] as const);
   return [
     [4, () => phone.save('product.save', { ...product, priceMinor: dice.around(product.priceMinor, 0.2) })],
-    [2, () => phone.save('purchase.record', { ...delivery, lines })],
-    [2, () => phone.save('batch.record', { ...delivery, ...animal, costMinor, cuts })],
     [2, () => phone.save('settings.update', { maxDiscountPct: dice.pick([0, 10]), cashStepMinor: dice.pick([1, 25]) })],
     [1, () => othersShift && phone.save('shift.close', { id: othersShift.id, countedCashMinor: 0, closeNote: 'Left' })],
     [
@@ -84,7 +128,7 @@ export function doSomething(world: World, phone: Phone): void {
   const opening = { id: dice.id(), branchId: dice.pick(branches).id, openingFloatMinor: 10_000 };
   const jobs: Job[] = [
     ...(shift ? tillJobs(world, phone, shift) : [[8, () => phone.save('shift.open', opening)] satisfies Job]),
-    ...(actor.role === 'owner' ? ownerJobs(world, phone) : []),
+    ...(actor.role === 'owner' ? [...ownerJobs(world, phone), ...stockJobs(world, phone)] : []),
   ];
   const [, start] = dice.pick(jobs, ([weight]) => weight);
   void start();

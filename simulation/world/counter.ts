@@ -52,7 +52,7 @@ export class Counter {
   }
 
   basket(grams: number, method?: 'credit'): Payload<'sale.record'> {
-    const lamb = this.phone.rows('products').filter(({ unit }) => unit === 'kg');
+    const lamb = this.phone.rows('products').filter(({ id }) => id === this.world.products[0]?.id);
     const sale = salePayload(
       { id: this.shiftId, branchId: this.branchId },
       lamb.map((product) => [product, grams]),

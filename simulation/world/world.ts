@@ -23,6 +23,7 @@ export class World {
   readonly supplierId: string;
   readonly customerId: string;
   readonly expiredUserIds = new Set<string | null>();
+  openingStock: Payload<'purchase.record'>[] = [];
   businessId = '';
   branchIds: string[] = [];
 
@@ -39,10 +40,11 @@ export class World {
     this.products = [
       { id: this.dice.id(), name: 'Lamb leg', unit: 'kg', priceMinor: 4000, lowStockQty: 0 },
       { id: this.dice.id(), name: 'Chicken', unit: 'piece', priceMinor: 1750, lowStockQty: 0 },
+      { id: this.dice.id(), name: 'Mince', unit: 'kg', priceMinor: 4500, lowStockQty: 0 },
     ];
   }
 
-  /** Each branch starts with 8 kg of lamb and 10 chickens. A server takes any number of worlds, one at a time. */
+  /** Each branch starts with 8 kg each of lamb and mince, and 10 chickens. A server takes any number of worlds, one at a time. */
   static async found(server: TestServer, seed: string): Promise<World> {
     const world = new World(server, seed);
     const { office, dice, products, supplierId } = world;
@@ -53,14 +55,13 @@ export class World {
     world.branchIds = [branchId, secondBranch.id];
 
     const lines = products.map(({ id, unit }) => ({ productId: id, qty: OPENING_STOCK[unit], costMinor: 12_345 }));
+    world.openingStock = world.branchIds.map((id) => ({ id: dice.id(), branchId: id, supplierId, lines }));
     await office.push(
       office.item('branch.save', secondBranch),
       office.item('supplier.save', { id: supplierId, name: SUPPLIER_NAME }),
       office.item('customer.save', { id: world.customerId, name: 'Corner Grill' }),
       ...products.map((product) => office.item('product.save', product)),
-      ...world.branchIds.map((id) =>
-        office.item('purchase.record', { id: dice.id(), branchId: id, supplierId, lines }),
-      ),
+      ...world.openingStock.map((purchase) => office.item('purchase.record', purchase)),
     );
     return world;
   }

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { fields } from '../books/fields';
 import { defineRule } from '../books/rule';
-import { addToDay } from '../reports/dailyTotals';
-import { postDrawerMove } from '../shifts/drawer';
+import { enterRecord } from '../ledger/records';
+import { STANDING } from '../models';
+import { postDrawerMove, stampIn } from '../shifts/drawer';
 import { enterDrawer } from '../shifts/shiftAccess';
 
 export const recordExpense = defineRule({
@@ -13,23 +14,16 @@ export const recordExpense = defineRule({
     category: fields.name,
     amountMinor: fields.positiveMoney,
     note: fields.note.nullish(),
+    happenedAt: fields.time.nullish(),
   }),
   cashierMay: true,
   creates: 'expenses',
-  apply(draft, { id, branchId, shiftId = null, category, amountMinor, note }) {
+  apply(draft, { id, branchId, shiftId = null, category, amountMinor, note, happenedAt }) {
     draft.requireBranch(branchId);
     const drawer = enterDrawer(draft, shiftId, { refType: 'expense', refId: id, branchId, facts: { amountMinor } });
-    draft.put('expenses', {
-      id,
-      branchId,
-      shiftId,
-      category,
-      amountMinor,
-      note: note ?? '',
-      voidReason: null,
-      ...draft.stamp,
-    });
-    addToDay(draft, { branchId, day: draft.stamp.day }, { expensesMinor: amountMinor });
+    const stamp = happenedAt ? draft.stampFor(happenedAt) : stampIn(draft, drawer);
+    const row = { id, branchId, shiftId, category, amountMinor, note: note ?? '', ...STANDING, ...stamp };
+    enterRecord(draft, { collection: 'expenses', row });
     if (drawer) postDrawerMove(draft, drawer, { id, kind: 'expense', amountMinor, reason: category });
   },
 });

@@ -3,7 +3,8 @@ import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
 import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import { postToCustomer, postToSupplier } from './ledgers';
+import { ledgerEntry } from '../ledger/accountEntries';
+import { enterRecord } from '../ledger/records';
 
 const partySchema = z.object({
   id: fields.id,
@@ -20,8 +21,14 @@ function saveParty(draft: Draft, collection: 'suppliers' | 'customers', party: z
 
   const keptPhone = phone === undefined ? before?.phone : phone;
   draft.put(collection, { id, name, phone: keptPhone || null, balanceMinor: before?.balanceMinor ?? 0 });
-  const post = collection === 'suppliers' ? postToSupplier : postToCustomer;
-  if (openingBalanceMinor) post(draft, id, 'opening', openingBalanceMinor, {});
+  if (!openingBalanceMinor) return;
+  const entry = {
+    ...ledgerEntry(draft.circumstances.newId(), openingBalanceMinor, draft.stamp),
+    kind: 'opening',
+  } as const;
+  if (collection === 'suppliers')
+    enterRecord(draft, { collection: 'supplierEntries', row: { ...entry, supplierId: id } });
+  else enterRecord(draft, { collection: 'customerEntries', row: { ...entry, customerId: id } });
 }
 
 export const saveSupplier = defineRule({

@@ -1,5 +1,7 @@
+import type { Collection, RowKey } from '../books/collections';
 import type { Draft } from '../books/draft';
-import type { Alert, AlertRule } from '../models';
+import type { Worksheet } from '../books/worksheet';
+import type { Alert, AlertRefType, AlertRule, Facts, Stamp } from '../models';
 
 export type AlertSubject = Pick<Alert, 'branchId' | 'refType' | 'refId'>;
 
@@ -7,17 +9,29 @@ export function alertId(refId: string, rule: AlertRule): string {
   return `${refId}:${rule}`;
 }
 
-/** Raising it again means that something new happened to the record, so the alert reopens with the new facts. */
-export function raiseAlert(
-  draft: Draft,
+const REF_TYPES = {
+  sales: 'sale',
+  returns: 'return',
+  batches: 'batch',
+  conversions: 'conversion',
+  adjustments: 'adjustment',
+} satisfies Partial<Record<Collection, AlertRefType>>;
+
+export function subjectOf(record: { collection: Collection; row: { id: string; branchId: string } }): AlertSubject {
+  const { id: refId, branchId } = record.row;
+  return { branchId, refId, refType: REF_TYPES[record.collection as keyof typeof REF_TYPES] };
+}
+
+function openAlert(
   rule: AlertRule,
   subject: AlertSubject,
   severity: Alert['severity'],
-  facts: Alert['facts'],
-): void {
-  const { createdAt, day, createdBy } = draft.stamp;
+  facts: Facts,
+  stamp: Stamp,
+): Alert {
+  const { createdAt, day, createdBy } = stamp;
   const { branchId, refType, refId } = subject;
-  draft.put('alerts', {
+  return {
     id: alertId(refId, rule),
     branchId,
     refType,
@@ -29,13 +43,53 @@ export function raiseAlert(
     note: null,
     createdAt,
     day,
-  });
+  };
 }
 
+/** Raising it again means that something new happened to the record, so the alert reopens with the new facts. */
+export function raiseAlert(
+  draft: Draft,
+  rule: AlertRule,
+  subject: AlertSubject,
+  severity: Alert['severity'],
+  facts: Facts,
+  stamp = draft.stamp,
+): void {
+  draft.put('alerts', openAlert(rule, subject, severity, facts, stamp));
+}
+
+/** The owner's own dismissal always has a note. */
+export const closedByItself = ({ status, note }: Alert): boolean => status === 'dismissed' && note === null;
+
+/** Opens, updates or closes an alert whose figures have changed. One that the owner has dealt with is left alone. */
+export function keepAlertTrue(
+  sheet: Worksheet,
+  rule: AlertRule,
+  subject: AlertSubject,
+  severity: Alert['severity'],
+  facts: Facts | null,
+  stamp: Stamp,
+): void {
+  const before = sheet.get('alerts', alertId(subject.refId, rule));
+  if (before && before.status !== 'open' && !closedByItself(before)) return;
+  if (!facts) {
+    if (before?.status === 'open') sheet.put('alerts', { ...before, status: 'dismissed' });
+    return;
+  }
+  const alert = openAlert(rule, subject, severity, facts, stamp);
+  if (before?.status !== 'open' || JSON.stringify(before.facts) !== JSON.stringify(alert.facts))
+    sheet.put('alerts', alert);
+}
+
+/** These say something about the record's own figures. The others are about someone's conduct, and outlast it. */
+const ABOUT_FIGURES: AlertRule[] = ['lowYield', 'lowCutYield', 'negativeStock', 'belowCost'];
+
 /** A record that is undone leaves nothing to look into. */
-export function dismissAlerts(draft: Draft, refId: string, rules: AlertRule[], note: string): void {
-  for (const rule of rules) {
-    const alert = draft.get('alerts', alertId(refId, rule));
-    if (alert?.status === 'open') draft.put('alerts', { ...alert, status: 'dismissed', note });
+export function dismissAlerts(sheet: Worksheet, refId: string, note: string): void {
+  const ids = ABOUT_FIGURES.map((rule) => alertId(refId, rule));
+  sheet.books.willRead(ids.map((id): RowKey => ['alerts', id]));
+  for (const id of ids) {
+    const alert = sheet.get('alerts', id);
+    if (alert?.status === 'open') sheet.put('alerts', { ...alert, status: 'dismissed', note });
   }
 }

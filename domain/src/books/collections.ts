@@ -27,7 +27,7 @@ export interface Rows {
   dayTotals: models.DayTotals;
   sellerDays: models.SellerDay;
   movements: models.StockMovement;
-  receipts: models.StockReceipt;
+  corrections: models.Correction;
   reversals: models.Reversal;
   productDays: models.ProductDay;
   pastTerms: models.PastTerms;
@@ -38,9 +38,13 @@ export interface Rows {
 export type Collection = keyof Rows;
 export type Write = { [C in Collection]: { collection: C; row: Rows[C] } }[Collection];
 
+export type RowKey = readonly [collection: Collection, id: string];
+
 /** What the rules may ask of the books. The server answers from its database, a phone from its local copy. */
 export interface BooksView {
   get<C extends Collection>(collection: C, id: string): Rows[C] | undefined;
+  /** Says which rows are about to be asked for, so that the server reads them together. */
+  willRead(keys: RowKey[]): void;
   openShifts(): models.Shift[];
   members(): models.Member[];
   /** Whether an active membership of any business holds the address. */

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { addToCorrection } from '../ledger/corrections';
 import type { Actor } from '../models';
 import type { BooksView, Write } from './collections';
 import { RULES, type Command, type CommandType } from './commands';
@@ -33,6 +34,7 @@ export function decide(books: BooksView, actor: Actor, command: Command, circums
     if (rule.creates && 'id' in command.payload && draft.get(rule.creates, command.payload.id))
       refuse('ALREADY_EXISTS');
     rule.apply(draft, command.payload);
+    for (const correction of draft.changedRows('corrections')) addToCorrection(draft, correction);
     return { ok: true, writes: draft.writes() };
   } catch (error) {
     if (error instanceof Refused) return { ok: false, refusal: error.refusal };

@@ -1,8 +1,9 @@
 import type { Actor, Business, Settings, Stamp } from '../models';
 import { businessDay } from '../time/businessDay';
-import type { BooksView, Collection, Rows, Write } from './collections';
+import type { BooksView, Collection, Rows } from './collections';
 import { LIMITS } from './limits';
 import { refuse, refuseField } from './refusal';
+import { Worksheet } from './worksheet';
 
 /** What a rule cannot know by itself. */
 export interface Circumstances {
@@ -12,6 +13,8 @@ export interface Circumstances {
   offline: boolean;
   /** When the command first reached whoever is deciding. */
   arrivedAt: string;
+  /** Rises with each command that the server books, and orders records of the same instant. A phone has none. */
+  arrival?: number;
   /** A phone that cannot reach the server does not trust its own stock figures. */
   waiveStock?: boolean;
   newId: () => string;
@@ -20,23 +23,24 @@ export interface Circumstances {
 const FUTURE_TOLERANCE_MS = 10 * 60_000;
 
 /** The books as one command sees and changes them. Nothing leaves it unless the whole rule passes. */
-export class Draft {
+export class Draft extends Worksheet {
   readonly business: Business;
   readonly settings: Settings;
-  private readonly changed = new Map<Collection, Map<string, Write>>();
   private currentStamp: Stamp;
 
   constructor(
-    readonly books: BooksView,
+    books: BooksView,
     readonly actor: Actor,
     readonly circumstances: Circumstances,
   ) {
+    super(books);
     this.business = this.require('business', actor.businessId);
     this.settings = this.require('settings', actor.businessId);
-    const { at, arrivedAt } = circumstances;
-    this.currentStamp = this.stampAt(Date.parse(at) - Date.parse(arrivedAt) > FUTURE_TOLERANCE_MS ? arrivedAt : at);
+    const { at, arrivedAt, offline } = circumstances;
+    this.currentStamp = this.stampAt(offline && !this.isInFuture(at) ? at : arrivedAt);
   }
 
+  /** When the command was given. */
   get stamp(): Stamp {
     return this.currentStamp;
   }
@@ -49,17 +53,23 @@ export class Draft {
     return this.actor.role === 'owner';
   }
 
+  /** The business day of the command's arrival. */
+  get today(): string {
+    return this.stampAt(this.circumstances.arrivedAt).day;
+  }
+
+  /** The stamp of a record that may say when it happened. */
+  stampFor(happenedAt: string | null | undefined): Stamp {
+    if (!happenedAt) return this.stamp;
+    if (!this.byOwner) refuse('FORBIDDEN');
+    if (this.isInFuture(happenedAt) && !this.offline) refuseField('happenedAt', 'inFuture');
+    const { arrivedAt } = this.circumstances;
+    return this.stampAt(happenedAt < arrivedAt ? happenedAt : arrivedAt);
+  }
+
   /** A phone's clock can be behind, but nothing happens before what it depends on. */
   notBefore(time: string): void {
     if (this.currentStamp.createdAt < time) this.currentStamp = this.stampAt(time);
-  }
-
-  get<C extends Collection>(collection: C, id: string): Rows[C] | undefined {
-    return (this.changed.get(collection)?.get(id)?.row as Rows[C] | undefined) ?? this.books.get(collection, id);
-  }
-
-  require<C extends Collection>(collection: C, id: string): Rows[C] {
-    return this.get(collection, id) ?? refuse('NOT_FOUND', { collection, id });
   }
 
   requireBranch(branchId: string): void {
@@ -67,16 +77,15 @@ export class Draft {
     if (!this.byOwner && !this.actor.branchIds.includes(branchId)) refuse('FORBIDDEN');
   }
 
-  put<C extends Collection>(collection: C, row: Rows[C]): void {
-    requireWithinLimit(row);
-    const rows = this.changed.get(collection) ?? new Map<string, Write>();
-    this.changed.set(collection, rows.set(row.id, { collection, row } as Write));
+  override put<C extends Collection>(collection: C, row: Rows[C]): void {
+    const field = fieldOverLimit(row);
+    // Costing again can take a total past the limit, and the mistake behind that must stay undoable.
+    if (field && !fieldOverLimit(this.books.get(collection, row.id) ?? {})) refuseField(field, 'overLimit');
+    super.put(collection, row);
   }
 
-  writes(): Write[] {
-    const writes: Write[] = [];
-    for (const rows of this.changed.values()) writes.push(...rows.values());
-    return writes;
+  private isInFuture(time: string): boolean {
+    return Date.parse(time) - Date.parse(this.circumstances.arrivedAt) > FUTURE_TOLERANCE_MS;
   }
 
   private stampAt(createdAt: string): Stamp {
@@ -85,9 +94,14 @@ export class Draft {
   }
 }
 
-export function requireWithinLimit(figures: object): void {
+function fieldOverLimit(figures: object): string | undefined {
   for (const field in figures) {
     const value: unknown = figures[field as keyof typeof figures];
-    if (typeof value === 'number' && Math.abs(value) > LIMITS.moneyMinor) refuseField(field, 'overLimit');
+    if (typeof value === 'number' && Math.abs(value) > LIMITS.moneyMinor) return field;
   }
+}
+
+export function requireWithinLimit(figures: object): void {
+  const field = fieldOverLimit(figures);
+  if (field) refuseField(field, 'overLimit');
 }

@@ -18,6 +18,11 @@ export const fields = {
   note: text(LIMITS.note),
   reason: text(LIMITS.note).min(1),
   day: z.iso.date(),
+  // One spelling for every time, so that times compare as text.
+  time: z.iso
+    .datetime({ offset: true })
+    .refine((at) => at >= '1970' && at < '9999', 'Out of range')
+    .transform((at) => new Date(at).toISOString()),
   money: z.int().min(0).max(LIMITS.moneyMinor),
   positiveMoney: z.int().min(1).max(LIMITS.moneyMinor),
   signedMoney: z.int().min(-LIMITS.moneyMinor).max(LIMITS.moneyMinor),

@@ -19,6 +19,8 @@ export class MemoryBooks implements BooksView {
     return this.table(collection).get(id);
   }
 
+  willRead(): void {}
+
   openShifts(): Shift[] {
     return this.all('shifts').filter((shift) => shift.status === 'open');
   }

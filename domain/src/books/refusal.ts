@@ -50,6 +50,7 @@ export function refuse(code: RefusalCode, details: Facts = {}): never {
 
 export type InvalidReason =
   | 'overLimit'
+  | 'inFuture'
   | 'repeated'
   | 'piecesNeeded'
   | 'piecesUnwanted'

@@ -42,5 +42,6 @@ export interface Conversion extends Stamp, Voidable {
   id: string;
   branchId: string;
   inputs: CostedQty[];
-  outputs: CostedQty[];
+  /** `worth` is an output's sales value on the day, in proportion to which the outputs share the cost. */
+  outputs: (CostedQty & { worth: number })[];
 }

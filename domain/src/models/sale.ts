@@ -40,8 +40,6 @@ export interface Sale extends Stamp, Voidable {
   status: 'completed' | 'voided';
   /** It arrived after its shift had closed. */
   late: boolean;
-  voidedBy: string | null;
-  voidedAt: string | null;
   clientId: string;
 }
 
@@ -58,14 +56,26 @@ export interface ReturnLine {
   restock: boolean;
   refundMinor: number;
   costMinor: number;
+  sold: SoldLine;
 }
 
-export interface SaleReturn extends Stamp {
+/** The sale's line as a return found it, which is enough to work out the return's share of its cost again. */
+export interface SoldLine {
+  index: number;
+  qty: number;
+  returnedQty: number;
+}
+
+export interface SaleReturn extends Stamp, Voidable {
   id: string;
   saleId: string;
   branchId: string;
   shiftId: string;
   lines: ReturnLine[];
+  customerId: string | null;
+  /** How the money went back. */
+  refunds: Tender[];
+  /** The largest of those. */
   method: TenderMethod;
   refundMinor: number;
   reason: string;

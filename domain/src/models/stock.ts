@@ -1,5 +1,7 @@
-import type { Stamp } from './common';
+import type { Stamp, Voidable } from './common';
+import type { SoldLine } from './sale';
 
+/** Where the timeline of one product in one branch ends. */
 export interface StockLevel {
   /** `<branchId>:<productId>` */
   id: string;
@@ -8,21 +10,13 @@ export interface StockLevel {
   qty: number;
   valueMinor: number;
   avgCostMinor: number;
+  /** False until something has given the product a cost in this branch. */
+  hasAverage: boolean;
   /** Sale lines so far, which orders the till's tiles. */
   timesSold: number;
   lastCountAt: string | null;
-  lastReceiptId: string | null;
-  undoneSinceReceipt: boolean;
-}
-
-/** A link in a level's chain of receipts, holding what is needed to undo it. */
-export interface StockReceipt {
-  /** `<refId>:<kind>:<productId>` */
-  id: string;
-  previousId: string | null;
-  unitCostMinor: number;
-  avgBeforeMinor: number;
-  undone: boolean;
+  /** Of the timeline's last movement. */
+  lastPosition: string | null;
 }
 
 export type MovementKind =
@@ -39,28 +33,76 @@ export type MovementKind =
   | 'count'
   | 'reversal';
 
-/** Changes its level's value by `costMinor`, signed as `qty` is, plus `correctionMinor`. */
-export interface StockMovement extends Stamp {
+/** What a movement's cost goes by, where that is neither a supplier's bill nor the stock's average. */
+export type CostBasis =
+  | { by: 'count'; countedQty: number; unitCostMinor: number | null }
+  /** Its part of what the other side of the transfer or conversion cost. */
+  | { by: 'share'; worth: number }
+  /** Goods that came back. Unless restocked, they pass straight from the sale to waste. */
+  | { by: 'sale'; movementId: string; sold: SoldLine; restock: boolean };
+
+/** What a record says about a movement. */
+export interface Move extends Stamp {
+  /** `<refId>:<kind>:<line>`, so that a record's movements are found without a search. */
   id: string;
   branchId: string;
   productId: string;
   kind: MovementKind;
   qty: number;
-  unitCostMinor: number;
+  /** Never negative: it counts in the direction of `qty`. */
   costMinor: number;
-  correctionMinor: number;
+  basis: CostBasis | null;
   refId: string;
   reason: string | null;
   photoFileId: string | null;
 }
 
-export interface Adjustment extends Stamp {
+/** What walking the timeline says about it. */
+export interface MovementCosts {
+  /** The part of the cost that rests on the last average, until goods come in. Null if none does. */
+  guessedMinor: number | null;
+  /** A gain or loss that no sale, waste or count can carry. */
+  correctionMinor: number;
+  unitCostMinor: number;
+  qtyAfter: number;
+  valueAfterMinor: number;
+  avgAfterMinor: number | null;
+}
+
+export interface StockMovement extends Move, MovementCosts {
+  /** Its place on the timeline, as text that sorts. */
+  position: string;
+  /** Set on a movement that was undone, and on the row that shows its undoing. Neither is on the timeline. */
+  voidReason: string | null;
+  /** The timeline must be walked again from here. No reader ever sees this set. */
+  stale: boolean;
+}
+
+export interface Adjustment extends Stamp, Voidable {
   id: string;
   kind: 'waste' | 'count' | 'transfer';
   branchId: string;
   toBranchId: string | null;
   productId: string;
+  /** For a count, what it found over or under the books, which changes if the past does. */
   qty: number;
+  costMinor: number;
+  countedQty: number | null;
+  /** The cost given with a count, for goods that had none. */
+  unitCostMinor: number | null;
   reason: string;
   photoFileId: string | null;
+}
+
+/** What entering, correcting or undoing a record in the past did to the books. Gains are positive. */
+export interface Correction extends Stamp {
+  /** The record's id. */
+  id: string;
+  /** Open until the server has costed all that follows. */
+  status: 'open' | 'settled';
+  stockValueMinor: number;
+  /** The days whose net profit changed, oldest first. */
+  days: { day: string; netProfitMinor: number }[];
+  /** Count and cost corrections, which are outside net profit. */
+  adjustmentsMinor: number;
 }

@@ -15,7 +15,11 @@ export interface DayTotals {
   soldG: number;
   wastedG: number;
   receivedG: number;
-  wasteAlerted: boolean;
+  /** Lines whose cost is a guess, because their goods have not come in yet, and what is guessed. */
+  guessCount: number;
+  guessedCostMinor: number;
+  /** The waste record that the day's high-waste alert is about, or would be. */
+  wasteRefId: string | null;
 }
 
 export interface ProductDay {

@@ -12,6 +12,8 @@ export const REPORTED_TOTALS = [
   'cashVarianceMinor',
   'saleCount',
   'soldG',
+  'guessCount',
+  'guessedCostMinor',
 ] as const;
 type ReportedTotals = Pick<DayTotals, (typeof REPORTED_TOTALS)[number]>;
 
@@ -42,6 +44,9 @@ export interface ProfitFigures {
   resultMinor: number;
   saleCount: number;
   soldG: number;
+  /** Lines whose goods have not come in yet, and the cost that is guessed for them meanwhile. */
+  guessCount: number;
+  guessedCostMinor: number;
 }
 
 /** Both days are included, and a null branch means all of them. */
@@ -62,7 +67,7 @@ export interface ProfitLoss extends ReportScope, ProfitFigures {
   batches: (ReportedBatch & { yieldPct: number })[];
 }
 
-function profitFigures(days: ReportedTotals[]): ProfitFigures {
+export function profitFigures(days: ReportedTotals[]): ProfitFigures {
   const sum = (total: keyof ReportedTotals): number => sumBy(days, (day) => day[total]);
   const grossProfitMinor = sum('revenueMinor') - sum('cogsMinor');
   const netProfitMinor = grossProfitMinor - sum('expensesMinor') - sum('wasteMinor');
@@ -82,6 +87,8 @@ function profitFigures(days: ReportedTotals[]): ProfitFigures {
     resultMinor: netProfitMinor + adjustments.countMinor + adjustments.costMinor + adjustments.cashVarianceMinor,
     saleCount: sum('saleCount'),
     soldG: sum('soldG'),
+    guessCount: sum('guessCount'),
+    guessedCostMinor: sum('guessedCostMinor'),
   };
 }
 

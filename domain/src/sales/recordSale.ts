@@ -1,18 +1,16 @@
 import { z } from 'zod';
-import { postToCustomer } from '../accounts/ledgers';
 import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { refuse, requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
+import { enterRecord } from '../ledger/records';
 import { TENDER_METHODS, type Sale, type SaleLine } from '../models';
 import { sumBy } from '../money/arithmetic';
 import { enterOwnShift } from '../shifts/shiftAccess';
-import { takeStockOut } from '../stock/stockFlow';
 import { saleCode, tenderedBy } from './pricing';
 import { checkLine, checkTenders } from './saleTerms';
-import { postSaleTotals } from './saleTotals';
 
 /** Only the server holds the counter, so a sale has no number until it arrives there. */
 function takeSaleNumber(draft: Draft, branchId: string): number {
@@ -20,13 +18,6 @@ function takeSaleNumber(draft: Draft, branchId: string): number {
   if (!counter) return 0;
   draft.put('saleCounters', { id: branchId, lastNumber: counter.lastNumber + 1 });
   return counter.lastNumber + 1;
-}
-
-function checkBelowCost(draft: Draft, subject: AlertSubject, lines: SaleLine[]): void {
-  const line = lines.find(({ unitPriceMinor, unitCostMinor }) => unitPriceMinor < unitCostMinor);
-  if (!line) return;
-  const { productId, unitPriceMinor, unitCostMinor } = line;
-  raiseAlert(draft, 'belowCost', subject, 'low', { productId, unitPriceMinor, unitCostMinor });
 }
 
 export const recordSale = defineRule({
@@ -65,17 +56,11 @@ export const recordSale = defineRule({
       checkTenders(draft, tenders, totalMinor, roundingMinor),
     ].find(Boolean);
 
-    const creditMinor = tenderedBy(tenders, 'credit');
     if (customerId) draft.require('customers', customerId);
-    if (creditMinor > 0)
-      postToCustomer(draft, customerId ?? refuse('CUSTOMER_REQUIRED'), 'credit', creditMinor, { refId: id, shiftId });
+    else if (tenderedBy(tenders, 'credit') > 0) refuse('CUSTOMER_REQUIRED');
 
-    const lines = pricedLines.map((line): SaleLine => {
-      const product = draft.require('products', line.productId);
-      const cost = takeStockOut(draft, { branchId, product, kind: 'sale', refId: id }, line.qty);
-      // V8 is several times slower to add fields to a literal that starts with a spread.
-      return { returnedQty: 0, ...line, ...cost };
-    });
+    // V8 is several times slower to add fields to a literal that starts with a spread.
+    const lines = pricedLines.map((line): SaleLine => ({ returnedQty: 0, unitCostMinor: 0, costMinor: 0, ...line }));
     const { method } = tenders.reduce((largest, tender) =>
       tender.amountMinor > largest.amountMinor ? tender : largest,
     );
@@ -100,10 +85,7 @@ export const recordSale = defineRule({
       clientId: draft.circumstances.clientId,
       ...draft.stamp,
     };
-    draft.put('sales', sale);
-    postSaleTotals(draft, sale, 1);
-
-    checkBelowCost(draft, subject, lines);
+    enterRecord(draft, { collection: 'sales', row: sale });
     if (staleTerm) raiseAlert(draft, 'staleTerms', subject, 'low', staleTerm);
   },
 });

@@ -1,11 +1,12 @@
 import type { ReturnLine, Sale, SaleLine } from '../models';
-import { mulDiv, sumBy } from '../money/arithmetic';
+import { sumBy } from '../money/arithmetic';
+import { returnedShare } from '../stock/holding';
 
-/** Worked out on all that has come back so far, so that part returns add up to the whole line. */
 export function returnShares(line: SaleLine, qty: number): Pick<ReturnLine, 'refundMinor' | 'costMinor'> {
-  const shareOf = (figure: number): number =>
-    mulDiv(figure, line.returnedQty + qty, line.qty) - mulDiv(figure, line.returnedQty, line.qty);
-  return { refundMinor: shareOf(line.amountMinor), costMinor: shareOf(line.costMinor) };
+  return {
+    refundMinor: returnedShare(line.amountMinor, line, qty),
+    costMinor: returnedShare(line.costMinor, line, qty),
+  };
 }
 
 /** Cash rounding can leave a sale's total under its lines, and refunds never pass the total. */

@@ -4,7 +4,8 @@ import { fields } from '../books/fields';
 import { LIMITS } from '../books/limits';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import { addToDay } from '../reports/dailyTotals';
+import { post } from '../ledger/post';
+import type { Shift } from '../models';
 import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
 import { isCounted } from './shiftFigures';
@@ -38,7 +39,7 @@ export const closeShift = defineRule({
 
     draft.notBefore(shift.openedAt);
     const { createdAt: closedAt, day: closedDay, createdBy: closedBy } = draft.stamp;
-    draft.put('shifts', {
+    const row: Shift = {
       ...shift,
       status: 'closed',
       closedAt,
@@ -50,8 +51,8 @@ export const closeShift = defineRule({
       firstVarianceMinor: firstVarianceMinor === varianceMinor ? null : firstVarianceMinor,
       closeNote: closeNote || null,
       denominations: denominations ?? [],
-    });
-    addToDay(draft, { branchId: shift.branchId, day: closedDay }, { cashVarianceMinor: varianceMinor });
+    };
+    post(draft, [{ collection: 'shifts', row }]);
 
     checkVoidCount(draft, shift);
     if (overLimit) {

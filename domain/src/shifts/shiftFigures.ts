@@ -1,5 +1,5 @@
 import { compareText } from '../catalog/textOrder';
-import type { Shift, ShiftTotals } from '../models';
+import type { DrawerMove, Shift, ShiftTotals } from '../models';
 import { expectedCash } from './expectedCash';
 
 /** What the shift's standing sales came to, by every method. */
@@ -9,6 +9,10 @@ export function shiftTakings(totals: ShiftTotals): number {
 
 export function cashTakings(totals: ShiftTotals): number {
   return totals.cashSalesMinor - totals.voidedCashMinor;
+}
+
+export function isCashIn(move: Pick<DrawerMove, 'kind'>): boolean {
+  return move.kind === 'payIn' || move.kind === 'repayment';
 }
 
 export function isCounted(shift: Pick<Shift, 'countedCashMinor'>): boolean {

@@ -1,12 +1,12 @@
 import type { Product } from '../models';
 import { sumBy } from '../money/arithmetic';
-import { takeOut, type Holding } from '../stock/costing';
+import { costOfTaking, type Holding } from '../stock/holding';
 
 type Goods = { product: Pick<Product, 'unit'>; qty: number };
 
 /** What a conversion would take out of the stock's value. A product is listed once. */
 export function inputsCostMinor(inputs: (Goods & { holding: Holding })[]): number {
-  return sumBy(inputs, ({ holding, qty, product }) => takeOut(holding, qty, product.unit).costMinor);
+  return sumBy(inputs, ({ holding, qty, product }) => costOfTaking(holding, qty, product.unit));
 }
 
 /** Weight in less weight out. Null when a side is empty or has pieces, whose weight is not known. */

@@ -1,6 +1,7 @@
-import type { Product } from '../models';
+import type { BatchCut, Product, SlaughterBatch } from '../models';
 import { shareOut } from '../money/arithmetic';
 import { SCALE } from '../money/quantity';
+import { stockedQty } from './weights';
 
 export interface YieldedGoods {
   product: Pick<Product, 'unit' | 'priceMinor'>;
@@ -9,11 +10,33 @@ export interface YieldedGoods {
   fallbackWeight: number;
 }
 
-/** Shares a cost by unrounded sales value, so that every cut starts with the same margin. */
-export function shareCostByValue(costMinor: number, goods: YieldedGoods[]): number[] {
+/** Unrounded sales values, by which a cost is shared so that every cut starts with the same margin. */
+export function worthOf(goods: YieldedGoods[]): bigint[] {
   const values = goods.map(
     ({ product, qty }) => BigInt(qty) * BigInt(product.priceMinor) * BigInt(SCALE.kg / SCALE[product.unit]),
   );
-  const anyPriced = values.some((value) => value > 0n);
-  return shareOut(costMinor, anyPriced ? values : goods.map((item) => BigInt(item.fallbackWeight)));
+  return values.some((value) => value > 0n) ? values : goods.map((item) => BigInt(item.fallbackWeight));
+}
+
+export function shareCostByValue(costMinor: number, goods: YieldedGoods[]): number[] {
+  return shareOut(costMinor, worthOf(goods));
+}
+
+/** A batch's cuts with their shares of its cost, going by the price that each cut carries. */
+export function withCostShares(costMinor: number, cuts: Omit<BatchCut, 'allocatedCostMinor'>[]): BatchCut[] {
+  const goods = cuts.map((cut): YieldedGoods => {
+    const product = { unit: cut.pieces ? 'piece' : 'kg', priceMinor: cut.priceMinor } as const;
+    return { product, qty: stockedQty(cut), fallbackWeight: cut.weightG };
+  });
+  const shares = shareCostByValue(costMinor, goods);
+  return cuts.map((cut, index) => ({ ...cut, allocatedCostMinor: shares[index] ?? 0 }));
+}
+
+/** A corrected batch shares its cost by the prices of the one that it replaces. A cut that is new uses `todayMinor`. */
+export function sharingPrice(
+  replaced: Pick<SlaughterBatch, 'cuts'> | undefined,
+  productId: string,
+  todayMinor: number,
+): number {
+  return replaced?.cuts.find((cut) => cut.productId === productId)?.priceMinor ?? todayMinor;
 }

@@ -34,8 +34,8 @@ export function totalMargin(margins: Margin[]): Margin {
   );
 }
 
-/** What saving would give each of the goods, in their order. */
-export function previewMargins(costMinor: number, goods: YieldedGoods[]): CutMargin[] {
-  const shares = shareCostByValue(costMinor, goods);
+/** What saving would give each of the goods, in their order. `sharedAs` are the same goods at the prices that share the cost. */
+export function previewMargins(costMinor: number, goods: YieldedGoods[], sharedAs = goods): CutMargin[] {
+  const shares = shareCostByValue(costMinor, sharedAs);
   return goods.map(({ product, qty }, index) => cutMargin(product, qty, shares[index] ?? 0));
 }

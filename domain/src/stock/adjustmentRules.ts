@@ -1,68 +1,67 @@
 import { z } from 'zod';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
-import { refuseField } from '../books/refusal';
+import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
-import type { Adjustment } from '../models';
-import { amountFor } from '../money/quantity';
+import { enterRecord } from '../ledger/records';
+import { STANDING, type Adjustment, type Stamp } from '../models';
 import { stockLevelOf } from './levels';
-import type { StockEvent } from './movements';
-import { receiveStock } from './receipts';
-import { putStockBack, takeStockOut } from './stockFlow';
-import { checkWasteRate } from './wasteAlert';
 
-const adjustmentSchema = z.object({
-  id: fields.id,
-  branchId: fields.id,
-  productId: fields.id,
-  qty: fields.qty,
-  reason: fields.reason,
-});
-type AdjustmentInput = z.output<typeof adjustmentSchema> & { toBranchId?: string; photoFileId?: string | null };
+const adjustmentSchema = z.object({ id: fields.id, branchId: fields.id, productId: fields.id, reason: fields.reason });
+const datedSchema = adjustmentSchema.extend({ qty: fields.qty, happenedAt: fields.time.nullish() });
 
-function beginAdjustment(draft: Draft, kind: Adjustment['kind'], input: AdjustmentInput): Omit<StockEvent, 'kind'> {
-  const { id, branchId, reason, toBranchId = null, photoFileId = null } = input;
-  draft.requireBranch(branchId);
-  const product = claimProduct(draft, input.productId);
-  draft.put('adjustments', { ...input, kind, toBranchId, photoFileId, ...draft.stamp });
-  return { branchId, product, refId: id, reason, photoFileId };
+const UNUSED = { toBranchId: null, photoFileId: null, countedQty: null, unitCostMinor: null };
+
+type AdjustmentInput = z.output<typeof adjustmentSchema> & Pick<Adjustment, 'kind' | 'qty'> & Partial<Adjustment>;
+
+function enterAdjustment(draft: Draft, input: AdjustmentInput, stamp: Stamp): void {
+  draft.requireBranch(input.branchId);
+  claimProduct(draft, input.productId);
+  enterRecord(draft, { collection: 'adjustments', row: { ...UNUSED, ...input, costMinor: 0, ...STANDING, ...stamp } });
 }
 
 export const wasteStock = defineRule({
-  schema: adjustmentSchema.extend({ photoFileId: fields.id.nullish() }),
+  schema: datedSchema.extend({ photoFileId: fields.id.nullish() }),
   cashierMay: true,
   creates: 'adjustments',
-  apply(draft, waste) {
-    const event = beginAdjustment(draft, 'waste', waste);
-    takeStockOut(draft, { ...event, kind: 'waste' }, waste.qty);
-    if (event.product.unit === 'kg') checkWasteRate(draft, waste.branchId, waste.id);
+  apply(draft, { happenedAt, photoFileId = null, ...waste }) {
+    enterAdjustment(draft, { ...waste, kind: 'waste', photoFileId }, draft.stampFor(happenedAt));
   },
 });
 
+/** A difference is from the stock as the server has it, so such a count happens when it arrives. */
+function countedByDifference(draft: Draft, branchId: string, productId: string, qty: number): number {
+  draft.notBefore(draft.circumstances.arrivedAt);
+  const availableQty = stockLevelOf(draft, branchId, productId).qty;
+  if (availableQty + qty < 0 && !draft.offline) refuse('NOT_ENOUGH_STOCK', { productId, availableQty });
+  return Math.max(availableQty + qty, 0);
+}
+
 export const countStock = defineRule({
-  schema: adjustmentSchema.extend({ qty: fields.signedQty }),
+  schema: adjustmentSchema
+    .extend({
+      countedQty: fields.qtyOrZero.optional(),
+      qty: fields.signedQty.optional(),
+      unitCostMinor: fields.money.nullish(),
+    })
+    .refine(({ countedQty, qty }) => (countedQty === undefined) !== (qty === undefined), {
+      path: ['countedQty'],
+      message: 'Give either countedQty or qty',
+    }),
   creates: 'adjustments',
-  connectedOnly: true,
-  apply(draft, count) {
-    const event: StockEvent = { ...beginAdjustment(draft, 'count', count), kind: 'count' };
-    const level = stockLevelOf(draft, count.branchId, count.productId);
-    const { createdAt } = draft.stamp;
-    if (createdAt > (level.lastCountAt ?? '')) draft.put('stockLevels', { ...level, lastCountAt: createdAt });
-    if (count.qty < 0) takeStockOut(draft, event, -count.qty);
-    if (count.qty > 0)
-      putStockBack(draft, event, count.qty, amountFor(count.qty, level.avgCostMinor, event.product.unit));
+  apply(draft, { qty = 0, unitCostMinor = null, ...count }) {
+    const countedQty = count.countedQty ?? countedByDifference(draft, count.branchId, count.productId, qty);
+    enterAdjustment(draft, { ...count, kind: 'count', qty, countedQty, unitCostMinor }, draft.stamp);
   },
 });
 
 export const transferStock = defineRule({
-  schema: adjustmentSchema.extend({ toBranchId: fields.id }),
+  schema: datedSchema.extend({ toBranchId: fields.id }),
   creates: 'adjustments',
-  apply(draft, transfer) {
+  apply(draft, { happenedAt, ...transfer }) {
     if (transfer.toBranchId === transfer.branchId) refuseField('toBranchId', 'sameBranch');
     draft.requireBranch(transfer.toBranchId);
-    const event = beginAdjustment(draft, 'transfer', transfer);
-    const { costMinor } = takeStockOut(draft, { ...event, kind: 'transferOut' }, transfer.qty);
-    receiveStock(draft, { ...event, kind: 'transferIn', branchId: transfer.toBranchId }, transfer.qty, costMinor);
+    enterAdjustment(draft, { ...transfer, kind: 'transfer' }, draft.stampFor(happenedAt));
   },
 });

@@ -2,6 +2,8 @@ import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import { sumBy } from '../money/arithmetic';
 import { salePayload, TestShop, testId } from '../testing';
+import { postingsOf } from '../ledger/postings';
+import { STOCK_RECORDS } from './moves';
 
 const HOUR_MS = 3_600_000;
 
@@ -89,6 +91,15 @@ function expectBalanced({ books }) {
   );
   expect(spent + sumBy(books.all('stockLevels'), (level) => level.valueMinor)).toBe(bought);
   expect(books.all('suppliers')[0].balanceMinor).toBe(bought);
+
+  const unitOf = (id) => books.get('products', id).unit;
+  const postings = [...STOCK_RECORDS, 'movements'].flatMap((collection) =>
+    books.all(collection).map((row) => postingsOf({ collection, row }, unitOf)),
+  );
+  expect(postings.filter((own) => sumBy(own, ({ amountMinor }) => amountMinor) !== 0)).toEqual([]);
+  expect(sumBy(postings.flat(), ({ account, amountMinor }) => (account === 'goodsInTransit' ? amountMinor : 0))).toBe(
+    0,
+  );
 }
 
 test('after any stock commands: purchases + batches = cost of goods sold + waste − corrections + stock value', () => {

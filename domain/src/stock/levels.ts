@@ -1,5 +1,6 @@
 import type { BooksView } from '../books/collections';
 import type { Product, StockLevel } from '../models';
+import type { Holding } from './holding';
 
 export function stockLevelId(branchId: string, productId: string): string {
   return `${branchId}:${productId}`;
@@ -15,12 +16,28 @@ export function stockLevelOf(books: Pick<BooksView, 'get'>, branchId: string, pr
       qty: 0,
       valueMinor: 0,
       avgCostMinor: 0,
+      hasAverage: false,
       timesSold: 0,
       lastCountAt: null,
-      lastReceiptId: null,
-      undoneSinceReceipt: false,
+      lastPosition: null,
     }
   );
+}
+
+export function holdingOf({ qty, valueMinor, avgCostMinor, hasAverage }: StockLevel): Holding {
+  return { qty, valueMinor, avgCostMinor: hasAverage ? avgCostMinor : null };
+}
+
+export function levelHolding(level: StockLevel, held: Holding, lastPosition: string | null): StockLevel {
+  const { qty, valueMinor, avgCostMinor } = held;
+  return {
+    ...level,
+    qty,
+    valueMinor,
+    avgCostMinor: avgCostMinor ?? 0,
+    hasAverage: avgCostMinor !== null,
+    lastPosition,
+  };
 }
 
 export function isLowStock(product: Product, onHandQty: number): boolean {

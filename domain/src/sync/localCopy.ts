@@ -1,3 +1,5 @@
+import { addDays } from '../time/businessDay';
+
 /** A phone holds every row of these. */
 export const STATE_COLLECTIONS = [
   'business',
@@ -18,10 +20,22 @@ export const OPEN_COLLECTIONS = ['shifts', 'alerts', 'rejections'] as const;
 export const SHIFT_COLLECTIONS = ['sales', 'returns', 'expenses', 'drawerMoves', 'customerEntries'] as const;
 
 /** Of these, the recent rows alone. */
-export const RECENT_COLLECTIONS = ['batches', 'conversions', 'purchases', 'adjustments', 'supplierEntries'] as const;
+export const RECENT_COLLECTIONS = [
+  'batches',
+  'conversions',
+  'purchases',
+  'adjustments',
+  'supplierEntries',
+  'corrections',
+] as const;
 
 /** Of these, yesterday's rows and later. */
 export const DAY_COLLECTIONS = ['dayTotals', 'sellerDays'] as const;
+
+/** Two days back covers yesterday in every time zone. The ids of daily totals start with the day, and compare with it. */
+export function oldestHeldDay(now: string): string {
+  return addDays(now.slice(0, 10), -2);
+}
 
 export const SYNCED_COLLECTIONS = [
   ...STATE_COLLECTIONS,
@@ -38,3 +52,6 @@ export const RECENT_COMMANDS = 300;
 export function isOneOf<Name extends string>(names: readonly Name[], name: string): name is Name {
   return (names as readonly string[]).includes(name);
 }
+
+/** These show costs that can change later. A copy holds the newest of each, and hears of changes to those alone. */
+export const COSTED_COLLECTIONS = ['sales', 'returns', 'conversions', 'adjustments'] as const;

@@ -7,11 +7,7 @@ import type { SyncedCollection } from './localCopy';
 export const pushItemSchema = z.object({
   clientId: fields.id,
   type: fields.name,
-  // One spelling for every time, so that times compare as text.
-  at: z.iso
-    .datetime({ offset: true })
-    .refine((at) => at >= '1970' && at < '9999', 'Out of range')
-    .transform((at) => new Date(at).toISOString()),
+  at: fields.time,
   offline: z.boolean(),
   /** If this online attempt is refused, a copy of it that the network delivers later must be refused too. */
   once: z.boolean().optional(),

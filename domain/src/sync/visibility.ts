@@ -1,6 +1,6 @@
 import type { Collection, Rows } from '../books/collections';
 import type { Actor, DrawerMove, Sale, SaleReturn, ShiftTotals } from '../models';
-import { isCashIn } from '../shifts/drawer';
+import { isCashIn } from '../shifts/shiftFigures';
 import { defaultSettings } from '../team/settingsRules';
 
 function pick<Row extends object>(row: Row, fields: (keyof Row)[]): Partial<Row> {
@@ -39,7 +39,19 @@ export function saleAsOnReceipt(sale: Sale): object {
 
 function ownReturn(saleReturn: SaleReturn): object {
   return {
-    ...pick(saleReturn, [...STAMP, 'saleId', 'branchId', 'shiftId', 'method', 'refundMinor', 'reason', 'late']),
+    ...pick(saleReturn, [
+      ...STAMP,
+      'saleId',
+      'branchId',
+      'shiftId',
+      'customerId',
+      'refunds',
+      'method',
+      'refundMinor',
+      'reason',
+      'late',
+      'voidReason',
+    ]),
     lines: saleReturn.lines.map((line) => pick(line, ['saleLineId', 'productId', 'qty', 'restock', 'refundMinor'])),
   };
 }
@@ -142,10 +154,11 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
       'voidReason',
     ]),
   adjustments: (row, actor) =>
-    isOwn(actor, row) && pick(row, [...STAMP, 'kind', 'branchId', 'productId', 'qty', 'reason', 'photoFileId']),
+    isOwn(actor, row) &&
+    pick(row, [...STAMP, 'kind', 'branchId', 'productId', 'qty', 'reason', 'photoFileId', 'voidReason']),
   movements: (row, actor) =>
     isOwn(actor, row) &&
-    pick(row, [...STAMP, 'kind', 'branchId', 'productId', 'qty', 'refId', 'reason', 'photoFileId']),
+    pick(row, [...STAMP, 'kind', 'branchId', 'productId', 'qty', 'refId', 'reason', 'photoFileId', 'voidReason']),
   sellerDays: (row, actor) =>
     row.userId === actor.userId &&
     inBranch(actor, row) &&
@@ -163,7 +176,7 @@ export function visibleRow<C extends Collection>(actor: Actor, collection: C, ro
 
 const BLANKS: { [C in Collection]?: (row: Rows[C]) => Rows[C] } = {
   settings: (row) => ({ ...defaultSettings(row.id, ''), ...row }),
-  stockLevels: (row) => ({ ...row, valueMinor: 0, avgCostMinor: 0, lastReceiptId: null, undoneSinceReceipt: false }),
+  stockLevels: (row) => ({ ...row, valueMinor: 0, avgCostMinor: 0, hasAverage: true, lastPosition: null }),
   sales: (row) => ({ ...row, lines: row.lines.map((line) => ({ ...line, unitCostMinor: 0, costMinor: 0 })) }),
 };
 

@@ -5,6 +5,7 @@ import { openingBooks } from '../books/openingBooks';
 import type { Actor, Alert, AlertRule, Shift, StockLevel } from '../models';
 import { stockLevelOf } from '../stock/levels';
 import { productPayload, testId, type SoldProduct } from './commandBuilders';
+import { costWholeHistory } from './costWholeHistory';
 
 interface RunOptions {
   by?: Actor;
@@ -19,6 +20,7 @@ export class TestShop {
   readonly owner: Actor = { businessId: testId(), userId: testId(), role: 'owner', branchIds: [] };
   readonly cashier: Actor = { ...this.owner, userId: testId(), role: 'cashier', branchIds: [this.branchId] };
   now = '2027-01-06T08:00:00.000Z';
+  private arrivals = 0;
 
   constructor(currency = 'SAR', timeZone = 'Asia/Riyadh') {
     const founding = { ...this.owner, branchId: this.branchId, email: 'owner@example.com', now: this.now };
@@ -34,9 +36,11 @@ export class TestShop {
       at,
       offline,
       arrivedAt: this.now,
+      arrival: ++this.arrivals,
       newId: testId,
     });
     if (outcome.ok) this.books.apply(outcome.writes);
+    if (outcome.ok && outcome.writes.some(({ row }) => 'stale' in row && row.stale)) costWholeHistory(this.books);
     return outcome;
   }
 

@@ -30,7 +30,7 @@ export function isTimeZone(timeZone: string): boolean {
 }
 
 // Today every zone is whole quarter hours from UTC and changes its clocks on one, so a reading serves 15 minutes.
-const QUARTER_HOUR_MS = 15 * 60_000;
+export const QUARTER_HOUR_MS = 15 * 60_000;
 let lastReading = { quarter: NaN, timeZone: '', date: '', hour: 0, minute: 0 };
 
 /** What the calendar and the clock on the shop's wall show at an instant. */

@@ -5,6 +5,8 @@ import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { StoredPhoto } from '@/components/photos/StoredPhoto';
+import { CorrectionEffect } from '@/components/records/CorrectionEffect';
+import { ReverseButton, reversedPill, UndoneFacts } from '@/components/records/Reversal';
 import { AppText } from '@/components/ui/AppText';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
@@ -15,7 +17,7 @@ import { signed } from '@/utils/format';
 
 export default function AdjustmentPage(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { formats, branch: activeBranch } = useShop();
+  const { formats, isOwner, branch: activeBranch } = useShop();
   const personName = usePersonName();
   const found = useRecord('adjustments', id);
   const adjustment = found.record;
@@ -25,30 +27,39 @@ export default function AdjustmentPage(): ReactElement {
   const pending = usePendingIds().has(id);
   if (!adjustment) return <Screen title={t('menu.inventory')} source={found} />;
 
-  const { kind, qty, productId, photoFileId } = adjustment;
+  const { kind, qty, countedQty, costMinor, productId, photoFileId, voidReason } = adjustment;
   const inUnits = (amount: number): string => formats.qty(amount, product?.unit ?? 'kg');
   return (
     <Screen title={t(`inventory.${kind}.name`)}>
       <Headline
         label={kind === 'count' ? t('inventory.difference') : undefined}
         value={kind === 'count' ? signed(qty, inUnits) : inUnits(qty)}
-        pills={[pending && pendingPill()]}
+        tone={voidReason ? 'neutral' : 'brand'}
+        pills={[pending && pendingPill(), reversedPill(voidReason)]}
       />
+      <CorrectionEffect recordId={id} />
       <Section card>
         <Fact
           label={t('inventory.product')}
           value={product?.name}
           onPress={branch?.id === activeBranch.id ? () => router.navigate(`/inventory/${productId}`) : undefined}
         />
+        <Fact
+          label={t('inventory.counted')}
+          value={kind === 'count' && countedQty !== null ? inUnits(countedQty) : null}
+        />
+        <Fact label={t('margins.cost')} value={isOwner ? formats.money(costMinor) : null} />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('inventory.toBranch')} value={toBranch?.name} />
         <Fact label={t('common.date')} value={formats.dateTime(adjustment.createdAt)} />
         <Fact label={t('inventory.recordedBy')} value={personName(adjustment.createdBy)} />
+        <UndoneFacts record={adjustment} />
       </Section>
       <Section title={t('common.reason')}>
         <AppText>{adjustment.reason}</AppText>
       </Section>
       {photoFileId && <StoredPhoto fileId={photoFileId} />}
+      {isOwner && <ReverseButton record={adjustment} lookedUp={found.lookedUp} />}
     </Screen>
   );
 }

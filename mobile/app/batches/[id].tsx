@@ -11,7 +11,8 @@ export default function BatchPage(): ReactElement {
   const found = useRecord('batches', id);
   const { record: batch } = found;
   return (
-    <Screen title={t('batches.one')} source={found}>
+    // Drawn afresh from the top once corrected or voided, where it says what that changed.
+    <Screen key={`${id} ${batch?.status}`} title={t('batches.one')} source={found}>
       {batch && (
         <>
           <BatchDetails batch={batch} />

@@ -5,11 +5,12 @@ import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { ReverseButton, reversedPill } from '@/components/records/Reversal';
+import { CorrectionEffect } from '@/components/records/CorrectionEffect';
+import { ReverseButton, reversedPill, UndoneFacts } from '@/components/records/Reversal';
 import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CostedCard } from '@/components/slaughter/CostedCard';
 import { pendingPill } from '@/components/ui/Pill';
-import { usePendingIds } from '@/hooks/core/useBooks';
+import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
 import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
@@ -20,6 +21,7 @@ export default function ConversionPage(): ReactElement {
   const { formats } = useShop();
   const found = useRecord('conversions', id);
   const voidReason = found.record?.voidReason;
+  const branch = useRow('branches', found.record?.branchId);
   const pending = usePendingIds().has(id);
   const inputs = useCostedGoods(found.record?.inputs ?? []);
   const outputs = useCostedGoods(found.record?.outputs ?? []);
@@ -31,7 +33,9 @@ export default function ConversionPage(): ReactElement {
         tone={voidReason ? 'neutral' : 'brand'}
         pills={[pending && pendingPill(), reversedPill(voidReason)]}
       />
-      <Fact label={t('reversal.reason')} value={voidReason} />
+      <CorrectionEffect recordId={id} />
+      <Fact label={t('common.branch')} value={branch?.name} />
+      {found.record && <UndoneFacts record={found.record} />}
       <Section card title={t('cutEditor.inputs.title')}>
         {inputs.goods.map(({ product, qty }, index) => (
           <Fact key={index} label={product.name} value={formats.qty(qty, product.unit)} />

@@ -3,6 +3,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CutEditor } from '@/components/slaughter/CutEditor';
+import { DayAndBranch } from '@/components/slaughter/DayAndBranch';
 import { DraftScreen, SaveFault } from '@/components/form/DraftScreen';
 import { LiveMargin, MarginsContext } from '@/components/slaughter/Margins';
 import { AppText } from '@/components/ui/AppText';
@@ -32,6 +33,7 @@ export default function NewConversion(): ReactElement {
   const status = <SaveFault control={form.control} missing={!hasBothSides && t('conversions.needsBoth')} />;
   return (
     <DraftScreen title={t('conversions.add')} form={form} status={status}>
+      <DayAndBranch control={form.control} />
       <CutEditor form={form} list="inputs" Note={OnHand} />
       <MarginsContext value={margins}>
         <CutEditor form={form} list="outputs" Note={LiveMargin} />

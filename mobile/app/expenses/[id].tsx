@@ -4,7 +4,7 @@ import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { reversedPill, ReverseButton } from '@/components/records/Reversal';
+import { reversedPill, ReverseButton, UndoneFacts } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
@@ -39,7 +39,7 @@ export default function ExpensePage(): ReactElement {
           onPress={shiftId ? () => router.navigate(`/shifts/${shiftId}`) : undefined}
         />
         <Fact label={t('common.note')} value={note} />
-        <Fact label={t('reversal.reason')} value={voidReason} />
+        <UndoneFacts record={found.record} />
       </Section>
       {isOwner && <ReverseButton record={found.record} lookedUp={found.lookedUp} />}
     </Screen>

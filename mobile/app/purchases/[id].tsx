@@ -6,7 +6,8 @@ import { Headline } from '@/components/data/Headline';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { reversedPill, ReverseButton } from '@/components/records/Reversal';
+import { CorrectionEffect } from '@/components/records/CorrectionEffect';
+import { reversedPill, ReverseButton, UndoneFacts } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
@@ -47,6 +48,7 @@ export default function PurchasePage(): ReactElement {
         tone={voidReason ? 'neutral' : 'brand'}
         pills={[pending && pendingPill(), reversedPill(voidReason)]}
       />
+      <CorrectionEffect recordId={id} />
       <Section card>
         <Fact
           label={t('purchases.supplier')}
@@ -55,7 +57,7 @@ export default function PurchasePage(): ReactElement {
         />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('common.date')} value={formats.dateTime(purchase.createdAt)} />
-        <Fact label={t('reversal.reason')} value={voidReason} />
+        <UndoneFacts record={purchase} />
       </Section>
       <Section title={t('purchases.goods')}>
         {purchase.lines.map((line, index) => (

@@ -1,4 +1,4 @@
-import type { Alert } from '@butcher/domain';
+import { closedByItself, type Alert } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -31,7 +31,7 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
       pills={[{ label: t(`alerts.severity.${severity}`), tone: severity === 'high' ? 'danger' : 'warning' }]}
     >
       <AppText>{alertSentence(alert, formats, product)}</AppText>
-      <Fact label={t('common.note')} value={alert.note} />
+      <Fact label={t('common.note')} value={closedByItself(alert) ? t('alerts.putRight') : alert.note} />
       <View style={styles.actions}>
         <SideBySide>
           <ActionButton

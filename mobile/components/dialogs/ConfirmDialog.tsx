@@ -1,20 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import type { Dismissal } from '@/hooks/core/useDismissal';
 import { useSave } from '@/hooks/core/useSave';
 import type { SaveResult } from '@/services/sync/syncEngine';
-import { size, space, tones } from '@/styles/tokens';
 import { FormActions } from '../form/FormActions';
-import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { CentredMessage, type CentredMessageProps } from './CentredMessage';
 import { Popup } from './Popup';
 
-interface ConfirmDialogProps {
-  message: string;
+interface ConfirmDialogProps extends CentredMessageProps {
   confirmLabel: string;
   cancelLabel?: string;
-  icon?: IconName;
-  danger?: boolean;
   dismissal?: Dismissal;
   /** The dialog closes when this succeeds, and shows the refusal when it does not. */
   onConfirm(): Promise<SaveResult | void>;
@@ -25,7 +19,7 @@ export function ConfirmDialog({
   message,
   confirmLabel,
   cancelLabel,
-  icon = 'help-circle-outline',
+  icon,
   danger,
   dismissal,
   onConfirm,
@@ -46,17 +40,7 @@ export function ConfirmDialog({
   );
   return (
     <Popup title={confirmLabel} hideTitle dismissal={dismissal} onClose={onClose} footer={actions}>
-      <View style={styles.question}>
-        <Icon name={icon} size={size.largeIcon} color={tones[danger ? 'danger' : 'brand'].fill} />
-        <AppText centred style={styles.message}>
-          {message}
-        </AppText>
-      </View>
+      <CentredMessage message={message} icon={icon} danger={danger} />
     </Popup>
   );
 }
-
-const styles = StyleSheet.create({
-  question: { alignItems: 'center', gap: space.md, paddingVertical: space.sm },
-  message: { alignSelf: 'stretch' },
-});

@@ -8,7 +8,7 @@ import { t } from '@/locales';
 import { categoryName, EXPENSE_CATEGORIES } from '@/utils/expenseCategories';
 import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
-import { ChoiceField, NumberField, TextField } from '../form/fields';
+import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
 import { Notice } from '../ui/Notice';
 
@@ -37,6 +37,7 @@ export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
       {category === OTHER_CATEGORY && (
         <TextField control={control} name="ownCategory" label={t('expenses.ownCategory')} required autoFocus />
       )}
+      {!shift && <DayField control={control} name="day" label={t('common.date')} required />}
       {shift ? (
         <Notice tone="info" message={t('expenses.leavesDrawer')} />
       ) : (

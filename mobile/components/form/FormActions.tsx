@@ -3,11 +3,12 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { FormProgress } from '@/hooks/core/useSavingForm';
 import { t } from '@/locales';
 import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
+import { QuestionDialog } from '../dialogs/QuestionDialog';
 import { Row } from '../layout/Row';
 import { Notice } from '../ui/Notice';
 
 export interface FormActionsProps {
-  form: Pick<FormProgress, 'submit' | 'busy' | 'error'>;
+  form: Pick<FormProgress, 'submit' | 'busy' | 'error' | 'question'>;
   onCancel(): void;
   saveLabel?: string;
   cancelLabel?: string;
@@ -39,6 +40,7 @@ export function FormActions({
           onPress={form.submit}
         />
       </Row>
+      {form.question && <QuestionDialog key={form.question.message} {...form.question} />}
     </>
   );
 }

@@ -6,7 +6,7 @@ import type { StockedProduct } from '@/hooks/products/useProducts';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { FormSheet } from '../dialogs/FormSheet';
-import { ChoiceField, NumberField, TextField } from '../form/fields';
+import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
 import { PhotoField } from '../photos/PhotoField';
 import { AppText } from '../ui/AppText';
 import { announce } from '../ui/Notice';
@@ -17,8 +17,12 @@ interface AdjustmentSheetProps {
   onClose(): void;
 }
 
-export function AdjustmentSheet({ kind, stocked: { product, qty }, onClose }: AdjustmentSheetProps): ReactElement {
-  const { formats } = useShop();
+export function AdjustmentSheet({
+  kind,
+  stocked: { product, level, qty },
+  onClose,
+}: AdjustmentSheetProps): ReactElement {
+  const { formats, isOwner } = useShop();
   const branches = useOtherBranches();
   const form = useAdjustmentForm(kind, product, () => {
     announce(t('common.saved'));
@@ -53,6 +57,15 @@ export function AdjustmentSheet({ kind, stocked: { product, qty }, onClose }: Ad
         hint={kind === 'count' ? t('inventory.countHint') : undefined}
         suffix={t(`units.short.${product.unit}`)}
       />
+      {kind === 'count' && !level?.hasAverage && (
+        <NumberField
+          control={control}
+          name="unitCostMinor"
+          label={t(`inventory.unitCost.${product.unit}`)}
+          hint={t('inventory.unitCostHint')}
+          suffix={formats.currency}
+        />
+      )}
       <TextField
         required
         control={control}
@@ -60,6 +73,7 @@ export function AdjustmentSheet({ kind, stocked: { product, qty }, onClose }: Ad
         label={t('common.reason')}
         placeholder={t(`inventory.${kind}.example`)}
       />
+      {kind !== 'count' && isOwner && <DayField control={control} name="day" label={t('common.date')} required />}
       {kind === 'waste' && <PhotoField photo={photo} label={t('inventory.photo')} />}
     </FormSheet>
   );

@@ -5,15 +5,19 @@ import { useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
+import { reversedPill } from '../records/Reversal';
 
 export function MovementCard({ movement, unit }: { movement: StockMovement; unit: Unit }): ReactElement {
   const { formats, isOwner } = useShop();
-  const { kind, qty, refId, reason } = movement;
+  const { kind, qty, refId, reason, voidReason } = movement;
+  const undone = kind !== 'void' && kind !== 'reversal' && voidReason;
+  const guessed = isOwner && !voidReason && movement.guessedMinor !== null;
   return (
     <RecordCard
       title={t(`inventory.moves.${kind}`)}
       figure={signed(qty, (amount) => formats.qty(amount, unit))}
-      figureTone={qty > 0 ? 'success' : 'brand'}
+      figureTone={voidReason ? 'neutral' : qty > 0 ? 'success' : 'brand'}
+      pills={[reversedPill(undone || null), guessed && { label: t('inventory.guessed'), tone: 'warning' }]}
       facts={[
         { icon: 'clock-outline', text: formats.dateTime(movement.createdAt) },
         isOwner && { icon: 'cash', text: formats.amount(movement.costMinor) },

@@ -35,7 +35,7 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProps): ReactElement {
-  const { formats } = useShop();
+  const { formats, isOwner } = useShop();
   const drawers = useOpenDrawers();
   const { form, balanceAfterMinor, choosesDrawer, needsShift } = usePaymentForm(kind, party, shiftId, () => {
     announce(t('common.saved'));
@@ -63,7 +63,7 @@ export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProp
         }
         required
       />
-      {kind === 'supplier' && <DayField control={control} name="date" label={t('common.date')} required />}
+      {isOwner && <DayField control={control} name="date" label={t('common.date')} required />}
       <ChoiceField
         control={control}
         name="method"

@@ -5,6 +5,7 @@ import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { Fact } from '../data/Fact';
 import { DraftScreen, SaveFault } from '../form/DraftScreen';
+import { DayField } from '../form/fields';
 import { leaveSaved } from '../form/FormScreen';
 import { SupplierField } from '../parties/SupplierField';
 import { AppText } from '../ui/AppText';
@@ -30,6 +31,7 @@ export function PurchaseForm({
         {t(opening ? 'purchases.openingHint' : 'purchases.purchaseHint', { branch: isolate(branch.name) })}
       </AppText>
       {!opening && <SupplierField control={form.control} name="supplierId" />}
+      <DayField control={form.control} name="day" label={t('common.date')} required />
       <PurchaseLines control={form.control} unitCostsMinor={unitCostsMinor} />
       <Fact bold label={t('common.total')} value={formats.money(totalMinor)} />
     </DraftScreen>

@@ -1,6 +1,10 @@
+import type { Voidable } from '@butcher/domain';
 import { useState, type ComponentProps, type ReactElement } from 'react';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
+import { isolate } from '@/utils/format';
 import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
+import { Fact } from '../data/Fact';
 import { ReverseDialog } from '../dialogs/ReverseDialog';
 import type { PillProps } from '../ui/Pill';
 
@@ -21,6 +25,19 @@ export function ReverseButton({ record, kind = 'danger', ...dialog }: ReverseBut
         <ActionButton kind={kind} icon="undo" label={t('reversal.reverse')} onPress={() => setAsking(true)} />
       )}
       {asking && <ReverseDialog {...dialog} refId={record.id} onClose={() => setAsking(false)} />}
+    </>
+  );
+}
+
+/** Why a record was undone, by whom and when. */
+export function UndoneFacts({ record: { voidReason, voidedBy, voidedAt } }: { record: Voidable }): ReactElement {
+  const { formats } = useShop();
+  const personName = usePersonName();
+  const by = voidedBy && voidedAt && `${isolate(personName(voidedBy))} · ${formats.dateTime(voidedAt)}`;
+  return (
+    <>
+      <Fact label={t('reversal.reason')} value={voidReason} />
+      <Fact label={t('reversal.by')} value={by} />
     </>
   );
 }

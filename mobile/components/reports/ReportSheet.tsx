@@ -93,6 +93,7 @@ export function ReportSheet({ report, ref }: { report: WordedReport; ref: Ref<Vi
         pills={report.volume.map((label) => ({ label, tone: 'brand' }))}
       />
       <Notice tone="info" message={report.empty && t('reports.empty')} />
+      <Notice tone="warning" message={report.guess} />
       <Statement title={t('reports.title')} lines={report.statement} />
       <Statement title={t('reports.corrections')} lines={report.corrections} />
       {trend && (

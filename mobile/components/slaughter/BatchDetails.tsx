@@ -10,6 +10,8 @@ import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
 import { Section } from '../layout/Section';
 import { StoredPhoto } from '../photos/StoredPhoto';
+import { CorrectionEffect } from '../records/CorrectionEffect';
+import { UndoneFacts } from '../records/Reversal';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { batchPills, batchTitle } from './BatchCard';
@@ -60,6 +62,7 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
         pills={batchPills(batch, figures, pending)}
       />
       <Notice tone="neutral" message={batch.voidReason && t('batches.voidedBecause', { reason: batch.voidReason })} />
+      <CorrectionEffect recordId={batch.id} />
       <WeightFlow batch={batch} figures={figures} />
       <Section card title={t('batches.purchase')}>
         <Fact
@@ -69,6 +72,7 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
         />
         <Fact label={t('common.date')} value={formats.dateTime(batch.createdAt)} />
         <Fact label={t('common.branch')} value={branch?.name} />
+        <UndoneFacts record={{ ...batch, voidReason: null }} />
         <Fact label={t('batches.perLiveKg')} value={formats.money(figures.costPerLiveKgMinor ?? 0)} />
         <Fact label={t('batches.perCarcassKg')} value={formats.money(figures.costPerCarcassKgMinor ?? 0)} />
         <ProfitFacts total={total} />

@@ -1,16 +1,15 @@
 import type { SlaughterBatch } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { useShop } from '@/hooks/core/useShop';
 import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import { useBatchForm } from '@/hooks/slaughter/useBatchForm';
 import { t } from '@/locales';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { TextField } from '../form/fields';
 import { PhotoField } from '../photos/PhotoField';
 import { announce, Notice } from '../ui/Notice';
 import { AnimalFields } from './AnimalFields';
 import { CutEditor } from './CutEditor';
+import { DayAndBranch } from './DayAndBranch';
 import { DraftScreen } from '../form/DraftScreen';
 import { LiveBatchProvider, LiveOutcome, LiveStatus, WeightFault } from './LiveBatch';
 import { LiveMargin } from './Margins';
@@ -20,7 +19,6 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
   // The books show it as voided from the moment of saving, which must not change the form under a refusal.
   const [replaced] = useState(replacing);
   const correcting = replaced?.status === 'completed';
-  const { formats } = useShop();
   const form = useBatchForm(replaced, (id) => {
     announce(t('common.saved'));
     // The page underneath is the replaced batch's, and gives way too.
@@ -29,23 +27,17 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
   });
   const { control } = form;
   const photo = usePhotoCapture(control, 'photoFileId');
-  const [doubtfulHeadG, setDoubtfulHeadG] = useState<number | null>(null);
-
-  async function askThenSubmit(): Promise<void> {
-    const headG = form.doubtfulHeadG();
-    if (headG === null) await form.submit();
-    else setDoubtfulHeadG(headG);
-  }
 
   return (
-    <LiveBatchProvider control={control}>
+    <LiveBatchProvider control={control} replaced={replaced}>
       <DraftScreen
         title={t(correcting ? 'batches.correct' : replaced ? 'batches.reenter' : 'batches.add')}
-        form={{ ...form, submit: () => photo.whenReady(askThenSubmit) }}
+        form={{ ...form, submit: () => photo.whenReady(form.submit) }}
         status={<LiveStatus control={control} />}
       >
         <Notice tone="info" message={replaced && t(correcting ? 'batches.correctHint' : 'batches.reenterHint')} />
         {correcting && <TextField control={control} name="voidReason" label={t('batches.correctReason')} required />}
+        <DayAndBranch control={control} movable={!!replaced} />
         <AnimalFields form={form} />
         <CutEditor form={form} list="cuts" sibling="byProducts" weighPieces Note={LiveMargin}>
           <WeightFault code="CUTS_EXCEED_CARCASS" />
@@ -56,19 +48,6 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
         <LiveOutcome />
         <PhotoField photo={photo} label={t('photos.photo')} />
         <TextField control={control} name="notes" label={t('batches.notes')} multiline />
-        {doubtfulHeadG !== null && (
-          <ConfirmDialog
-            icon="scale"
-            message={t('batches.doubtfulWeight', {
-              weight: formats.weight(doubtfulHeadG),
-              animal: t(`common.animals.${form.getValues('animalType')}`),
-            })}
-            confirmLabel={t('batches.saveAnyway')}
-            cancelLabel={t('common.keepEditing')}
-            onConfirm={form.submit}
-            onClose={() => setDoubtfulHeadG(null)}
-          />
-        )}
       </DraftScreen>
     </LiveBatchProvider>
   );

@@ -1,4 +1,4 @@
-import type { Refusal } from '@butcher/domain';
+import type { Refusal, SlaughterBatch } from '@butcher/domain';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -23,12 +23,14 @@ const useLive = (): LiveBatch => useContext(LiveBatchContext)!;
 /** Follows the typing, so that only the figures below it redraw and the inputs do not. */
 export function LiveBatchProvider({
   control,
+  replaced,
   children,
 }: {
   control: Control<TypedBatch>;
+  replaced: SlaughterBatch | undefined;
   children: ReactNode;
 }): ReactElement {
-  const live = useLiveBatch(control);
+  const live = useLiveBatch(control, replaced);
   return (
     <LiveBatchContext value={live}>
       <MarginsContext value={live.margins}>{children}</MarginsContext>

@@ -4,6 +4,7 @@ import type { z } from 'zod';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
+import type { Ask } from './useQuestion';
 import { useSavingForm, type SavingForm } from './useSavingForm';
 
 interface DraftFormOptions<Typed, Parsed> {
@@ -14,7 +15,7 @@ interface DraftFormOptions<Typed, Parsed> {
   fresh(): Typed;
   /** Brings a draft in line with what has changed since it was left. */
   refresh?(draft: Typed): Typed;
-  save(values: Parsed): Promise<SaveResult>;
+  save(values: Parsed, ask: Ask): Promise<SaveResult>;
   onSaved(id: string): void;
 }
 
@@ -38,7 +39,10 @@ export function useDraftForm<Typed extends { id: string }, Parsed extends { id: 
     const draft = useDraftStore.getState()[draftName] as Typed | null | undefined;
     // The app may have been killed between saving the record and clearing its draft.
     const unsaved = draft && !useBooksStore.getState().books?.tables[collection].rows.has(draft.id);
-    return { defaults: (unsaved ? refresh(draft) : fresh()) as DefaultValues<Typed>, resumed: !!unsaved };
+    return {
+      defaults: (unsaved ? refresh({ ...fresh(), ...draft }) : fresh()) as DefaultValues<Typed>,
+      resumed: !!unsaved,
+    };
   });
   const discard = (): void => useDraftStore.setState({ [draftName]: null });
   const form = useSavingForm({

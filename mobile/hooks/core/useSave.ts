@@ -4,6 +4,7 @@ import { failureOf } from '@/services/core/http';
 import { newId } from '@/services/device/newId';
 import type { Failure, SaveResult } from '@/services/sync/syncEngine';
 import { useFailureText } from './useFailureText';
+import { Abandoned } from './useQuestion';
 
 export interface Saving {
   busy: boolean;
@@ -41,10 +42,13 @@ export function useSave(busyAfterMs?: number): Saving {
     running.current = true;
     const timer = busyAfterMs ? setTimeout(setBusy, busyAfterMs, true) : void setBusy(true);
     setFailure(null);
-    const result = await task().catch((error: unknown): SaveResult => ({ ok: false, failure: failureOf(error) }));
+    const result = await task().catch((error: unknown): SaveResult | Abandoned =>
+      error instanceof Abandoned ? error : { ok: false, failure: failureOf(error) },
+    );
     clearTimeout(timer);
     running.current = false;
     setBusy(false);
+    if (result instanceof Abandoned) return false;
     if (result && !result.ok) showRefusal(result.failure);
     return !result || result.ok;
   }

@@ -5,13 +5,14 @@ import type { z } from 'zod';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { describeIssue } from '@/utils/formFields';
 import { useCrashRescue } from './useCrashRescue';
+import { useQuestion, type Ask, type OpenQuestion } from './useQuestion';
 import { useSave } from './useSave';
 
 interface SavingFormOptions<Typed extends FieldValues, Parsed> {
   /** From what is typed to what the command takes. Build it from the domain's `fields` and utils/formFields. */
   schema: z.ZodType<Parsed, Typed>;
   defaults: DefaultValues<Typed>;
-  save(values: Parsed): Promise<SaveResult | void>;
+  save(values: Parsed, ask: Ask): Promise<SaveResult | void>;
   onSaved?(values: Parsed): void;
 }
 
@@ -20,6 +21,8 @@ export interface FormProgress {
   submit(): Promise<void>;
   busy: boolean;
   error: string | null;
+  /** What the save has stopped to ask. */
+  question?: OpenQuestion | null;
   isDirty: boolean;
   /** A ref, because the screen leaves in the same step as it is set. */
   wasSaved: RefObject<boolean>;
@@ -40,16 +43,17 @@ export function useSavingForm<Typed extends FieldValues, Parsed>({
     resolver: zodResolver(schema, { error: describeIssue }),
   });
   const { busy, running, error, run } = useSave();
+  const { question, ask } = useQuestion();
   const wasSaved = useRef(false);
   const { isDirty } = form.formState;
   useCrashRescue(form, () => isDirty && !running.current && !wasSaved.current);
 
   const submit = (): Promise<void> =>
     form.handleSubmit(async (values) => {
-      if (!(await run(() => save(values)))) return;
+      if (!(await run(() => save(values, ask)))) return;
       wasSaved.current = true;
       onSaved?.(values);
     })();
 
-  return { ...form, submit, busy, error, wasSaved, isDirty } as unknown as SavingForm<Typed>;
+  return { ...form, submit, busy, error, question, wasSaved, isDirty } as unknown as SavingForm<Typed>;
 }

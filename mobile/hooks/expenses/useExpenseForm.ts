@@ -3,13 +3,14 @@ import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { NO_DRAWER, typedNumber } from '@/utils/formFields';
+import { useDating } from '../core/useDating';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
 export const OTHER_CATEGORY = 'other';
 
-type TypedExpense = Record<'amountMinor' | 'category' | 'ownCategory' | 'drawer' | 'note', string>;
+type TypedExpense = Record<'amountMinor' | 'category' | 'ownCategory' | 'drawer' | 'day' | 'note', string>;
 
 /** `drawers` are the shifts that it may be paid from. */
 export function useExpenseForm(
@@ -18,6 +19,7 @@ export function useExpenseForm(
   onSaved: () => void,
 ): SavingForm<TypedExpense> {
   const { branch, formats } = useShop();
+  const { today, daySchema, timeOf } = useDating();
   const id = useNewId();
   const schema = z
     .object({
@@ -33,6 +35,7 @@ export function useExpenseForm(
           (drawer) => drawer === NO_DRAWER || drawers.some((shift) => shift.id === drawer),
           t('expenses.chooseSource'),
         ),
+      day: daySchema,
       note: fields.note,
     })
     .refine(({ category, ownCategory }) => category !== OTHER_CATEGORY || ownCategory, {
@@ -48,9 +51,10 @@ export function useExpenseForm(
       category: '',
       ownCategory: '',
       drawer: chosen?.id ?? (drawers.length > 0 ? '' : NO_DRAWER),
+      day: today,
       note: '',
     },
-    save({ amountMinor, category, ownCategory = '', drawer, note }) {
+    async save({ amountMinor, category, ownCategory = '', drawer, day, note }, ask) {
       const shift = drawers.find((candidate) => candidate.id === drawer);
       return saveCommand(
         'expense.record',
@@ -61,6 +65,7 @@ export function useExpenseForm(
           category: category === OTHER_CATEGORY ? ownCategory : category,
           amountMinor,
           note,
+          happenedAt: await timeOf({ happening: 'payment', day }, ask),
         },
         shift && [{ collection: 'shifts', row: shift }],
       );

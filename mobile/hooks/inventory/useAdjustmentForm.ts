@@ -1,16 +1,17 @@
-import { fields, stockLevelId, type Adjustment, type Branch, type Payload, type Product } from '@butcher/domain';
+import { fields, type Adjustment, type Branch, type Product } from '@butcher/domain';
 import { z } from 'zod';
-import { saveCommand, syncNow } from '@/services/core/openBooks';
-import type { SaveResult } from '@/services/sync/syncEngine';
-import { useBooksStore } from '@/stores/booksStore';
-import { typedQty } from '@/utils/formFields';
+import { saveCommand } from '@/services/core/openBooks';
+import { blankOr, typedNumber, typedQty } from '@/utils/formFields';
+import { useDating } from '../core/useDating';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 import { useBranchChoice } from '../core/useStage';
 
 export type AdjustmentKind = Adjustment['kind'];
-type TypedAdjustment = { qty: string; reason: string; toBranchId: string; photoFileId: string | null };
+type TypedAdjustment = Record<'qty' | 'reason' | 'toBranchId' | 'day' | 'unitCostMinor', string> & {
+  photoFileId: string | null;
+};
 
 export function useOtherBranches(): Branch[] {
   const { branch } = useShop();
@@ -24,20 +25,13 @@ export function useAdjustmentKinds(): AdjustmentKind[] {
   return hasOtherBranch ? ['waste', 'count', 'transfer'] : ['waste', 'count'];
 }
 
-/** `qty` is what is on the shelf. The books take the difference, which is only right against a fresh pull. */
-async function saveCount(counted: Payload<'stock.count'>): Promise<SaveResult> {
-  if (!(await syncNow())) return { ok: false, failure: { code: 'NO_CONNECTION' } };
-  const levelId = stockLevelId(counted.branchId, counted.productId);
-  const onHandQty = useBooksStore.getState().books?.tables.stockLevels.rows.get(levelId)?.qty ?? 0;
-  return saveCommand('stock.count', { ...counted, qty: counted.qty - onHandQty });
-}
-
 export function useAdjustmentForm(
   kind: AdjustmentKind,
   product: Product,
   onSaved: () => void,
 ): SavingForm<TypedAdjustment> {
-  const { branch } = useShop();
+  const { branch, formats } = useShop();
+  const { today, daySchema, timeOf } = useDating();
   const [firstOther, secondOther] = useOtherBranches();
   const id = useNewId();
   return useSavingForm({
@@ -45,14 +39,28 @@ export function useAdjustmentForm(
       qty: typedQty(product.unit, kind === 'count' ? fields.qtyOrZero : fields.qty),
       reason: fields.reason,
       toBranchId: kind === 'transfer' ? fields.id : z.string(),
+      day: daySchema,
+      unitCostMinor: blankOr(typedNumber(formats.decimals, fields.money)),
       photoFileId: z.string().nullable(),
     }),
-    defaults: { qty: '', reason: '', toBranchId: firstOther && !secondOther ? firstOther.id : '', photoFileId: null },
-    save({ qty, reason, toBranchId, photoFileId }) {
-      const adjustment = { id, branchId: branch.id, productId: product.id, qty, reason };
-      if (kind === 'count') return saveCount(adjustment);
-      if (kind === 'transfer') return saveCommand('stock.transfer', { ...adjustment, toBranchId });
-      return saveCommand('stock.waste', { ...adjustment, photoFileId });
+    defaults: {
+      qty: '',
+      reason: '',
+      day: today,
+      unitCostMinor: '',
+      toBranchId: firstOther && !secondOther ? firstOther.id : '',
+      photoFileId: null,
+    },
+    async save({ qty, reason, toBranchId, day, unitCostMinor, photoFileId }, ask) {
+      const adjustment = { id, branchId: branch.id, productId: product.id, reason };
+      if (kind === 'count') return saveCommand('stock.count', { ...adjustment, countedQty: qty, unitCostMinor });
+
+      const branchIds = kind === 'transfer' ? [branch.id, toBranchId] : [branch.id];
+      const happening = kind === 'transfer' ? 'move' : 'waste';
+      const happenedAt = await timeOf({ happening, day, branchIds, productIds: [product.id] }, ask);
+      return kind === 'transfer'
+        ? saveCommand('stock.transfer', { ...adjustment, qty, toBranchId, happenedAt })
+        : saveCommand('stock.waste', { ...adjustment, qty, photoFileId, happenedAt });
     },
     onSaved,
   });

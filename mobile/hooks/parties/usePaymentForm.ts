@@ -1,12 +1,12 @@
 import { balanceAfterPaying, fields, PAYMENT_METHODS, type Party, type PaymentMethod } from '@butcher/domain';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { NO_DRAWER, typedNumber } from '@/utils/formFields';
+import { useDating } from '../core/useDating';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
-import { useOpenShift, useShop, useToday } from '../core/useShop';
+import { useOpenShift, useShop } from '../core/useShop';
 import type { PartyKind } from './usePartyForm';
 
 type TypedPayment = { amountMinor: string; date: string; method: PaymentMethod; drawer: string };
@@ -28,14 +28,14 @@ export function usePaymentForm(
 ): PaymentEntry {
   const { formats, isOwner } = useShop();
   const id = useNewId();
-  const today = useToday();
+  const { today, daySchema, timeOf } = useDating();
   const ownShift = useOpenShift();
   const amount = typedNumber(formats.decimals, fields.positiveMoney);
 
   const form = useSavingForm({
     schema: z.object({
       amountMinor: amount,
-      date: fields.day.refine((day) => day <= today, t('parties.futureDate')),
+      date: daySchema,
       method: z.enum(PAYMENT_METHODS),
       drawer: z.string(),
     }),
@@ -45,12 +45,16 @@ export function usePaymentForm(
       method: 'cash' as PaymentMethod,
       drawer: shiftId || (kind === 'customer' && ownShift?.id) || NO_DRAWER,
     },
-    save({ amountMinor, date, method, drawer }) {
+    async save({ amountMinor, date, method, drawer }, ask) {
       const chosenShiftId = method === 'cash' && drawer !== NO_DRAWER ? drawer : null;
       const payment = { id, amountMinor, method, shiftId: isOwner ? chosenShiftId : ownShift?.id };
       return kind === 'supplier'
         ? saveCommand('supplier.pay', { ...payment, supplierId: party.id, date })
-        : saveCommand('customer.repay', { ...payment, customerId: party.id });
+        : saveCommand('customer.repay', {
+            ...payment,
+            customerId: party.id,
+            happenedAt: await timeOf({ happening: 'payment', day: date }, ask),
+          });
     },
     onSaved,
   });

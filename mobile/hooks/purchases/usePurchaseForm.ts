@@ -5,11 +5,12 @@ import { saveCommand } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
 import { typedNumber, typedQty } from '@/utils/formFields';
 import { useTable } from '../core/useBooks';
+import { useDating } from '../core/useDating';
 import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 import { useShop } from '../core/useShop';
 
 type TypedLine = { productId: string; unit: Unit; qty: string; costMinor: string };
-export type TypedPurchase = { id: string; supplierId: string | null; lines: TypedLine[] };
+export type TypedPurchase = { id: string; day: string; supplierId: string | null; lines: TypedLine[] };
 
 interface PurchaseEntry {
   form: DraftForm<TypedPurchase>;
@@ -21,6 +22,7 @@ interface PurchaseEntry {
 /** Goods bought ready to sell. Opening stock is a purchase from nobody. */
 export function usePurchaseForm(opening: boolean, supplierId: string | null, onSaved: () => void): PurchaseEntry {
   const { branch, formats } = useShop();
+  const { today, daySchema, timeOf } = useDating();
   const products = useTable('products').rows;
   // 20 typed as kilograms must not become 20,000 pieces.
   const stillFits = ({ productId, unit }: TypedLine): boolean => products.get(productId)?.unit === unit;
@@ -34,10 +36,19 @@ export function usePurchaseForm(opening: boolean, supplierId: string | null, onS
     // One begun on a supplier's page must not open on another's.
     draftName: opening ? `openingStock/${branch.id}` : `purchase/${branch.id}/${supplierId ?? ''}`,
     collection: 'purchases',
-    schema: z.object({ id: fields.id, supplierId: opening ? z.null() : fields.id, lines: linesOf(line) }),
-    fresh: (): TypedPurchase => ({ id: newId(), supplierId, lines: [] }),
+    schema: z.object({
+      id: fields.id,
+      day: daySchema,
+      supplierId: opening ? z.null() : fields.id,
+      lines: linesOf(line),
+    }),
+    fresh: (): TypedPurchase => ({ id: newId(), day: today, supplierId, lines: [] }),
     refresh: (draft) => ({ ...draft, lines: draft.lines.filter(stillFits) }),
-    save: (purchase) => saveCommand('purchase.record', { branchId: branch.id, ...purchase }),
+    async save({ day, ...purchase }, ask) {
+      const productIds = purchase.lines.map(({ productId }) => productId);
+      const happenedAt = await timeOf({ happening: 'delivery', day, branchIds: [branch.id], productIds }, ask);
+      return saveCommand('purchase.record', { branchId: branch.id, ...purchase, happenedAt });
+    },
     onSaved,
   });
 

@@ -1,11 +1,12 @@
 import { ANIMAL_TYPES, fields, weightFaults, type AnimalType, type Payload } from '@butcher/domain';
 import { z } from 'zod';
-import { typedNumber, typedQty } from '@/utils/formFields';
+import { dayUpTo, typedNumber, typedQty } from '@/utils/formFields';
 import { linesSchema, type Catalogue, type TypedLine, type WeighedLine } from './cutLines';
 
 export type TypedBatch = {
   id: string;
   branchId: string;
+  day: string;
   supplierId: string;
   animalType: AnimalType;
   headCount: string;
@@ -38,11 +39,13 @@ export function batchSchema(
   catalogue: Catalogue,
   moneyDecimals: number,
   needsReason: boolean,
-): z.ZodType<BatchPayload, TypedBatch> {
+  today: string,
+): z.ZodType<BatchPayload & { day: string }, TypedBatch> {
   return z
     .object({
       id: fields.id,
       branchId: fields.id,
+      day: dayUpTo(today),
       supplierId: fields.id,
       animalType: z.enum(ANIMAL_TYPES),
       headCount: typedQty('piece'),

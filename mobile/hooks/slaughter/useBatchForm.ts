@@ -1,10 +1,19 @@
-import { implausibleHeadWeightG, type AnimalType, type BatchCut, type SlaughterBatch } from '@butcher/domain';
+import {
+  implausibleHeadWeightG,
+  type AnimalType,
+  type BatchCut,
+  type SlaughterBatch,
+  type Write,
+} from '@butcher/domain';
 import { useMemo } from 'react';
-import { saveCommand } from '@/services/core/openBooks';
+import { t } from '@/locales';
+import { saveCommand, shopTime } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
 import { qtyText, type Formats } from '@/utils/format';
 import { useRows, useTable } from '../core/useBooks';
+import { useDating } from '../core/useDating';
 import { newestFirst } from '../core/useHistory';
+import { doubt } from '../core/useQuestion';
 import { useShop } from '../core/useShop';
 import { batchSchema, type TypedBatch } from './batchSchema';
 import { isBlankLine, typedLine } from './cutLines';
@@ -19,9 +28,9 @@ function listsOf(cuts: (Pick<BatchCut, 'productId' | 'byProduct'> & Partial<Batc
 }
 
 function retyped(batch: SlaughterBatch, formats: Formats): TypedBatch {
-  const { branchId, supplierId, animalType, photoFileId, notes } = batch;
+  const { branchId, day, supplierId, animalType, photoFileId, notes } = batch;
   return {
-    ...{ id: newId(), branchId, supplierId, animalType, photoFileId, notes, voidReason: '' },
+    ...{ id: newId(), branchId, day, supplierId, animalType, photoFileId, notes, voidReason: '' },
     headCount: String(batch.headCount),
     liveWeightG: qtyText(batch.liveWeightG, 'kg'),
     carcassWeightG: qtyText(batch.carcassWeightG, 'kg'),
@@ -30,11 +39,7 @@ function retyped(batch: SlaughterBatch, formats: Formats): TypedBatch {
   };
 }
 
-export type BatchForm = DraftForm<TypedBatch> & {
-  chooseAnimal(animalType: AnimalType): void;
-  /** The weight per head to ask about, if the form could otherwise be saved. */
-  doubtfulHeadG(): number | null;
-};
+export type BatchForm = DraftForm<TypedBatch> & { chooseAnimal(animalType: AnimalType): void };
 
 /** A new batch, or one filled in from the batch that it replaces. */
 export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id: string) => void): BatchForm {
@@ -42,10 +47,11 @@ export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id:
   const products = useTable('products');
   const cutLists = useTable('cutLists');
   const batches = useRows('batches');
+  const { today, timeOf } = useDating();
   const needsReason = replaced?.status === 'completed';
   const schema = useMemo(
-    () => batchSchema(products.rows, formats.decimals, needsReason),
-    [products, formats, needsReason],
+    () => batchSchema(products.rows, formats.decimals, needsReason, today),
+    [products, formats, needsReason, today],
   );
 
   const lastCutsOf = (animalType: AnimalType): CutLists =>
@@ -56,7 +62,7 @@ export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id:
   function blank(): TypedBatch {
     const animalType = [...batches].sort(newestFirst)[0]?.animalType ?? 'sheep';
     return {
-      ...{ id: newId(), branchId: branch.id, supplierId: '', animalType, headCount: '1' },
+      ...{ id: newId(), branchId: branch.id, day: today, supplierId: '', animalType, headCount: '1' },
       ...{ liveWeightG: '', carcassWeightG: '', costMinor: '', photoFileId: null, notes: '' },
       ...lastCutsOf(animalType),
     };
@@ -67,12 +73,24 @@ export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id:
     collection: 'batches',
     schema,
     fresh: () => (replaced ? retyped(replaced, formats) : blank()),
-    save: (batch) =>
-      saveCommand(
-        'batch.record',
-        { ...batch, replacesId: replaced?.id },
-        replaced && [{ collection: 'batches', row: replaced }],
-      ),
+    async save({ day, ...batch }, ask) {
+      const headG = implausibleHeadWeightG(batch);
+      if (headG !== null) {
+        const animal = t(`common.animals.${batch.animalType}`);
+        await ask(
+          doubt(t('batches.doubtfulWeight', { weight: formats.weight(headG), animal }), t('common.saveAnyway')),
+        );
+      }
+
+      // A correction keeps its moment, unless its day or its branch is what was wrong.
+      const at = day === replaced?.day ? replaced.createdAt : undefined;
+      const place = { branchIds: [batch.branchId], productIds: batch.cuts.map((cut) => cut.productId) };
+      const stays = at && batch.branchId === replaced?.branchId;
+      const time = stays ? undefined : await timeOf({ happening: 'delivery', day, at, ...place }, ask);
+      const happenedAt = time ?? (replaced && !stays ? shopTime() : undefined);
+      const lookedUp: Write[] | undefined = replaced && [{ collection: 'batches', row: replaced }];
+      return saveCommand('batch.record', { ...batch, replacesId: replaced?.id, happenedAt }, lookedUp);
+    },
     onSaved,
   });
 
@@ -86,10 +104,6 @@ export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id:
       const lists = lastCutsOf(animalType);
       form.setValue('cuts', lists.cuts);
       form.setValue('byProducts', lists.byProducts);
-    },
-    doubtfulHeadG() {
-      const { data: batch } = schema.safeParse(form.getValues());
-      return batch ? implausibleHeadWeightG(batch) : null;
     },
   };
 }

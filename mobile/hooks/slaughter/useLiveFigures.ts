@@ -2,7 +2,9 @@ import {
   batchFigures,
   conversionLossG,
   inputsCostMinor,
+  NOTHING_HELD,
   previewMargins,
+  sharingPrice,
   stockLevelId,
   totalMargin,
   weightFaults,
@@ -10,6 +12,7 @@ import {
   type CutMargin,
   type Margin,
   type Refusal,
+  type SlaughterBatch,
 } from '@butcher/domain';
 import { useDeferredValue, useMemo } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
@@ -25,10 +28,18 @@ export interface LiveMargins {
   total: Margin | null;
 }
 
-function liveMargins(costMinor: number | null, goods: (WeighedLine & { fallbackWeight: number })[]): LiveMargins {
+function liveMargins(
+  costMinor: number | null,
+  goods: (WeighedLine & { fallbackWeight: number })[],
+  replaced?: SlaughterBatch,
+): LiveMargins {
   const counted = goods.filter(({ qty, fallbackWeight }) => qty > 0 && fallbackWeight > 0);
   if (costMinor === null || counted.length === 0) return { margins: new Map(), total: null };
-  const margins = previewMargins(costMinor, counted);
+  const sharedAs = counted.map(({ product: { id, unit, priceMinor }, ...line }) => ({
+    ...line,
+    product: { unit, priceMinor: sharingPrice(replaced, id, priceMinor) },
+  }));
+  const margins = previewMargins(costMinor, counted, sharedAs);
   return {
     margins: new Map(counted.map(({ product }, index) => [product.id, margins[index]!])),
     total: totalMargin(margins),
@@ -47,7 +58,7 @@ export interface LiveBatch extends LiveMargins {
   faults: Refusal[];
 }
 
-export function useLiveBatch(control: Control<TypedBatch>): LiveBatch {
+export function useLiveBatch(control: Control<TypedBatch>, replaced: SlaughterBatch | undefined): LiveBatch {
   const { settings, formats } = useShop();
   const products = useTable('products');
   const typed = useTypedSoFar(control);
@@ -64,21 +75,19 @@ export function useLiveBatch(control: Control<TypedBatch>): LiveBatch {
     };
     const goods = [...cuts, ...byProducts].map((line) => ({ ...line, fallbackWeight: line.weightG }));
     return {
-      ...liveMargins(costMinor, goods),
+      ...liveMargins(costMinor, goods, replaced),
       figures: batchFigures(batch, settings),
       hasCost: costMinor !== null,
       hasCuts: goods.length > 0,
       faults: batch.liveWeightG > 0 && batch.carcassWeightG > 0 ? weightFaults(batch) : [],
     };
-  }, [typed, products, settings, formats]);
+  }, [typed, products, settings, formats, replaced]);
 }
 
 export interface LiveConversion extends LiveMargins {
   lossG: number | null;
   hasBothSides: boolean;
 }
-
-const NO_STOCK = { qty: 0, valueMinor: 0, avgCostMinor: 0 };
 
 export function useLiveConversion(control: Control<TypedConversion>): LiveConversion {
   const products = useTable('products');
@@ -89,7 +98,7 @@ export function useLiveConversion(control: Control<TypedConversion>): LiveConver
       .filter(({ qty }) => qty > 0)
       .map((line) => ({
         ...line,
-        holding: levels.rows.get(stockLevelId(typed.branchId, line.product.id)) ?? NO_STOCK,
+        holding: levels.rows.get(stockLevelId(typed.branchId, line.product.id)) ?? NOTHING_HELD,
       }));
     const outputs = weighedLines(typed.outputs, products.rows).map((line) => ({ ...line, fallbackWeight: line.qty }));
     return {

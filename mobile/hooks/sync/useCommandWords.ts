@@ -18,7 +18,8 @@ function amountOf(payload: AnyPayload): number | undefined {
 }
 
 function goodsOf(payload: AnyPayload): { productId: string; qty: number }[] {
-  if ('productId' in payload) return [payload];
+  if ('productId' in payload)
+    return [{ ...payload, qty: ('countedQty' in payload ? payload.countedQty : payload.qty) ?? 0 }];
   if ('outputs' in payload) return payload.outputs;
   return 'lines' in payload ? payload.lines.flatMap((line) => ('productId' in line ? [line] : [])) : [];
 }

@@ -60,4 +60,5 @@ export const alerts = {
     cashierReturn: { title: 'مرتجع لدى كاشير', text: 'ردّ كاشير مبلغ {{refundMinor}} ({{method}}).' },
     cashierPayOut: { title: 'سحب من الدرج', text: 'سحب كاشير {{amountMinor}} من الدرج: {{reason}}' },
   },
+  putRight: 'أُغلق تلقائيًا بعد تصحيح الأرقام.',
 };

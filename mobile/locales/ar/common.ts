@@ -51,6 +51,7 @@ export const common = {
   methods: { cash: 'نقدًا', card: 'بطاقة', credit: 'آجل', transfer: 'تحويل بنكي' },
   animals: { cattle: 'بقر', sheep: 'غنم', goat: 'ماعز', camel: 'إبل', poultry: 'دواجن' },
   roles: { owner: 'المالك', cashier: 'كاشير' },
+  saveAnyway: 'حفظ كما هو',
 };
 
 export const units = {
@@ -84,4 +85,6 @@ export const fieldErrors = {
   aboveZero: 'أدخل قيمة أكبر من صفر.',
   negative: 'لا يمكن أن تقل القيمة عن صفر.',
   atMost: 'الحد الأقصى {{limit}}.',
+  futureDay: 'اختر اليوم أو يومًا سابقًا.',
+  ancientDay: 'تحقق من السنة.',
 };

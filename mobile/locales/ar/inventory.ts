@@ -16,7 +16,7 @@ export const inventory = {
   product: 'الصنف',
   qty: 'الكمية',
   counted: 'الموجود فعلًا',
-  countHint: 'أدخل كل الموجود. يُحسب الفرق تلقائيًا، ويلزم لذلك اتصال.',
+  countHint: 'أدخل كل الموجود. يُحسب الفرق تلقائيًا.',
   difference: 'الفرق عن الدفاتر',
   toBranch: 'إلى فرع',
   photo: 'صورة',
@@ -38,4 +38,21 @@ export const inventory = {
     count: 'تسوية جرد',
     reversal: 'إلغاء قيد',
   },
+  unitCost: { kg: 'تكلفة الكيلو', piece: 'تكلفة القطعة' },
+  unitCostHint: 'ليس له تكلفة في هذا الفرع بعد. إن تركتها فارغة أخذ تكلفة أول وارد.',
+  guessed: 'تكلفة تقديرية',
+};
+
+export const dating = {
+  counted: 'تم الجرد بعدها',
+  question: 'جُرد {{product}} في {{time}}. هل شمل ذلك الجرد هذه العملية؟',
+  before: 'نعم، حدثت قبل الجرد',
+  after: 'لا، حدثت بعده',
+};
+
+export const effect = {
+  title: 'أثر ذلك على الدفاتر',
+  waiting: 'سيظهر هنا أثر ذلك على قيمة المخزون والربح بعد إرساله.',
+  adjustments: 'تسويات الجرد والتكلفة',
+  noDays: 'لم يتغير ربح أي يوم.',
 };

@@ -2,7 +2,6 @@ export const parties = {
   phone: 'الهاتف',
   method: 'طريقة الدفع',
   noDrawer: 'خارج الدرج',
-  futureDate: 'اختر اليوم أو يومًا سابقًا.',
   after: 'بعد ذلك: {{balance}}',
   overpayHint: 'ما يزيد على الدين يُحفظ دفعةً مقدمة.',
   advances: 'دفعات مقدمة',
@@ -54,6 +53,7 @@ export const reversal = {
   reversed: 'ملغى',
   reason: 'سبب الإلغاء',
   explanation: 'يبقى في السجل بعلامة «ملغى» ولا يُحتسب بعد الآن. لا يمكن التراجع عن ذلك.',
+  by: 'ألغاه',
 };
 
 export const purchases = {
@@ -71,5 +71,5 @@ export const purchases = {
   addLine: 'إضافة سطر',
   removeLine: 'إزالة {{name}}',
   cost: 'التكلفة الإجمالية',
-  reverseHint: 'تُخصم البضاعة من المخزون، حتى لو بيع بعضها.',
+  reverseHint: 'يعود المخزون والربح كما لو أنها لم تُسجَّل.',
 };

@@ -64,4 +64,5 @@ export const alerts = {
     cashierReturn: { title: 'Return by a cashier', text: 'A cashier refunded {{refundMinor}} ({{method}}).' },
     cashierPayOut: { title: 'Cash paid out', text: 'A cashier took {{amountMinor}} from the drawer: {{reason}}' },
   },
+  putRight: 'Closed by itself: the figures were put right.',
 };

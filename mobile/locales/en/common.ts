@@ -51,6 +51,7 @@ export const common = {
   methods: { cash: 'Cash', card: 'Card', credit: 'Credit', transfer: 'Bank transfer' },
   animals: { cattle: 'Cattle', sheep: 'Sheep', goat: 'Goat', camel: 'Camel', poultry: 'Poultry' },
   roles: { owner: 'Owner', cashier: 'Cashier' },
+  saveAnyway: 'Save anyway',
 };
 
 export const units = {
@@ -80,4 +81,6 @@ export const fieldErrors = {
   aboveZero: 'Enter more than zero.',
   negative: 'This cannot be less than zero.',
   atMost: 'Enter at most {{limit}}.',
+  futureDay: 'Choose today or an earlier day.',
+  ancientDay: 'Check the year.',
 };

@@ -9,6 +9,7 @@ export const failures = {
     otherBranch: 'That shift belongs to another branch.',
     lastingOwner: 'The owner cannot be changed or removed.',
     onlyWhenCreating: 'That can only be set when first adding it.',
+    inFuture: 'That date is in the future.',
   },
   FORBIDDEN: 'You are not allowed to do that. Ask the owner.',
   NOT_FOUND: 'That record does not exist any more.',

@@ -16,7 +16,7 @@ export const inventory = {
   product: 'Product',
   qty: 'Quantity',
   counted: 'On the shelf',
-  countHint: 'Enter all that is there. The difference is worked out for you, and needs a connection.',
+  countHint: 'Enter all that is there. The difference is worked out for you.',
   difference: 'Difference from the books',
   toBranch: 'To branch',
   photo: 'Photo',
@@ -43,4 +43,21 @@ export const inventory = {
     count: 'Count correction',
     reversal: 'Reversal',
   },
+  unitCost: { kg: 'Cost per kg', piece: 'Cost per piece' },
+  unitCostHint: 'It has no cost in this branch yet. Left blank, it takes the cost of the next goods in.',
+  guessed: 'Cost is a guess',
+};
+
+export const dating = {
+  counted: 'Counted since',
+  question: '{{product}} was counted on {{time}}. Did that count already include this?',
+  before: 'Yes, this came before the count',
+  after: 'No, this came after it',
+};
+
+export const effect = {
+  title: 'What this changed',
+  waiting: 'What this changes in stock value and profit will show here once it has been sent.',
+  adjustments: 'Count and cost corrections',
+  noDays: "No day's profit changed.",
 };

@@ -2,7 +2,6 @@ export const parties = {
   phone: 'Phone',
   method: 'Method',
   noDrawer: 'Outside the drawer',
-  futureDate: 'Choose today or an earlier day.',
   after: 'After this: {{balance}}',
   overpayHint: 'Anything over the debt is kept as an advance.',
   advances: 'Advances',
@@ -54,6 +53,7 @@ export const reversal = {
   reversed: 'Reversed',
   reason: 'Reason for reversing',
   explanation: 'It stays in the history, marked as reversed, and no longer counts. This cannot be undone.',
+  by: 'Undone by',
 };
 
 export const purchases = {
@@ -71,5 +71,5 @@ export const purchases = {
   addLine: 'Add an item',
   removeLine: 'Remove {{name}}',
   cost: 'Total cost',
-  reverseHint: 'The goods leave the stock again, even if some were sold.',
+  reverseHint: 'Stock and profit become what they would have been without it.',
 };

@@ -36,4 +36,6 @@ export const reports = {
   unsent: 'What is still waiting on this phone is not in the report yet.',
   shareImage: 'Share image',
   sharePdf: 'Share PDF',
+  guess:
+    'Some goods went out before they were entered (lines: {{lines}}), so their cost of {{amount}} is a guess. Enter the delivery and this corrects itself.',
 };

@@ -30,7 +30,6 @@ export const batches = {
   needsCut: 'Enter the weight of at least one cut.',
   doubtfulWeight:
     'That is {{weight}} a head, which is unusual ({{animal}}). Check the head count, and that the weights are in kilograms.',
-  saveAnyway: 'Save anyway',
   weightFlow: 'Where the weight went',
   purchase: 'Cost and profit',
   earlier: 'Beside earlier batches',
@@ -38,17 +37,16 @@ export const batches = {
   earlierAverage: 'Earlier average',
   noEarlier: 'There is no earlier batch of this animal to compare with.',
   correct: 'Correct batch',
-  correctHint:
-    'Saving voids the old batch and puts this one in its place, with the same date. Sales already made stay as they are.',
+  correctHint: 'Saving puts this in place of the old batch. What was sold from it is costed again.',
   correctReason: 'What was wrong',
   corrected: 'Corrected',
   seeReplacement: 'See the batch that replaced it',
   void: 'Void batch',
   voidEffect:
-    'Its cuts leave the stock, even those already sold, and its cost comes off what you owe the supplier. This cannot be undone.',
+    'Stock, profit and what you owe the supplier become what they would have been without it. If it was only mistyped, correct it instead.',
   voidedBecause: 'Voided: {{reason}}',
   reenter: 'Enter again',
-  reenterHint: 'Filled in from the voided batch, whose date it keeps. Its cuts are out of stock until you save this.',
+  reenterHint: 'Filled in from the voided batch. Its cuts are out of stock until you save this.',
   filters: {
     status: 'Status',
 
@@ -100,7 +98,7 @@ export const conversions = {
   onHand: '{{qty}} in stock',
   lost: 'Weight lost',
   gained: 'What was made weighs {{weight}} more than what was taken.',
-  reverseHint: 'What was made leaves the stock, even if some was sold, and what was taken goes back.',
+  reverseHint: 'Stock and profit become what they would have been without it.',
   needsBoth: 'Enter what you took from stock, and what you made from it.',
 };
 

@@ -105,6 +105,7 @@ export class LiveView {
             Rows[C] | undefined);
         return row && actor.role === 'cashier' ? withBlankCosts(collection, row) : row;
       },
+      willRead: () => undefined,
       openShifts: () => books.openShifts(),
       members: () => books.members(),
       isEmailInUse: (email) => books.isEmailInUse(email),

@@ -1,8 +1,9 @@
 import { MemoryBooks, SYNCED_COLLECTIONS, type Changes, type PullPage, type SyncedCollection } from '@butcher/domain';
+import { withNewerFields } from './olderRows';
 import { outdatedRows, type RowKey } from './pruning';
 import type { KeyValueStore } from './surroundings';
 
-const COPY_FORMAT = 1;
+const COPY_FORMAT = 2;
 const POINTER_KEY = 'copy';
 const PART_PREFIX = 'copy/';
 /** Rows are spread over this many values, so that a pull rewrites little and none nears Android's 2 MB. */
@@ -53,6 +54,11 @@ function putChanges(books: MemoryBooks, changes: Changes, touched?: Set<number>)
   }
 }
 
+function fillOlderRows(books: MemoryBooks): void {
+  for (const collection of SYNCED_COLLECTIONS)
+    for (const row of books.all(collection)) books.table(collection).set(row.id, withNewerFields(collection, row));
+}
+
 function removeRows(books: MemoryBooks, keys: RowKey[], touched: Set<number>): void {
   for (const [collection, id] of keys) if (books.table(collection).delete(id)) touched.add(partOf(id));
 }
@@ -79,12 +85,13 @@ export class LocalCopy {
   static async open(store: KeyValueStore): Promise<LocalCopy> {
     const [stored] = await store.getMany([POINTER_KEY]);
     const found = stored ? (JSON.parse(stored) as CopyPointer) : NO_COPY;
-    const parts = found.format === COPY_FORMAT ? await store.getMany(partKeys(found.parts)) : null;
+    const parts = found.format <= COPY_FORMAT ? await store.getMany(partKeys(found.parts)) : null;
     // A wipe that was cut short leaves a pointer without all its parts. The server has it all, so it is pulled afresh.
     const whole = parts?.every((part) => part !== null) ? parts : null;
     const pointer = whole ? found : { ...NO_COPY, generation: found.generation };
     const books = new MemoryBooks();
     for (const part of whole ?? []) putChanges(books, JSON.parse(part) as Changes);
+    if (pointer.format < COPY_FORMAT) fillOlderRows(books);
 
     const copy = new LocalCopy(store, pointer, books);
     await copy.removeUnusedParts(await store.keys());
@@ -114,7 +121,7 @@ export class LocalCopy {
 
     const generation = this.pointer.generation + 1;
     const parts = reset ? {} : { ...this.pointer.parts };
-    const pointer = { format: COPY_FORMAT, generation, parts, ...update };
+    const pointer = { format: reset ? COPY_FORMAT : this.pointer.format, generation, parts, ...update };
     try {
       for (const [part, rows] of splitIntoParts(books, touched)) {
         parts[part] = generation;

@@ -1,6 +1,6 @@
 import {
-  addDays,
   DAY_COLLECTIONS,
+  oldestHeldDay,
   RECENT_COLLECTIONS,
   RECENT_COMMANDS,
   SHIFT_COLLECTIONS,
@@ -24,7 +24,7 @@ export function outdatedRows(books: MemoryBooks, today: string): RowKey[] {
   const add = (collection: SyncedCollection, ids: string[]): void =>
     ids.forEach((id) => outdated.push([collection, id]));
   const openShiftIds = new Set<string | null>(books.openShifts().map((shift) => shift.id));
-  const oldestDay = addDays(today, -2);
+  const oldestDay = oldestHeldDay(today);
 
   for (const collection of SHIFT_COLLECTIONS)
     add(collection, beyondTheRecent(books.all(collection).filter((row) => !openShiftIds.has(row.shiftId))));

@@ -63,6 +63,7 @@ const ROUTES = {
   'GET /batches/:id': [OUR_OWNER, record('batch')],
   'GET /conversions': [ANY_OWNER, ofBranch],
   'GET /conversions/:id': [OUR_OWNER, record('conversion')],
+  'GET /corrections/:id': [OUR_OWNER, record('correction')],
   'GET /purchases': [ANY_OWNER, ofBranch],
   'GET /purchases/:id': [OUR_OWNER, record('purchase')],
   'GET /alerts': [ANY_OWNER, ofBranch],

@@ -4,6 +4,7 @@ import { requireMember, requireToken } from '../auth/caller';
 import { bindTokens, findMembership } from '../auth/signIn';
 import type { ServerContext } from '../context';
 import { LockedBooks } from '../db/lockedBooks';
+import { SCHEMA } from '../db/migrate';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
 
@@ -30,7 +31,7 @@ export function businessRoutes(api: Api, context: ServerContext): void {
         throw new HttpProblem('ALREADY_EXISTS', 'This user already belongs to a business', details);
       }
 
-      await tx.insertInto('heads').values({ businessId, version: 0, epoch: 0 }).execute();
+      await tx.insertInto('heads').values({ businessId, version: 0, epoch: 0, stale: 0, format: SCHEMA }).execute();
       const founding = { businessId, branchId, userId, email, now: context.now().toISOString() };
       await LockedBooks.change(tx, businessId, async (books) => books.commit(openingBooks(request.body, founding)));
       await bindTokens(tx, userId, businessId);

@@ -10,6 +10,7 @@ import { isKnownSchema, SCHEMA } from '../db/migrate';
 import { COLLECTIONS, type Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { HttpProblem } from '../http/errors';
+import { fitRows, upgradeBooks } from '../upgrade/upgradeBooks';
 import type { ReportProgress } from './jobQueue';
 
 const BACKED_UP: BusinessTable[] = [...COLLECTIONS, 'appliedCommands', 'photos'];
@@ -106,7 +107,7 @@ async function* readLines(path: string, key: string): AsyncGenerator<unknown> {
 
 export interface OpenedBackup {
   header: BackupHeader;
-  /** Makes the business's tables equal to the backup's. It may throw part-way, and then `tx` must roll back. */
+  /** Makes the business's books the backup's, in a new epoch. It may throw part-way, and then `tx` must roll back. */
   copyInto(tx: Queries, options?: { except?: BusinessTable[]; report?: ReportProgress }): Promise<void>;
 }
 
@@ -121,11 +122,18 @@ export async function withBackupFile<Result>(
     return await work({
       header,
       async copyInto(tx, { except = [], report } = {}) {
+        const { businessId, schema } = header;
+        const unlisted = new Set(BACKED_UP.filter((table) => !except.includes(table)));
         let done = 0;
         for await (const { table, rows, ...range } of lines as AsyncIterable<Page>) {
-          if (!except.includes(table)) await new TableRows(tx, header.businessId, table).replace(range, rows);
+          const fitting = except.includes(table) ? null : fitRows(schema, table, rows);
+          if (fitting) await new TableRows(tx, businessId, table).replace(range, fitting);
+          unlisted.delete(table);
           report?.((done += rows.length) / header.rowCount);
         }
+        // Tables that are newer than the backup.
+        for (const table of unlisted) await new TableRows(tx, businessId, table).clear();
+        await upgradeBooks(tx, businessId, schema);
       },
     });
   } finally {

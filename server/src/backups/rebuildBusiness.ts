@@ -33,7 +33,7 @@ export function rebuildBusiness(
       // The time makes an epoch that no phone can have seen, whatever the old server did after this backup.
       const added = await tx
         .insertInto('heads')
-        .values({ businessId, version, epoch: now().getTime() })
+        .values({ businessId, version, epoch: now().getTime(), stale: 0, format: header.schema })
         .onConflict((conflict) => conflict.doNothing())
         .returning('businessId')
         .executeTakeFirst();

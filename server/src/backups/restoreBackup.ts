@@ -1,6 +1,7 @@
 import { SALE_TERM_SETTINGS, withRetiredValue, type Actor, type Product, type Settings } from '@butcher/domain';
 import { changeStandingBooks } from '../account/standingBooks';
 import type { ServerContext } from '../context';
+import { settleCosts } from '../costing/settledBooks';
 import { findRows } from '../db/bookRows';
 import type { BusinessTable } from '../db/businessTables';
 import type { LockedBooks } from '../db/lockedBooks';
@@ -55,11 +56,6 @@ async function rollBack(books: LockedBooks, file: OpenedBackup, now: string, rep
   await file.copyInto(books.tx, { except: NOT_ROLLED_BACK, report });
   await honourTerms(books, terms, now);
   await dropLostBranches(books);
-  await books.tx
-    .updateTable('heads')
-    .set((head) => ({ epoch: head('epoch', '+', 1) }))
-    .where('businessId', '=', books.businessId)
-    .execute();
 }
 
 /**
@@ -93,6 +89,7 @@ export function restoreBackup(
     const safetyBackupId = await files.withDraft(businessId, (draft) =>
       database.longWrite((tx) => changeStandingBooks(tx, businessId, (books) => restore(books, draft, report))),
     );
+    await settleCosts(database, businessId);
     await dropOldest(context, businessId, order.kind);
     return safetyBackupId;
   });

@@ -1,5 +1,5 @@
-import { gramsOf, type Collection, type Rows, type Unit } from '@butcher/domain';
-import { findRows, selectBook, type BookQuery } from '../db/bookRows';
+import { type Collection, type Rows, type Unit } from '@butcher/domain';
+import { findRows, selectBook } from '../db/bookRows';
 import type { Queries } from '../db/schema';
 import { listPage } from '../history/listPage';
 
@@ -16,60 +16,38 @@ export interface Difference {
 }
 
 type Sums = Record<string, number>;
-type Narrow = (query: BookQuery) => BookQuery;
-
-export function addTo(sums: Sums, changes: Sums, sign = 1): Sums {
-  for (const [figure, change] of Object.entries(changes)) sums[figure] = (sums[figure] ?? 0) + sign * change;
-  return sums;
-}
-
-/** Recomputed figures, by the id of the row that should hold them. */
-export class Tally extends Map<string, Sums> {
-  add(id: string, changes: Sums, sign = 1): void {
-    this.set(id, addTo(this.get(id) ?? {}, changes, sign));
-  }
-}
 
 /** One business's books at one instant, read a page at a time, and the place to report what is wrong with them. */
 export class Audit {
-  private readonly units = new Map<string, Unit>();
-
   private constructor(
     readonly tx: Queries,
     readonly businessId: string,
+    private readonly units: Map<string, Unit>,
     private readonly report: (difference: Difference) => void,
   ) {}
 
   static async begin(tx: Queries, businessId: string, report: (difference: Difference) => void): Promise<Audit> {
-    const audit = new Audit(tx, businessId, report);
+    const audit = new Audit(tx, businessId, new Map(), report);
     for await (const { id, unit } of audit.rows('products')) audit.units.set(id, unit);
     return audit;
   }
 
-  unitOf(productId: string): Unit {
-    return this.units.get(productId) ?? 'piece';
-  }
-
-  gramsIn({ productId, qty }: { productId: string; qty: number }): number {
-    return gramsOf(qty, this.unitOf(productId));
-  }
+  readonly unitOf = (productId: string): Unit => this.units.get(productId) ?? 'piece';
 
   /** In order of id. */
-  async *rows<C extends Collection>(collection: C, narrow: Narrow = (query) => query): AsyncGenerator<Rows[C]> {
+  async *rows<C extends Collection>(collection: C): AsyncGenerator<Rows[C]> {
     for (let after: string | undefined = ''; after !== undefined;) {
       const page: Rows[C][] = await findRows(this.tx, this.businessId, collection, (query) =>
-        narrow(after ? query.where('id', '>', after) : query)
-          .orderBy('id')
-          .limit(PAGE_ROWS),
+        query.where('id', '>', after).orderBy('id').limit(PAGE_ROWS),
       );
       yield* page;
       after = page[PAGE_ROWS - 1]?.id;
     }
   }
 
-  /** The records of one day or one shift, through the indexes that the history lists use. */
-  async *records<C extends Collection>(collection: C, of: 'day' | 'shiftId', value: string): AsyncGenerator<Rows[C]> {
-    const matching = selectBook(this.tx, this.businessId, collection).where(of, '=', value);
+  /** The records of one day, through the index that the history lists use. */
+  async *records<C extends Collection>(collection: C, day: string): AsyncGenerator<Rows[C]> {
+    const matching = selectBook(this.tx, this.businessId, collection).where('day', '=', day);
     let after: string | undefined;
     do {
       const page = await listPage(collection, matching, { limit: PAGE_ROWS, after });
@@ -78,25 +56,35 @@ export class Audit {
     } while (after);
   }
 
-  compare(collection: Collection, id: string, figures: readonly string[], keptRow: object, sums: Sums = {}): void {
+  compare(
+    collection: Collection,
+    id: string,
+    figures: readonly string[],
+    keptRow: object,
+    recomputedRow: object = {},
+  ): void {
     for (const figure of figures) {
-      const [kept, recomputed] = [(keptRow as Sums)[figure] ?? 0, sums[figure] ?? 0];
+      const [kept, recomputed] = [(keptRow as Sums)[figure] ?? 0, (recomputedRow as Sums)[figure] ?? 0];
       if (kept !== recomputed) this.report({ businessId: this.businessId, collection, id, figure, kept, recomputed });
     }
   }
 
-  /** A row that is missing on either side counts as all zeros. Empties the tally. */
+  /** A row that is missing on either side counts as all zeros. */
   async compareAll<C extends Collection>(
     collection: C,
     figures: readonly (keyof Rows[C] & string)[],
-    tally: Tally,
-    narrow?: Narrow,
+    recomputed: ReadonlyMap<string, object>,
   ): Promise<void> {
-    for await (const row of this.rows(collection, narrow)) {
-      this.compare(collection, row.id, figures, row, tally.get(row.id));
-      tally.delete(row.id);
+    const unseen = new Map(recomputed);
+    for await (const row of this.rows(collection)) {
+      this.compare(collection, row.id, figures, row, unseen.get(row.id));
+      unseen.delete(row.id);
     }
-    for (const [id, sums] of tally) this.compare(collection, id, figures, {}, sums);
-    tally.clear();
+    for (const [id, sums] of unseen) this.compare(collection, id, figures, {}, sums);
+  }
+
+  /** The same books, with differences reported somewhere else. */
+  reportingTo(report: (difference: Difference) => void): Audit {
+    return new Audit(this.tx, this.businessId, this.units, report);
   }
 }

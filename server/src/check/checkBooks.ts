@@ -1,30 +1,60 @@
+import { postingsOf, REPORTED_TOTALS, type Totals, type Write } from '@butcher/domain';
+import { sql } from 'kysely';
+import { readBooks } from '../costing/settledBooks';
 import type { Database } from '../db/database';
 import { Audit, type Difference } from './audit';
-import { checkBalances } from './checkBalances';
-import { checkDays } from './checkDays';
+import { checkMeatIsAccountedFor } from './checkMeat';
 import { checkShifts } from './checkShifts';
-import { checkMeatIsAccountedFor, checkStockLevels } from './checkStock';
+import { walkRecords } from './walkRecords';
 
-/**
- * Recomputes every running total from the records, and returns how many businesses it looked at. It shares no posting
- * code with the rules, so a fault in them shows. Each business is read at one instant, so the server can keep running.
- */
-export async function checkBooks(database: Database, report: (difference: Difference) => void): Promise<number> {
-  const businesses = await database.queries.selectFrom('heads').select('businessId').orderBy('businessId').execute();
-  for (const { businessId } of businesses) await checkBusiness(database, businessId, report);
-  return businesses.length;
+const MONEY_RECORDS = ['expenses', 'drawerMoves', 'supplierEntries', 'customerEntries'] as const;
+
+const ACCOUNTS = [
+  ['suppliers', 'supplierEntries', 'supplierId'],
+  ['customers', 'customerEntries', 'customerId'],
+] as const;
+
+/** A balance is what the records post, and also what the lines of the account add up to. */
+async function checkBalances(audit: Audit, totals: Totals): Promise<void> {
+  for (const [parties, entries, partyId] of ACCOUNTS) {
+    await audit.compareAll(parties, ['balanceMinor'], totals[parties]);
+    const listed = await audit.tx
+      .selectFrom(entries)
+      .select([sql.ref<string>(partyId).as('id'), sql<number>`sum("changeMinor")`.as('balanceMinor')])
+      .where('businessId', '=', audit.businessId)
+      .groupBy(partyId)
+      .execute();
+    for (const { id, ...sum } of listed) audit.compare(entries, id, ['balanceMinor'], sum, totals[parties].get(id));
+  }
 }
 
+/** The business is read at one instant, so the server can keep running. */
 export function checkBusiness(
   database: Database,
   businessId: string,
   report: (difference: Difference) => void,
 ): Promise<void> {
-  return database.read(async (tx) => {
+  return readBooks(database, businessId, async (tx) => {
     const audit = await Audit.begin(tx, businessId, report);
-    await checkStockLevels(audit);
-    await checkBalances(audit);
-    await checkDays(audit, await checkShifts(audit));
+    const { totals, holdings, differences } = await walkRecords(audit);
+    differences.forEach((difference) => report(difference));
+    await audit.compareAll('stockLevels', ['qty', 'valueMinor', 'avgCostMinor'], holdings);
+
+    for (const collection of MONEY_RECORDS)
+      for await (const row of audit.rows(collection))
+        totals.add(postingsOf({ collection, row } as Write, audit.unitOf));
+    await checkBalances(audit, totals);
+    await checkShifts(audit, totals);
+    await audit.compareAll('dayTotals', [...REPORTED_TOTALS, 'wastedG', 'receivedG'], totals.dayTotals);
+    await audit.compareAll('productDays', ['qty', 'revenueMinor', 'cogsMinor'], totals.productDays);
+    await audit.compareAll('sellerDays', ['revenueMinor', 'saleCount', 'soldG'], totals.sellerDays);
     await checkMeatIsAccountedFor(audit);
   });
+}
+
+/** Recomputes every cost, total and balance from the records, and returns how many businesses it looked at. */
+export async function checkBooks(database: Database, report: (difference: Difference) => void): Promise<number> {
+  const businesses = await database.queries.selectFrom('heads').select('businessId').orderBy('businessId').execute();
+  for (const { businessId } of businesses) await checkBusiness(database, businessId, report);
+  return businesses.length;
 }

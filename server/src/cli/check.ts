@@ -1,7 +1,7 @@
 import { program } from 'commander';
 import { existsSync } from 'node:fs';
 import { checkBooks } from '../check/checkBooks';
-import { openDatabase } from './openStorage';
+import { openConfiguredDatabase } from './openStorage';
 import { storageSettings } from './settings';
 
 /** Exits with 2, since 1 means that the books differ. */
@@ -13,7 +13,7 @@ export async function check(): Promise<void> {
   if (location.engine === 'sqlite' && !existsSync(location.file))
     cannotCheck(`There are no books at ${location.file}. Set DATA_DIR or DATABASE_URL.`);
 
-  const database = await openDatabase(location).catch((error: Error) => cannotCheck(error.message));
+  const database = await openConfiguredDatabase(location).catch((error: Error) => cannotCheck(error.message));
   let differences = 0;
   const businesses = await checkBooks(database, ({ businessId, collection, id, figure, kept, recomputed }) => {
     differences += 1;

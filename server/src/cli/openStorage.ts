@@ -2,8 +2,9 @@ import { generateX25519Identity, identityToRecipient } from 'age-encryption';
 import { accessSync, constants, existsSync, linkSync, mkdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { JobQueue } from '../backups/jobQueue';
 import type { ServerContext } from '../context';
-import { Database, type DatabaseLocation } from '../db/database';
+import type { Database, DatabaseLocation } from '../db/database';
 import { FileStore } from '../files/fileStore';
+import { openDatabase } from '../upgrade/openDatabase';
 import { blaming, type StorageSettings } from './settings';
 
 const KEY_LINE = /^AGE-SECRET-KEY-\S+/m;
@@ -37,8 +38,8 @@ async function readKey(setting: string, mayMake: boolean): Promise<string> {
   return key;
 }
 
-export function openDatabase(location: DatabaseLocation): Promise<Database> {
-  return blaming(location.engine === 'sqlite' ? 'DATA_DIR' : 'DATABASE_URL', () => Database.open(location));
+export function openConfiguredDatabase(location: DatabaseLocation): Promise<Database> {
+  return blaming(location.engine === 'sqlite' ? 'DATA_DIR' : 'DATABASE_URL', () => openDatabase(location));
 }
 
 /** Opens the database, the files and the key. All that it creates is readable by this user alone. */
@@ -50,6 +51,6 @@ export async function openStorage(
   await blaming('DATA_DIR', () => prepareFolder(settings.dataDir));
   await blaming('FILES_DIR', () => prepareFolder(settings.filesDir));
   const backupKey = await blaming('BACKUP_KEY', () => readKey(settings.backupKey, mayMakeKey));
-  const database = await openDatabase(settings.database);
+  const database = await openConfiguredDatabase(settings.database);
   return { database, backupKey, files: new FileStore(settings.filesDir), jobs: new JobQueue(), now: () => new Date() };
 }

@@ -1,8 +1,10 @@
 import {
   MemoryBooks,
+  Worksheet,
   type BooksView,
   type Collection,
   type Member,
+  type RowKey,
   type Rows,
   type Shift,
   type Write,
@@ -18,17 +20,21 @@ class NotLoaded {
   constructor(readonly load: () => Promise<void>) {}
 }
 
-/** Updating the row locks it, even by no steps. Answers with the business's version. */
-async function advanceHead(tx: Queries, businessId: string, steps: number): Promise<number> {
+/** Updating the row locks it, even by no steps. */
+async function advanceHead(
+  tx: Queries,
+  businessId: string,
+  steps: number,
+): Promise<{ version: number; stale: number }> {
   const [head] = await runBuiltOnce(tx, 'advance head', [steps, businessId], () =>
     tx
       .updateTable('heads')
       .set((row) => ({ version: row('version', '+', steps) }))
       .where('businessId', '=', businessId)
-      .returning('version'),
+      .returning(['version', 'stale']),
   );
   if (!head) throw new Error(`There is no business ${businessId}`);
-  return head.version;
+  return head;
 }
 
 /** One business's books under its write lock: read as needed, changed in memory, then written together. */
@@ -43,7 +49,13 @@ export class LockedBooks implements BooksView {
     readonly tx: Queries,
     readonly businessId: string,
     private version: number,
+    /** Whether any movement waits to be costed again. */
+    public stale: boolean,
   ) {}
+
+  get nextVersion(): number {
+    return this.version + 1;
+  }
 
   /** Versions are handed out under the lock, so commit order is version order and no pull can skip a row. */
   static async change<Result>(
@@ -51,13 +63,23 @@ export class LockedBooks implements BooksView {
     businessId: string,
     work: (books: LockedBooks) => Promise<Result>,
   ): Promise<Result> {
-    const version = await advanceHead(tx, businessId, 0);
-    const books = new LockedBooks(tx, businessId, version);
+    const head = await advanceHead(tx, businessId, 0);
+    const books = new LockedBooks(tx, businessId, head.version, head.stale === 1);
     const result = await work(books);
 
-    for (const [collection, rows] of books.changed) await saveRows(tx, businessId, collection, [...rows.values()]);
-    if (books.version !== version) await advanceHead(tx, businessId, books.version - version);
+    await books.save();
+    if (books.version !== head.version) await advanceHead(tx, businessId, books.version - head.version);
+    const stale = Number(books.stale);
+    if (stale !== head.stale)
+      await tx.updateTable('heads').set({ stale }).where('businessId', '=', businessId).execute();
     return result;
+  }
+
+  /** Writes the changes so far, so that queries see them. */
+  async save(): Promise<void> {
+    for (const [collection, rows] of this.changed)
+      await saveRows(this.tx, this.businessId, collection, [...rows.values()]);
+    this.changed.clear();
   }
 
   /** Runs pure code over the books, reading whatever it turns out to need and running it again. */
@@ -70,6 +92,15 @@ export class LockedBooks implements BooksView {
         await thrown.load();
       }
     }
+  }
+
+  /** Like `consult`, for pure code that makes changes. They are not committed yet. */
+  workOut(change: (sheet: Worksheet) => unknown): Promise<Worksheet> {
+    return this.consult(() => {
+      const sheet = new Worksheet(this);
+      change(sheet);
+      return sheet;
+    });
   }
 
   async load(collection: Collection, ids: Iterable<string>): Promise<void> {
@@ -85,6 +116,21 @@ export class LockedBooks implements BooksView {
     const row = this.loaded.get(collection, id);
     if (row || this.absentIds.get(collection)?.has(id)) return row;
     throw new NotLoaded(() => this.load(collection, [id]));
+  }
+
+  willRead(keys: RowKey[]): void {
+    const missing = keys.filter(
+      ([collection, id]) => !this.loaded.get(collection, id) && !this.absentIds.get(collection)?.has(id),
+    );
+    if (missing.length > 0) throw new NotLoaded(() => this.loadAll(missing));
+  }
+
+  async loadAll(keys: RowKey[]): Promise<void> {
+    for (const collection of new Set(keys.map(([wanted]) => wanted)))
+      await this.load(
+        collection,
+        keys.flatMap(([wanted, id]) => (wanted === collection ? [id] : [])),
+      );
   }
 
   openShifts(): Shift[] {
@@ -107,15 +153,13 @@ export class LockedBooks implements BooksView {
 
   /** The writes share one new version, so that a pull never gets half of a command. */
   commit(writes: Write[]): void {
-    const version = ++this.version;
-    for (const { collection, row } of writes) {
-      let rows = this.changed.get(collection);
-      if (!rows) this.changed.set(collection, (rows = new Map()));
-      const earlier = rows.get(row.id);
-      const before = earlier ? earlier.before : this.loaded.get(collection, row.id);
-      rows.set(row.id, { row, before, version, seq: earlier?.seq ?? version });
-    }
-    this.loaded.apply(writes);
+    this.version += 1;
+    this.note(writes, false);
+  }
+
+  /** For rows that no phone holds. They keep their versions, so no pull sends them. */
+  commitUnseen(writes: Write[]): void {
+    this.note(writes, true);
   }
 
   /** The matching stored rows as they stand now, with this transaction's changes. */
@@ -126,6 +170,26 @@ export class LockedBooks implements BooksView {
       table.set(row.id, row);
       return row;
     });
+  }
+
+  private note(writes: Write[], unseen: boolean): void {
+    const { version } = this;
+    for (const { collection, row } of writes) {
+      let rows = this.changed.get(collection);
+      if (!rows) this.changed.set(collection, (rows = new Map()));
+      const earlier = rows.get(row.id);
+      const before = earlier ? earlier.before : this.loaded.get(collection, row.id);
+      rows.set(row.id, {
+        row,
+        before,
+        version,
+        seq: earlier?.seq ?? version,
+        unseen: unseen && earlier?.unseen !== false,
+      });
+      if (collection === 'movements' ? row.stale : collection === 'corrections' && row.status === 'open')
+        this.stale = true;
+    }
+    this.loaded.apply(writes);
   }
 
   private search(collection: Collection, narrow: (query: BookQuery) => BookQuery): void {

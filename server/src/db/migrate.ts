@@ -3,14 +3,14 @@ import { OperatorError } from '../operatorError';
 import type { Engine } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import { corrections } from './migrations/002-corrections';
+import { timelines } from './migrations/003-timelines';
 import type { Queries } from './schema';
 
-const MIGRATIONS = { '001-first-release': firstRelease, '002-corrections': corrections };
+const MIGRATIONS = { '001-first-release': firstRelease, '002-corrections': corrections, '003-timelines': timelines };
 
 /** The last migration's name. A backup carries it too. */
-export const SCHEMA: keyof typeof MIGRATIONS = '002-corrections';
+export const SCHEMA: keyof typeof MIGRATIONS = '003-timelines';
 
-/** Migrations so far add only indexes and columns that may be null, so the rows of an earlier schema fit as they are. */
 export function isKnownSchema(schema: string): boolean {
   return Object.hasOwn(MIGRATIONS, schema);
 }

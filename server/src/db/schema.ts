@@ -19,8 +19,17 @@ export type Stored<Row> = {
 type BookTables = { [C in Collection]: Stored<Rows[C]> };
 
 export interface Tables extends BookTables {
-  /** The row that writers lock. A new epoch tells phones to start a fresh copy. */
-  heads: { businessId: string; version: number; epoch: number };
+  /** The row that writers lock. */
+  heads: {
+    businessId: string;
+    version: number;
+    /** A new one tells phones to start a fresh copy. */
+    epoch: number;
+    /** 1 while movements wait to be costed again. Nobody reads the books or adds to them until it is 0. */
+    stale: number;
+    /** The last migration whose changes the business's rows have been through. */
+    format: string;
+  };
   appliedCommands: { businessId: string; clientId: string; userId: string; appliedAt: string };
   /** Online attempts marked `once` that were refused, with the error as JSON. */
   refusedAttempts: { businessId: string; clientId: string; error: string; refusedAt: string };

@@ -1,17 +1,10 @@
 // The samples never change: every later version must open them whole.
-import { mkdtempSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
-import { fileURLToPath } from 'node:url';
-import { gunzipSync } from 'node:zlib';
 import { expect, onTestFinished, test } from 'vitest';
 import { withBackupFile } from '../backups/backupFile';
 import { rebuildBusiness } from '../backups/rebuildBusiness';
 import { bookDifferences, TestServer } from '../testing';
+import { SAMPLE_KEY as backupKey, samplePath as sample, unpackedSample } from '../testing/samples';
 
-const sample = (name) => fileURLToPath(new URL(`../../samples/${name}`, import.meta.url));
-
-const backupKey = readFileSync(sample('backup-001.key'), 'utf8').trim();
 const REVERSED_CONVERSIONS = { '001': [], '002': ['Wrong cut'] };
 const FORMATS = Object.keys(REVERSED_CONVERSIONS);
 
@@ -27,13 +20,7 @@ async function expectTheSampleShop(server, format) {
   expect(await bookDifferences(server.context.database)).toEqual([]);
 }
 
-function startOnDatabase(format) {
-  const folder = mkdtempSync(join(tmpdir(), 'butcher-sample-'));
-  onTestFinished(() => rmSync(folder, { recursive: true }));
-  const file = join(folder, 'books.sqlite');
-  writeFileSync(file, gunzipSync(readFileSync(sample(`database-${format}.sqlite.gz`))));
-  return TestServer.start({ engine: 'sqlite', file });
-}
+const startOnDatabase = (format) => TestServer.start({ engine: 'sqlite', file: unpackedSample(`database-${format}`) });
 
 test.each(FORMATS)('a database of format %s opens', async (format) => {
   await expectTheSampleShop(await startOnDatabase(format), format);

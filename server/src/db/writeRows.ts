@@ -11,6 +11,8 @@ export interface ChangedRow {
   before: object | undefined;
   version: number;
   seq: number;
+  /** A stored row keeps the version that it has. */
+  unseen: boolean;
 }
 
 /** Each column's name, and how to get its value from a row. */
@@ -48,7 +50,7 @@ export function insertRows(tx: Queries, table: keyof Tables, rows: Columns[]): P
   return write(tx, table, rows, cells, []);
 }
 
-export function saveRows(tx: Queries, businessId: string, collection: Collection, rows: ChangedRow[]): Promise<void> {
+function saveAlike(tx: Queries, businessId: string, collection: Collection, rows: ChangedRow[]): Promise<void> {
   const fields = Object.keys(rows[0]?.row ?? {}).filter((field) => field !== 'businessId');
   const cells: Cells<ChangedRow> = [
     ['businessId', () => businessId],
@@ -65,5 +67,18 @@ export function saveRows(tx: Queries, businessId: string, collection: Collection
       field !== 'id' &&
       rows.some(({ row, before }) => !before || (row as Columns)[field] !== (before as Columns)[field]),
   );
-  return write(tx, collection, rows, cells, ['version', ...changed]);
+  if (!rows[0]?.unseen) changed.push('version');
+  return changed.length > 0 ? write(tx, collection, rows, cells, changed) : Promise.resolve();
+}
+
+export async function saveRows(
+  tx: Queries,
+  businessId: string,
+  collection: Collection,
+  rows: ChangedRow[],
+): Promise<void> {
+  for (const unseen of [false, true]) {
+    const alike = rows.filter((row) => row.unseen === unseen);
+    if (alike.length > 0) await saveAlike(tx, businessId, collection, alike);
+  }
 }

@@ -33,7 +33,10 @@ export const HISTORIES: Record<string, History> = {
   },
   '/conversions': { collection: 'conversions' },
   '/purchases': { collection: 'purchases', filters: { supplierId: id } },
-  '/adjustments': { collection: 'adjustments', filters: { productId: id } },
+  '/adjustments': {
+    collection: 'adjustments',
+    filters: { productId: id, kind: z.enum(['waste', 'count', 'transfer']) },
+  },
   '/movements': { collection: 'movements', filters: { productId: id } },
   '/alerts': {
     collection: 'alerts',

@@ -3,7 +3,9 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireMember } from '../auth/caller';
 import type { ServerContext } from '../context';
+import { readBooks } from '../costing/settledBooks';
 import { findRow, selectBook } from '../db/bookRows';
+import type { Queries } from '../db/schema';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
 import { HISTORIES } from './histories';
@@ -19,19 +21,22 @@ const LEDGERS = [
 const paramsSchema = z.object({ id: z.union([fields.id, fields.name]) });
 const forbidden = (): HttpProblem => new HttpProblem('FORBIDDEN', 'This user may not see that');
 
-export function historyRoutes(api: Api, context: ServerContext): void {
-  const { queries } = context.database;
+async function requireRow<C extends Collection>(
+  tx: Queries,
+  actor: Actor,
+  collection: C,
+  rowId: string,
+): Promise<Rows[C]> {
+  const row = await findRow(tx, actor.businessId, collection, rowId);
+  if (!row) throw new HttpProblem('NOT_FOUND', 'This business has no such record');
+  return row;
+}
 
+export function historyRoutes(api: Api, context: ServerContext): void {
   async function requireReader(request: FastifyRequest, collection: Collection): Promise<Actor> {
     const actor = await requireMember(context, request);
     if (!maySeeCollection(actor, collection)) throw forbidden();
     return actor;
-  }
-
-  async function requireRow<C extends Collection>(actor: Actor, collection: C, rowId: string): Promise<Rows[C]> {
-    const row = await findRow(queries, actor.businessId, collection, rowId);
-    if (!row) throw new HttpProblem('NOT_FOUND', 'This business has no such record');
-    return row;
   }
 
   for (const [path, history] of Object.entries(HISTORIES)) {
@@ -42,12 +47,22 @@ export function historyRoutes(api: Api, context: ServerContext): void {
       const actor = await requireReader(request, collection);
       const { limit, after, from, to, ...asked } = request.query;
       if (actor.role !== 'owner' && asked.branchId && !actor.branchIds.includes(asked.branchId)) throw forbidden();
-      return listHistory(queries, actor, history, asked, { limit, after, from, to });
+      return readBooks(context.database, actor.businessId, (tx) =>
+        listHistory(tx, actor, history, asked, { limit, after, from, to }),
+      );
     });
+  }
 
+  for (const [path, { collection }] of Object.entries({
+    ...HISTORIES,
+    '/corrections': { collection: 'corrections' } as const,
+  })) {
     api.get(`${path}/:id`, { schema: { params: paramsSchema } }, async (request) => {
       const actor = await requireReader(request, collection);
-      const row = visibleRow(actor, collection, await requireRow(actor, collection, request.params.id));
+      const found = await readBooks(context.database, actor.businessId, (tx) =>
+        requireRow(tx, actor, collection, request.params.id),
+      );
+      const row = visibleRow(actor, collection, found);
       if (!row) throw forbidden();
       return row;
     });
@@ -59,7 +74,8 @@ export function historyRoutes(api: Api, context: ServerContext): void {
       { schema: { params: paramsSchema, querystring: pagingSchema } },
       async (request) => {
         const actor = await requireReader(request, collection);
-        const party = await requireRow(actor, parties, request.params.id);
+        const { queries } = context.database;
+        const party = await requireRow(queries, actor, parties, request.params.id);
         const entries = selectBook(queries, actor.businessId, collection).where(column, '=', party.id);
         const readable = actor.role === 'owner' ? entries : entries.where('createdBy', '=', actor.userId);
         return visiblePage(actor, collection, await listPage(collection, readable, request.query));

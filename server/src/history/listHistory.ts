@@ -56,6 +56,6 @@ export async function listHistory(
   const filters = actor.role === 'owner' ? asked : { ...asked, [ownBy ?? 'createdBy']: actor.userId };
   let matching = selectMatching(tx, actor, collection, filters);
   if (ownBy && asked[ownBy]) matching = matching.where(unindexed(ownBy), '=', asked[ownBy]);
-  if (collection === 'movements') matching = await withinMovementDays(tx, actor.businessId, matching, filters);
+  if (collection === 'movements') matching = await withinMovementDays(tx, actor.businessId, matching, filters, paging);
   return visiblePage(actor, collection, await listPage(collection, matching, paging));
 }

@@ -5,11 +5,18 @@ import type { BookQuery } from '../db/bookRows';
 import { decodeRow } from '../db/rowCodec';
 import { HttpProblem } from '../http/errors';
 
+const NOT_A_NEXT = 'Not the `next` of an earlier page';
+
+const SORT_KEYS: { [C in Collection]?: string[] } = {
+  shifts: ['day', 'openedAt', 'seq', 'id'],
+  movements: ['position', 'id'],
+};
+
 export const pageSchema = z.object({
   limit: z.coerce.number().int().min(1).max(500).default(50),
   after: z
     .string()
-    .regex(/^[\d-]+~[\w:.-]+~\d{1,15}~[\w:-]+$/, 'Not the `next` of an earlier page')
+    .regex(/^([\d-]+~[\w:.-]+~\d{1,15}|[\w:.-]+)~[\w:-]+$/, NOT_A_NEXT)
     .optional(),
 });
 
@@ -31,16 +38,15 @@ export async function listPage<C extends Collection>(
 ): Promise<ListPage<Rows[C]>> {
   const { limit, after, from, to } = options;
   requireDayOrder(options);
-  const keys = ['day', collection === 'shifts' ? 'openedAt' : 'createdAt', 'seq', 'id'];
+  const keys = SORT_KEYS[collection] ?? ['day', 'createdAt', 'seq', 'id'];
 
   let query = keys.reduce((ordered, key) => ordered.orderBy(key, 'desc'), matching).limit(limit + 1);
   if (from) query = query.where('day', '>=', from);
   if (to) query = query.where('day', '<=', to);
   if (after) {
-    const [day, time, seq, id] = after.split('~');
-    query = query.where(
-      sql<boolean>`(${sql.join(keys.map((key) => sql.ref(key)))}) < (${day}, ${time}, ${Number(seq)}, ${id})`,
-    );
+    const values = after.split('~').map((value, index) => (keys[index] === 'seq' ? Number(value) : value));
+    if (values.length !== keys.length) throw new HttpProblem('INVALID', `after: ${NOT_A_NEXT}`, { field: 'after' });
+    query = query.where(sql<boolean>`(${sql.join(keys.map((key) => sql.ref(key)))}) < (${sql.join(values)})`);
   }
 
   const stored = await query.execute();

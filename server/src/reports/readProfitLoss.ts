@@ -20,6 +20,8 @@ export async function readProfitLoss(tx: Queries, businessId: string, scope: Rep
     .select(['day', ...summed(REPORTED_TOTALS)])
     .where(inScope)
     .where(idWithinDays(from, to))
+    // A day whose records were all undone is left with a row of zeros.
+    .where((row) => row.or([...REPORTED_TOTALS, 'receivedG' as const].map((total) => row(total, '!=', 0))))
     .groupBy('day')
     .orderBy('day')
     .execute();

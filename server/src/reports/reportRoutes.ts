@@ -3,6 +3,7 @@ import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireOwner } from '../auth/caller';
 import type { ServerContext } from '../context';
+import { readBooks } from '../costing/settledBooks';
 import { findRow, findRows } from '../db/bookRows';
 import { requireDayOrder } from '../history/listPage';
 import type { Api } from '../http/api';
@@ -28,7 +29,7 @@ export function reportRoutes(api: Api, context: ServerContext): void {
   api.get('/reports/profit-loss', { schema: { querystring: scopeSchema } }, async (request) => {
     const businessId = await requireScope(request, request.query);
     const { from, to, branchId = null } = request.query;
-    return database.read((tx) => readProfitLoss(tx, businessId, { from, to, branchId }));
+    return readBooks(database, businessId, (tx) => readProfitLoss(tx, businessId, { from, to, branchId }));
   });
 
   api.get('/reports/cashiers', { schema: { querystring: scopeSchema } }, async (request) => {

@@ -19,7 +19,7 @@ test("each supplier's standing batches are pooled by animal, with the cheapest d
       },
       overrides,
     );
-  await slaughter(hill, 'sheep', 100_000, 40_000, 120_000, { at: '2027-01-02T08:00:00.000Z' });
+  await slaughter(hill, 'sheep', 100_000, 40_000, 120_000, { offline: true, at: '2027-01-02T08:00:00.000Z' });
   await slaughter(wadi, 'sheep', 100_000, 44_000, 130_000);
   await slaughter(wadi, 'sheep', 300_000, 156_000, 390_000);
   await slaughter(hill, 'cattle', 500_000, 300_000, 990_000);

@@ -55,6 +55,7 @@ export async function preload(
   books: LockedBooks,
   actor: Actor,
   submissions: { item: PushItem; parsed: ParsedCommand }[],
+  now: string,
 ): Promise<void> {
   const [business, settings] = await books.consult(
     () => [books.get('business', actor.businessId), books.get('settings', actor.businessId)] as const,
@@ -66,7 +67,12 @@ export async function preload(
   for (const { item, parsed } of submissions) {
     want('rejections', item.clientId);
     if (parsed.ok && business && settings)
-      wantRowsOf(parsed.command, businessDay(item.at, business.timeZone, settings.dayStartHour), actor, want);
+      wantRowsOf(
+        parsed.command,
+        businessDay(item.offline ? item.at : now, business.timeZone, settings.dayStartHour),
+        actor,
+        want,
+      );
   }
   for (const [collection, ids] of wanted) await books.load(collection, ids);
 }

@@ -1,8 +1,10 @@
 import {
   addDays,
+  COSTED_COLLECTIONS,
   DAY_COLLECTIONS,
   isOneOf,
   maySeeCollection,
+  oldestHeldDay,
   OPEN_COLLECTIONS,
   SHIFT_COLLECTIONS,
   STATE_COLLECTIONS,
@@ -14,8 +16,10 @@ import {
 } from '@butcher/domain';
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
-import { selectBook, unindexed, type BookQuery } from '../db/bookRows';
+import { readBooks } from '../costing/settledBooks';
+import { selectBook, type BookQuery } from '../db/bookRows';
 import { runBuiltOnce } from '../db/builtOnce';
+import { newestIds, openShiftIds } from '../db/heldRows';
 import { decodeRow, type Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { readCursor, writeCursor, type Position } from './cursor';
@@ -29,23 +33,15 @@ const CLOSED_SHIFT_DAYS = 7;
 function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, today: string): BookQuery[] {
   const all = selectBook(tx, actor.businessId, collection);
   if (isOneOf(STATE_COLLECTIONS, collection)) return [all];
-  // Ids start with the day. Two days back covers yesterday in every time zone.
-  if (isOneOf(DAY_COLLECTIONS, collection)) return [all.where('id', '>=', addDays(today, -2))];
+  if (isOneOf(DAY_COLLECTIONS, collection)) return [all.where('id', '>=', oldestHeldDay(today))];
+  const newest = isOneOf(COSTED_COLLECTIONS, collection)
+    ? [all.where('id', 'in', newestIds(tx, actor.businessId, collection))]
+    : [];
   if (isOneOf(SHIFT_COLLECTIONS, collection)) {
-    const openShifts = tx
-      .selectFrom('shifts')
-      .select('id')
-      .where('businessId', '=', actor.businessId)
-      .where('status', '=', 'open');
-    return [
-      all.where(
-        'shiftId',
-        'in',
-        actor.role === 'owner' ? openShifts : openShifts.where(unindexed('cashierId'), '=', actor.userId),
-      ),
-    ];
+    const cashierId = actor.role === 'owner' ? undefined : actor.userId;
+    return [all.where('shiftId', 'in', openShiftIds(tx, actor.businessId, cashierId)), ...newest];
   }
-  const open = isOneOf(OPEN_COLLECTIONS, collection) ? [all.where('status', '=', 'open')] : [];
+  const open = isOneOf(OPEN_COLLECTIONS, collection) ? [all.where('status', '=', 'open')] : newest;
   if (collection !== 'shifts') return open;
   return [...open, all.where('status', '!=', 'open').where('day', '>=', addDays(today, -CLOSED_SHIFT_DAYS))];
 }
@@ -81,12 +77,15 @@ function sortIntoPage(
   actor: Actor,
   found: [SyncedCollection, Columns[]][],
   upTo: number,
+  serverTime: string,
 ): Pick<PullPage, 'changes' | 'removed'> {
   const changes: Record<string, object[]> = {};
   const removed: PullPage['removed'] = {};
+  const oldestDay = oldestHeldDay(serverTime);
   for (const [collection, stored] of found) {
     for (const columns of stored) {
       if (Number(columns.version) > upTo) break;
+      if (isOneOf(DAY_COLLECTIONS, collection) && String(columns.day) < oldestDay) continue;
       const row = decodeRow(collection, columns);
       const visible = visibleRow(actor, collection, row);
       if ('deleted' in row && row.deleted) (removed[collection] ??= []).push(row.id);
@@ -96,14 +95,9 @@ function sortIntoPage(
   return { changes, removed };
 }
 
-export function pull({ database, now }: ServerContext, actor: Actor, since: string | undefined): Promise<PullPage> {
-  return database.read(async (tx) => {
-    const serverTime = now().toISOString();
-    const head = await tx
-      .selectFrom('heads')
-      .selectAll()
-      .where('businessId', '=', actor.businessId)
-      .executeTakeFirstOrThrow();
+export function pull(context: ServerContext, actor: Actor, since: string | undefined): Promise<PullPage> {
+  return readBooks(context.database, actor.businessId, async (tx, head) => {
+    const serverTime = context.now().toISOString();
     const from = readCursor(since, actor, head);
     const collections =
       from.version < head.version ? SYNCED_COLLECTIONS.filter((collection) => maySeeCollection(actor, collection)) : [];
@@ -128,7 +122,7 @@ export function pull({ database, now }: ServerContext, actor: Actor, since: stri
       resetBegins,
       serverTime,
       branchIds: actor.branchIds,
-      ...sortIntoPage(actor, found, upTo),
+      ...sortIntoPage(actor, found, upTo, serverTime),
     };
   });
 }

@@ -2,14 +2,27 @@ import { invalidInput, parseCommand, pushItemSchema, type PushResult } from '@bu
 import type { FastifyBaseLogger } from 'fastify';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
+import { costNextSlice } from '../costing/costNextSlice';
+import { settleCosts } from '../costing/settledBooks';
 import { LockedBooks } from '../db/lockedBooks';
 import { isOutage } from '../db/outage';
 import { problemOf } from '../http/errors';
-import { PushRun, type Submission } from './pushRun';
+import { LATER, PushRun, type Submission } from './pushRun';
 
 type Incoming = Submission | PushResult;
 
+interface Progress {
+  /** For the first items. */
+  results: PushResult[];
+  stale: boolean;
+}
+
 const isSubmission = (incoming: Incoming): incoming is Submission => 'item' in incoming;
+
+const asBroken = (incoming: Incoming): Incoming => ({
+  ...incoming,
+  parsed: { ok: false, refusal: { code: 'INTERNAL', details: {} } },
+});
 
 function readItem(raw: unknown): Incoming {
   const envelope = pushItemSchema.safeParse(raw);
@@ -18,14 +31,22 @@ function readItem(raw: unknown): Incoming {
   return { clientId, status: 'rejected', error: problemOf(invalidInput(envelope.error)) };
 }
 
-function inOneTransaction({ database, now }: ServerContext, caller: Caller, items: Incoming[]): Promise<PushResult[]> {
+/** Books as many of the items as can go together, and starts the costing that they call for. */
+function inOneTransaction({ database, now }: ServerContext, caller: Caller, items: Incoming[]): Promise<Progress> {
   return database.write((tx) =>
     LockedBooks.change(tx, caller.businessId, async (books) => {
-      const run = await PushRun.begin(books, caller, now().toISOString(), items.filter(isSubmission));
       const results: PushResult[] = [];
-      for (const incoming of items) results.push(isSubmission(incoming) ? await run.submit(incoming) : incoming);
+      if (books.stale) return { results, stale: true };
+
+      const run = await PushRun.begin(books, caller, now().toISOString(), items.filter(isSubmission));
+      for (const incoming of items) {
+        const result = isSubmission(incoming) ? await run.submit(incoming) : incoming;
+        if (result === LATER) break;
+        results.push(result);
+      }
       await run.finish();
-      return results;
+      if (books.stale) await costNextSlice(books);
+      return { results, stale: books.stale };
     }),
   );
 }
@@ -37,21 +58,20 @@ export async function push(
   rawItems: unknown[],
   log: FastifyBaseLogger,
 ): Promise<PushResult[]> {
-  const attempt = (items: Incoming[]): Promise<PushResult[] | null> =>
-    inOneTransaction(context, caller, items).catch((error: unknown) => {
+  const items = rawItems.map(readItem);
+  const results: PushResult[] = [];
+  let together = items.length;
+  while (results.length < items.length) {
+    const next = items.slice(results.length, results.length + together);
+    const progress = await inOneTransaction(context, caller, next).catch((error: unknown) => {
       if (isOutage(error)) throw error;
       log.error(error);
-      return null;
+      if (next.length === 1) return inOneTransaction(context, caller, next.map(asBroken));
+      together = 1;
+      return { results: [], stale: false };
     });
-
-  const items = rawItems.map(readItem);
-  const together = await attempt(items);
-  if (together) return together;
-
-  const results: PushResult[] = [];
-  for (const incoming of items) {
-    const failed: Incoming = { ...incoming, parsed: { ok: false, refusal: { code: 'INTERNAL', details: {} } } };
-    results.push(...((await attempt([incoming])) ?? (await inOneTransaction(context, caller, [failed]))));
+    results.push(...progress.results);
+    if (progress.stale) await settleCosts(context.database, caller.businessId);
   }
   return results;
 }

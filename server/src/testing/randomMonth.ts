@@ -122,7 +122,7 @@ export async function tradeRandomMonth(server: TestServer, seed: number): Promis
       return send(owner, 'stock.convert', { id: idKeptIn(reversible), branchId, ...goods });
     }
 
-    const stock = (): Payload<'stock.count'> => ({ id: testId(), branchId, ...someGoods(), reason });
+    const stock = (): Payload<'stock.waste'> => ({ id: testId(), branchId, ...someGoods(), reason });
     const yesterday = (): Partial<PushItem> => ({ offline: true, at: new Date(server.time - 8e7).toISOString() });
     const anyDrawer = (): string | null => oneOf([shiftId, earlierShiftId, null]);
     const events = [

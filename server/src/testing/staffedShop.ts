@@ -21,6 +21,7 @@ export interface StaffedShop {
     | 'batch'
     | 'purchase'
     | 'conversion'
+    | 'correction'
     | 'ownerShift'
     | 'shift'
     | 'sale'
@@ -74,6 +75,10 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
     batch,
     purchase: await make(owner, 'purchase.record', { supplierId: supplier, lines: [{ ...kilo, costMinor: 2500 }] }),
     conversion: await make(owner, 'stock.convert', { inputs: [kilo], outputs: [kilo] }),
+    correction: await make(owner, 'purchase.record', {
+      lines: [{ ...kilo, costMinor: 2500 }],
+      happenedAt: '2027-01-01T08:00:00Z',
+    }),
     ownerShift: await make(owner, 'shift.open', { openingFloatMinor: 0 }),
     shift,
     sale: sale.id,

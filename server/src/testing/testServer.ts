@@ -6,10 +6,11 @@ import { join } from 'node:path';
 import { buildApp } from '../app';
 import { JobQueue } from '../backups/jobQueue';
 import type { ServerContext } from '../context';
-import { Database, type DatabaseLocation } from '../db/database';
+import type { DatabaseLocation } from '../db/database';
 import { FileStore } from '../files/fileStore';
 import type { Api } from '../http/api';
 import { terminalMailer } from '../mail/mailer';
+import { openDatabase } from '../upgrade/openDatabase';
 import { ApiUser } from './apiUser';
 import { emptyDatabase } from './testDatabase';
 
@@ -23,7 +24,7 @@ export class TestServer {
   static async start(location?: DatabaseLocation, overrides?: Partial<ServerContext>): Promise<TestServer> {
     const server = new TestServer();
     server.context = {
-      database: await Database.open(location ?? (await emptyDatabase())),
+      database: await openDatabase(location ?? (await emptyDatabase())),
       files: new FileStore(join(tmpdir(), `butcher-files-${randomUUID()}`)),
       backupKey: await generateX25519Identity(),
       jobs: new JobQueue(),

@@ -1,6 +1,6 @@
 import type { Migration } from 'kysely';
 import type { Engine } from '../database';
-import { createTable, type TableShape } from './createTable';
+import { book, createTable, type TableShape } from './createTable';
 
 const STAMP = 'createdBy createdAt day';
 const PULLED = 'version';
@@ -9,17 +9,6 @@ const BY_DAY = 'day createdAt';
 const listedBy = (...filters: string[]): string[] => [BY_DAY, ...filters.map((filter) => `${filter} ${BY_DAY}`)];
 const ENTRY = { text: `kind refId? date method? shiftId? voidReason? ${STAMP}`, integer: 'amountMinor changeMinor' };
 const PARTY = { text: 'name phone?', integer: 'balanceMinor', indexes: [PULLED] };
-
-/** A table of one business's books. Its key and every index start with the business's id. */
-function book({ text = '', integer = '', real, indexes = [] }: Omit<TableShape, 'key'>): TableShape {
-  return {
-    text: `businessId id ${text}`,
-    integer: `version seq ${integer}`,
-    real,
-    key: 'businessId id',
-    indexes: indexes.map((columns) => `businessId ${columns}`),
-  };
-}
 
 const members = book({ text: 'userId? email role branchIds status invitedAt removedAt?', indexes: [PULLED, 'userId'] });
 

@@ -44,3 +44,30 @@ export async function createTable(
 
   for (const columns of shape.indexes ?? []) await createIndex(db, table, columns);
 }
+
+/** A table of one business's books. Its key and every index start with the business's id. */
+export function book({ text = '', integer = '', real, indexes = [] }: Omit<TableShape, 'key'>): TableShape {
+  return {
+    text: `businessId id ${text}`,
+    integer: `version seq ${integer}`,
+    real,
+    key: 'businessId id',
+    indexes: indexes.map((columns) => `businessId ${columns}`),
+  };
+}
+
+/** Each new column's type, and what the rows that are already there get. A column without that may be null. */
+export type NewColumns = Record<string, Record<string, [kind: 'text' | 'integer', filled?: string | number]>>;
+
+export async function addColumns(db: Kysely<unknown>, engine: Engine, tables: NewColumns): Promise<void> {
+  for (const [table, columns] of Object.entries(tables)) {
+    for (const [name, [kind, filled]] of Object.entries(columns)) {
+      await db.schema
+        .alterTable(table)
+        .addColumn(name, columnType(engine, kind), (column) =>
+          filled === undefined ? column : column.notNull().defaultTo(filled),
+        )
+        .execute();
+    }
+  }
+}

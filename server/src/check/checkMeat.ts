@@ -1,24 +1,7 @@
-import { stockLevelId } from '@butcher/domain';
 import { sql, type RawBuilder } from 'kysely';
-import { Tally, type Audit } from './audit';
+import type { Audit } from './audit';
 
-export async function checkStockLevels(audit: Audit): Promise<void> {
-  const moved = await audit.tx
-    .selectFrom('movements')
-    .select([
-      'branchId',
-      'productId',
-      sql<number>`sum(qty)`.as('qty'),
-      sql<number>`sum(case when qty < 0 then -"costMinor" else "costMinor" end + "correctionMinor")`.as('valueMinor'),
-    ])
-    .where('businessId', '=', audit.businessId)
-    .groupBy(['branchId', 'productId'])
-    .execute();
-  const levels = new Tally(moved.map(({ branchId, productId, ...sums }) => [stockLevelId(branchId, productId), sums]));
-  await audit.compareAll('stockLevels', ['qty', 'valueMinor'], levels);
-}
-
-/** Every coin spent on meat is in stock, or was sold, wasted or corrected. This ties the records to the movements. */
+/** Every coin spent on meat is in stock, or was sold, wasted or corrected. It needs none of the rules' code. */
 export async function checkMeatIsAccountedFor(audit: Audit): Promise<void> {
   const { tx, businessId } = audit;
   const total = (table: string, amount: RawBuilder<unknown>): RawBuilder<number> =>

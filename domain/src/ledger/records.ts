@@ -1,0 +1,65 @@
+import { dismissAlerts } from '../alerts/raiseAlert';
+import type { Write } from '../books/collections';
+import type { Draft } from '../books/draft';
+import { refuse } from '../books/refusal';
+import type { StockMovement, Voidable } from '../models';
+import { isStockRecord, movesOf, withCosts } from '../stock/moves';
+import { addMovements, withdrawMovements } from '../stock/moveStock';
+import { raiseStockAlerts } from '../stock/stockAlerts';
+import { reviewWasteRate } from '../stock/wasteAlert';
+import { listInAccounts } from './accountEntries';
+import { openCorrection } from './corrections';
+import { post, type RowChange } from './post';
+
+/** Something that happened in the shop, and can be undone. */
+export type BookedRecord = Extract<Write, { row: Voidable }>;
+
+const shiftIdOf = ({ row }: BookedRecord): string | null => ('shiftId' in row ? row.shiftId : null);
+
+/** What a till does is not a correction of the books, however late it arrives. */
+const isOfTheTill = ({ collection }: BookedRecord): boolean => collection === 'sales' || collection === 'returns';
+
+/** Books a new record with all that follows from it. `inPlaceOf` is a movement whose moment it takes over. */
+export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: StockMovement): void {
+  const movements = isStockRecord(given) ? addMovements(draft, movesOf(given), inPlaceOf) : [];
+  const record = isStockRecord(given) ? withCosts(given, movements) : given;
+  const totals = post(draft, [
+    { ...record, before: null },
+    ...movements.map((row): RowChange => ({ collection: 'movements', row, before: null })),
+  ]);
+
+  const { collection, row } = record;
+  if (collection !== 'supplierEntries' && collection !== 'customerEntries') {
+    const { createdBy, createdAt, day } = row;
+    const refId = collection === 'returns' ? row.saleId : row.id;
+    const kinds = { supplier: 'purchase', customer: collection === 'returns' ? 'refund' : 'credit' } as const;
+    listInAccounts(draft, totals, kinds, { createdBy, createdAt, day, refId, shiftId: shiftIdOf(record) });
+  }
+  if (!isStockRecord(record)) return;
+  raiseStockAlerts(draft, record, movements);
+  reviewWasteRate(draft, totals, record.collection === 'adjustments' && record.row.kind === 'waste' ? row.id : null);
+  if (draft.byOwner && !isOfTheTill(record) && movements.some(({ stale }) => stale)) openCorrection(draft, row.id);
+}
+
+/** Leaves the books as if the record had never been entered. It stays on view, marked. */
+export function undoRecord(draft: Draft, record: BookedRecord, voidReason: string): void {
+  const { row } = record;
+  if (row.voidReason) refuse('ALREADY_VOIDED');
+  const { createdBy: voidedBy, createdAt: voidedAt } = draft.stamp;
+  const undone = { ...row, voidReason, voidedBy, voidedAt, ...('status' in row && { status: 'voided' }) };
+  const movements = isStockRecord(record) ? withdrawMovements(draft, movesOf(record), voidReason) : [];
+  const totals = post(draft, [{ ...record, row: undone } as BookedRecord, ...movements]);
+
+  // On the record's own day, so that the balance of every day since is right too.
+  const details = {
+    ...draft.stamp,
+    day: row.day,
+    refId: row.id,
+    shiftId: isOfTheTill(record) ? shiftIdOf(record) : null,
+  };
+  listInAccounts(draft, totals, { supplier: 'reversal', customer: 'reversal' }, details);
+  dismissAlerts(draft, row.id, voidReason);
+  if (!isStockRecord(record)) return;
+  reviewWasteRate(draft, totals, null);
+  if (!isOfTheTill(record)) openCorrection(draft, row.id);
+}

@@ -1,0 +1,134 @@
+import type { DayTotals, Party, ProductDay, SellerDay, ShiftTotals } from '../models';
+import type { Figures } from '../money/arithmetic';
+import { dayTotalsId, productDayId, sellerDayId } from '../reports/dailyTotals';
+import type { Account, Cause, Posting } from './postings';
+
+const isRevenue = (account: Account): boolean =>
+  account === 'sales' || account === 'discounts' || account === 'rounding';
+
+/** A conversion brings nothing new, so it is not among the weight in against which waste is measured. */
+const WEIGHT_IN: Cause[] = ['batch', 'purchase', 'transferIn'];
+
+function sellerFigures({ account, amountMinor, weightG = 0, occasion }: Posting): Figures<SellerDay> | null {
+  if (isRevenue(account)) return { revenueMinor: -amountMinor, soldG: weightG };
+  return account === 'tally' && occasion.cause === 'sale' ? { saleCount: 1 } : null;
+}
+
+function stockFigures({ occasion: { cause }, weightG = 0, guessedMinor = null }: Posting): Figures<DayTotals> | null {
+  if (WEIGHT_IN.includes(cause)) return { receivedG: weightG };
+  const guess = guessedMinor === null ? null : { guessCount: 1, guessedCostMinor: guessedMinor };
+  return cause === 'waste' ? { wastedG: -weightG, ...guess } : guess;
+}
+
+function dayFigures(posting: Posting): Figures<DayTotals> | null {
+  const { account, amountMinor } = posting;
+  switch (account) {
+    case 'stock':
+      return stockFigures(posting);
+    case 'costOfSales':
+      return { cogsMinor: amountMinor };
+    case 'waste':
+      return { wasteMinor: amountMinor };
+    case 'expenses':
+      return { expensesMinor: amountMinor };
+    case 'countCorrections':
+      return { countCorrectionMinor: -amountMinor };
+    case 'costCorrections':
+      return { costCorrectionMinor: -amountMinor };
+    case 'cashVariance':
+      return { cashVarianceMinor: -amountMinor };
+    default:
+      return sellerFigures(posting);
+  }
+}
+
+function productFigures({ account, amountMinor, qty = 0 }: Posting): Figures<ProductDay> | null {
+  if (isRevenue(account)) return { revenueMinor: -amountMinor, qty };
+  return account === 'costOfSales' ? { cogsMinor: amountMinor } : null;
+}
+
+function drawerFigures({ occasion: { cause, byOther }, amountMinor }: Posting): Figures<ShiftTotals> {
+  const othersMinor = byOther ? amountMinor : 0;
+  switch (cause) {
+    case 'sale':
+      return { cashSalesMinor: amountMinor };
+    case 'void':
+      return { voidedCashMinor: -amountMinor };
+    case 'return':
+      return { cashRefundsMinor: -amountMinor };
+    case 'repayment':
+      return { cashRepaymentsMinor: amountMinor, othersRepaymentsMinor: othersMinor };
+    case 'expense':
+      return { cashExpensesMinor: -amountMinor, othersExpensesMinor: -othersMinor };
+    case 'payIn':
+      return { paidInMinor: amountMinor };
+    default:
+      return { paidOutMinor: -amountMinor };
+  }
+}
+
+function shiftFigures(posting: Posting): Figures<ShiftTotals> | null {
+  const { account, amountMinor, weightG = 0 } = posting;
+  const { cause } = posting.occasion;
+  if (account === 'drawer') return drawerFigures(posting);
+  if (cause === 'void') return { saleCount: 1, voidCount: 1 };
+  if (cause === 'return')
+    return account === 'tally' ? { returnCount: 1 } : isRevenue(account) ? { refundsMinor: amountMinor } : null;
+  if (cause !== 'sale') return null;
+  switch (account) {
+    case 'tally':
+      return { saleCount: 1 };
+    case 'card':
+      return { cardSalesMinor: amountMinor };
+    case 'customers':
+      return { creditSalesMinor: amountMinor };
+    case 'discounts':
+      return { discountMinor: amountMinor };
+    default:
+      return { soldG: weightG };
+  }
+}
+
+/** Sums by the id of the row that keeps them. */
+class Sums<Row> extends Map<string, Figures<Row>> {
+  add(id: string, figures: Figures<Row>, sign: 1 | -1): void {
+    let sums = this.get(id) as Record<string, number> | undefined;
+    if (!sums) this.set(id, (sums = {}) as Figures<Row>);
+    for (const name in figures) sums[name] = (sums[name] ?? 0) + sign * (figures[name] as number);
+  }
+
+  changes(): [id: string, figures: Figures<Row>][] {
+    return [...this].filter(([, figures]) => Object.values(figures).some((figure) => figure !== 0));
+  }
+}
+
+/** What postings add to every running total and balance. */
+export class Totals {
+  readonly dayTotals = new Sums<DayTotals>();
+  readonly productDays = new Sums<ProductDay>();
+  readonly sellerDays = new Sums<SellerDay>();
+  readonly shifts = new Sums<ShiftTotals>();
+  readonly suppliers = new Sums<Party>();
+  readonly customers = new Sums<Party>();
+
+  add(postings: Posting[], sign: 1 | -1 = 1): this {
+    for (const posting of postings) {
+      const { account, amountMinor, partyId, productId } = posting;
+      const { day, branchId, shiftId, sellerId } = posting.occasion;
+      if (partyId && account === 'customers') this.customers.add(partyId, { balanceMinor: amountMinor }, sign);
+      if (partyId && account === 'suppliers') this.suppliers.add(partyId, { balanceMinor: -amountMinor }, sign);
+      const ofShift = shiftId && shiftFigures(posting);
+      if (ofShift) this.shifts.add(shiftId, ofShift, sign);
+      if (!branchId) continue;
+
+      const place = { branchId, day };
+      const ofDay = dayFigures(posting);
+      if (ofDay) this.dayTotals.add(dayTotalsId(place), ofDay, sign);
+      const ofProduct = productId && productFigures(posting);
+      if (ofProduct) this.productDays.add(productDayId(place, productId), ofProduct, sign);
+      const ofSeller = sellerId && sellerFigures(posting);
+      if (ofSeller) this.sellerDays.add(sellerDayId(place, sellerId), ofSeller, sign);
+    }
+    return this;
+  }
+}

@@ -1,0 +1,90 @@
+import { alertId } from '../alerts/raiseAlert';
+import type { RowKey } from '../books/collections';
+import type { Worksheet } from '../books/worksheet';
+import { post, type RowChange } from '../ledger/post';
+import type { StockMovement } from '../models';
+import { holdingAfter, NOTHING_HELD } from './holding';
+import { levelHolding, stockLevelOf } from './levels';
+import { collectionBehind, movesOf, withCosts, type StockRecord } from './moves';
+import { isShort, reviewStockAlerts, saleBelowCost } from './stockAlerts';
+
+const SHOWN_ON_RECORD = ['qty', 'costMinor', 'unitCostMinor', 'stale'] as const;
+const WALKED = ['guessedMinor', 'correctionMinor', 'qtyAfter', 'valueAfterMinor', 'avgAfterMinor'] as const;
+
+interface Change {
+  before: StockMovement;
+  after: StockMovement;
+}
+
+const differs = ({ before, after }: Change, fields: readonly (keyof StockMovement)[]): boolean =>
+  fields.some((field) => before[field] !== after[field]);
+
+const wasOrIsShort = ({ before, after }: Change): boolean => isShort(before) || isShort(after);
+
+const isBelowCost = ({ collection, row }: StockRecord): boolean => collection === 'sales' && !!saleBelowCost(row.lines);
+
+/** Shows the new costs on the records, and opens or closes the alerts that rest on them. */
+function updateRecords(sheet: Worksheet, changes: Change[]): void {
+  const byRecord = new Map<string, { key: RowKey; changes: Change[] }>();
+  for (const change of changes) {
+    if (!differs(change, SHOWN_ON_RECORD) && !wasOrIsShort(change)) continue;
+    const key: RowKey = [collectionBehind(change.after), change.after.refId];
+    const entry = byRecord.get(key.join()) ?? { key, changes: [] };
+    byRecord.set(key.join(), entry);
+    entry.changes.push(change);
+  }
+  sheet.books.willRead([...byRecord.values()].map(({ key }) => key));
+
+  const reviewed: StockRecord[] = [];
+  for (const { key, changes: own } of byRecord.values()) {
+    const before = { collection: key[0], row: sheet.require(...key) } as StockRecord;
+    const after = withCosts(
+      before,
+      own.map((change) => change.after),
+    );
+    if (JSON.stringify(after.row) !== JSON.stringify(before.row)) sheet.put(after.collection, after.row);
+    if (own.some(wasOrIsShort) || isBelowCost(before) || isBelowCost(after)) reviewed.push(after);
+  }
+
+  sheet.books.willRead(
+    reviewed.flatMap((record): RowKey[] => [
+      ['alerts', alertId(record.row.id, 'negativeStock')],
+      ['alerts', alertId(record.row.id, 'belowCost')],
+      ...movesOf(record).map(({ id }): RowKey => ['movements', id]),
+    ]),
+  );
+  for (const record of reviewed) {
+    const movements = movesOf(record).map(({ id }) => sheet.require('movements', id));
+    reviewStockAlerts(sheet, record, movements);
+  }
+}
+
+/** Brings movements, totals, records and alerts in line with what a walk found. */
+export function bookCosts(sheet: Worksheet, costed: StockMovement[]): void {
+  const changes = costed
+    .map((after) => ({ before: sheet.require('movements', after.id), after }))
+    .filter((change) => differs(change, SHOWN_ON_RECORD) || differs(change, WALKED));
+  post(
+    sheet,
+    changes.map(({ before, after }): RowChange => ({ collection: 'movements', row: after, before })),
+  );
+  updateRecords(sheet, changes);
+}
+
+export interface TimelineEnd {
+  branchId: string;
+  productId: string;
+  last: StockMovement | undefined;
+  /** Left out if no count has joined or left the timeline. */
+  lastCountAt?: string | null;
+}
+
+/** Replaces a level's estimate with where its timeline really ends. */
+export function settleLevel(sheet: Worksheet, { branchId, productId, last, ...count }: TimelineEnd): void {
+  const level = stockLevelOf(sheet, branchId, productId);
+  const settled = {
+    ...levelHolding(level, last ? holdingAfter(last) : NOTHING_HELD, last?.position ?? null),
+    ...count,
+  };
+  if (JSON.stringify(settled) !== JSON.stringify(level)) sheet.put('stockLevels', settled);
+}
