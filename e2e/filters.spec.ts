@@ -19,7 +19,7 @@ async function lists(phone, names, shown) {
 
 async function narrow(phone, filter, choice) {
   await phone.tap(new RegExp(`^${filter}: `));
-  await phone.tap(choice);
+  await phone.page.getByRole('dialog').getByText(choice, { exact: true }).click();
 }
 
 async function chooseDays(phone, from, to) {

@@ -28,7 +28,7 @@ test('Acceptance 12: 400.00 paid to a supplier owed 1,000.00 leaves 600.00 @bili
   await phone.page.getByLabel(t('common.date'), { exact: true }).fill('2999-01-01');
   await phone.tap(t('common.save'));
   await phone.sees(t('fieldErrors.tooManyDecimals', { decimals: 2 }));
-  await phone.sees(t('parties.futureDate'));
+  await phone.sees(t('fieldErrors.futureDay'));
   await phone.fill(t('common.amount'), '٤٠٠');
   await phone.page.getByLabel(t('common.date'), { exact: true }).fill('2025-03-04');
   await phone.tap(t('common.methods.transfer'), 'radio');
@@ -68,6 +68,7 @@ test('an overpayment from a drawer shows as an advance, and reversing it puts th
   await onServer(owner, 'shifts').toMatchObject([{ totals: { paidOutMinor: 75_000 } }]);
 
   await phone.tap(starting(t('parties.kinds.payment')));
+  await phone.tap(t('parties.neverHappened'));
   await reverseBecause(phone, 'Typed twice');
   await phone.sees(money('600.00'));
   await onServer(owner, 'shifts').toMatchObject([{ totals: { paidOutMinor: 0 } }]);
@@ -166,7 +167,8 @@ test("a cashier's repayment goes into their own shift, offline too, and only the
   const ownerPhone = await shop.ownerPhone();
   await ownerPhone.open(`/customers/${huda.id}`);
   await ownerPhone.tap(starting(t('parties.kinds.repayment')));
-  await reverseBecause(ownerPhone, 'Wrong customer');
+  await ownerPhone.tap(t('parties.neverHappened'));
+  await reverseBecause(ownerPhone, 'Typed twice');
   await ownerPhone.sees(money('120.00'));
   await ownerPhone.snap('customer');
   await onServer(owner, 'shifts').toMatchObject([{ totals: { cashRepaymentsMinor: 0 } }]);

@@ -84,9 +84,11 @@ test('thresholds keep what was typed through a bad value and a lost connection @
   await fill('minYieldPct', '48');
   await phone.setOffline(true);
   await phone.tap(t('common.save'));
+  await phone.tap(t('thresholds.fromTomorrow'));
   await phone.sees(t('failures.NO_CONNECTION'));
   await phone.setOffline(false);
   await phone.tap(t('common.save'));
+  await phone.tap(t('thresholds.fromTomorrow'));
   await onServer(shop.owner, 'settings').toMatchObject([
     {
       maxDiscountPct: 7.07,

@@ -321,6 +321,7 @@ test('an owner compares suppliers, sets a threshold for sheep, and breaks a side
   await addLine(phone, 'outputs', 'Chops', '10');
   await addLine(phone, 'outputs', 'Mince', '7.5');
   await phone.tap(t('common.save'));
+  await phone.tap(t('common.saveAnyway'));
   await phone.sees(t('failures.NOT_ENOUGH_STOCK', { product: 'Side', availableQty: kg('90') }));
   await weigh(phone, 'Side', '20');
   await phone.sees(

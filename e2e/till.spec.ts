@@ -177,6 +177,7 @@ test('change, a mix of card and cash, and credit to a customer added in place @b
   await phone.tap(t('common.save'));
   const debtAfter = t('payment.owesAfter', { balance: t('payment.owes', { amount: '30.00' }) });
   await phone.sees(debtAfter);
+  await expect(phone.role('textbox', t('common.name'))).toHaveCount(0);
   await phone.snap('till-credit');
   await phone.page.keyboard.press('Escape');
   await phone.tap(t('common.keepEditing'));

@@ -216,6 +216,7 @@ test('late records get their own day, and ask about a count made since @bilingua
   await phone.fill(t('common.date'), daysAgo(40));
   await phone.tap(t('expenses.noDrawer'), 'radio');
   await phone.tap(t('common.save'));
+  await phone.role('heading', t('menu.expenses')).waitFor();
   const days = async () =>
     (await shop.owner.get(`/reports/profit-loss?from=${daysAgo(50)}&to=${daysAgo(0)}`)).body.days;
   await expect.poll(days).toMatchObject([

@@ -35,7 +35,7 @@ test('a copy and a queue of format 1 open, and show the books that their cashier
 });
 
 test('a queue written by a newer app is left untouched', async () => {
-  await expect(CommandQueue.open(storeOf({ 'queue/1': { format: 2, seq: 1 } }), 1)).rejects.toThrow('unknown format');
+  await expect(CommandQueue.open(storeOf({ 'queue/1': { format: 3, seq: 1 } }), 1)).rejects.toThrow('unknown format');
 });
 
 test('a copy written by a newer app is pulled afresh', async () => {

@@ -21,7 +21,7 @@ export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
 export { postingsOf } from './ledger/postings';
 export { Totals } from './ledger/totals';
-export { sumBy } from './money/arithmetic';
+export { addFigures, sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
@@ -56,16 +56,32 @@ export {
   type LineFault,
   type ReadLine,
 } from './sales/basketLine';
-export { lowestAllowedPrice, priceRefusal, roundToCashStep, saleCode, tenderedBy } from './sales/pricing';
+export {
+  billSwampedBy,
+  lowestAllowedPrice,
+  priceRefusal,
+  roundToCashStep,
+  saleCode,
+  tenderedBy,
+} from './sales/pricing';
 export { lineFromLabel, looksLikeLabel, readScaleLabel, valueDigits } from './sales/scaleLabels';
 export { likelyHanded, settle, type Settlement } from './sales/tender';
-export { refundFor } from './sales/refunds';
+export { onAccount, splitRefund } from './sales/refunds';
 export { cashierFigures, type CashierFigures } from './shifts/cashierFigures';
 export { denominationsTotal, denominationValues } from './shifts/denominations';
 export { concernsShift, salesMatchingVariance } from './shifts/likelyCauses';
 export { shiftEntries, type ShiftEntry, type ShiftTerm } from './shifts/shiftEntries';
 export { CASH_TERMS, cashEffect, EMPTY_SHIFT_TOTALS, exceedsVarianceLimit, expectedCash } from './shifts/expectedCash';
-export { cashTakings, countVariance, isCounted, lastCount, settledVariance, shiftTakings } from './shifts/shiftFigures';
+export {
+  amendedFigure,
+  cashTakings,
+  countVariance,
+  isCounted,
+  lastCount,
+  settledTotals,
+  settledVariance,
+  shiftTakings,
+} from './shifts/shiftFigures';
 export { implausibleHeadWeightG, USUAL_YIELD_PCT } from './slaughter/animals';
 export {
   batchFigures,
@@ -75,7 +91,7 @@ export {
   type Dressing,
   type SupplierYield,
 } from './slaughter/batchFigures';
-export { conversionLossG, inputsCostMinor } from './slaughter/conversionFigures';
+export { conversionLossG, implausibleConversion, inputsCostMinor } from './slaughter/conversionFigures';
 export { sharingPrice, withCostShares, worthOf } from './slaughter/costShares';
 export { cutMargin, previewMargins, totalMargin, type CutMargin, type Margin } from './slaughter/margins';
 export { isLowYield, stockedQty, weightFaults } from './slaughter/weights';
@@ -113,3 +129,4 @@ export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './te
 export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
 export type { Circumstances } from './books/draft';
 export { timeAmongCounts, timeOnDay, type Happening } from './time/placing';
+export { clockOf, dayAt } from './time/shopClock';

@@ -1,11 +1,11 @@
-import type { Payload, Rows, Sale } from '@butcher/domain';
-import { productPayload } from '@butcher/domain/testing';
+import type { Rows, Sale } from '@butcher/domain';
+import { productPayload, type NewProduct } from '@butcher/domain/testing';
 import { expect } from '@playwright/test';
 import { randomUUID } from 'node:crypto';
 import type { ApiUser } from '../../server/src/testing/apiUser';
 
 type Shop = { owner: ApiUser; branchId: string };
-type Product = Payload<'product.save'>;
+type Product = NewProduct;
 
 /** "Lamb leg" at 40.00 a kilogram, unless told otherwise. */
 export function addProduct({ owner }: Shop, overrides: Partial<Product> = {}): Promise<Product> {

@@ -8,6 +8,8 @@ import { wordFacts } from './wording';
 function sentenceName({ rule, refType, facts }: Alert): string {
   if (rule === 'cashVariance') return Number(facts.varianceMinor) < 0 ? 'short' : 'over';
   if (rule === 'outsideShift') return facts.event === 'late' ? refType : String(facts.event);
+  if (rule === 'manyVoids' && facts.cashChangeCount) return 'withChanges';
+  if (rule === 'cashierPayOut' && refType === 'payback') return 'payback';
   if (rule === 'staleTerms') return String(facts.term);
   if (rule === 'highWaste' && facts.receivedG === 0) return 'nothingIn';
   return 'text';
@@ -38,6 +40,7 @@ export function alertLink({ rule, refType, refId, facts }: Alert): Href {
     conversion: `/conversions/${refId}`,
     expense: `/expenses/${refId}`,
     repayment: `/customers/${facts.customerId}`,
+    payback: `/customers/${facts.customerId}`,
     drawerMove: `/shifts/entries/${facts.shiftId}?term=${rule === 'cashierPayOut' ? 'paidOutMinor' : 'late'}`,
   };
   return links[refType];

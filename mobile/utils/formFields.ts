@@ -1,4 +1,4 @@
-import { fields, QTY_DECIMALS, readTypedNumber, type Unit } from '@butcher/domain';
+import { fields, isTimeZone, QTY_DECIMALS, readTypedNumber, type Unit } from '@butcher/domain';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { qtyText } from './format';
@@ -46,6 +46,10 @@ export function dayUpTo(today: string): z.ZodType<string, string> {
   return fields.day
     .refine((day) => day <= today, t('fieldErrors.futureDay'))
     .refine((day) => day >= '2000', t('fieldErrors.ancientDay'));
+}
+
+export function typedTimeZone(): z.ZodType<string, string> {
+  return z.string().trim().refine(isTimeZone, t('auth.timeZoneInvalid'));
 }
 
 /** Up to 100, with two decimals. */

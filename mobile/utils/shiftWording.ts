@@ -1,11 +1,15 @@
 import {
+  amendedFigure,
   CASH_TERMS,
   cashTakings,
   expectedCash,
   isCounted,
+  PAYMENT_METHODS,
+  settledTotals,
   settledVariance,
   shiftTakings,
   type Shift,
+  type ShiftAmendment,
   type ShiftTerm,
 } from '@butcher/domain';
 import { t } from '@/locales';
@@ -40,7 +44,7 @@ export function varianceVerdict(varianceMinor: number, formats: Formats): Verdic
 }
 
 export function shiftVerdict(shift: Shift, formats: Formats): Verdict {
-  if (shift.varianceMinor !== null) return varianceVerdict(shift.varianceMinor, formats);
+  if (shift.varianceMinor !== null) return varianceVerdict(settledVariance(shift), formats);
   return shift.status === 'open'
     ? { label: t('shifts.isOpen'), tone: 'info' }
     : { label: t('shifts.uncounted'), tone: 'warning' };
@@ -66,8 +70,10 @@ export function drawerSection(shift: Shift, formats: Formats): ShiftSection {
   };
 }
 
-function salesSection({ totals }: Shift, formats: Formats): ShiftSection {
-  const { voidCount, returnCount } = totals;
+/** With the late ones, since a sale belongs to its shift whenever it arrived. */
+function salesSection(shift: Shift, formats: Formats): ShiftSection {
+  const totals = settledTotals(shift);
+  const { voidCount, cashChangeCount, returnCount } = totals;
   const byMethod = (method: 'card' | 'credit'): ShiftLine => {
     const term = `${method}SalesMinor` as const;
     return {
@@ -87,6 +93,9 @@ function salesSection({ totals }: Shift, formats: Formats): ShiftSection {
       { label: t('home.weightSold'), value: formats.weight(totals.soldG) },
       { label: t('shifts.discounts'), value: formats.amount(totals.discountMinor) },
       { label: t('shifts.terms.voids'), value: String(voidCount), term: voidCount > 0 && 'voids' },
+      ...(cashChangeCount > 0
+        ? [{ label: t('shifts.terms.paymentChanges'), value: String(cashChangeCount), term: 'paymentChanges' as const }]
+        : []),
       {
         label: t('shifts.terms.returns'),
         value: returnCount > 0 ? leftToRight(`${returnCount} (${formats.amount(totals.refundsMinor)})`) : '0',
@@ -96,33 +105,71 @@ function salesSection({ totals }: Shift, formats: Formats): ShiftSection {
   };
 }
 
+function verdictLine(label: string, varianceMinor: number, formats: Formats): ShiftLine {
+  const { label: value, tone } = varianceVerdict(varianceMinor, formats);
+  return { label, value, tone, bold: true };
+}
+
 function countSection(shift: Shift, formats: Formats): ShiftSection {
-  const { firstVarianceMinor, lateCashMinor } = shift;
-  const verdictLine = (label: string, varianceMinor: number): ShiftLine => {
-    const { label: value, tone } = varianceVerdict(varianceMinor, formats);
-    return { label, value, tone, bold: true };
-  };
+  const { firstVarianceMinor } = shift;
   const lines: ShiftLine[] = [
     ...shift.denominations.map((row) => ({
       label: leftToRight(`${formats.amount(row.valueMinor)} × ${row.count}`),
       value: formats.amount(row.valueMinor * row.count),
     })),
     { label: t('shifts.counted'), value: formats.amount(shift.countedCashMinor ?? 0), bold: true },
-    verdictLine(t('shifts.variance'), shift.varianceMinor ?? 0),
+    verdictLine(t('shifts.variance'), shift.varianceMinor ?? 0, formats),
   ];
-  if (firstVarianceMinor !== null) lines.push(verdictLine(t('shifts.firstCount'), firstVarianceMinor));
-  if (lateCashMinor !== 0)
-    lines.push(
-      { label: t('shifts.lateCash'), value: signed(lateCashMinor, formats.amount), term: 'late' },
-      verdictLine(t('shifts.afterLateCash'), settledVariance(shift)),
-    );
+  if (firstVarianceMinor !== null) lines.push(verdictLine(t('shifts.firstCount'), firstVarianceMinor, formats));
   return { title: t('shifts.theCount'), lines };
 }
 
+function repaymentsSection(shift: Shift, formats: Formats): ShiftSection {
+  const totals = settledTotals(shift);
+  const lines = PAYMENT_METHODS.map((method) => ({
+    label: t(`common.methods.${method}`),
+    value: formats.amount(totals[`${method}RepaymentsMinor`]),
+  }));
+  // Cash alone already has its line in the drawer.
+  return {
+    title: t('shifts.repayments'),
+    lines: totals.cardRepaymentsMinor || totals.transferRepaymentsMinor ? lines : [],
+  };
+}
+
+const LATE_WITHOUT_CASH = [
+  'cardSalesMinor',
+  'creditSalesMinor',
+  'cardRepaymentsMinor',
+  'transferRepaymentsMinor',
+] as const;
+
+/** Everything that was recorded, undone or corrected after the count, and where that leaves the drawer. */
+function lateSection(shift: Shift, formats: Formats): ShiftSection {
+  const { lateTotals } = shift;
+  const line = (label: string, minor: number): ShiftLine[] =>
+    minor === 0 ? [] : [{ label, value: signed(minor, formats.amount), term: 'late' }];
+  const corrected = (field: ShiftAmendment['field']): ShiftLine[] => {
+    const minor = amendedFigure(shift, field) ?? 0;
+    return minor === shift[field] ? [] : [{ label: t(`shifts.corrected.${field}`), value: formats.amount(minor) }];
+  };
+  const lines = [
+    ...CASH_TERMS.flatMap(({ total, sign }) => line(t(`shifts.terms.${total}`), sign * lateTotals[total])),
+    ...LATE_WITHOUT_CASH.flatMap((total) => line(t(`shifts.terms.${total}`), lateTotals[total])),
+    ...line(t('shifts.otherRefunds'), lateTotals.cashRefundsMinor - lateTotals.refundsMinor),
+    ...corrected('openingFloatMinor'),
+    ...corrected('countedCashMinor'),
+  ];
+  if (lines.length > 0) lines.push(verdictLine(t('shifts.varianceNow'), settledVariance(shift), formats));
+  return { title: t('shifts.afterTheCount'), lines };
+}
+
 export function figureSections(shift: Shift, formats: Formats): ShiftSection[] {
+  const counted = isCounted(shift) ? [countSection(shift, formats), lateSection(shift, formats)] : [];
   return [
     drawerSection(shift, formats),
-    ...(isCounted(shift) ? [countSection(shift, formats)] : []),
+    ...counted,
     salesSection(shift, formats),
-  ];
+    repaymentsSection(shift, formats),
+  ].filter(({ lines }) => lines.length > 0);
 }

@@ -47,6 +47,8 @@ async function* ledgerProblems(world: World, applied: Set<string>): AsyncGenerat
 
   let owedMinor = 0;
   for (const { type, payload } of commands) if (type === 'customer.repay') owedMinor -= payload.amountMinor;
+  for (const { refunds } of commands.flatMap((command) => (command.type === 'sale.return' ? [command.payload] : [])))
+    for (const { method, amountMinor } of refunds ?? []) if (method === 'credit') owedMinor -= amountMinor;
   for (const { tenders } of sales.filter(({ id }) => !undone.has(id)))
     for (const { method, amountMinor } of tenders) if (method === 'credit') owedMinor += amountMinor;
   for (const { balanceMinor } of await world.serverRows('customers'))

@@ -3,6 +3,7 @@ import {
   DAY_MS,
   lowestAllowedPrice,
   roundToCashStep,
+  splitRefund,
   sumBy,
   type Payload,
   type Shift,
@@ -49,10 +50,13 @@ function tillJobs(world: World, phone: Phone, shift: Shift): Job[] {
   const lines =
     sale?.lines.map((line) => ({ saleLineId: line.id, qty: Math.ceil(line.qty / 2), restock: dice.chance(0.5) })) ?? [];
   const productId = dice.pick(world.products).id;
+  const owedMinor = phone.rows('customers').find((customer) => customer.id === sale?.customerId)?.balanceMinor ?? 0;
+  const refunds =
+    sale && splitRefund(sale, lines, { owedMinor, cashStepMinor: phone.rows('settings')[0]?.cashStepMinor ?? 1 });
   return [
     [12, () => phone.save('sale.record', basket(world, phone, shift))],
     [2, () => sale && phone.save('sale.void', { id: sale.id, reason })],
-    [2, () => sale && phone.save('sale.return', { id, saleId: sale.id, shiftId, lines, method: 'cash', reason })],
+    [2, () => sale && phone.save('sale.return', { id, saleId: sale.id, shiftId, lines, refunds, reason })],
     [1, () => phone.save('customer.repay', { id, customerId, amountMinor, method: 'cash', shiftId })],
     [1, () => phone.save('expense.record', { id, branchId, shiftId, category: 'Ice', amountMinor })],
     [1, () => phone.save('drawer.move', { id, shiftId, direction: 'out', amountMinor, reason })],

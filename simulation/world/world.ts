@@ -6,6 +6,7 @@ import type { ApiUser, TestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 import { StandIn } from './standIn';
 import { VirtualClock } from './virtualClock';
+import type { NewProduct } from '@butcher/domain/testing';
 
 export const SUPPLIER_NAME = 'Confidential Farm';
 const OPENING_STOCK = { kg: 8000, piece: 10 };
@@ -19,7 +20,7 @@ export class World {
   /** The owner at a desk with a perfect connection. */
   readonly office: ApiUser;
   readonly ownerEmail: string;
-  readonly products: Payload<'product.save'>[];
+  readonly products: NewProduct[];
   readonly supplierId: string;
   readonly customerId: string;
   readonly expiredUserIds = new Set<string | null>();

@@ -1,14 +1,16 @@
 import { z } from 'zod';
+import { raiseAlert } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
-import { refuseField } from '../books/refusal';
+import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { ledgerEntry } from '../ledger/accountEntries';
 import { enterRecord } from '../ledger/records';
 import { PAYMENT_METHODS, type Stamp } from '../models';
 import { postDrawerMove, stampIn } from '../shifts/drawer';
 import { enterDrawer, type Drawer } from '../shifts/shiftAccess';
-import { endOfDay } from '../time/dayBounds';
+import { endOfDay } from '../time/shopClock';
+import { reverse } from './reverseEntry';
 
 const paymentSchema = z.object({
   id: fields.id,
@@ -16,20 +18,36 @@ const paymentSchema = z.object({
   method: z.enum(PAYMENT_METHODS),
   shiftId: fields.id.nullish(),
 });
+type Payment = z.output<typeof paymentSchema>;
+
+/** The payment that this one takes the place of, as when it went to the wrong account, and why. */
+const replacingSchema = paymentSchema.extend({ replacesId: fields.id.nullish(), voidReason: fields.note.nullish() });
+
+/** In the same step, so that a drawer is never short or over in between. */
+function giveWay(
+  draft: Draft,
+  collection: 'supplierEntries' | 'customerEntries',
+  { replacesId, voidReason }: z.output<typeof replacingSchema>,
+): void {
+  if (!replacesId) return;
+  if (!draft.byOwner) refuse('FORBIDDEN');
+  reverse(draft, draft.require(collection, replacesId).id, voidReason || refuse('NOTE_REQUIRED'));
+}
 
 function stampOnDate(draft: Draft, drawer: Drawer | null, date: string): Stamp {
   if (date > draft.today && !draft.offline) refuseField('date', 'inFuture');
   const stamp = stampIn(draft, drawer);
-  if (date >= stamp.day) return stamp;
-  return draft.stampFor(endOfDay(date, draft.business.timeZone, draft.settings.dayStartHour));
+  return date >= stamp.day ? stamp : draft.stampFor(endOfDay(date, draft.clock));
 }
 
 export const paySupplier = defineRule({
-  schema: paymentSchema.extend({ supplierId: fields.id, date: fields.day }),
+  schema: replacingSchema.extend({ supplierId: fields.id, date: fields.day }),
   creates: 'supplierEntries',
-  apply(draft, { id, supplierId, amountMinor, date, method, shiftId }) {
+  apply(draft, payment) {
+    const { id, supplierId, amountMinor, date, method, shiftId } = payment;
     const drawer = enterDrawer(draft, shiftId, { refType: 'drawerMove', refId: id });
     const { name } = draft.require('suppliers', supplierId);
+    giveWay(draft, 'supplierEntries', payment);
     const entry = ledgerEntry(id, -amountMinor, { ...stampOnDate(draft, drawer, date), method, shiftId });
     enterRecord(draft, { collection: 'supplierEntries', row: { ...entry, supplierId, kind: 'payment' } });
     if (drawer && method === 'cash')
@@ -37,17 +55,57 @@ export const paySupplier = defineRule({
   },
 });
 
+function settleWithCustomer(
+  draft: Draft,
+  kind: 'repayment' | 'payback',
+  {
+    id,
+    customerId,
+    amountMinor,
+    method,
+    shiftId,
+    happenedAt,
+  }: Payment & { customerId: string; happenedAt?: string | null },
+): Drawer | null {
+  const drawer = enterDrawer(draft, shiftId, { refType: kind, refId: id, facts: { customerId, amountMinor } });
+  const { name } = draft.require('customers', customerId);
+  const stamp = happenedAt ? draft.stampFor(happenedAt) : stampIn(draft, drawer);
+  const entry = ledgerEntry(id, kind === 'payback' ? amountMinor : -amountMinor, { ...stamp, method, shiftId });
+  enterRecord(draft, { collection: 'customerEntries', row: { ...entry, customerId, kind } });
+  if (drawer && method === 'cash') postDrawerMove(draft, drawer, { id, kind, amountMinor, reason: name });
+  return drawer;
+}
+
 export const takeRepayment = defineRule({
+  schema: replacingSchema.extend({ customerId: fields.id, happenedAt: fields.time.nullish() }),
+  cashierMay: true,
+  creates: 'customerEntries',
+  apply(draft, repayment) {
+    giveWay(draft, 'customerEntries', repayment);
+    settleWithCustomer(draft, 'repayment', repayment);
+  },
+});
+
+export const payAdvanceBack = defineRule({
   schema: paymentSchema.extend({ customerId: fields.id, happenedAt: fields.time.nullish() }),
   cashierMay: true,
   creates: 'customerEntries',
-  apply(draft, { id, customerId, amountMinor, method, shiftId, happenedAt }) {
-    const drawer = enterDrawer(draft, shiftId, { refType: 'repayment', refId: id, facts: { customerId, amountMinor } });
-    const { name } = draft.require('customers', customerId);
-    const stamp = happenedAt ? draft.stampFor(happenedAt) : stampIn(draft, drawer);
-    const entry = ledgerEntry(id, -amountMinor, { ...stamp, method, shiftId });
-    enterRecord(draft, { collection: 'customerEntries', row: { ...entry, customerId, kind: 'repayment' } });
-    if (drawer && method === 'cash')
-      postDrawerMove(draft, drawer, { id, kind: 'repayment', amountMinor, reason: name });
+  apply(draft, payback) {
+    const { id: refId, customerId, amountMinor } = payback;
+    const { name, balanceMinor } = draft.require('customers', customerId);
+    const drawer = settleWithCustomer(draft, 'payback', payback);
+    const advanceMinor = Math.max(-balanceMinor, 0);
+    if (amountMinor > advanceMinor && !draft.offline) refuse('EXCEEDS_ADVANCE', { advanceMinor });
+    if (!drawer) return;
+
+    const subject = { branchId: drawer.branchId, refType: 'payback', refId } as const;
+    if (amountMinor > advanceMinor)
+      raiseAlert(draft, 'oddRefund', subject, 'high', {
+        customerId,
+        paidOutMinor: amountMinor,
+        dueMinor: advanceMinor,
+      });
+    else if (!draft.byOwner)
+      raiseAlert(draft, 'cashierPayOut', subject, 'low', { customerId, amountMinor, reason: name });
   },
 });

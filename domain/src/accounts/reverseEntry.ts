@@ -1,15 +1,18 @@
 import { z } from 'zod';
 import type { RowKey } from '../books/collections';
+import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { undoRecord, type BookedRecord } from '../ledger/records';
+import { noteOnSale } from '../sales/returnSale';
 
 /** A payment, repayment or expense made from a drawer has a drawer move under the same id, and both are undone. */
 const REVERSIBLE = [
   'purchases',
   'conversions',
   'adjustments',
+  'returns',
   'supplierEntries',
   'customerEntries',
   'expenses',
@@ -19,16 +22,23 @@ const REVERSIBLE = [
 /** An account's other lines only show a record that is kept elsewhere. */
 const isOwnRecord = ({ row }: BookedRecord): boolean => !('changeMinor' in row) || row.method !== null;
 
+export function reverse(draft: Draft, refId: string, reason: string): void {
+  draft.books.willRead(REVERSIBLE.map((collection): RowKey => [collection, refId]));
+  const records = REVERSIBLE.map((collection) => ({ collection, row: draft.get(collection, refId) }))
+    .filter((record): record is BookedRecord & typeof record => record.row !== undefined)
+    .filter(isOwnRecord);
+  if (records.length === 0) refuse('NOT_FOUND', { id: refId });
+  for (const record of records as BookedRecord[]) {
+    undoRecord(draft, record, reason);
+    if (record.collection === 'returns') noteOnSale(draft, record.row, -1);
+  }
+}
+
 export const reverseEntry = defineRule({
   schema: z.object({ id: fields.id, refId: fields.id, reason: fields.reason }),
   creates: 'reversals',
   apply(draft, { id, refId, reason }) {
-    draft.books.willRead(REVERSIBLE.map((collection): RowKey => [collection, refId]));
-    const records = REVERSIBLE.map((collection) => ({ collection, row: draft.get(collection, refId) }))
-      .filter((record): record is BookedRecord & typeof record => record.row !== undefined)
-      .filter(isOwnRecord);
-    if (records.length === 0) refuse('NOT_FOUND', { id: refId });
-    for (const record of records) undoRecord(draft, record, reason);
+    reverse(draft, refId, reason);
     draft.put('reversals', { id, refId, reason, ...draft.stamp });
   },
 });

@@ -1,31 +1,44 @@
 import { z } from 'zod';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
-import { refuse, refuseField } from '../books/refusal';
+import { refuse, required } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { ledgerEntry } from '../ledger/accountEntries';
 import { enterRecord } from '../ledger/records';
 
 const partySchema = z.object({
   id: fields.id,
-  name: fields.name,
+  name: fields.name.optional(),
   phone: fields.phone.nullish(),
+  archived: z.boolean().optional(),
   openingBalanceMinor: fields.signedMoney.optional(),
+  /** Why the opening balance is corrected. */
+  reason: fields.note.nullish(),
 });
 
-function saveParty(draft: Draft, collection: 'suppliers' | 'customers', party: z.output<typeof partySchema>): void {
-  const { id, name, phone, openingBalanceMinor } = party;
+function saveParty(draft: Draft, collection: 'suppliers' | 'customers', given: z.output<typeof partySchema>): void {
+  const { id, name, phone, archived, reason } = given;
   const before = draft.get(collection, id);
-  if (!draft.byOwner && (before || openingBalanceMinor)) refuse('FORBIDDEN');
-  if (before && openingBalanceMinor) refuseField('openingBalanceMinor', 'onlyWhenCreating');
+  if (!draft.byOwner && (before || given.openingBalanceMinor)) refuse('FORBIDDEN');
 
-  const keptPhone = phone === undefined ? before?.phone : phone;
-  draft.put(collection, { id, name, phone: keptPhone || null, balanceMinor: before?.balanceMinor ?? 0 });
-  if (!openingBalanceMinor) return;
-  const entry = {
-    ...ledgerEntry(draft.circumstances.newId(), openingBalanceMinor, draft.stamp),
-    kind: 'opening',
-  } as const;
+  const openedWithMinor = before?.openingBalanceMinor ?? 0;
+  const { openingBalanceMinor = openedWithMinor } = given;
+  const openingDay = before?.openingDay ?? draft.stamp.day;
+  draft.put(collection, {
+    id,
+    name: required('name', name ?? before?.name),
+    phone: (phone === undefined ? before?.phone : phone) || null,
+    balanceMinor: before?.balanceMinor ?? 0,
+    openingBalanceMinor,
+    openingDay,
+    archived: archived ?? before?.archived ?? false,
+  });
+  if (openingBalanceMinor === openedWithMinor) return;
+
+  // A correction is a second line beside the first, so both stay on view.
+  const details = { ...draft.stamp, day: openingDay, note: reason || null };
+  const changeMinor = openingBalanceMinor - openedWithMinor;
+  const entry = { ...ledgerEntry(draft.circumstances.newId(), changeMinor, details), kind: 'opening' } as const;
   if (collection === 'suppliers')
     enterRecord(draft, { collection: 'supplierEntries', row: { ...entry, supplierId: id } });
   else enterRecord(draft, { collection: 'customerEntries', row: { ...entry, customerId: id } });

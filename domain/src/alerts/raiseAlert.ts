@@ -73,7 +73,7 @@ export function keepAlertTrue(
   const before = sheet.get('alerts', alertId(subject.refId, rule));
   if (before && before.status !== 'open' && !closedByItself(before)) return;
   if (!facts) {
-    if (before?.status === 'open') sheet.put('alerts', { ...before, status: 'dismissed' });
+    if (before?.status === 'open') sheet.put('alerts', { ...before, status: 'dismissed', note: null });
     return;
   }
   const alert = openAlert(rule, subject, severity, facts, stamp);

@@ -4,10 +4,10 @@ import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 
 export const resolveAlert = defineRule({
-  schema: z.object({ id: fields.name, status: z.enum(['reviewed', 'dismissed']), note: fields.note.nullish() }),
+  schema: z.object({ id: fields.name, status: z.enum(['reviewed', 'dismissed', 'open']), note: fields.note.nullish() }),
   apply(draft, { id, status, note }) {
     const alert = draft.require('alerts', id);
     if (status === 'dismissed' && !note) refuse('NOTE_REQUIRED');
-    draft.put('alerts', { ...alert, status, note: note || null });
+    draft.put('alerts', { ...alert, status, note: note || alert.note });
   },
 });

@@ -47,6 +47,7 @@ export interface BooksView {
   willRead(keys: RowKey[]): void;
   openShifts(): models.Shift[];
   members(): models.Member[];
+  products(): models.Product[];
   /** Whether an active membership of any business holds the address. */
   isEmailInUse(email: string): boolean;
 }

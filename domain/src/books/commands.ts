@@ -1,14 +1,15 @@
 import type { z } from 'zod';
 import { recordExpense } from '../accounts/recordExpense';
 import { saveCustomer, saveSupplier } from '../accounts/saveParty';
-import { paySupplier, takeRepayment } from '../accounts/payments';
+import { payAdvanceBack, paySupplier, takeRepayment } from '../accounts/payments';
 import { reverseEntry } from '../accounts/reverseEntry';
 import { resolveAlert } from '../alerts/resolveAlert';
 import { deleteProduct, saveProduct } from '../catalog/productRules';
 import { recordSale } from '../sales/recordSale';
 import { returnSale } from '../sales/returnSale';
-import { voidSale } from '../sales/voidSale';
+import { retenderSale, voidSale } from '../sales/amendSale';
 import { closeShift } from '../shifts/closeShift';
+import { correctShift } from '../shifts/correctShift';
 import { moveDrawerCash } from '../shifts/moveDrawerCash';
 import { openShift } from '../shifts/openShift';
 import { recordBatch, voidBatch } from '../slaughter/batchRules';
@@ -19,8 +20,10 @@ import { resolveRejection } from '../sync/resolveRejection';
 import { saveBranch } from '../team/saveBranch';
 import { inviteMember, removeMember } from '../team/memberRules';
 import { updateSettings } from '../team/settingsRules';
+import { updateBusiness } from '../team/updateBusiness';
 
 export const RULES = {
+  'business.update': updateBusiness,
   'branch.save': saveBranch,
   'member.invite': inviteMember,
   'member.remove': removeMember,
@@ -32,6 +35,7 @@ export const RULES = {
   'purchase.record': recordPurchase,
   'supplier.pay': paySupplier,
   'customer.repay': takeRepayment,
+  'customer.refund': payAdvanceBack,
   'batch.record': recordBatch,
   'batch.void': voidBatch,
   'stock.convert': convertStock,
@@ -40,10 +44,12 @@ export const RULES = {
   'stock.transfer': transferStock,
   'shift.open': openShift,
   'shift.close': closeShift,
+  'shift.correct': correctShift,
   'drawer.move': moveDrawerCash,
   'expense.record': recordExpense,
   'sale.record': recordSale,
   'sale.void': voidSale,
+  'sale.retender': retenderSale,
   'sale.return': returnSale,
   'entry.reverse': reverseEntry,
   'alert.resolve': resolveAlert,

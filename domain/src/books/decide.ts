@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { addToCorrection } from '../ledger/corrections';
 import type { Actor } from '../models';
+import { reviewVariances } from '../shifts/shiftAlerts';
 import type { BooksView, Write } from './collections';
 import { RULES, type Command, type CommandType } from './commands';
 import { Draft, type Circumstances } from './draft';
@@ -34,6 +35,7 @@ export function decide(books: BooksView, actor: Actor, command: Command, circums
     if (rule.creates && 'id' in command.payload && draft.get(rule.creates, command.payload.id))
       refuse('ALREADY_EXISTS');
     rule.apply(draft, command.payload);
+    reviewVariances(draft);
     for (const correction of draft.changedRows('corrections')) addToCorrection(draft, correction);
     return { ok: true, writes: draft.writes() };
   } catch (error) {

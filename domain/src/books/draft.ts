@@ -1,5 +1,5 @@
 import type { Actor, Business, Settings, Stamp } from '../models';
-import { businessDay } from '../time/businessDay';
+import { clockOf, dayAt, type ShopClock } from '../time/shopClock';
 import type { BooksView, Collection, Rows } from './collections';
 import { LIMITS } from './limits';
 import { refuse, refuseField } from './refusal';
@@ -26,6 +26,7 @@ const FUTURE_TOLERANCE_MS = 10 * 60_000;
 export class Draft extends Worksheet {
   readonly business: Business;
   readonly settings: Settings;
+  readonly clock: ShopClock;
   private currentStamp: Stamp;
 
   constructor(
@@ -36,6 +37,7 @@ export class Draft extends Worksheet {
     super(books);
     this.business = this.require('business', actor.businessId);
     this.settings = this.require('settings', actor.businessId);
+    this.clock = clockOf(this.business, this.settings);
     const { at, arrivedAt, offline } = circumstances;
     this.currentStamp = this.stampAt(offline && !this.isInFuture(at) ? at : arrivedAt);
   }
@@ -89,7 +91,7 @@ export class Draft extends Worksheet {
   }
 
   private stampAt(createdAt: string): Stamp {
-    const day = businessDay(createdAt, this.business.timeZone, this.settings.dayStartHour);
+    const day = dayAt(createdAt, this.clock);
     return { createdBy: this.actor.userId, createdAt, day };
   }
 }

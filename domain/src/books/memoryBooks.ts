@@ -1,4 +1,4 @@
-import type { Member, Shift } from '../models';
+import type { Member, Product, Shift } from '../models';
 import type { BooksView, Collection, Rows, Write } from './collections';
 
 /** Books held in memory: a phone's view, and the rows that the server has loaded for one push. */
@@ -27,6 +27,10 @@ export class MemoryBooks implements BooksView {
 
   members(): Member[] {
     return this.all('members');
+  }
+
+  products(): Product[] {
+    return this.all('products');
   }
 
   isEmailInUse(email: string): boolean {

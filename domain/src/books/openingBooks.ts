@@ -27,7 +27,7 @@ export function openingBooks({ branchName, ...business }: BusinessSetup, foundin
   return [
     {
       collection: 'business',
-      row: { id: businessId, ...business, ownerId: userId, createdAt: now, deletionRequestedAt: null },
+      row: { id: businessId, ...business, ownerId: userId, createdAt: now, deletionRequestedAt: null, amendments: [] },
     },
     { collection: 'settings', row: defaultSettings(businessId, business.currency) },
     { collection: 'branches', row: { id: branchId, name: branchName, archived: false } },

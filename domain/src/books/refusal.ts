@@ -24,6 +24,9 @@ export const REFUSALS = {
   CUSTOMER_REQUIRED: 'Credit needs a customer',
   HAS_RETURNS: 'Part of this sale was already returned',
   RETURN_EXCEEDS_SALE: 'That is more than is left of the sale',
+  REFUND_CHANGED: 'The refund should be split another way',
+  EXCEEDS_ADVANCE: "That is more than the customer's advance",
+  PLU_IN_USE: 'Another product on sale has that scale item number',
   EMAIL_IN_USE: 'That address already belongs to a business',
   MEMBER_REMOVED: 'This user was removed from the business',
   DISCARDED: 'The owner discarded this command',
@@ -51,6 +54,8 @@ export function refuse(code: RefusalCode, details: Facts = {}): never {
 export type InvalidReason =
   | 'overLimit'
   | 'inFuture'
+  | 'missing'
+  | 'notCounted'
   | 'repeated'
   | 'piecesNeeded'
   | 'piecesUnwanted'
@@ -61,6 +66,11 @@ export type InvalidReason =
 
 export function refuseField(field: string, reason: InvalidReason): never {
   refuse('INVALID', { field, reason });
+}
+
+/** For a field that an edit may leave out, and a new record may not. */
+export function required<Value>(field: string, value: Value | undefined): Value {
+  return value ?? refuseField(field, 'missing');
 }
 
 export function requireDistinct(field: string, values: string[]): void {

@@ -1,8 +1,9 @@
 import { z } from 'zod';
+import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
-import { refuse } from '../books/refusal';
+import { refuse, required } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import { UNITS } from '../models';
+import { UNITS, type Product } from '../models';
 import { retireTerm } from './pastTerms';
 
 export const pluSchema = z
@@ -10,13 +11,22 @@ export const pluSchema = z
   .trim()
   .regex(/^\d{1,10}$/, 'An item number has digits only');
 
+const numberOnSale = (product: Product | undefined): string | null =>
+  product && !product.archived && !product.deleted ? product.plu : null;
+
+function requireFreeNumber(draft: Draft, product: Product): void {
+  const plu = numberOnSale(product);
+  const holder = plu && draft.books.products().find((other) => other.id !== product.id && numberOnSale(other) === plu);
+  if (holder) refuse('PLU_IN_USE', { productId: holder.id, plu });
+}
+
 export const saveProduct = defineRule({
   schema: z.object({
     id: fields.id,
-    name: fields.name,
-    unit: z.enum(UNITS),
-    priceMinor: fields.money,
-    lowStockQty: fields.qtyOrZero,
+    name: fields.name.optional(),
+    unit: z.enum(UNITS).optional(),
+    priceMinor: fields.money.optional(),
+    lowStockQty: fields.qtyOrZero.optional(),
     // A label pads the number with zeros, so they carry no meaning.
     plu: z
       .union([pluSchema, fields.qtyOrZero])
@@ -24,17 +34,23 @@ export const saveProduct = defineRule({
       .nullish(),
     archived: z.boolean().optional(),
   }),
-  apply(draft, { plu, archived, ...product }) {
-    const before = draft.get('products', product.id);
-    if (before?.used && before.unit !== product.unit) refuse('PRODUCT_IN_USE', { productId: product.id });
-    if (before && before.priceMinor !== product.priceMinor) retireTerm(draft, product.id, before.priceMinor);
-    draft.put('products', {
-      ...product,
+  apply(draft, { id, name, unit, priceMinor, lowStockQty, plu, archived }) {
+    const before = draft.get('products', id);
+    const product: Product = {
+      id,
+      name: required('name', name ?? before?.name),
+      unit: required('unit', unit ?? before?.unit),
+      priceMinor: required('priceMinor', priceMinor ?? before?.priceMinor),
+      lowStockQty: lowStockQty ?? before?.lowStockQty ?? 0,
       plu: plu === undefined ? (before?.plu ?? null) : plu,
       archived: archived ?? before?.archived ?? false,
       used: before?.used ?? false,
       deleted: false,
-    });
+    };
+    if (before?.used && before.unit !== product.unit) refuse('PRODUCT_IN_USE', { productId: id });
+    if (before && before.priceMinor !== product.priceMinor) retireTerm(draft, id, before.priceMinor);
+    if (numberOnSale(product) !== numberOnSale(before)) requireFreeNumber(draft, product);
+    draft.put('products', product);
   },
 });
 

@@ -17,13 +17,12 @@ const BLANKS: { [C in Collection]?: (id: string) => Rows[C] } = {
   sellerDays: blankSellerDay,
 };
 
-/** A counted shift's figures never change, so cash that comes later is summed beside them. */
+/** A counted shift's figures never change, so what comes later is summed beside them. */
 function addToShift(sheet: Worksheet, shiftId: string, changes: Partial<ShiftTotals>): void {
   const shift = sheet.get('shifts', shiftId);
   if (shift && isCounted(shift)) {
-    post(sheet, [
-      { collection: 'shifts', row: { ...shift, lateCashMinor: shift.lateCashMinor + cashEffect(changes) } },
-    ]);
+    const lateTotals = addFigures(shift.lateTotals, changes);
+    post(sheet, [{ collection: 'shifts', row: { ...shift, lateTotals, lateCashMinor: cashEffect(lateTotals) } }]);
     return;
   }
 

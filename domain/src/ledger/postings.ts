@@ -28,7 +28,7 @@ export type Account =
   // Holds no money. A posting to it counts one record.
   | 'tally';
 
-export type Cause = models.MovementKind | models.DrawerMove['kind'] | 'opening' | 'shiftClose';
+export type Cause = models.MovementKind | models.DrawerMove['kind'] | 'opening' | 'shiftClose' | 'cashChange';
 
 /** What all the postings of a record share. */
 interface Occasion {
@@ -77,6 +77,9 @@ function atTill(occasion: Occasion, { method, amountMinor }: models.Tender, cust
 function ofSale(sale: models.Sale, unitOf: UnitOf): Posting[] {
   const { day, branchId, shiftId, createdBy: sellerId, tenders, customerId } = sale;
   const occasion: Occasion = { cause: 'sale', day, branchId, shiftId, sellerId };
+  const cashChanges = sale.earlierPayments
+    .filter(({ tookCash }) => tookCash)
+    .map(() => tally({ ...occasion, cause: 'cashChange' }));
   if (sale.voidReason) {
     // The drawer still shows the cash that came in and went back.
     const amountMinor = tenderedBy(tenders, 'cash');
@@ -85,10 +88,11 @@ function ofSale(sale: models.Sale, unitOf: UnitOf): Posting[] {
       { occasion, account: 'drawer', amountMinor },
       { occasion: voided, account: 'drawer', amountMinor: 0 - amountMinor },
       tally(voided),
+      ...cashChanges,
     ];
   }
 
-  const postings = [tally(occasion), ...tenders.map((tender) => atTill(occasion, tender, customerId))];
+  const postings = [tally(occasion), ...cashChanges, ...tenders.map((tender) => atTill(occasion, tender, customerId))];
   if (sale.roundingMinor) postings.push({ occasion, account: 'rounding', amountMinor: -sale.roundingMinor });
   for (const { productId, qty, amountMinor, listPriceMinor, unitPriceMinor } of sale.lines) {
     const unit = unitOf(productId);
@@ -192,7 +196,12 @@ export function postingsOf({ collection, row }: Write, unitOf: UnitOf): Posting[
     case 'supplierEntries':
       return ofEntry(row, 'supplierPayment', { account: 'suppliers', partyId: row.supplierId }, 0 - row.changeMinor);
     case 'customerEntries':
-      return ofEntry(row, 'repayment', { account: 'customers', partyId: row.customerId }, row.changeMinor);
+      return ofEntry(
+        row,
+        row.kind === 'payback' ? 'payback' : 'repayment',
+        { account: 'customers', partyId: row.customerId },
+        row.changeMinor,
+      );
     case 'drawerMoves':
       return ofDrawerMove(row);
     case 'shifts':

@@ -32,8 +32,7 @@ export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: Stock
   if (collection !== 'supplierEntries' && collection !== 'customerEntries') {
     const { createdBy, createdAt, day } = row;
     const refId = collection === 'returns' ? row.saleId : row.id;
-    const kinds = { supplier: 'purchase', customer: collection === 'returns' ? 'refund' : 'credit' } as const;
-    listInAccounts(draft, totals, kinds, { createdBy, createdAt, day, refId, shiftId: shiftIdOf(record) });
+    listInAccounts(draft, totals, 'entered', { createdBy, createdAt, day, refId, shiftId: shiftIdOf(record) });
   }
   if (!isStockRecord(record)) return;
   raiseStockAlerts(draft, record, movements);
@@ -57,7 +56,7 @@ export function undoRecord(draft: Draft, record: BookedRecord, voidReason: strin
     refId: row.id,
     shiftId: isOfTheTill(record) ? shiftIdOf(record) : null,
   };
-  listInAccounts(draft, totals, { supplier: 'reversal', customer: 'reversal' }, details);
+  listInAccounts(draft, totals, 'undone', details);
   dismissAlerts(draft, row.id, voidReason);
   if (!isStockRecord(record)) return;
   reviewWasteRate(draft, totals, null);

@@ -10,7 +10,8 @@ const isRevenue = (account: Account): boolean =>
 const WEIGHT_IN: Cause[] = ['batch', 'purchase', 'transferIn'];
 
 function sellerFigures({ account, amountMinor, weightG = 0, occasion }: Posting): Figures<SellerDay> | null {
-  if (isRevenue(account)) return { revenueMinor: -amountMinor, soldG: weightG };
+  if (isRevenue(account))
+    return { revenueMinor: -amountMinor, soldG: weightG, refundsMinor: occasion.cause === 'return' ? amountMinor : 0 };
   return account === 'tally' && occasion.cause === 'sale' ? { saleCount: 1 } : null;
 }
 
@@ -72,6 +73,9 @@ function shiftFigures(posting: Posting): Figures<ShiftTotals> | null {
   const { cause } = posting.occasion;
   if (account === 'drawer') return drawerFigures(posting);
   if (cause === 'void') return { saleCount: 1, voidCount: 1 };
+  if (cause === 'cashChange') return { cashChangeCount: 1 };
+  if (cause === 'repayment' && (account === 'card' || account === 'transfer'))
+    return { [`${account}RepaymentsMinor`]: amountMinor };
   if (cause === 'return')
     return account === 'tally' ? { returnCount: 1 } : isRevenue(account) ? { refundsMinor: amountMinor } : null;
   if (cause !== 'sale') return null;

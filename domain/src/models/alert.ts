@@ -10,11 +10,21 @@ export const ALERT_RULES = [
   'staleTerms',
   'cashierReturn',
   'cashierPayOut',
+  'oddRefund',
 ] as const;
 export type AlertRule = (typeof ALERT_RULES)[number];
 
 export type AlertRefType =
-  'batch' | 'shift' | 'sale' | 'return' | 'adjustment' | 'conversion' | 'expense' | 'repayment' | 'drawerMove';
+  | 'batch'
+  | 'shift'
+  | 'sale'
+  | 'return'
+  | 'adjustment'
+  | 'conversion'
+  | 'expense'
+  | 'repayment'
+  | 'payback'
+  | 'drawerMove';
 
 /** Values for a sentence that the app words in the user's language. Names end in their unit, as in `limitMinor`. */
 export type Facts = Record<string, string | number | boolean>;

@@ -1,3 +1,5 @@
+import type { Amendment } from './common';
+
 export interface Business {
   id: string;
   name: string;
@@ -6,6 +8,7 @@ export interface Business {
   ownerId: string;
   createdAt: string;
   deletionRequestedAt: string | null;
+  amendments: Amendment<'name' | 'timeZone', string>[];
 }
 
 export interface Branch {

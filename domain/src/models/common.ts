@@ -13,3 +13,13 @@ export interface Voidable {
 }
 
 export const STANDING: Voidable = { voidReason: null, voidedBy: null, voidedAt: null };
+
+/** A figure or a name that was put right, kept so that both versions stay on view. */
+export interface Amendment<Field extends string, Value> {
+  field: Field;
+  from: Value;
+  to: Value;
+  reason: string;
+  createdBy: string;
+  createdAt: string;
+}

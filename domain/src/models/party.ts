@@ -9,6 +9,11 @@ export interface Party {
   name: string;
   phone: string | null;
   balanceMinor: number;
+  /** What was owed before the books began, and the day on which the account was opened. */
+  openingBalanceMinor: number;
+  openingDay: string | null;
+  /** Left out of the lists that a form chooses from. */
+  archived: boolean;
 }
 
 export interface LedgerEntry extends Stamp, Voidable {
@@ -20,6 +25,8 @@ export interface LedgerEntry extends Stamp, Voidable {
   date: string;
   method: PaymentMethod | null;
   shiftId: string | null;
+  /** Why an opening balance was corrected. */
+  note: string | null;
 }
 
 export interface SupplierEntry extends LedgerEntry {
@@ -29,7 +36,8 @@ export interface SupplierEntry extends LedgerEntry {
 
 export interface CustomerEntry extends LedgerEntry {
   customerId: string;
-  kind: 'opening' | 'credit' | 'repayment' | 'refund' | 'reversal';
+  /** A `refund` is a return's part on account, and a `payback` is an advance handed back. */
+  kind: 'opening' | 'credit' | 'repayment' | 'refund' | 'payback' | 'reversal';
 }
 
 export interface Reversal extends Stamp {

@@ -23,6 +23,18 @@ export interface SaleLine extends PricedLine {
   returnedQty: number;
 }
 
+/** How a sale was first rung up, and who changed that, when and why. */
+export interface EarlierPayment {
+  id: string;
+  tenders: Tender[];
+  customerId: string | null;
+  /** The change left less cash in the drawer, as a void would have. */
+  tookCash: boolean;
+  reason: string;
+  changedBy: string;
+  changedAt: string;
+}
+
 export interface Sale extends Stamp, Voidable {
   id: string;
   branchId: string;
@@ -35,6 +47,10 @@ export interface Sale extends Stamp, Voidable {
   roundingMinor: number;
   totalMinor: number;
   refundedMinor: number;
+  /** How that went back, summed by method. */
+  refunds: Tender[];
+  /** Oldest first. */
+  earlierPayments: EarlierPayment[];
   method: TenderMethod;
   customerId: string | null;
   status: 'completed' | 'voided';

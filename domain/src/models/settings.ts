@@ -7,6 +7,15 @@ export interface ScaleLabelLayout {
   value: 'weight' | 'price';
 }
 
+/** How days were told apart before the time zone or the day's starting hour last changed. */
+export interface EarlierClock {
+  timeZone: string;
+  dayStartHour: number;
+  /** The day of the change, which lasts `until` the next one begins. */
+  lastDay: string;
+  until: string;
+}
+
 /** One row, whose id is the business's. */
 export interface Settings {
   id: string;
@@ -19,6 +28,7 @@ export interface Settings {
   minCutYieldPct: number | null;
   cashStepMinor: number;
   dayStartHour: number;
+  earlierClock: EarlierClock | null;
   blindCount: boolean;
   scaleLabels: ScaleLabelLayout[];
 }

@@ -1,4 +1,4 @@
-import type { Stamp, Voidable } from './common';
+import type { Amendment, Stamp, Voidable } from './common';
 
 /** Running sums of a shift. Cash sales include the voided ones; card and credit sales do not. */
 export interface ShiftTotals {
@@ -7,6 +7,8 @@ export interface ShiftTotals {
   cardSalesMinor: number;
   creditSalesMinor: number;
   cashRepaymentsMinor: number;
+  cardRepaymentsMinor: number;
+  transferRepaymentsMinor: number;
   cashExpensesMinor: number;
   cashRefundsMinor: number;
   paidInMinor: number;
@@ -20,6 +22,8 @@ export interface ShiftTotals {
   /** Voided sales included. */
   saleCount: number;
   voidCount: number;
+  /** Changes of a sale's payment away from cash. */
+  cashChangeCount: number;
   returnCount: number;
 }
 
@@ -33,6 +37,7 @@ export interface Shift {
   id: string;
   branchId: string;
   cashierId: string;
+  /** The day on which it opened, and once counted, the day of the count. */
   day: string;
   openedAt: string;
   openingFloatMinor: number;
@@ -48,8 +53,17 @@ export interface Shift {
   firstVarianceMinor: number | null;
   closeNote: string | null;
   denominations: Denomination[];
+  /** What was recorded or undone after the count, and the cash among that. */
+  lateTotals: ShiftTotals;
   lateCashMinor: number;
+  amendments: ShiftAmendment[];
 }
+
+/** One made after the count stands beside the shift's figures. An earlier one is already in them. */
+export type ShiftAmendment = Amendment<'openingFloatMinor' | 'countedCashMinor', number> & {
+  id: string;
+  afterCount: boolean;
+};
 
 /** Totals of records whose shift the server has not seen, held for when its opening arrives. */
 export interface StrayTotals {
@@ -65,7 +79,7 @@ export interface DrawerMove extends Stamp, Voidable {
   shiftId: string;
   /** Whose drawer it is. */
   cashierId: string;
-  kind: 'payIn' | 'payOut' | 'expense' | 'repayment' | 'supplierPayment';
+  kind: 'payIn' | 'payOut' | 'expense' | 'repayment' | 'supplierPayment' | 'payback';
   amountMinor: number;
   /** The typed reason, the expense's category or the party's name. */
   reason: string;

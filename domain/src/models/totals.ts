@@ -5,6 +5,8 @@ export interface DayTotals {
   branchId: string;
   day: string;
   revenueMinor: number;
+  /** Already taken off the revenue. */
+  refundsMinor: number;
   cogsMinor: number;
   expensesMinor: number;
   wasteMinor: number;
@@ -41,6 +43,7 @@ export interface SellerDay {
   day: string;
   userId: string;
   revenueMinor: number;
+  refundsMinor: number;
   saleCount: number;
   soldG: number;
 }

@@ -25,6 +25,7 @@ export function blankDayTotals(id: string): DayTotals {
     branchId,
     day,
     revenueMinor: 0,
+    refundsMinor: 0,
     cogsMinor: 0,
     expensesMinor: 0,
     wasteMinor: 0,
@@ -48,5 +49,5 @@ export function blankProductDay(id: string): ProductDay {
 
 export function blankSellerDay(id: string): SellerDay {
   const [day = '', branchId = '', userId = ''] = id.split(':');
-  return { id, branchId, day, userId, revenueMinor: 0, saleCount: 0, soldG: 0 };
+  return { id, branchId, day, userId, revenueMinor: 0, refundsMinor: 0, saleCount: 0, soldG: 0 };
 }

@@ -32,6 +32,16 @@ export function roundToCashStep(amountMinor: number, cashStepMinor: number): num
   return mulDiv(amountMinor, 1, cashStepMinor) * cashStepMinor;
 }
 
+/**
+ * A small bill that so large a cash step would change out of all proportion, or null if the step is like a coin.
+ * It goes by the shop's own middle price, since a coin is 0.05 in one currency and 250 in another.
+ */
+export function billSwampedBy(cashStepMinor: number, pricesMinor: number[], wholeUnitMinor: number): number | null {
+  const priced = pricesMinor.filter((priceMinor) => priceMinor > 0).sort((a, b) => a - b);
+  const usualMinor = priced[Math.floor(priced.length / 2)] ?? 10 * wholeUnitMinor;
+  return cashStepMinor * 10 > usualMinor ? Math.floor(cashStepMinor * 0.4) : null;
+}
+
 export function tenderedBy(tenders: Tender[], method: TenderMethod): number {
   return sumBy(tenders, (tender) => (tender.method === method ? tender.amountMinor : 0));
 }
@@ -39,4 +49,8 @@ export function tenderedBy(tenders: Tender[], method: TenderMethod): number {
 /** The receipt's code comes from the id, so it is the same offline. */
 export function saleCode(saleId: string): string {
   return saleId.slice(-8);
+}
+
+export function largestMethod(tenders: Tender[]): TenderMethod {
+  return tenders.reduce((largest, tender) => (tender.amountMinor > largest.amountMinor ? tender : largest)).method;
 }

@@ -2,15 +2,15 @@ import { z } from 'zod';
 import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
-import { refuse, requireDistinct } from '../books/refusal';
+import { requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
 import { enterRecord } from '../ledger/records';
-import { TENDER_METHODS, type Sale, type SaleLine } from '../models';
+import type { Sale, SaleLine } from '../models';
 import { sumBy } from '../money/arithmetic';
 import { enterOwnShift } from '../shifts/shiftAccess';
-import { saleCode, tenderedBy } from './pricing';
-import { checkLine, checkTenders } from './saleTerms';
+import { largestMethod, saleCode } from './pricing';
+import { checkLine, checkTenders, requireCustomer, tendersSchema } from './saleTerms';
 
 /** Only the server holds the counter, so a sale has no number until it arrives there. */
 function takeSaleNumber(draft: Draft, branchId: string): number {
@@ -35,7 +35,7 @@ export const recordSale = defineRule({
         amountMinor: fields.money,
       }),
     ),
-    tenders: linesOf(z.object({ method: z.enum(TENDER_METHODS), amountMinor: fields.money })),
+    tenders: tendersSchema,
     roundingMinor: fields.signedMoney.optional(),
     customerId: fields.id.nullish(),
   }),
@@ -56,14 +56,10 @@ export const recordSale = defineRule({
       checkTenders(draft, tenders, totalMinor, roundingMinor),
     ].find(Boolean);
 
-    if (customerId) draft.require('customers', customerId);
-    else if (tenderedBy(tenders, 'credit') > 0) refuse('CUSTOMER_REQUIRED');
+    requireCustomer(draft, tenders, customerId);
 
     // V8 is several times slower to add fields to a literal that starts with a spread.
     const lines = pricedLines.map((line): SaleLine => ({ returnedQty: 0, unitCostMinor: 0, costMinor: 0, ...line }));
-    const { method } = tenders.reduce((largest, tender) =>
-      tender.amountMinor > largest.amountMinor ? tender : largest,
-    );
     const sale: Sale = {
       id,
       branchId,
@@ -75,7 +71,9 @@ export const recordSale = defineRule({
       roundingMinor,
       totalMinor,
       refundedMinor: 0,
-      method,
+      refunds: [],
+      earlierPayments: [],
+      method: largestMethod(tenders),
       customerId,
       status: 'completed',
       late,

@@ -2,81 +2,150 @@ import { z } from 'zod';
 import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
+import { LIMITS } from '../books/limits';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
+import { earlierTerms } from '../catalog/pastTerms';
 import { enterRecord } from '../ledger/records';
-import { STANDING, TENDER_METHODS, type ReturnLine, type SaleReturn } from '../models';
+import { STANDING, TENDER_METHODS, type ReturnLine, type Sale, type SaleReturn, type Tender } from '../models';
+import { sumBy } from '../money/arithmetic';
 import { enterOwnShift, reportLateRecord } from '../shifts/shiftAccess';
-import { refundDue, returnShares } from './refunds';
+import { returnedShare } from '../stock/holding';
+import { largestMethod, tenderedBy } from './pricing';
+import { byMethod, isSameSplit, splitRefund, worthOfReturn } from './refunds';
+import { requireCustomer, tendersSchema } from './saleTerms';
 
-const wantedLineSchema = z.object({ saleLineId: fields.id, qty: fields.qty, restock: z.boolean() });
+const returnSchema = z.object({
+  id: fields.id,
+  saleId: fields.id,
+  shiftId: fields.id,
+  lines: linesOf(z.object({ saleLineId: fields.id, qty: fields.qty, restock: z.boolean() })),
+  method: z.enum(TENDER_METHODS).nullish(),
+  refunds: z.array(tendersSchema.element).max(LIMITS.lines).nullish(),
+  reason: fields.reason,
+});
+type Request = z.output<typeof returnSchema>;
 
-/** Marks the quantity as returned at once, since one line may come back part restocked and part wasted. */
-function takeBack(draft: Draft, saleId: string, wanted: z.output<typeof wantedLineSchema>): ReturnLine {
-  const sale = draft.require('sales', saleId);
-  const line = sale.lines.find(({ id }) => id === wanted.saleLineId) ?? refuse('NOT_FOUND', { id: wanted.saleLineId });
-  const { productId, returnedQty } = line;
-  if (returnedQty + wanted.qty > line.qty)
-    refuse('RETURN_EXCEEDS_SALE', { productId, leftQty: line.qty - returnedQty });
-  const lines = sale.lines.map((other) =>
-    other === line ? { ...line, returnedQty: returnedQty + wanted.qty } : other,
-  );
-  draft.put('sales', { ...sale, lines });
-  const sold = { index: sale.lines.indexOf(line), qty: line.qty, returnedQty };
-  return { ...wanted, productId, sold, ...returnShares(line, wanted.qty) };
+/** In order, since one line may come back part restocked and part wasted. */
+function linesOfReturn(sale: Sale, wanted: Request['lines']): ReturnLine[] {
+  const takenQty = new Map<string, number>();
+  return wanted.map(({ saleLineId, qty, restock }) => {
+    const index = sale.lines.findIndex(({ id }) => id === saleLineId);
+    const line = sale.lines[index] ?? refuse('NOT_FOUND', { id: saleLineId });
+    const { productId } = line;
+    const sold = { index, qty: line.qty, returnedQty: takenQty.get(saleLineId) ?? line.returnedQty };
+    if (sold.returnedQty + qty > line.qty)
+      refuse('RETURN_EXCEEDS_SALE', { productId, leftQty: line.qty - sold.returnedQty });
+    takenQty.set(saleLineId, sold.returnedQty + qty);
+    const [refundMinor, costMinor] = [
+      returnedShare(line.amountMinor, sold, qty),
+      returnedShare(line.costMinor, sold, qty),
+    ];
+    return { saleLineId, productId, qty, restock, sold, refundMinor, costMinor };
+  });
+}
+
+interface Split {
+  refunds: Tender[];
+  /** What the rule gives when no other method is chosen. */
+  usual: Tender[];
+  /** No choice of method gives it. Only an offline till can have done that. */
+  odd: boolean;
+}
+
+function splitOf(draft: Draft, sale: Sale, { lines, method, refunds: given }: Request): Split {
+  const owedMinor = sale.customerId ? draft.require('customers', sale.customerId).balanceMinor : 0;
+  const { cashStepMinor } = draft.settings;
+  const splitBy = (chosen?: Request['method']): Tender[] =>
+    splitRefund(sale, lines, { owedMinor, cashStepMinor, method: chosen });
+  const usual = splitBy();
+  const worthMinor = worthOfReturn(sale, lines);
+  // A till that sends no split has paid it all by one method.
+  const made = given ?? (draft.offline && method ? [{ method, amountMinor: worthMinor }] : splitBy(method));
+  const odd = ![usual, ...TENDER_METHODS.map(splitBy)].some((allowed) => isSameSplit(made, allowed));
+  if (odd && !draft.offline) refuse('REFUND_CHANGED');
+
+  const totalOf = (tenders: Tender[]): number => sumBy(tenders, ({ amountMinor }) => amountMinor);
+  const slackMinor = odd ? Math.max(cashStepMinor, ...earlierTerms(draft, 'cashStepMinor')) : Infinity;
+  if ([worthMinor, totalOf(usual)].every((dueMinor) => Math.abs(totalOf(made) - dueMinor) > slackMinor))
+    refuse('AMOUNT_MISMATCH', { field: 'refunds' });
+  return { refunds: byMethod((way) => tenderedBy(made, way)), usual, odd };
+}
+
+/** Notes on the sale what has come back, or with a sign of −1 that it never did. */
+export function noteOnSale(draft: Draft, { saleId, lines, refunds, refundMinor }: SaleReturn, sign: 1 | -1): void {
+  // A phone may hold a return whose sale it has let go.
+  const sale = draft.get('sales', saleId);
+  if (!sale) return;
+  draft.put('sales', {
+    ...sale,
+    lines: sale.lines.map((line) => ({
+      ...line,
+      returnedQty: line.returnedQty + sign * sumBy(lines, ({ saleLineId, qty }) => (saleLineId === line.id ? qty : 0)),
+    })),
+    refunds: byMethod((method) => tenderedBy(sale.refunds, method) + sign * tenderedBy(refunds, method)),
+    refundedMinor: sale.refundedMinor + sign * refundMinor,
+  });
+}
+
+function raiseReturnAlerts(draft: Draft, subject: AlertSubject, saleReturn: SaleReturn, { usual, odd }: Split): void {
+  const { saleId, shiftId, lines, refunds, refundMinor, method } = saleReturn;
+  if (saleReturn.late) reportLateRecord(draft, subject, { shiftId, saleId, amountMinor: refundMinor });
+  if (odd) {
+    const paidOutMinor = refundMinor - tenderedBy(refunds, 'credit');
+    const dueMinor = tenderedBy(usual, 'cash') + tenderedBy(usual, 'card');
+    raiseAlert(draft, 'oddRefund', subject, paidOutMinor > dueMinor ? 'high' : 'low', {
+      saleId,
+      paidOutMinor,
+      dueMinor,
+    });
+  }
+  if (draft.byOwner) return;
+  const restocked = lines.every((line) => line.restock);
+  const sameMethod = refunds.every((refund) => refund.amountMinor <= tenderedBy(usual, refund.method));
+  const facts = { saleId, refundMinor, method, restocked, sameMethod };
+  raiseAlert(draft, 'cashierReturn', subject, restocked && sameMethod ? 'low' : 'high', facts);
 }
 
 export const returnSale = defineRule({
-  schema: z.object({
-    id: fields.id,
-    saleId: fields.id,
-    shiftId: fields.id,
-    lines: linesOf(wantedLineSchema),
-    method: z.enum(TENDER_METHODS),
-    reason: fields.reason,
-  }),
+  schema: returnSchema,
   cashierMay: true,
   creates: 'returns',
-  apply(draft, input) {
-    const { id, saleId, shiftId, method } = input;
+  apply(draft, request) {
+    const { id, saleId, shiftId, reason } = request;
     const sale = draft.require('sales', saleId);
-    const { branchId } = sale;
+    const { branchId, customerId } = sale;
     const subject: AlertSubject = { branchId, refType: 'return', refId: id };
     draft.requireBranch(branchId);
     draft.notBefore(sale.createdAt);
     const { late } = enterOwnShift(draft, shiftId, subject);
     if (sale.status === 'voided') refuse('ALREADY_VOIDED');
 
-    const lines = input.lines.map((wanted) => takeBack(draft, saleId, wanted));
-    const refundMinor = refundDue(sale, lines);
-    const { customerId } = sale;
-    if (method === 'credit' && !customerId) refuse('CUSTOMER_REQUIRED');
-    const refunds = [{ method, amountMinor: refundMinor }];
-    const row: SaleReturn = {
-      ...input,
-      branchId,
+    const lines = linesOfReturn(sale, request.lines);
+    const split = splitOf(draft, sale, request);
+    const { refunds } = split;
+    requireCustomer(draft, refunds, customerId);
+    const refundMinor = sumBy(refunds, ({ amountMinor }) => amountMinor);
+    const money = {
       customerId,
-      lines,
       refunds,
       refundMinor,
+      method: refunds.length > 0 ? largestMethod(refunds) : sale.method,
+    };
+    const row: SaleReturn = {
+      id,
+      saleId,
+      shiftId,
+      branchId,
+      lines,
+      reason,
       late,
+      ...money,
       ...STANDING,
       ...draft.stamp,
     };
     enterRecord(draft, { collection: 'returns', row });
-    draft.put('sales', { ...draft.require('sales', saleId), refundedMinor: sale.refundedMinor + refundMinor });
-    // The refund was not known yet when the shift was checked.
-    if (late) reportLateRecord(draft, subject, { shiftId, saleId, amountMinor: refundMinor });
-
-    if (draft.byOwner) return;
-    const restocked = lines.every((line) => line.restock);
-    const sameMethod = sale.tenders.some((tender) => tender.method === method && tender.amountMinor > 0);
-    raiseAlert(draft, 'cashierReturn', subject, restocked && sameMethod ? 'low' : 'high', {
-      saleId,
-      refundMinor,
-      method,
-      restocked,
-      sameMethod,
-    });
+    noteOnSale(draft, row, 1);
+    raiseReturnAlerts(draft, subject, row, split);
   },
 });

@@ -1,7 +1,9 @@
+import { z } from 'zod';
 import type { Draft } from '../books/draft';
+import { fields, linesOf } from '../books/fields';
 import { refuse } from '../books/refusal';
 import { earlierTerms } from '../catalog/pastTerms';
-import type { Facts, PricedLine, Product, Tender } from '../models';
+import { TENDER_METHODS, type Facts, type PricedLine, type Product, type Tender } from '../models';
 import { sumBy } from '../money/arithmetic';
 import { amountFitsLine, priceRefusal, roundToCashStep, tenderedBy } from './pricing';
 
@@ -45,4 +47,11 @@ export function checkTenders(draft: Draft, tenders: Tender[], totalMinor: number
   if (!hasCashTender || !earlierTerms(draft, 'cashStepMinor').some(roundsTo))
     refuse('AMOUNT_MISMATCH', { field: 'roundingMinor' });
   return { term: 'cashStep', roundingMinor };
+}
+
+export const tendersSchema = linesOf(z.object({ method: z.enum(TENDER_METHODS), amountMinor: fields.money }));
+
+export function requireCustomer(draft: Draft, tenders: Tender[], customerId: string | null): void {
+  if (customerId) draft.require('customers', customerId);
+  else if (tenderedBy(tenders, 'credit') > 0) refuse('CUSTOMER_REQUIRED');
 }

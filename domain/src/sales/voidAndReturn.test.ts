@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { beforeEach, describe, expect, test } from 'vitest';
 import { testId } from '../testing';
 import { TestCounter } from '../testing/testCounter';
-import { refundFor } from './refunds';
+import { worthOfReturn } from './refunds';
 
 let shop: TestCounter;
 beforeEach(() => void (shop = new TestCounter()));
@@ -172,7 +172,7 @@ describe('a return', () => {
           price,
         );
         for (const qty of weights) {
-          const left = shop.drawerMinor() - refundFor(shop.sale(sale)!, [{ saleLineId: sale.lines[0]!.id, qty }]);
+          const left = shop.drawerMinor() - worthOfReturn(shop.sale(sale)!, [{ saleLineId: sale.lines[0]!.id, qty }]);
           expect([giveBack(sale, qty), shop.drawerMinor()]).toEqual([null, left]);
         }
         expect([shop.drawerMinor(), shop.level(shop.lamb).valueMinor]).toEqual([0, 63_333]);

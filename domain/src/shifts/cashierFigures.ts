@@ -1,7 +1,7 @@
 import { compareText } from '../catalog/textOrder';
 import type { Shift, ShiftTotals } from '../models';
 import { percentOf, sumBy } from '../money/arithmetic';
-import { isCounted, settledVariance, shiftTakings } from './shiftFigures';
+import { isCounted, settledTotals, settledVariance, shiftTakings } from './shiftFigures';
 
 export interface CashierFigures {
   cashierId: string;
@@ -35,12 +35,12 @@ function varianceTrend(counted: Shift[]): CashierFigures['trend'] {
 }
 
 function figuresOf(cashierId: string, shifts: Shift[]): CashierFigures {
-  const total = (name: keyof ShiftTotals): number => sumBy(shifts, ({ totals }) => totals[name]);
+  const total = (name: keyof ShiftTotals): number => sumBy(shifts, (shift) => settledTotals(shift)[name]);
   const counted = shifts.filter(isCounted);
   const shortCount = counted.filter((shift) => settledVariance(shift) < 0).length;
   const overCount = counted.filter((shift) => settledVariance(shift) > 0).length;
   const varianceMinor = sumBy(counted, settledVariance);
-  const takingsMinor = sumBy(shifts, ({ totals }) => shiftTakings(totals));
+  const takingsMinor = sumBy(shifts, (shift) => shiftTakings(settledTotals(shift)));
   return {
     cashierId,
     shiftCount: shifts.length,

@@ -1,5 +1,4 @@
 import { z } from 'zod';
-import { raiseAlert } from '../alerts/raiseAlert';
 import { fields } from '../books/fields';
 import { LIMITS } from '../books/limits';
 import { refuse } from '../books/refusal';
@@ -8,8 +7,8 @@ import { post } from '../ledger/post';
 import type { Shift } from '../models';
 import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
+import { checkVoidCount } from './shiftAlerts';
 import { isCounted } from './shiftFigures';
-import { checkVoidCount } from './voidAlert';
 
 export const closeShift = defineRule({
   schema: z.object({
@@ -42,6 +41,8 @@ export const closeShift = defineRule({
     const row: Shift = {
       ...shift,
       status: 'closed',
+      // Lists and reports then agree on the day of its variance.
+      day: closedDay,
       closedAt,
       closedDay,
       closedBy,
@@ -54,14 +55,6 @@ export const closeShift = defineRule({
     };
     post(draft, [{ collection: 'shifts', row }]);
 
-    checkVoidCount(draft, shift);
-    if (overLimit) {
-      const subject = { branchId: shift.branchId, refType: 'shift', refId: id } as const;
-      raiseAlert(draft, 'cashVariance', subject, varianceMinor < 0 ? 'high' : 'low', {
-        userId: shift.cashierId,
-        varianceMinor,
-        limitMinor,
-      });
-    }
+    checkVoidCount(draft, id);
   },
 });

@@ -7,6 +7,8 @@ export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   cardSalesMinor: 0,
   creditSalesMinor: 0,
   cashRepaymentsMinor: 0,
+  cardRepaymentsMinor: 0,
+  transferRepaymentsMinor: 0,
   cashExpensesMinor: 0,
   cashRefundsMinor: 0,
   paidInMinor: 0,
@@ -18,6 +20,7 @@ export const EMPTY_SHIFT_TOTALS: ShiftTotals = {
   soldG: 0,
   saleCount: 0,
   voidCount: 0,
+  cashChangeCount: 0,
   returnCount: 0,
 };
 

@@ -45,7 +45,9 @@ export const openShift = defineRule({
       firstVarianceMinor: null,
       closeNote: null,
       denominations: [],
+      lateTotals: EMPTY_SHIFT_TOTALS,
       lateCashMinor: 0,
+      amendments: [],
     };
     draft.put('shifts', shift);
     if (other && other.openedAt <= openedAt) closeUncounted(draft, other, shift);

@@ -15,7 +15,13 @@ export type ShiftEntry = { amountMinor: number } & (
 );
 
 export type ShiftTerm =
-  (typeof CASH_TERMS)[number]['total'] | 'cardSalesMinor' | 'creditSalesMinor' | 'voids' | 'returns' | 'late';
+  | (typeof CASH_TERMS)[number]['total']
+  | 'cardSalesMinor'
+  | 'creditSalesMinor'
+  | 'voids'
+  | 'paymentChanges'
+  | 'returns'
+  | 'late';
 
 const isVoided = (sale: Sale): boolean => sale.status === 'voided';
 
@@ -29,8 +35,14 @@ function saleEntries(sales: Sale[], method?: TenderMethod): ShiftEntry[] {
     }));
 }
 
-const returnEntries = (returns: SaleReturn[]): ShiftEntry[] =>
-  returns.map((record) => ({ type: 'return', record, amountMinor: record.refundMinor }));
+const returnEntries = (returns: SaleReturn[], method?: TenderMethod): ShiftEntry[] =>
+  returns
+    .filter(({ refunds }) => !method || tenderedBy(refunds, method) > 0)
+    .map((record) => ({
+      type: 'return',
+      record,
+      amountMinor: method ? tenderedBy(record.refunds, method) : record.refundMinor,
+    }));
 
 const moveEntries = (moves: DrawerMove[]): ShiftEntry[] =>
   moves.map((record) => ({ type: 'move', record, amountMinor: record.amountMinor }));
@@ -47,15 +59,19 @@ export function shiftEntries({ sales, returns, moves }: ShiftRecords, term: Shif
     creditSalesMinor: () => saleEntries(standing, 'credit'),
     cashRepaymentsMinor: () => movesOf('repayment'),
     cashExpensesMinor: () => movesOf('expense'),
-    cashRefundsMinor: () => returnEntries(returns.filter(({ method }) => method === 'cash')),
+    cashRefundsMinor: () => returnEntries(returns, 'cash'),
     paidInMinor: () => movesOf('payIn'),
-    paidOutMinor: () => movesOf('payOut', 'supplierPayment'),
+    paidOutMinor: () => movesOf('payOut', 'supplierPayment', 'payback'),
     voids: () => saleEntries(sales.filter(isVoided)),
+    paymentChanges: () => saleEntries(sales.filter(({ earlierPayments }) => earlierPayments.length > 0)),
     returns: () => returnEntries(returns),
-    // A void or a reversal can come late too, and its row does not say so.
+    // A void, a reversal or a change of payment can come late too, and its row does not say so.
     late: () =>
       [...saleEntries(sales), ...returnEntries(returns), ...moveEntries(moves)].filter(
-        ({ record }) => record.late || ('voidReason' in record && record.voidReason !== null),
+        ({ record }) =>
+          record.late ||
+          record.voidReason !== null ||
+          ('earlierPayments' in record && record.earlierPayments.length > 0),
       ),
   };
   return entries[term]().sort((a, b) => compareText(b.record.createdAt, a.record.createdAt));

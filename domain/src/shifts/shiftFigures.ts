@@ -1,5 +1,6 @@
 import { compareText } from '../catalog/textOrder';
-import type { DrawerMove, Shift, ShiftTotals } from '../models';
+import type { DrawerMove, Shift, ShiftAmendment, ShiftTotals } from '../models';
+import { addFigures, sumBy } from '../money/arithmetic';
 import { expectedCash } from './expectedCash';
 
 /** What the shift's standing sales came to, by every method. */
@@ -19,9 +20,25 @@ export function isCounted(shift: Pick<Shift, 'countedCashMinor'>): boolean {
   return shift.countedCashMinor !== null;
 }
 
-/** The variance once late cash is allowed for: a sale that arrives late was already in the drawer that was counted. */
-export function settledVariance({ varianceMinor, lateCashMinor }: Shift): number {
-  return (varianceMinor ?? 0) - lateCashMinor;
+/** The totals with whatever was recorded or undone after the count. */
+export function settledTotals({ totals, lateTotals }: Shift): ShiftTotals {
+  return addFigures(totals, lateTotals);
+}
+
+/** A shift's float or count, as last corrected. */
+export function amendedFigure(shift: Shift, field: ShiftAmendment['field']): number | null {
+  return shift.amendments.findLast((amendment) => amendment.field === field)?.to ?? shift[field];
+}
+
+/**
+ * The variance once late cash and the owner's corrections are allowed for. A sale that arrives late was already in
+ * the drawer that was counted.
+ */
+export function settledVariance({ varianceMinor, lateCashMinor, amendments }: Shift): number {
+  const amendedMinor = sumBy(amendments, ({ field, from, to, afterCount }) =>
+    !afterCount ? 0 : field === 'countedCashMinor' ? to - from : from - to,
+  );
+  return (varianceMinor ?? 0) - lateCashMinor + amendedMinor;
 }
 
 export function countVariance(shift: Shift, countedCashMinor: number): number {
@@ -31,5 +48,5 @@ export function countVariance(shift: Shift, countedCashMinor: number): number {
 /** The latest count among a branch's shifts, which is what the drawer holds unless someone has emptied it. */
 export function lastCount(shifts: Shift[]): number | null {
   const counted = shifts.filter(isCounted).sort((a, b) => compareText(b.openedAt, a.openedAt));
-  return counted[0]?.countedCashMinor ?? null;
+  return counted[0] ? amendedFigure(counted[0], 'countedCashMinor') : null;
 }

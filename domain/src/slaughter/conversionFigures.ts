@@ -15,3 +15,10 @@ export function conversionLossG(inputs: Goods[], outputs: Goods[]): number | nul
   if (!weighed(inputs) || !weighed(outputs)) return null;
   return sumBy(inputs, ({ qty }) => qty) - sumBy(outputs, ({ qty }) => qty);
 }
+
+/** Fat, onion and spice may add half again, and boning may take three quarters. Beyond that a figure has slipped. */
+export function implausibleConversion(inputs: Goods[], outputs: Goods[]): { inG: number; outG: number } | null {
+  const lossG = conversionLossG(inputs, outputs);
+  const inG = sumBy(inputs, ({ qty }) => qty);
+  return lossG !== null && (-lossG > inG / 2 || lossG > inG * 0.75) ? { inG, outG: inG - lossG } : null;
+}

@@ -25,6 +25,7 @@ export function saleAsOnReceipt(sale: Sale): object {
       'roundingMinor',
       'totalMinor',
       'refundedMinor',
+      'refunds',
       'method',
       'customerId',
       'status',
@@ -93,6 +94,7 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
       'cashVarianceMinor',
       'cashStepMinor',
       'dayStartHour',
+      'earlierClock',
       'blindCount',
       'scaleLabels',
     ]),
@@ -101,7 +103,7 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
     row.userId === actor.userId && pick(row, ['id', 'userId', 'email', 'role', 'branchIds', 'status']),
   products: (row) =>
     pick(row, ['id', 'name', 'unit', 'priceMinor', 'lowStockQty', 'plu', 'archived', 'used', 'deleted']),
-  customers: (row) => pick(row, ['id', 'name', 'phone', 'balanceMinor']),
+  customers: (row) => pick(row, ['id', 'name', 'phone', 'balanceMinor', 'archived']),
   stockLevels: (row, actor) =>
     inBranch(actor, row) && pick(row, ['id', 'branchId', 'productId', 'qty', 'timesSold', 'lastCountAt']),
   shifts: (row, actor) =>
@@ -126,6 +128,10 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
         'lateCashMinor',
       ]),
       totals: ownTotals(row.totals),
+      lateTotals: ownTotals(row.lateTotals),
+      amendments: row.amendments.map((amendment) =>
+        pick(amendment, ['id', 'field', 'from', 'to', 'afterCount', 'reason', 'createdAt']),
+      ),
     },
   rejections: (row, actor) =>
     row.createdBy === actor.userId &&
@@ -134,6 +140,9 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
     isOwn(actor, row) && {
       ...saleAsOnReceipt(row),
       ...pick(row, ['createdBy', 'shiftId', 'late', 'voidReason', 'voidedAt', 'clientId']),
+      earlierPayments: row.earlierPayments.map((earlier) =>
+        pick(earlier, ['id', 'tenders', 'customerId', 'tookCash', 'reason', 'changedAt']),
+      ),
     },
   returns: (row, actor) => isOwn(actor, row) && ownReturn(row),
   expenses: (row, actor) =>
@@ -162,7 +171,7 @@ const CASHIER_SEES: { [C in Collection]?: (row: Rows[C], actor: Actor) => object
   sellerDays: (row, actor) =>
     row.userId === actor.userId &&
     inBranch(actor, row) &&
-    pick(row, ['id', 'branchId', 'day', 'userId', 'revenueMinor', 'saleCount', 'soldG']),
+    pick(row, ['id', 'branchId', 'day', 'userId', 'revenueMinor', 'refundsMinor', 'saleCount', 'soldG']),
 };
 
 export function maySeeCollection(actor: Actor, collection: Collection): boolean {

@@ -1,11 +1,17 @@
 import { z } from 'zod';
 import { fields } from '../books/fields';
+import { required } from '../books/refusal';
 import { defineRule } from '../books/rule';
 
 export const saveBranch = defineRule({
-  schema: z.object({ id: fields.id, name: fields.name, archived: z.boolean().optional() }),
+  schema: z.object({ id: fields.id, name: fields.name.optional(), archived: z.boolean().optional() }),
   apply(draft, { id, name, archived }) {
-    draft.put('branches', { id, name, archived: archived ?? draft.get('branches', id)?.archived ?? false });
+    const before = draft.get('branches', id);
+    draft.put('branches', {
+      id,
+      name: required('name', name ?? before?.name),
+      archived: archived ?? before?.archived ?? false,
+    });
     if (!draft.get('saleCounters', id)) draft.put('saleCounters', { id, lastNumber: 0 });
   },
 });

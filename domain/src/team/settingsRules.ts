@@ -4,6 +4,7 @@ import { defineRule } from '../books/rule';
 import { retireTerm } from '../catalog/pastTerms';
 import { ANIMAL_TYPES, type Settings } from '../models';
 import { currencyDecimals } from '../money/currency';
+import { clockOf, clockUntilTomorrow } from '../time/shopClock';
 
 export function defaultSettings(businessId: string, currency: string): Settings {
   return {
@@ -17,6 +18,7 @@ export function defaultSettings(businessId: string, currency: string): Settings 
     minCutYieldPct: null,
     cashStepMinor: 1,
     dayStartHour: 0,
+    earlierClock: null,
     blindCount: false,
     scaleLabels: [],
   };
@@ -58,6 +60,8 @@ export const updateSettings = defineRule({
     for (const term of SALE_TERM_SETTINGS) {
       if (settings[term] !== draft.settings[term]) retireTerm(draft, term, draft.settings[term]);
     }
+    if (settings.dayStartHour !== draft.settings.dayStartHour)
+      settings.earlierClock = clockUntilTomorrow(draft.clock, clockOf(draft.business, settings), draft.stamp.createdAt);
     draft.put('settings', settings);
   },
 });

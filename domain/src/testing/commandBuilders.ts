@@ -13,7 +13,9 @@ export function testId(): string {
 
 export type SoldProduct = Pick<Product, 'id' | 'unit' | 'priceMinor'>;
 
-export function productPayload(overrides: Partial<Payload<'product.save'>> = {}): Payload<'product.save'> {
+export type NewProduct = Payload<'product.save'> & Pick<Product, 'name' | 'unit' | 'priceMinor' | 'lowStockQty'>;
+
+export function productPayload(overrides: Partial<NewProduct> = {}): NewProduct {
   return { id: testId(), name: 'Lamb leg', unit: 'kg', priceMinor: 4000, lowStockQty: 0, ...overrides };
 }
 

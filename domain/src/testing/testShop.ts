@@ -4,7 +4,7 @@ import { MemoryBooks } from '../books/memoryBooks';
 import { openingBooks } from '../books/openingBooks';
 import type { Actor, Alert, AlertRule, Shift, StockLevel } from '../models';
 import { stockLevelOf } from '../stock/levels';
-import { productPayload, testId, type SoldProduct } from './commandBuilders';
+import { productPayload, testId, type NewProduct, type SoldProduct } from './commandBuilders';
 import { costWholeHistory } from './costWholeHistory';
 
 interface RunOptions {
@@ -50,13 +50,13 @@ export class TestShop {
     return outcome.ok ? null : outcome.refusal.code;
   }
 
-  run<Type extends CommandType>(type: Type, payload: Payload<Type>, options?: RunOptions): Payload<Type> {
+  run<Type extends CommandType, Given extends Payload<Type>>(type: Type, payload: Given, options?: RunOptions): Given {
     const outcome = this.attempt(type, payload, options);
     if (!outcome.ok) throw new Error(`${type} was refused: ${JSON.stringify(outcome.refusal)}`);
     return payload;
   }
 
-  addProduct(overrides?: Partial<Payload<'product.save'>>): Payload<'product.save'> {
+  addProduct(overrides?: Partial<NewProduct>): NewProduct {
     return this.run('product.save', productPayload(overrides));
   }
 

@@ -1,11 +1,6 @@
-import { endOfDay, shiftedBy, startOfDay } from './dayBounds';
+import { endOfDay, shiftedBy, startOfDay, type ShopClock } from './shopClock';
 
 export type Happening = 'delivery' | 'move' | 'waste' | 'payment';
-
-export interface ShopClock {
-  timeZone: string;
-  dayStartHour: number;
-}
 
 /** So that a delivery which is typed in later still comes first. */
 const AFTER_OPENING_MS = 60_000;
@@ -15,9 +10,9 @@ const AFTER_OPENING_MS = 60_000;
  * last delivery, and the rest end it.
  */
 export function timeOnDay(happening: Happening, day: string, clock: ShopClock, deliveryTimes: string[] = []): string {
-  const start = startOfDay(day, clock.timeZone, clock.dayStartHour);
+  const start = startOfDay(day, clock);
   if (happening === 'delivery') return start;
-  if (happening !== 'move') return endOfDay(day, clock.timeZone, clock.dayStartHour);
+  if (happening !== 'move') return endOfDay(day, clock);
   return deliveryTimes.reduce((latest, time) => (time > latest ? time : latest), shiftedBy(start, AFTER_OPENING_MS));
 }
 

@@ -37,7 +37,13 @@ export default function Home(): ReactElement {
         label={t(isOwner ? 'home.branchSales' : 'home.ownSales')}
         value={figures.revenueMinor === null ? t('shifts.hidden') : formats.money(figures.revenueMinor)}
         tone={figures.revenueMinor === null ? 'neutral' : 'brand'}
-        pills={[shiftPill]}
+        pills={[
+          figures.refundsMinor > 0 && {
+            label: t('home.afterRefunds', { amount: formats.amount(figures.refundsMinor) }),
+            tone: 'info',
+          },
+          shiftPill,
+        ]}
       />
       <TotalsStrip
         totals={[

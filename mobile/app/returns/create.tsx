@@ -1,4 +1,4 @@
-import type { Sale, Shift } from '@butcher/domain';
+import { tenderedBy, type Sale, type Shift, type Tender } from '@butcher/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { goBack, Screen } from '@/components/layout/Screen';
@@ -10,7 +10,7 @@ import { useRecord } from '@/hooks/core/useHistory';
 import { useOpenShift, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 
-type FormProps = { shift: Shift; onSaved(refundMinor: number): void };
+type FormProps = { shift: Shift; onSaved(refunds: Tender[]): void };
 
 function ReturnOfLinkedSale({ saleId, ...form }: FormProps & { saleId: string }): ReactElement {
   const found = useRecord('sales', saleId);
@@ -33,8 +33,9 @@ export default function TakeReturn(): ReactElement {
       </Screen>
     );
 
-  function onSaved(refundMinor: number): void {
-    announce(t('returns.saved', { amount: formats.money(refundMinor) }));
+  function onSaved(refunds: Tender[]): void {
+    const cashMinor = tenderedBy(refunds, 'cash');
+    announce(cashMinor > 0 ? t('returns.saved', { amount: formats.money(cashMinor) }) : t('returns.savedNoCash'));
     goBack();
   }
   if (saleId) return <ReturnOfLinkedSale {...{ saleId, shift, onSaved }} />;

@@ -10,6 +10,7 @@ import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
 
 const OWNERS_PAGES = [
+  ['settings.business', '/settings/business', 'pencil'],
   ['branches.title', '/settings/branches', 'storefront-outline'],
   ['team.title', '/settings/team', 'account-multiple-outline'],
   ['thresholds.title', '/settings/thresholds', 'tune-variant'],

@@ -7,11 +7,12 @@ import { Screen } from '@/components/layout/Screen';
 import { LabelTrial, NewLayoutDialog } from '@/components/sales/ScaleLayouts';
 import { AppText } from '@/components/ui/AppText';
 import { useShop } from '@/hooks/core/useShop';
-import { saveLayouts } from '@/hooks/sales/useScaleLayouts';
+import { saveLayout } from '@/hooks/sales/useScaleLayouts';
 import { t } from '@/locales';
 
 export default function ScaleLabelSettings(): ReactElement {
-  const layouts = useShop().settings.scaleLabels;
+  const { settings } = useShop();
+  const layouts = settings.scaleLabels;
   const [adding, setAdding] = useState(false);
   const [removing, setRemoving] = useState<string | null>(null);
   return (
@@ -45,7 +46,7 @@ export default function ScaleLabelSettings(): ReactElement {
           icon="delete-outline"
           message={t('scaleLabels.removeQuestion', { prefix: removing })}
           confirmLabel={t('common.remove')}
-          onConfirm={() => saveLayouts(layouts.filter(({ prefix }) => prefix !== removing))}
+          onConfirm={() => saveLayout(settings, removing)}
           onClose={() => setRemoving(null)}
         />
       )}

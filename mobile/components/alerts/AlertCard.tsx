@@ -3,8 +3,10 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useRow, useRows } from '@/hooks/core/useBooks';
+import { useSave } from '@/hooks/core/useSave';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
 import { space } from '@/styles/tokens';
 import { alertLink, alertSentence } from '@/utils/alertWording';
 import { ActionButton } from '../buttons/ActionButton';
@@ -12,6 +14,7 @@ import { Fact } from '../data/Fact';
 import { RecordCard } from '../data/RecordCard';
 import { SideBySide } from '../layout/SideBySide';
 import { AppText } from '../ui/AppText';
+import { Notice } from '../ui/Notice';
 
 export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): void }): ReactElement {
   const { formats } = useShop();
@@ -20,6 +23,11 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
   const product = useRow('products', facts.productId?.toString());
   const branches = useRows('branches');
   const branch = branches.length > 1 && branches.find(({ id }) => id === alert.branchId);
+  const reopening = useSave();
+  const reopen = (): Promise<boolean> =>
+    reopening.run(() =>
+      saveCommand('alert.resolve', { id: alert.id, status: 'open' }, [{ collection: 'alerts', row: alert }]),
+    );
   return (
     <RecordCard
       title={t(`alerts.rules.${rule}.title`)}
@@ -32,6 +40,7 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
     >
       <AppText>{alertSentence(alert, formats, product)}</AppText>
       <Fact label={t('common.note')} value={closedByItself(alert) ? t('alerts.putRight') : alert.note} />
+      <Notice message={reopening.error} />
       <View style={styles.actions}>
         <SideBySide>
           <ActionButton
@@ -42,6 +51,9 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
           />
           {status === 'open' && (
             <ActionButton grow={1} kind="secondary" label={t('alerts.resolve')} onPress={onResolve} />
+          )}
+          {status !== 'open' && !closedByItself(alert) && (
+            <ActionButton grow={1} kind="secondary" label={t('alerts.reopen')} busy={reopening.busy} onPress={reopen} />
           )}
         </SideBySide>
       </View>

@@ -6,6 +6,8 @@ import { AppText } from '../ui/AppText';
 
 interface ListRowProps {
   label: string;
+  /** A second line, which tells two rows of one name apart. */
+  note?: string;
   tone?: Tone;
   leading?: ReactNode;
   trailing?: ReactNode;
@@ -14,11 +16,20 @@ interface ListRowProps {
 }
 
 /** One line of a menu or of a list of choices. */
-export function ListRow({ label, tone, leading, trailing, onPress, style }: ListRowProps): ReactElement {
+export function ListRow({ label, note, tone, leading, trailing, onPress, style }: ListRowProps): ReactElement {
   return (
     <List.Item
       role="button"
       title={() => <AppText tone={tone}>{label}</AppText>}
+      description={
+        note
+          ? () => (
+              <AppText size="small" tone="neutral">
+                {note}
+              </AppText>
+            )
+          : undefined
+      }
       left={() => leading}
       right={() => trailing}
       onPress={() => onPress()}

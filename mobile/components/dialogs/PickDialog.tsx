@@ -14,7 +14,7 @@ import { Popup } from './Popup';
 
 export interface PickDialogProps {
   title: string;
-  options: (Choice<string> & { detail?: string })[];
+  options: (Choice<string> & { note?: string; detail?: string })[];
   /** Shown when there are no options at all. */
   emptyMessage?: string;
   onPick(value: string): void;
@@ -50,7 +50,7 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
     <Popup fixed dismissal={dismissal} title={title} onClose={onClose} footer={footer}>
       <SearchBox value={query} onChangeText={setQuery} />
       <FlatList
-        data={searchIn(options, query, (option) => option.label)}
+        data={searchIn(options, query, ({ label, note = '' }) => `${label} ${note} ${note.replace(/\D/g, '')}`)}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
@@ -61,6 +61,7 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
         renderItem={({ item }) => (
           <ListRow
             label={item.label}
+            note={item.note}
             trailing={
               <AppText size="small" tone="neutral" maxFontSizeMultiplier={1}>
                 {item.detail}

@@ -6,7 +6,13 @@ import { ActionButton } from '../buttons/ActionButton';
 import { CentredMessage } from './CentredMessage';
 import { Popup } from './Popup';
 
-export function QuestionDialog({ title, message, answers, settle }: OpenQuestion): ReactElement {
+export function QuestionDialog({
+  title,
+  message,
+  answers,
+  settle,
+  leaveLabel = t('common.keepEditing'),
+}: OpenQuestion & { leaveLabel?: string }): ReactElement {
   const { dismissal, dismiss } = useDismissal();
   const answerWith = (answer: { value: unknown } | null) => () => void dismiss().then(() => settle(answer));
   const buttons = (
@@ -19,7 +25,7 @@ export function QuestionDialog({ title, message, answers, settle }: OpenQuestion
           onPress={answerWith(answer)}
         />
       ))}
-      <ActionButton kind="quiet" label={t('common.keepEditing')} onPress={answerWith(null)} />
+      <ActionButton kind="quiet" label={leaveLabel} onPress={answerWith(null)} />
     </>
   );
   return (

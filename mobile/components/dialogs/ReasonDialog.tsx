@@ -1,5 +1,5 @@
 import { fields } from '@butcher/domain';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { z } from 'zod';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
 import { t } from '@/locales';
@@ -15,10 +15,11 @@ interface ReasonDialogProps {
   message: string;
   save(reason: string): Promise<SaveResult>;
   onClose(): void;
+  children?: ReactNode;
 }
 
 /** Asks why, before a void, a reversal or a dismissal. It has no Cancel, which in Arabic is also the word for void. */
-export function ReasonDialog({ title, message, save, onClose }: ReasonDialogProps): ReactElement {
+export function ReasonDialog({ title, message, save, onClose, children }: ReasonDialogProps): ReactElement {
   const form = useSavingForm({
     schema: z.object({ reason: fields.reason }),
     defaults: { reason: '' },
@@ -35,6 +36,7 @@ export function ReasonDialog({ title, message, save, onClose }: ReasonDialogProp
       onClose={onClose}
     >
       <AppText tone="neutral">{message}</AppText>
+      {children}
       <TextField control={form.control} name="reason" label={t('common.reason')} required multiline autoFocus />
     </FormDialog>
   );

@@ -1,4 +1,3 @@
-import type { Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useShop } from '@/hooks/core/useShop';
@@ -6,22 +5,18 @@ import type { PartyEntry } from '@/hooks/parties/useParties';
 import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
-import { ReverseDialog } from '../dialogs/ReverseDialog';
 import { reversedPill } from '../records/Reversal';
 import { pendingPill } from '../ui/Pill';
+import { PaymentCorrection } from './PaymentCorrection';
 
-function asWrite(row: PartyEntry): Write {
-  return 'supplierId' in row ? { collection: 'supplierEntries', row } : { collection: 'customerEntries', row };
-}
-
-/** One line of an account. It opens the record behind it; a payment has none, and offers the owner its reversal. */
+/** One line of an account. It opens the record behind it; a payment has none, and offers the owner a way to put it right. */
 export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: boolean }): ReactElement {
   const { formats, isOwner } = useShop();
-  const [reversing, setReversing] = useState(false);
-  const { id, kind, method, refId, voidReason } = entry;
+  const [correcting, setCorrecting] = useState(false);
+  const { kind, method, refId, note, voidReason } = entry;
   const title = t(`parties.kinds.${kind}`);
   const day = formats.day(entry.date);
-  const reversible = isOwner && !voidReason && (kind === 'payment' || kind === 'repayment');
+  const correctable = isOwner && !voidReason && method !== null;
   // A cashier's refund may be of a colleague's sale, which is not theirs to open.
   const linked = kind === 'purchase' || kind === 'credit' || (kind === 'refund' && isOwner);
   const open = linked ? () => router.navigate(`/records/${refId}`) : undefined;
@@ -35,17 +30,17 @@ export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: bool
         facts={[
           { icon: 'calendar', text: day },
           method && { icon: 'wallet-outline', text: t(`common.methods.${method}`) },
+          !!note && { icon: 'text', text: note },
           !!voidReason && { icon: 'undo', text: voidReason },
         ]}
         pills={[pending && pendingPill(), reversedPill(voidReason)]}
-        onPress={reversible ? () => setReversing(true) : open}
+        onPress={correctable ? () => setCorrecting(true) : open}
       />
-      {reversing && (
-        <ReverseDialog
-          refId={id}
-          lookedUp={[asWrite(entry)]}
+      {correcting && (
+        <PaymentCorrection
+          entry={entry}
           subject={`${title} · ${day} · ${formats.money(entry.amountMinor)}`}
-          onClose={() => setReversing(false)}
+          onClose={() => setCorrecting(false)}
         />
       )}
     </>

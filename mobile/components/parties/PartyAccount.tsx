@@ -16,6 +16,7 @@ import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { balanceWords } from './balanceWords';
 import { EntryCard } from './EntryCard';
+import { PayBackButton } from './PayBackButton';
 import { PaymentSheet } from './PaymentSheet';
 
 export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party }): ReactElement {
@@ -38,9 +39,13 @@ export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party })
         keyOf={byId}
         header={
           <>
-            <Headline value={formats.money(amountMinor)} pills={[{ label, tone }]} />
+            <Headline
+              value={formats.money(amountMinor)}
+              pills={[{ label, tone }, party.archived && { label: t('common.archived'), tone: 'neutral' }]}
+            />
             <Fact label={t('parties.phone')} value={phone && leftToRight(phone)} />
             <ActionButton icon="cash" label={t(`parties.${kind}.pay`)} onPress={() => setPaying(true)} />
+            {kind === 'customer' && <PayBackButton customer={party} />}
             {kind === 'supplier' && (
               <ActionButton
                 kind="secondary"

@@ -1,9 +1,10 @@
 import type { Party } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useFormState } from 'react-hook-form';
 import { useShop } from '@/hooks/core/useShop';
 import { usePartyForm, type PartyKind } from '@/hooks/parties/usePartyForm';
 import { t } from '@/locales';
-import { CheckField, NumberField } from '../form/fields';
+import { CheckField, NumberField, TextField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
 import { ContactFields } from './NewPartyDialog';
 
@@ -11,10 +12,11 @@ export function PartyForm({ kind, party }: { kind: PartyKind; party?: Party }): 
   const { isOwner, formats } = useShop();
   const form = usePartyForm(kind, party ?? {}, leaveSaved);
   const { control } = form;
+  const { dirtyFields } = useFormState({ control });
   return (
     <FormScreen form={form} title={t(`parties.${kind}.${party ? 'edit' : 'add'}`)}>
       <ContactFields control={control} />
-      {isOwner && !party && (
+      {isOwner && (
         <>
           <NumberField
             control={control}
@@ -24,6 +26,17 @@ export function PartyForm({ kind, party }: { kind: PartyKind; party?: Party }): 
             suffix={formats.currency}
           />
           <CheckField control={control} name="opensInAdvance" label={t(`parties.${kind}.opensInAdvance`)} />
+          {party && (dirtyFields.openingBalanceMinor || dirtyFields.opensInAdvance) && (
+            <TextField control={control} name="reason" label={t('batches.correctReason')} required />
+          )}
+          {party && (
+            <CheckField
+              control={control}
+              name="archived"
+              label={t('common.archived')}
+              hint={t('parties.archiveHint')}
+            />
+          )}
         </>
       )}
     </FormScreen>

@@ -22,7 +22,11 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
   return (
     <Screen fixed title={t(`menu.${kind}s`)} actions={actions}>
       <CardList
-        items={searchIn(parties, query, (party) => `${party.name} ${party.phone ?? ''}`)}
+        items={searchIn(
+          parties,
+          query,
+          (party) => `${party.name} ${party.phone ?? ''} ${party.phone?.replace(/\D/g, '') ?? ''}`,
+        )}
         keyOf={byId}
         header={
           parties.length > 0 && (
@@ -37,13 +41,13 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
             </>
           )
         }
-        renderCard={({ id, name, phone, balanceMinor }) => {
+        renderCard={({ id, name, phone, balanceMinor, archived }) => {
           const { label, tone, amountMinor } = balanceWords(kind, balanceMinor, formats);
           return (
             <RecordCard
               title={name}
               figure={formats.amount(amountMinor)}
-              pills={[{ label, tone }]}
+              pills={[archived && { label: t('common.archived'), tone: 'neutral' }, { label, tone }]}
               facts={[!!phone && { icon: 'phone-outline', text: leftToRight(phone) }]}
               onPress={() => router.navigate(`/${kind}s/${id}`)}
             />

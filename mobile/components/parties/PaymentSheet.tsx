@@ -1,9 +1,8 @@
-import { PAYMENT_METHODS, type Party } from '@butcher/domain';
+import { PAYMENT_METHODS, type Party, type Shift } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
-import { useRows, useTable } from '@/hooks/core/useBooks';
+import { useTable } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import type { PartyKind } from '@/hooks/parties/usePartyForm';
-import { usePaymentForm } from '@/hooks/parties/usePaymentForm';
+import { usePaymentForm, type PaymentKind } from '@/hooks/parties/usePaymentForm';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
@@ -15,36 +14,31 @@ import type { Choice } from '../ui/Chips';
 import { announce } from '../ui/Notice';
 import { balanceWords } from './balanceWords';
 
-function useOpenDrawers(): Choice<string>[] {
-  const branches = useTable('branches');
-  const personName = usePersonName();
-  return useRows('shifts')
-    .filter((shift) => shift.status === 'open')
-    .map(({ id, branchId, cashierId }) => ({
-      value: id,
-      label: `${isolate(branches.rows.get(branchId)?.name ?? '')} · ${isolate(personName(cashierId))}`,
-    }));
-}
-
 interface PaymentSheetProps {
-  kind: PartyKind;
+  kind: PaymentKind;
   party: Party;
-  /** The open shift whose drawer is chosen to begin with. */
-  shiftId?: string;
+  /** The shift whose drawer is chosen to begin with. */
+  shift?: Shift;
   onClose(): void;
 }
 
-export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProps): ReactElement {
+export function PaymentSheet({ kind, party, shift, onClose }: PaymentSheetProps): ReactElement {
   const { formats, isOwner } = useShop();
-  const drawers = useOpenDrawers();
-  const { form, balanceAfterMinor, choosesDrawer, needsShift } = usePaymentForm(kind, party, shiftId, () => {
+  const branches = useTable('branches');
+  const personName = usePersonName();
+  const { form, balanceAfterMinor, drawers, needsShift } = usePaymentForm(kind, party, shift, () => {
     announce(t('common.saved'));
     onClose();
   });
   const [openingShift, setOpeningShift] = useState(needsShift);
   const { control } = form;
   const title = t(`parties.${kind}.pay`);
-  const inWords = (balanceMinor: number): string => balanceWords(kind, balanceMinor, formats).sentence;
+  const inWords = (balanceMinor: number): string =>
+    balanceWords(kind === 'payback' ? 'customer' : kind, balanceMinor, formats).sentence;
+  const drawerChoice = ({ id, branchId, cashierId }: Shift): Choice<string> => ({
+    value: id,
+    label: `${isolate(branches.rows.get(branchId)?.name ?? '')} · ${isolate(personName(cashierId))}`,
+  });
 
   if (openingShift) return <OpenShiftDialog title={title} onOpened={() => setOpeningShift(false)} onClose={onClose} />;
 
@@ -58,7 +52,9 @@ export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProp
         suffix={formats.currency}
         hint={
           balanceAfterMinor === null
-            ? t('parties.overpayHint')
+            ? kind === 'payback'
+              ? undefined
+              : t('parties.overpayHint')
             : t('parties.after', { balance: inWords(balanceAfterMinor) })
         }
         required
@@ -70,12 +66,13 @@ export function PaymentSheet({ kind, party, shiftId, onClose }: PaymentSheetProp
         label={t('parties.method')}
         choices={PAYMENT_METHODS.map((value) => ({ value, label: t(`common.methods.${value}`) }))}
       />
-      {choosesDrawer && drawers.length > 0 && (
+      {drawers.length > 0 && (
         <SelectField
           control={control}
           name="drawer"
           label={t(`parties.${kind}.drawer`)}
-          options={[{ value: NO_DRAWER, label: t('parties.noDrawer') }, ...drawers]}
+          options={[{ value: NO_DRAWER, label: t('parties.noDrawer') }, ...drawers.map(drawerChoice)]}
+          required
         />
       )}
     </FormSheet>

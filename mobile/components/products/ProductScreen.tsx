@@ -46,7 +46,7 @@ function ProductDetails({ product, qty, onDelete }: StockedProduct & { onDelete(
           label={t(archived ? 'products.unarchive' : 'products.archive')}
           busy={archiving.busy}
           disabled={!!clash}
-          onPress={() => archiving.run(() => saveCommand('product.save', { ...product, archived: !archived }))}
+          onPress={() => archiving.run(() => saveCommand('product.save', { id, archived: !archived }))}
         />
         {!product.used && (
           <ActionButton kind="danger" icon="delete-outline" label={t('common.delete')} onPress={onDelete} />

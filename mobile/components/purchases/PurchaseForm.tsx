@@ -7,7 +7,7 @@ import { Fact } from '../data/Fact';
 import { DraftScreen, SaveFault } from '../form/DraftScreen';
 import { DayField } from '../form/fields';
 import { leaveSaved } from '../form/FormScreen';
-import { SupplierField } from '../parties/SupplierField';
+import { PartyField } from '../parties/PartyField';
 import { AppText } from '../ui/AppText';
 import { PurchaseLines } from './PurchaseLines';
 
@@ -30,7 +30,7 @@ export function PurchaseForm({
       <AppText tone="neutral">
         {t(opening ? 'purchases.openingHint' : 'purchases.purchaseHint', { branch: isolate(branch.name) })}
       </AppText>
-      {!opening && <SupplierField control={form.control} name="supplierId" />}
+      {!opening && <PartyField kind="supplier" control={form.control} name="supplierId" />}
       <DayField control={form.control} name="day" label={t('common.date')} required />
       <PurchaseLines control={form.control} unitCostsMinor={unitCostsMinor} />
       <Fact bold label={t('common.total')} value={formats.money(totalMinor)} />

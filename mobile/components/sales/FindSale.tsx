@@ -18,7 +18,7 @@ export function FindSale({ onFound }: { onFound(sale: Sale): void }): ReactEleme
         header={
           <>
             <TextBox
-              label={t('sales.code')}
+              label={t('returns.numberOrCode')}
               hint={t('returns.codeHint')}
               error={error}
               autoCapitalize="characters"

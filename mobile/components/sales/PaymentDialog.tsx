@@ -1,7 +1,6 @@
-import { compareText } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
-import { useRows } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
+import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import { useTenderEntry, type TenderEntry } from '@/hooks/sales/useTenderEntry';
 import { t } from '@/locales';
 import { Fact } from '../data/Fact';
@@ -18,9 +17,9 @@ import type { TillDialogProps } from './BasketDialogs';
 
 function CustomerChoice({ form: { customerId, setCustomerId, addedDebtMinor } }: { form: TenderEntry }): ReactElement {
   const { formats } = useShop();
-  const customers = [...useRows('customers')].sort((a, b) => compareText(a.name, b.name));
+  const customers = usePartyChoices('customer', ({ id }) => id === customerId);
   const [newName, setNewName] = useState<string | null>(null);
-  const chosen = customers.find(({ id }) => id === customerId);
+  const chosen = customers.find(({ value }) => value === customerId)?.party;
   const balance = (minor: number): string =>
     t(minor < 0 ? 'payment.inAdvance' : 'payment.owes', { amount: formats.amount(Math.abs(minor)) });
   return (
@@ -31,7 +30,7 @@ function CustomerChoice({ form: { customerId, setCustomerId, addedDebtMinor } }:
         value={customerId}
         options={[
           ...(chosen ? [{ value: '', label: t('payment.noCredit') }] : []),
-          ...customers.map(({ id, name, balanceMinor }) => ({ value: id, label: name, detail: balance(balanceMinor) })),
+          ...customers.map((choice) => ({ ...choice, detail: balance(choice.party.balanceMinor) })),
         ]}
         emptyMessage={t('payment.noCustomers')}
         onChange={(id) => setCustomerId(id || null)}

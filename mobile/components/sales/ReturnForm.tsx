@@ -1,4 +1,4 @@
-import type { Sale, Shift } from '@butcher/domain';
+import { sumBy, type Sale, type Shift, type Tender } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useShop } from '@/hooks/core/useShop';
 import { useReturnForm } from '@/hooks/sales/useReturnForm';
@@ -14,16 +14,17 @@ import { Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
+import { PaidFacts, RefundSplit } from './RefundSplit';
 
 interface ReturnFormProps {
   sale: Sale;
   shift: Shift;
-  onSaved(refundMinor: number): void;
+  onSaved(refunds: Tender[]): void;
 }
 
 export function ReturnForm({ sale, shift, onSaved }: ReturnFormProps): ReactElement {
   const { formats } = useShop();
-  const { form, lines, methods, refundMinor, nothingChosen } = useReturnForm(sale, shift, onSaved);
+  const { form, lines, customer, ways, refunds, nothingChosen } = useReturnForm(sale, shift, onSaved);
   const { control } = form;
   const obstacle =
     sale.status === 'voided'
@@ -42,12 +43,15 @@ export function ReturnForm({ sale, shift, onSaved }: ReturnFormProps): ReactElem
     <FormScreen
       title={t('menu.returns')}
       form={{ ...form, error: nothingChosen ? t('returns.chooseLine') : form.error }}
-      saveLabel={t('returns.save', { amount: formats.amount(refundMinor) })}
+      saveLabel={t('returns.save', { amount: formats.amount(sumBy(refunds, (refund) => refund.amountMinor)) })}
     >
       <Headline
         label={`${saleTitle(sale)} · ${formats.dateTime(sale.createdAt)}`}
         value={formats.money(sale.totalMinor)}
       />
+      <Section card>
+        <PaidFacts sale={sale} customer={customer} />
+      </Section>
       {lines.map(({ id, name, unit, leftQty, unitPriceMinor }) => (
         <Section card key={id} title={name}>
           <AppText size="small" tone="neutral">
@@ -80,12 +84,22 @@ export function ReturnForm({ sale, shift, onSaved }: ReturnFormProps): ReactElem
           />
         </Section>
       ))}
-      <ChoiceField
-        control={control}
-        name="method"
-        label={t('returns.method')}
-        choices={methods.map((value) => ({ value, label: t(`common.methods.${value}`) }))}
-      />
+      {ways.length > 0 && (
+        <ChoiceField
+          control={control}
+          name="method"
+          label={t('returns.method')}
+          choices={ways.map((value) => ({
+            value,
+            label: t(value === 'asPaid' ? 'refund.asPaid' : `common.methods.${value}`),
+          }))}
+        />
+      )}
+      {refunds.length > 0 && (
+        <Section card>
+          <RefundSplit refunds={refunds} owedMinor={customer?.balanceMinor ?? 0} />
+        </Section>
+      )}
       <TextField control={control} name="reason" label={t('common.reason')} required />
     </FormScreen>
   );

@@ -14,6 +14,7 @@ export function useSalePills(sale: Sale): (PillProps | false)[] {
     usePendingIds().has(sale.id) && pendingPill(),
     sale.status === 'voided' && { label: t('common.voided'), tone: 'danger' },
     sale.lines.some((line) => line.returnedQty > 0) && { label: t('sales.hasReturn'), tone: 'info' },
+    sale.earlierPayments.length > 0 && { label: t('retender.changed'), tone: 'warning' },
     sale.late && { label: t('sales.late'), tone: 'warning' },
   ];
 }

@@ -1,4 +1,4 @@
-import type { Sale, Write } from '@butcher/domain';
+import type { Party, Sale, Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useRow } from '@/hooks/core/useBooks';
@@ -9,12 +9,36 @@ import { ActionButton } from '../buttons/ActionButton';
 import { ReasonDialog } from '../dialogs/ReasonDialog';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
+import { PaidFacts, RefundSplit } from './RefundSplit';
+import { RetenderDialog } from './RetenderDialog';
 
-/** Return and void. It stays mounted while a void is on its way, so that a refusal still has its dialog. */
-export function SaleCorrections({ sale, lookedUp }: { sale: Sale; lookedUp: Write[] | undefined }): ReactElement {
+interface SaleProps {
+  sale: Sale;
+  lookedUp: Write[] | undefined;
+}
+
+function VoidDialog({ sale, lookedUp, onClose }: SaleProps & { onClose(): void }): ReactElement {
   const { formats } = useShop();
+  // As it was on opening, since the books show the void before the server answers.
+  const [customer] = useState<Party | undefined>(useRow('customers', sale.customerId));
+  return (
+    <ReasonDialog
+      title={t('sales.void')}
+      message={t('sales.voidMessage', { amount: formats.money(sale.totalMinor) })}
+      save={(reason) => saveCommand('sale.void', { id: sale.id, reason }, lookedUp)}
+      onClose={onClose}
+    >
+      <PaidFacts sale={sale} customer={customer} />
+      <RefundSplit refunds={sale.tenders} owedMinor={customer?.balanceMinor ?? 0} />
+    </ReasonDialog>
+  );
+}
+
+/** It stays mounted while a void is on its way, so that a refusal still has its dialog. */
+export function SaleCorrections({ sale, lookedUp }: SaleProps): ReactElement {
   const shiftOpen = useRow('shifts', sale.shiftId)?.status === 'open';
-  const [voiding, setVoiding] = useState(false);
+  const [dialog, setDialog] = useState<'void' | 'retender' | null>(null);
+  const close = (): void => setDialog(null);
   const completed = sale.status === 'completed';
   const untouched = completed && sale.lines.every((line) => line.returnedQty === 0);
   return (
@@ -28,21 +52,23 @@ export function SaleCorrections({ sale, lookedUp }: { sale: Sale; lookedUp: Writ
         />
       )}
       {untouched && shiftOpen && (
-        <ActionButton kind="danger" icon="cancel" label={t('sales.void')} onPress={() => setVoiding(true)} />
+        <>
+          <ActionButton
+            kind="secondary"
+            icon="wallet-outline"
+            label={t('retender.title')}
+            onPress={() => setDialog('retender')}
+          />
+          <ActionButton kind="danger" icon="cancel" label={t('sales.void')} onPress={() => setDialog('void')} />
+        </>
       )}
       {untouched && !shiftOpen && (
         <AppText size="small" tone="neutral" centred>
           {t('sales.voidClosed')}
         </AppText>
       )}
-      {voiding && (
-        <ReasonDialog
-          title={t('sales.void')}
-          message={t('sales.voidMessage', { amount: formats.money(sale.totalMinor) })}
-          save={(reason) => saveCommand('sale.void', { id: sale.id, reason }, lookedUp)}
-          onClose={() => setVoiding(false)}
-        />
-      )}
+      {dialog === 'void' && <VoidDialog sale={sale} lookedUp={lookedUp} onClose={close} />}
+      {dialog === 'retender' && <RetenderDialog sale={sale} onClose={close} />}
     </Section>
   );
 }

@@ -5,13 +5,16 @@ import { View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { useNamedLines, type NamedLine } from '@/hooks/sales/useSaleWording';
+import { tenderWords, useNamedLines, type NamedLine } from '@/hooks/sales/useSaleWording';
 import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
 import { RecordCard } from '../data/RecordCard';
 import { Section } from '../layout/Section';
+import { PayBackButton } from '../parties/PayBackButton';
+import { AmendmentCard } from '../records/AmendmentCard';
+import { ReverseButton, reversedPill, UndoneFacts } from '../records/Reversal';
 import { AppText } from '../ui/AppText';
 import { ReceiptActions } from './ReceiptActions';
 import { useSalePills } from './SaleCard';
@@ -34,10 +37,10 @@ function SoldLine({ line }: { line: NamedLine }): ReactElement {
   );
 }
 
-function Returns({ saleId, lines }: { saleId: string; lines: NamedLine[] }): ReactElement | null {
+function Returns({ sale, lines }: { sale: Sale; lines: NamedLine[] }): ReactElement | null {
   const { isOwner, formats } = useShop();
   const personName = usePersonName();
-  const { rows } = useRecords('returns', { saleId });
+  const { rows } = useRecords('returns', { saleId: sale.id });
   if (rows.length === 0) return null;
   return (
     <Section title={t('returns.title')}>
@@ -46,9 +49,11 @@ function Returns({ saleId, lines }: { saleId: string; lines: NamedLine[] }): Rea
           key={row.id}
           title={row.reason}
           figure={formats.amount(row.refundMinor)}
+          figureTone={row.voidReason ? 'neutral' : 'brand'}
+          pills={[reversedPill(row.voidReason)]}
           facts={[
             { icon: 'clock-outline', text: formats.dateTime(row.createdAt) },
-            { icon: 'wallet-outline', text: t(`common.methods.${row.method}`) },
+            { icon: 'wallet-outline', text: tenderWords(row.refunds, formats) },
             isOwner && { icon: 'account-outline', text: personName(row.createdBy) },
           ]}
         >
@@ -57,10 +62,36 @@ function Returns({ saleId, lines }: { saleId: string; lines: NamedLine[] }): Rea
             const label = sold ? `${isolate(sold.name)}${t('sales.separator')}${formats.qty(qty, sold.unit)}` : '';
             return <Fact key={index} label={label} value={t(restock ? 'returns.restock' : 'returns.waste')} />;
           })}
+          <UndoneFacts record={row} />
+          {isOwner && (
+            <ReverseButton
+              kind="quiet"
+              record={row}
+              lookedUp={[
+                { collection: 'returns', row },
+                { collection: 'sales', row: sale },
+              ]}
+            />
+          )}
         </RecordCard>
       ))}
     </Section>
   );
+}
+
+function EarlierPayments({ sale: { earlierPayments, tenders } }: { sale: Sale }): ReactElement[] {
+  const { formats } = useShop();
+  return earlierPayments.map((earlier, index) => (
+    <AmendmentCard
+      key={earlier.id}
+      title={t('retender.changed')}
+      from={tenderWords(earlier.tenders, formats)}
+      to={tenderWords(earlierPayments[index + 1]?.tenders ?? tenders, formats)}
+      reason={earlier.reason}
+      by={earlier.changedBy}
+      at={earlier.changedAt}
+    />
+  ));
 }
 
 export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
@@ -77,6 +108,7 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
         tone={completed ? 'brand' : 'neutral'}
         pills={[completed && { label: t('sales.completed'), tone: 'success' }, ...useSalePills(sale)]}
       />
+      {customer && (!completed || sale.refundedMinor > 0) && <PayBackButton customer={customer} />}
       <Section card title={t('sales.items')}>
         {lines.map((line) => (
           <SoldLine key={line.id} line={line} />
@@ -97,8 +129,10 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
         <Fact label={t('sales.code')} value={sale.code.toUpperCase()} />
         {isOwner && <Fact label={t('sales.soldBy')} value={personName(sale.createdBy)} />}
         <Fact label={t('sales.voidReason')} value={sale.voidReason} tone="danger" />
+        {isOwner && <UndoneFacts record={{ ...sale, voidReason: null }} />}
       </Section>
-      {lines.some((line) => line.returnedQty > 0) && <Returns saleId={sale.id} lines={lines} />}
+      <EarlierPayments sale={sale} />
+      <Returns sale={sale} lines={lines} />
       <ReceiptActions sale={sale} />
     </>
   );

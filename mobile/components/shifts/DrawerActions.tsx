@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
-import { useParties } from '@/hooks/parties/useParties';
+import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import { t } from '@/locales';
 import { color, radius, space } from '@/styles/tokens';
 import type { Action } from '../buttons/ActionButton';
@@ -31,7 +31,7 @@ function DrawerButton({ icon, label, onPress }: Required<Action>): ReactElement 
 /** The ways in which cash enters or leaves a drawer, other than at the till. */
 export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
   const { isOwner, formats } = useShop();
-  const suppliers = useParties('supplier');
+  const suppliers = usePartyChoices('supplier');
   const [dialog, setDialog] = useState<'in' | 'out' | 'suppliers' | null>(null);
   const [payee, setPayee] = useState<Party>();
   const close = (): void => setDialog(null);
@@ -46,7 +46,7 @@ export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Wr
         />
         <DrawerButton icon="cash-plus" label={t('shifts.moves.payIn')} onPress={() => setDialog('in')} />
         <DrawerButton icon="cash-minus" label={t('shifts.moves.payOut')} onPress={() => setDialog('out')} />
-        {isOwner && shift.status === 'open' && (
+        {isOwner && (
           <DrawerButton icon="truck-outline" label={t('shifts.paySupplier')} onPress={() => setDialog('suppliers')} />
         )}
       </Row>
@@ -56,17 +56,13 @@ export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Wr
       {dialog === 'suppliers' && (
         <PickDialog
           title={t('shifts.paySupplier')}
-          options={suppliers.map(({ id, name, balanceMinor }) => ({
-            value: id,
-            label: name,
-            detail: formats.amount(balanceMinor),
-          }))}
+          options={suppliers.map((choice) => ({ ...choice, detail: formats.amount(choice.party.balanceMinor) }))}
           emptyMessage={t('shifts.noSuppliers')}
-          onPick={(id) => setPayee(suppliers.find((supplier) => supplier.id === id))}
+          onPick={(id) => setPayee(suppliers.find(({ value }) => value === id)?.party)}
           onClose={close}
         />
       )}
-      {payee && <PaymentSheet kind="supplier" party={payee} shiftId={shift.id} onClose={() => setPayee(undefined)} />}
+      {payee && <PaymentSheet kind="supplier" party={payee} shift={shift} onClose={() => setPayee(undefined)} />}
     </>
   );
 }

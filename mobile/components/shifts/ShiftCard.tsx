@@ -1,4 +1,4 @@
-import { shiftTakings, type Shift } from '@butcher/domain';
+import { settledTotals, shiftTakings, type Shift } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRow } from '@/hooks/core/useBooks';
@@ -19,7 +19,7 @@ export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
   return (
     <RecordCard
       title={`${formats.day(shift.day)} · ${hours}`}
-      figure={blind ? undefined : formats.amount(shiftTakings(shift.totals))}
+      figure={blind ? undefined : formats.amount(shiftTakings(settledTotals(shift)))}
       facts={[
         isOwner && { icon: 'account-outline', text: personName(shift.cashierId) },
         branch && (!isOwner || branch.id !== current.id) && { icon: 'storefront-outline', text: branch.name },

@@ -24,7 +24,7 @@ export function ShiftEntryCard({ entry }: { entry: ShiftEntry }): ReactElement {
   const { record } = entry;
   const pending = usePendingIds().has(record.id);
   const { title, detail, saleId } = describe(entry);
-  const voidReason = 'voidReason' in record ? record.voidReason : null;
+  const { voidReason } = record;
   return (
     <RecordCard
       title={title}

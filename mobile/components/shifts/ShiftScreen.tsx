@@ -1,4 +1,4 @@
-import { expectedCash, isCounted, type Shift, type Write } from '@butcher/domain';
+import { expectedCash, isCounted, settledVariance, type Shift, type Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { usePendingIds } from '@/hooks/core/useBooks';
@@ -19,6 +19,7 @@ import { pendingPill } from '../ui/Pill';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { DrawerActions } from './DrawerActions';
+import { ShiftAmendments } from './ShiftAmendments';
 import { ShiftLines } from './ShiftLines';
 
 function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): ReactElement {
@@ -27,8 +28,15 @@ function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): Reac
   const pending = usePendingIds().has(shift.id);
   const pills = [verdict, pending && pendingPill()];
   if (shift.varianceMinor !== null) {
-    const value = signed(shift.varianceMinor, formats.amount);
-    return <Headline label={t('shifts.variance')} value={value} tone={verdict.tone} pills={pills} />;
+    const value = signed(settledVariance(shift), formats.amount);
+    return (
+      <Headline
+        label={t(settledVariance(shift) === shift.varianceMinor ? 'shifts.variance' : 'shifts.varianceNow')}
+        value={value}
+        tone={verdict.tone}
+        pills={pills}
+      />
+    );
   }
   const [label, minor] = blind
     ? [t('shifts.float'), shift.openingFloatMinor]
@@ -69,7 +77,10 @@ export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Writ
       <ShiftHeadline shift={shift} blind={blind} />
       <Notice message={output.error} />
       <Notice tone="warning" message={!open && !isCounted(shift) && t('shifts.uncountedWhy')} />
-      <Notice tone="warning" message={shift.lateCashMinor !== 0 && t('shifts.lateCashWhy')} />
+      <Notice
+        tone="warning"
+        message={isCounted(shift) && settledVariance(shift) !== shift.varianceMinor && t('shifts.lateCashWhy')}
+      />
       <Notice tone="info" message={blind && t('shifts.blindWhy')} />
       {open && drawerActions}
       {open && blind && (
@@ -83,6 +94,7 @@ export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Writ
       {[...figures, details].map((section) => (
         <ShiftLines key={section.title} shiftId={shift.id} section={section} />
       ))}
+      <ShiftAmendments shift={shift} />
       {!open && isOwner && (
         <Section title={t('shifts.forgotten')}>
           <AppText size="small" tone="neutral">

@@ -7,7 +7,7 @@ import { t } from '@/locales';
 import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
 import { SideBySide } from '../layout/SideBySide';
-import { SupplierField } from '../parties/SupplierField';
+import { PartyField } from '../parties/PartyField';
 import { Chips } from '../ui/Chips';
 import { LiveDressing, WeightFault } from './LiveBatch';
 
@@ -21,7 +21,7 @@ export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
   const number = { control, grow: true, required: true };
   return (
     <>
-      <SupplierField control={control} name="supplierId" />
+      <PartyField kind="supplier" control={control} name="supplierId" />
       <Labelled label={t('batches.animal')} required>
         <Chips
           choices={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}

@@ -1,7 +1,7 @@
 import { ANIMAL_TYPES } from '@butcher/domain';
 import type { ComponentProps, ReactElement } from 'react';
 import type { RecordFilters } from '@/hooks/core/useRecords';
-import { useSupplierChoices } from '@/hooks/parties/useSupplierChoices';
+import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import type { OptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { t } from '@/locales';
 import { PeriodPicker } from '../dashboard/PeriodPicker';
@@ -33,7 +33,7 @@ interface BatchFilterBoxesProps {
 }
 
 export function BatchFilterBoxes({ chosen, onChange }: BatchFilterBoxesProps): ReactElement {
-  const suppliers = useSupplierChoices();
+  const suppliers = usePartyChoices('supplier', () => true);
   const bound = (name: keyof BatchFilters): Pick<ComponentProps<typeof FilterBox>, 'value' | 'onChange'> => ({
     value: chosen[name],
     onChange: (value) => onChange({ ...chosen, [name]: value }),

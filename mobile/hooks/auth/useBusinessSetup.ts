@@ -1,9 +1,10 @@
-import { businessSetupSchema, isCurrency, isTimeZone, type BusinessSetup } from '@butcher/domain';
+import { businessSetupSchema, isCurrency, type BusinessSetup } from '@butcher/domain';
 import { getCalendars, getLocales } from 'expo-localization';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { setUpBusiness } from '@/services/core/session';
 import { useSessionStore } from '@/stores/sessionStore';
+import { typedTimeZone } from '@/utils/formFields';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 
 export function useBusinessSetup(onExisting: () => void): SavingForm<BusinessSetup> {
@@ -11,7 +12,7 @@ export function useBusinessSetup(onExisting: () => void): SavingForm<BusinessSet
   return useSavingForm({
     schema: businessSetupSchema.extend({
       currency: z.string().trim().toUpperCase().refine(isCurrency, t('auth.currencyInvalid')),
-      timeZone: z.string().trim().refine(isTimeZone, t('auth.timeZoneInvalid')),
+      timeZone: typedTimeZone(),
     }),
     defaults: {
       name: '',

@@ -1,4 +1,4 @@
-import { businessDay, stockLevelId, timeAmongCounts, timeOnDay, type Happening } from '@butcher/domain';
+import { clockOf, dayAt, stockLevelId, timeAmongCounts, timeOnDay, type Happening } from '@butcher/domain';
 import type { z } from 'zod';
 import { t } from '@/locales';
 import { shopTime } from '@/services/core/openBooks';
@@ -32,7 +32,7 @@ type Count = { createdAt: string; day: string; productId: string };
 export function useDating(): Dating {
   const { business, settings, formats, isOwner } = useShop();
   const today = useToday();
-  const clock = { timeZone: business.timeZone, dayStartHour: settings.dayStartHour };
+  const clock = clockOf(business, settings);
 
   async function countsOf({ day, branchIds = [], productIds = [] }: Dated): Promise<Count[]> {
     const levelIds = branchIds.flatMap((branchId) => productIds.map((productId) => stockLevelId(branchId, productId)));
@@ -40,7 +40,7 @@ export function useDating(): Dating {
     // A level knows its last count even where the phone no longer holds the record.
     const latest = levelIds.flatMap((id): Count[] => {
       const { lastCountAt: createdAt, productId = '' } = levels?.get(id) ?? {};
-      const countDay = createdAt && businessDay(createdAt, clock.timeZone, clock.dayStartHour);
+      const countDay = createdAt && dayAt(createdAt, clock);
       return createdAt && countDay && countDay >= day ? [{ createdAt, day: countDay, productId }] : [];
     });
     if (latest.length === 0) return [];

@@ -18,8 +18,9 @@ export interface PagedRows<Row> extends Loadable {
   loadMore(): void;
 }
 
-type Dated = { id: string } & ({ createdAt: string } | { openedAt: string });
-const timeOf = (row: Dated): string => ('createdAt' in row ? row.createdAt : row.openedAt);
+type Dated = { id: string; day?: string } & ({ createdAt: string } | { openedAt: string });
+/** As the server's lists go: by the day that a row belongs to, and then by its time. */
+const timeOf = (row: Dated): string => (row.day ?? '') + ('createdAt' in row ? row.createdAt : row.openedAt);
 
 export function newestFirst(a: Dated, b: Dated): number {
   return timeOf(a) < timeOf(b) ? 1 : timeOf(a) > timeOf(b) ? -1 : 0;
@@ -66,13 +67,13 @@ export interface FoundRecord<Row> extends Loadable {
 }
 
 /** One record: from this phone if it has it, otherwise from the server. */
-export function useRecord<C extends HistoryCollection>(collection: C, id: string): FoundRecord<Rows[C]> {
+export function useRecord<C extends HistoryCollection>(collection: C, id: string | null): FoundRecord<Rows[C]> {
   const failureText = useFailureText();
   const local = useRow(collection, id);
   const query = useQuery({
     queryKey: [collection, id],
-    queryFn: () => fetchRecord(collection, id),
-    enabled: !local,
+    queryFn: () => fetchRecord(collection, id ?? ''),
+    enabled: !!id && !local,
   });
   useKeptFresh(query);
   const { data, error, refetch } = query;

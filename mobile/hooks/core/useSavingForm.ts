@@ -1,6 +1,14 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useRef, type RefObject } from 'react';
-import { useForm, type Control, type DefaultValues, type FieldValues, type UseFormReturn } from 'react-hook-form';
+import {
+  get,
+  useForm,
+  type Control,
+  type DefaultValues,
+  type FieldPath,
+  type FieldValues,
+  type UseFormReturn,
+} from 'react-hook-form';
 import type { z } from 'zod';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { describeIssue } from '@/utils/formFields';
@@ -8,11 +16,23 @@ import { useCrashRescue } from './useCrashRescue';
 import { useQuestion, type Ask, type OpenQuestion } from './useQuestion';
 import { useSave } from './useSave';
 
+type WasEdited<Typed extends FieldValues> = (field: FieldPath<Typed>) => boolean;
+
+export function editedOnly<Values extends object>(
+  values: Values,
+  wasEdited: (field: keyof Values) => boolean,
+): Partial<Values> {
+  return Object.fromEntries(
+    Object.entries(values).filter(([field]) => wasEdited(field as keyof Values)),
+  ) as Partial<Values>;
+}
+
 interface SavingFormOptions<Typed extends FieldValues, Parsed> {
   /** From what is typed to what the command takes. Build it from the domain's `fields` and utils/formFields. */
   schema: z.ZodType<Parsed, Typed>;
   defaults: DefaultValues<Typed>;
-  save(values: Parsed, ask: Ask): Promise<SaveResult | void>;
+  /** An edit sends only the fields that `wasEdited`, so that it cannot undo what another phone changed meanwhile. */
+  save(values: Parsed, ask: Ask, wasEdited: WasEdited<Typed>): Promise<SaveResult | void>;
   onSaved?(values: Parsed): void;
 }
 
@@ -48,9 +68,12 @@ export function useSavingForm<Typed extends FieldValues, Parsed>({
   const { isDirty } = form.formState;
   useCrashRescue(form, () => isDirty && !running.current && !wasSaved.current);
 
+  const wasEdited: WasEdited<Typed> = (field) =>
+    JSON.stringify(form.getValues(field)) !== JSON.stringify(get(form.formState.defaultValues, field));
+
   const submit = (): Promise<void> =>
     form.handleSubmit(async (values) => {
-      if (!(await run(() => save(values, ask)))) return;
+      if (!(await run(() => save(values, ask, wasEdited)))) return;
       wasSaved.current = true;
       onSaved?.(values);
     })();

@@ -1,4 +1,4 @@
-import { businessDay, type Actor, type Branch, type Business, type Settings, type Shift } from '@butcher/domain';
+import { clockOf, dayAt, type Actor, type Branch, type Business, type Settings, type Shift } from '@butcher/domain';
 import { createContext, useContext } from 'react';
 import { t } from '@/locales';
 import { shopTime } from '@/services/core/openBooks';
@@ -33,7 +33,7 @@ export function useShop(): Shop {
 export function useToday(): string {
   const { business, settings } = useShop();
   // Read on every publication of the books, so that a screen left open moves on to the new day.
-  return useBooks(() => businessDay(shopTime(), business.timeZone, settings.dayStartHour));
+  return useBooks(() => dayAt(shopTime(), clockOf(business, settings)));
 }
 
 /** The user's own open shift in this branch. */

@@ -7,6 +7,8 @@ import { useBlindCount } from '../shifts/useBlindCount';
 interface HomeFigures {
   /** Null while a blind count hides it, since it would give the expected cash away. */
   revenueMinor: number | null;
+  /** Already taken off the revenue. */
+  refundsMinor: number;
   soldG: number;
   saleCount: number;
   productCount: number;
@@ -22,7 +24,7 @@ export function useHomeFigures(): HomeFigures {
     isOwner ? 'dayTotals' : 'sellerDays',
     isOwner ? dayTotalsId(place) : sellerDayId(place, actor.userId),
   );
-  const { revenueMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
+  const { revenueMinor = 0, refundsMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
   const stocked = useStockedProducts();
   const openAlertCount = useRows('alerts').filter((alert) => alert.status === 'open').length;
   const isBlind = useBlindCount();
@@ -31,6 +33,7 @@ export function useHomeFigures(): HomeFigures {
   );
   return {
     revenueMinor: hidden ? null : revenueMinor,
+    refundsMinor: hidden ? 0 : refundsMinor,
     soldG,
     saleCount,
     productCount: stocked.length,

@@ -6,11 +6,17 @@ import type { PartyKind } from './usePartyForm';
 
 export type PartyEntry = SupplierEntry | CustomerEntry;
 
-/** The largest debts first, then by name. */
+const isDone = ({ archived, balanceMinor }: Party): boolean => archived && balanceMinor === 0;
+
+/** The largest debts first, then by name. Those who are archived and owe nothing come last. */
 export function useParties(kind: PartyKind): Party[] {
   const parties = useRows(`${kind}s`);
   return useMemo(
-    () => [...parties].sort((a, b) => b.balanceMinor - a.balanceMinor || compareText(a.name, b.name)),
+    () =>
+      [...parties].sort(
+        (a, b) =>
+          Number(isDone(a)) - Number(isDone(b)) || b.balanceMinor - a.balanceMinor || compareText(a.name, b.name),
+      ),
     [parties],
   );
 }

@@ -1,13 +1,22 @@
-import { fields, westernDigits, type Party } from '@butcher/domain';
+import { fields, searchKey, westernDigits, type Party } from '@butcher/domain';
+import { useState } from 'react';
 import { z } from 'zod';
+import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
+import { isolate, leftToRight } from '@/utils/format';
 import { blankOr, typedNumber } from '@/utils/formFields';
+import { useRows } from '../core/useBooks';
+import { doubt } from '../core/useQuestion';
 import { useNewId } from '../core/useSave';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
 export type PartyKind = 'supplier' | 'customer';
-export type TypedParty = { name: string; phone: string; openingBalanceMinor: string; opensInAdvance: boolean };
+export type TypedParty = Record<'name' | 'phone' | 'openingBalanceMinor' | 'reason', string> &
+  Record<'opensInAdvance' | 'archived', boolean>;
+
+const plainName = (name: string): string => searchKey(name).replace(/\s/g, '');
+const plainPhone = (phone: string | null): string => (phone ?? '').replace(/\D/g, '');
 
 /** Edits `start` if it has an id, and otherwise adds a supplier or customer that begins with its name. */
 export function usePartyForm(
@@ -15,24 +24,48 @@ export function usePartyForm(
   start: Partial<Party>,
   onSaved: (id: string) => void,
 ): SavingForm<TypedParty> {
-  const { decimals } = useShop().formats;
+  const { formats } = useShop();
   const newId = useNewId();
-  const { id = newId } = start;
+  const [{ id = newId, name = '', phone, archived = false, openingBalanceMinor: openedWithMinor = 0 }] =
+    useState(start);
+  const others = useRows(`${kind}s`).filter((other) => other.id !== id && !other.archived);
+
   return useSavingForm({
-    schema: z.object({
-      name: fields.name,
-      phone: fields.phone.transform(westernDigits),
-      openingBalanceMinor: blankOr(typedNumber(decimals, fields.money)),
-      opensInAdvance: z.boolean(),
-    }),
-    defaults: { name: start.name ?? '', phone: start.phone ?? '', openingBalanceMinor: '', opensInAdvance: false },
-    save: ({ name, phone, openingBalanceMinor: amount, opensInAdvance }) =>
-      saveCommand(`${kind}.save`, {
-        id,
-        name,
-        phone,
-        openingBalanceMinor: amount ? (opensInAdvance ? -amount : amount) : undefined,
+    schema: z
+      .object({
+        name: fields.name,
+        phone: fields.phone.transform(westernDigits),
+        archived: z.boolean(),
+        openingBalanceMinor: blankOr(typedNumber(formats.decimals, fields.money)),
+        opensInAdvance: z.boolean(),
+        reason: fields.note,
+      })
+      .transform(({ openingBalanceMinor: amount, opensInAdvance, ...party }) => ({
+        ...party,
+        openingMinor: opensInAdvance ? 0 - (amount ?? 0) : (amount ?? 0),
+      }))
+      .refine(({ openingMinor, reason }) => !start.id || openingMinor === openedWithMinor || reason, {
+        path: ['reason'],
+        message: t('fieldErrors.empty'),
       }),
+    defaults: {
+      ...{ name, phone: phone ?? '', archived, reason: '', opensInAdvance: openedWithMinor < 0 },
+      openingBalanceMinor: openedWithMinor ? formats.amountText(Math.abs(openedWithMinor)) : '',
+    },
+    async save({ openingMinor, reason, ...typed }, ask, wasEdited) {
+      const sent: Partial<typeof typed> = start.id ? editedOnly(typed, wasEdited) : typed;
+      const twin = others.find(
+        (other) =>
+          (sent.name && plainName(other.name) === plainName(sent.name)) ||
+          (plainPhone(other.phone) && plainPhone(other.phone) === plainPhone(sent.phone ?? '')),
+      );
+      if (twin) {
+        const known = [isolate(twin.name), twin.phone && leftToRight(twin.phone)].filter(Boolean).join(' · ');
+        await ask(doubt(t('parties.twin', { known }), t('parties.someoneElse')));
+      }
+      const opening = openingMinor !== openedWithMinor && { openingBalanceMinor: openingMinor, reason };
+      return saveCommand(`${kind}.save`, { id, ...sent, ...opening });
+    },
     onSaved: () => onSaved(id),
   });
 }

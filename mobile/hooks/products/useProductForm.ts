@@ -1,13 +1,4 @@
-import {
-  fields,
-  pluSchema,
-  searchKey,
-  UNITS,
-  westernDigits,
-  type Payload,
-  type Product,
-  type Unit,
-} from '@butcher/domain';
+import { fields, pluSchema, searchKey, UNITS, westernDigits, type Product, type Unit } from '@butcher/domain';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
@@ -15,11 +6,11 @@ import type { Formats } from '@/utils/format';
 import { blankOr, qtyOrBlank, typedNumber, typedQty } from '@/utils/formFields';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
 export type TypedProduct = { name: string; unit: Unit; priceMinor: string; lowStockQty: string; plu: string };
-type ProductValues = Omit<Payload<'product.save'>, 'id'>;
+type ProductValues = Pick<Product, keyof TypedProduct>;
 
 function productSchema(decimals: number, others: Product[]): z.ZodType<ProductValues, TypedProduct> {
   const plu = z
@@ -80,7 +71,12 @@ export function useProductForm(start: Partial<Product>, onSaved: (id: string) =>
   return useSavingForm({
     schema: useProductSchema(id),
     defaults: asTyped(start, formats),
-    save: (values) => saveCommand('product.save', { id, ...values }),
+    save(values, _ask, wasEdited) {
+      // The low-stock level is typed in the unit, so it changes with it.
+      const sent = (field: keyof TypedProduct): boolean =>
+        wasEdited(field) || (field === 'lowStockQty' && wasEdited('unit'));
+      return saveCommand('product.save', { id, ...(start.id ? editedOnly(values, sent) : values) });
+    },
     onSaved: () => onSaved(id),
   });
 }

@@ -1,4 +1,13 @@
-import { fields, refundFor, TENDER_METHODS, type Sale, type Shift, type TenderMethod } from '@butcher/domain';
+import {
+  fields,
+  splitRefund,
+  TENDER_METHODS,
+  type Party,
+  type Sale,
+  type Shift,
+  type Tender,
+  type TenderMethod,
+} from '@butcher/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
@@ -6,14 +15,18 @@ import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate } from '@/utils/format';
 import { blankOr, typedQty } from '@/utils/formFields';
+import { useRow } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
+import { useSteady } from '../core/useSteady';
 import { useNamedLines, type NamedLine } from './useSaleWording';
+
+type RefundWay = TenderMethod | 'asPaid';
 
 export type TypedReturn = {
   lines: Record<string, { qty: string; goesTo: 'restock' | 'waste' }>;
-  method: TenderMethod;
+  method: RefundWay;
   reason: string;
 };
 export type ReturnableLine = NamedLine & { leftQty: number };
@@ -21,17 +34,21 @@ export type ReturnableLine = NamedLine & { leftQty: number };
 interface ReturnForm {
   form: SavingForm<TypedReturn>;
   lines: ReturnableLine[];
-  methods: TenderMethod[];
-  refundMinor: number;
+  customer: Party | undefined;
+  /** Empty while nothing that was really paid goes back. */
+  ways: RefundWay[];
+  refunds: Tender[];
   /** No line has a quantity, which is the fault of no one field. */
   nothingChosen: boolean;
 }
 
-export function useReturnForm(found: Sale, shift: Shift, onSaved: (refundMinor: number) => void): ReturnForm {
-  const { formats } = useShop();
+export function useReturnForm(found: Sale, shift: Shift, onSaved: (refunds: Tender[]) => void): ReturnForm {
+  const { formats, settings } = useShop();
   const id = useNewId();
   // The books show this very return while it is being saved, and the form must not change under it.
-  const [sale] = useState(found);
+  const [saving, setSaving] = useState(false);
+  const sale = useSteady(found, saving);
+  const customer = useSteady(useRow('customers', sale.customerId), saving);
   const lines = useNamedLines(sale)
     .map((line) => ({ ...line, leftQty: line.qty - line.returnedQty }))
     .filter((line) => line.leftQty > 0);
@@ -56,30 +73,48 @@ export function useReturnForm(found: Sale, shift: Shift, onSaved: (refundMinor: 
       ),
     );
 
+  const owedMinor = customer?.balanceMinor ?? 0;
+  const methodOf = (way: RefundWay): TenderMethod | undefined => (way === 'asPaid' ? undefined : way);
+  const split = (wanted: z.output<typeof wantedSchema>, way: RefundWay): Tender[] =>
+    splitRefund(sale, wanted, { owedMinor, cashStepMinor: settings.cashStepMinor, method: methodOf(way) });
+
   const form = useSavingForm({
     schema: z.object({
       lines: wantedSchema.refine((wanted) => wanted.length > 0),
-      method: z.enum(TENDER_METHODS),
+      method: z.enum(['asPaid', ...TENDER_METHODS]),
       reason: fields.reason,
     }),
     defaults: {
       lines: Object.fromEntries(lines.map((line) => [line.id, { qty: '', goesTo: 'restock' as const }])),
-      method: sale.method,
+      method: 'asPaid' as RefundWay,
       reason: '',
     },
-    save: (values) =>
-      saveCommand('sale.return', { id, saleId: sale.id, shiftId: shift.id, ...values }, [
-        { collection: 'sales', row: found },
-      ]),
-    onSaved: (values) => onSaved(refundFor(sale, values.lines)),
+    async save({ lines: wanted, method, reason }) {
+      const returned = {
+        id,
+        saleId: sale.id,
+        shiftId: shift.id,
+        lines: wanted,
+        reason,
+        refunds: split(wanted, method),
+      };
+      setSaving(true);
+      const result = await saveCommand('sale.return', returned, [{ collection: 'sales', row: sale }]);
+      setSaving(result.ok);
+      return result;
+    },
+    onSaved: (values) => onSaved(split(values.lines, values.method)),
   });
 
-  const wanted = wantedSchema.safeParse(useWatch({ control: form.control, name: 'lines' })).data;
+  const [typedLines, way] = useWatch({ control: form.control, name: ['lines', 'method'] });
+  const wanted = wantedSchema.safeParse(typedLines).data;
+  const anyWasPaid = split(wanted ?? [], 'card').some(({ method }) => method === 'card');
   return {
     form,
     lines,
-    methods: TENDER_METHODS.filter((method) => method !== 'credit' || sale.customerId),
-    refundMinor: refundFor(sale, wanted ?? []),
+    customer,
+    ways: anyWasPaid ? ['asPaid', ...TENDER_METHODS.filter((method) => method !== 'credit' || customer)] : [],
+    refunds: wanted?.length ? split(wanted, way) : [],
     nothingChosen: form.formState.isSubmitted && wanted?.length === 0,
   };
 }

@@ -16,7 +16,7 @@ export interface SaleLookup {
   candidates: Sale[];
 }
 
-/** Finds a sale of the branch by its receipt's code: on this phone first, which also works offline. */
+/** Finds a sale of the branch by the number or the code on its receipt: on this phone first, which also works offline. */
 export function useSaleLookup(onFound: (sale: Sale) => void): SaleLookup {
   const branchId = useShop().branch.id;
   const recent = useRecentSales();
@@ -29,7 +29,9 @@ export function useSaleLookup(onFound: (sale: Sale) => void): SaleLookup {
     .replace(/[\s\p{Cf}#-]/gu, '')
     .toLowerCase()
     .replace(/o/g, '0');
-  const local = recent.filter((sale) => sale.code.startsWith(code));
+  const number = /^\d{1,7}$/.test(code) ? Number(code) : 0;
+  const isSought = (sale: Sale): boolean => (number ? sale.number === number : sale.code === code);
+  const local = recent.filter((sale) => isSought(sale) || sale.code.startsWith(code));
 
   function offer(sales: Sale[]): void {
     const [first, second] = sales;
@@ -38,10 +40,10 @@ export function useSaleLookup(onFound: (sale: Sale) => void): SaleLookup {
   }
 
   async function find(): Promise<void> {
-    if (!/^[0-9a-f]{8}$/.test(code)) return setState({ typed, error: t('returns.codeInvalid') });
-    if (local.length > 0) return offer(local);
+    if (!number && !/^[0-9a-f]{8}$/.test(code)) return setState({ typed, error: t('returns.codeInvalid') });
+    if (local.some(isSought)) return offer(local.filter(isSought));
     await run(() =>
-      fetchPage<Sale>('/sales', { branchId, code }).then(
+      fetchPage<Sale>('/sales', { branchId, ...(number ? { number } : { code }) }).then(
         (page) => offer(page.data),
         () => setState({ typed, error: t('returns.needsConnection') }),
       ),

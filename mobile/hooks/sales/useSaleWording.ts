@@ -1,11 +1,17 @@
-import type { Sale, SaleLine, Unit } from '@butcher/domain';
+import type { Sale, SaleLine, Tender, Unit } from '@butcher/domain';
 import { t } from '@/locales';
-import { leftToRight } from '@/utils/format';
+import { leftToRight, type Formats } from '@/utils/format';
 import { useTable } from '../core/useBooks';
 
 /** The server numbers a sale, so until it has arrived there its code names it. */
 export function saleTitle({ number, code }: Sale): string {
   return t('sales.named', { name: leftToRight(number > 0 ? `#${number}` : code.toUpperCase()) });
+}
+
+export function tenderWords(tenders: Tender[], formats: Formats): string {
+  return tenders
+    .map(({ method, amountMinor }) => `${t(`common.methods.${method}`)} ${formats.amount(amountMinor)}`)
+    .join(' + ');
 }
 
 export type NamedLine = SaleLine & { name: string; unit: Unit };

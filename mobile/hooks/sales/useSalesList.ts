@@ -21,12 +21,19 @@ export function useShiftSales(shift: Shift | undefined): { sales: Sale[]; totals
   const sales = useRecentSales().filter((sale) => shift && sale.shiftId === shift.id);
   if (!shift || isBlind(shift)) return { sales, totals: null };
   const completed = sales.filter((sale) => sale.status === 'completed');
-  return {
-    sales,
-    totals: [
-      { label: t('common.total'), value: formats.money(sumBy(completed, (sale) => sale.totalMinor)) },
-      { label: t('home.saleCount'), value: String(completed.length) },
-      { label: t('home.weightSold'), value: formats.weight(shift.totals.soldG) },
-    ],
-  };
+  const soldMinor = sumBy(completed, (sale) => sale.totalMinor);
+  const { refundsMinor, soldG } = shift.totals;
+  const totals =
+    refundsMinor === 0
+      ? [
+          { label: t('common.total'), value: formats.money(soldMinor) },
+          { label: t('home.saleCount'), value: String(completed.length) },
+          { label: t('home.weightSold'), value: formats.weight(soldG) },
+        ]
+      : [
+          { label: t('common.total'), value: formats.amount(soldMinor) },
+          { label: t('sales.refunded'), value: formats.amount(-refundsMinor) },
+          { label: t('sales.afterRefunds'), value: formats.money(soldMinor - refundsMinor) },
+        ];
+  return { sales, totals };
 }

@@ -1,7 +1,8 @@
-import { scaleLabelLayoutSchema, westernDigits, type ScaleLabelLayout } from '@butcher/domain';
+import { scaleLabelLayoutSchema, westernDigits, type ScaleLabelLayout, type Settings } from '@butcher/domain';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
+import { freshRow } from '@/services/entities/freshRow';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { typedNumber } from '@/utils/formFields';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -9,12 +10,15 @@ import { useShop } from '../core/useShop';
 
 type TypedLayout = { prefix: string; itemDigits: string; skipDigits: string; value: ScaleLabelLayout['value'] };
 
-export function saveLayouts(scaleLabels: ScaleLabelLayout[]): Promise<SaveResult> {
-  return saveCommand('settings.update', { scaleLabels });
+/** Removes the layout of a prefix, or with `layout` puts that in its place. */
+export async function saveLayout(settings: Settings, prefix: string, layout?: ScaleLabelLayout): Promise<SaveResult> {
+  const others = (await freshRow('settings', settings)).scaleLabels.filter((other) => other.prefix !== prefix);
+  return saveCommand('settings.update', { scaleLabels: layout ? [...others, layout] : others });
 }
 
 export function useNewLayoutForm(onSaved: () => void): SavingForm<TypedLayout> {
-  const layouts = useShop().settings.scaleLabels;
+  const { settings } = useShop();
+  const layouts = settings.scaleLabels;
   const rules = scaleLabelLayoutSchema.shape;
   return useSavingForm({
     schema: z
@@ -36,7 +40,7 @@ export function useNewLayoutForm(onSaved: () => void): SavingForm<TypedLayout> {
         },
       ),
     defaults: { prefix: '', itemDigits: '5', skipDigits: '0', value: 'weight' },
-    save: (layout) => saveLayouts([...layouts, layout]),
+    save: (layout) => saveLayout(settings, layout.prefix, layout),
     onSaved,
   });
 }

@@ -4,7 +4,7 @@ import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 
 interface BranchEntry {
   form: SavingForm<{ name: string; archived: boolean }>;
@@ -27,7 +27,8 @@ export function useBranchForm(branch: Branch | undefined, onSaved: () => void): 
       archived: z.boolean(),
     }),
     defaults: { name, archived },
-    save: (values) => saveCommand('branch.save', { id, ...values }),
+    save: (values, _ask, wasEdited) =>
+      saveCommand('branch.save', { id, ...(branch ? editedOnly(values, wasEdited) : values) }),
     onSaved,
   });
 

@@ -3,6 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
+import { freshRow } from '@/services/entities/freshRow';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -22,6 +23,7 @@ export function useMemberForm(member: Member | undefined, onSaved: () => void): 
   const branches = useRows('branches').filter(({ id, archived }) => !archived || member?.branchIds.includes(id));
   // An invitation whose e-mail failed is already in the team, and must not stop the form from sending it again.
   const [savedId, setSavedId] = useState(member?.id);
+  const [opened] = useState(member);
   const others = members.filter(({ id }) => id !== savedId);
 
   const form = useSavingForm({
@@ -33,12 +35,18 @@ export function useMemberForm(member: Member | undefined, onSaved: () => void): 
       branchIds: linesOf(z.string()),
     }),
     defaults: { email: member?.email ?? '', branchIds: member?.branchIds ?? [activeId] },
-    save(invitation) {
+    async save(invitation) {
       // Inviting someone who was removed brings them back, rather than listing them twice.
       const known = member ?? members.find(({ email }) => email === invitation.email);
       const id = known?.id ?? newId;
       setSavedId(id);
-      return saveCommand('member.invite', { id, ...invitation });
+      const held = opened ? (await freshRow('members', opened)).branchIds : [];
+      const wasTicked = (branchId: string): boolean => !!opened?.branchIds.includes(branchId);
+      const branchIds = [
+        ...held.filter((branchId) => invitation.branchIds.includes(branchId) || !wasTicked(branchId)),
+        ...invitation.branchIds.filter((branchId) => !wasTicked(branchId)),
+      ];
+      return saveCommand('member.invite', { id, email: invitation.email, branchIds });
     },
     onSaved,
   });

@@ -1,9 +1,13 @@
-import { settingsSchema } from '@butcher/domain';
+import { billSwampedBy, roundToCashStep, settingsSchema } from '@butcher/domain';
 import { z } from 'zod';
+import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
+import { leftToRight } from '@/utils/format';
 import { typedNumber, typedPercent } from '@/utils/formFields';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { doubt } from '../core/useQuestion';
+import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
+import { useProducts } from '../products/useProducts';
 
 export type NumericSetting =
   | 'maxDiscountPct'
@@ -18,6 +22,7 @@ export function useThresholdsForm(
   onSaved: () => void,
 ): SavingForm<Record<NumericSetting, string> & { blindCount: boolean }> {
   const { settings, formats } = useShop();
+  const products = useProducts();
   const rules = settingsSchema.shape;
   return useSavingForm({
     schema: z.object({
@@ -40,7 +45,25 @@ export function useThresholdsForm(
       wasteAlertPct: String(settings.wasteAlertPct),
       blindCount: settings.blindCount,
     },
-    save: (changes) => saveCommand('settings.update', changes),
+    async save(values, ask, wasEdited) {
+      const changes = editedOnly(values, wasEdited);
+      const { cashStepMinor: stepMinor, dayStartHour } = changes;
+      const pricesMinor = products.map(({ priceMinor }) => priceMinor);
+      const billMinor = stepMinor && billSwampedBy(stepMinor, pricesMinor, 10 ** formats.decimals);
+      if (stepMinor && billMinor) {
+        const figures = {
+          step: formats.amount(stepMinor),
+          bill: formats.amount(billMinor),
+          paid: formats.amount(roundToCashStep(billMinor, stepMinor)),
+        };
+        await ask(doubt(t('thresholds.doubtfulStep', figures), t('common.saveAnyway')));
+      }
+      if (dayStartHour !== undefined) {
+        const time = leftToRight(`${String(dayStartHour).padStart(2, '0')}:00`);
+        await ask(doubt(t('thresholds.newDayStart', { time }), t('thresholds.fromTomorrow')));
+      }
+      return saveCommand('settings.update', changes);
+    },
     onSaved,
   });
 }

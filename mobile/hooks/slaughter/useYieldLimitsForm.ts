@@ -1,8 +1,9 @@
 import { ANIMAL_TYPES, type AnimalType } from '@butcher/domain';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
+import { freshRow } from '@/services/entities/freshRow';
 import { blankOr, typedPercent } from '@/utils/formFields';
-import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
 type TypedLimits = { minYieldPct: string; minCutYieldPct: string; byAnimal: Record<AnimalType, string> };
@@ -14,7 +15,8 @@ const schema = z.object({
 });
 
 export function useYieldLimitsForm(onSaved: () => void): SavingForm<TypedLimits> {
-  const { minYieldPct, minCutYieldPct, minYieldPctByAnimal } = useShop().settings;
+  const { settings } = useShop();
+  const { minYieldPct, minCutYieldPct, minYieldPctByAnimal } = settings;
   return useSavingForm<TypedLimits, z.output<typeof schema>>({
     schema,
     defaults: {
@@ -22,11 +24,12 @@ export function useYieldLimitsForm(onSaved: () => void): SavingForm<TypedLimits>
       minCutYieldPct: String(minCutYieldPct ?? ''),
       byAnimal: Object.fromEntries(ANIMAL_TYPES.map((animal) => [animal, String(minYieldPctByAnimal[animal] ?? '')])),
     },
-    save: ({ byAnimal, ...limits }) =>
-      saveCommand('settings.update', {
-        ...limits,
-        minYieldPctByAnimal: Object.fromEntries(Object.entries(byAnimal).filter(([, pct]) => pct !== null)),
-      }),
+    async save({ byAnimal, ...limits }, _ask, wasEdited) {
+      const edited = editedOnly(byAnimal, (animal) => wasEdited(`byAnimal.${animal}`));
+      const merged = { ...(await freshRow('settings', settings)).minYieldPctByAnimal, ...edited };
+      const kept = Object.fromEntries(Object.entries(merged).filter(([, pct]) => pct !== null));
+      return saveCommand('settings.update', { ...editedOnly(limits, wasEdited), minYieldPctByAnimal: kept });
+    },
     onSaved,
   });
 }

@@ -8,7 +8,7 @@ export const alerts = {
   markAs: 'الحالة',
   hints: { reviewed: 'اطّلعت عليه وتحققت منه.', dismissed: 'إنذار خاطئ. اذكر السبب.' },
   notRestocked: 'لم تعد كل البضاعة إلى المخزون.',
-  otherMethod: 'لم تُدفع الفاتورة بهذه الطريقة.',
+  otherMethod: 'لم يُردّ المبلغ بالطريقة التي دُفع بها.',
   rules: {
     lowYield: {
       title: 'نسبة تصافي منخفضة',
@@ -26,6 +26,8 @@ export const alerts = {
     manyVoids: {
       title: 'إلغاءات كثيرة',
       text: 'بلغ عدد الفواتير الملغاة في وردية واحدة {{voidCount}}، والحد المسموح {{limit}}.',
+      withChanges:
+        'بلغ عدد الإلغاءات وتغييرات الدفع من النقد في وردية واحدة {{voidCount}}، منها تغييرات: {{cashChangeCount}}. الحد المسموح {{limit}}.',
     },
     belowCost: {
       title: 'بيع بأقل من التكلفة',
@@ -49,6 +51,8 @@ export const alerts = {
       drawerMove: 'وصل إيداع أو سحب بمبلغ {{amountMinor}} وورديته غير مفتوحة.',
       lateVoid: 'أُلغيت فاتورة بمبلغ {{amountMinor}} بعد إغلاق ورديتها.',
       uncounted: 'أُغلقت دون عدّ وردية نقدها المتوقع {{amountMinor}}، لأن وردية ثانية فُتحت من هاتف آخر.',
+      payback: 'رُدّت دفعة مقدمة بمبلغ {{amountMinor}} وورديتها غير مفتوحة.',
+      lateRetender: 'غُيّرت طريقة دفع فاتورة بمبلغ {{amountMinor}} بعد إغلاق ورديتها.',
     },
     staleTerms: {
       title: 'بيع بشروط سابقة',
@@ -58,7 +62,16 @@ export const alerts = {
       cashStep: 'قُرّبت فاتورة دون اتصال بمقدار {{roundingMinor}} وفق تقريب نقدي سابق.',
     },
     cashierReturn: { title: 'مرتجع لدى كاشير', text: 'ردّ كاشير مبلغ {{refundMinor}} ({{method}}).' },
-    cashierPayOut: { title: 'سحب من الدرج', text: 'سحب كاشير {{amountMinor}} من الدرج: {{reason}}' },
+    cashierPayOut: {
+      title: 'سحب من الدرج',
+      text: 'سحب كاشير {{amountMinor}} من الدرج: {{reason}}',
+      payback: 'ردّ كاشير {{amountMinor}} من الدفعة المقدمة إلى {{reason}}.',
+    },
+    oddRefund: {
+      title: 'مبلغ مردود يخالف الدفاتر',
+      text: 'رُدّ مبلغ {{paidOutMinor}} دون اتصال، والمستحق بحسب الدفاتر {{dueMinor}}.',
+    },
   },
   putRight: 'أُغلق تلقائيًا بعد تصحيح الأرقام.',
+  reopen: 'إعادة فتح',
 };

@@ -7,7 +7,7 @@ export const parties = {
   advances: 'دفعات مقدمة',
   opening: 'الرصيد الافتتاحي',
   entries: 'كشف الحساب',
-  entriesHint: 'اضغط على سطر لفتحه، أو على دفعة لإلغائها.',
+  entriesHint: 'اضغط على سطر لفتحه، أو على دفعة لتصحيحها.',
   ownEntries: 'ما سجّلته أنت',
   kinds: {
     opening: 'رصيد افتتاحي',
@@ -17,6 +17,7 @@ export const parties = {
     repayment: 'سداد',
     refund: 'مرتجع',
     reversal: 'إلغاء قيد',
+    payback: 'ردّ دفعة مقدمة',
   },
   supplier: {
     add: 'إضافة مورد',
@@ -29,7 +30,7 @@ export const parties = {
     settled: 'الحساب خالص',
     pay: 'تسجيل دفعة',
     drawer: 'الدفع من درج',
-    openingHint: 'ما له عليك من قبل. يُحدَّد الآن فقط.',
+    openingHint: 'ما كان له عليك قبل استخدام هذا التطبيق.',
     opensInAdvance: 'هذا المبلغ لي عنده',
   },
   customer: {
@@ -43,9 +44,20 @@ export const parties = {
     settled: 'الحساب خالص',
     pay: 'تسجيل سداد',
     drawer: 'الإيداع في درج',
-    openingHint: 'ما لك عنده من قبل. يُحدَّد الآن فقط.',
+    openingHint: 'ما كان لك عنده قبل استخدام هذا التطبيق.',
     opensInAdvance: 'هذا المبلغ له عليّ',
   },
+  twin: 'لديك بالفعل {{known}}. إن كان شخصًا آخر فأضف اسم العائلة أو رقم الهاتف للتمييز بينهما.',
+  someoneElse: 'هذا شخص آخر',
+  archiveHint: 'لا يظهر بعد الآن في قوائم الاختيار، ويبقى حسابه ورصيده.',
+  chooseDrawer: 'اختر أين وُضع النقد.',
+  payback: { pay: 'ردّ الدفعة المقدمة', offer: 'ردّ الدفعة المقدمة {{amount}}', drawer: 'الدفع من درج' },
+  whatIsWrong: 'ما الخطأ فيها؟',
+  wrongAccount: 'الحساب أو المبلغ خطأ',
+  neverHappened: 'لم تحدث أصلًا',
+  correct: 'تصحيح الدفعة',
+  correctHint: 'تحتفظ بتاريخها ودرجها.',
+  nothingChanged: 'غيّر الحساب أو المبلغ.',
 };
 
 export const reversal = {
@@ -54,6 +66,7 @@ export const reversal = {
   reason: 'سبب الإلغاء',
   explanation: 'يبقى في السجل بعلامة «ملغى» ولا يُحتسب بعد الآن. لا يمكن التراجع عن ذلك.',
   by: 'ألغاه',
+  fromTo: 'كان {{from}}، وأصبح {{to}}.',
 };
 
 export const purchases = {

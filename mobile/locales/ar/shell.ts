@@ -50,6 +50,7 @@ export const home = {
   newSale: 'بيع جديد',
   slaughter: 'ذبح',
   firstProduct: 'ابدأ بإضافة الأصناف التي تبيعها.',
+  afterRefunds: 'بعد مرتجعات بمبلغ {{amount}}',
 };
 
 export const menu = {

@@ -23,8 +23,7 @@ export const shifts = {
   firstCount: 'نتيجة العدّ الأول',
   late: 'متأخر',
   lateCash: 'نقد متأخر',
-  lateCashWhy: 'سُجّل نقد على هذا الدرج بعد عدّه. تبقى أرقام الإغلاق كما كانت.',
-  afterLateCash: 'بعد النقد المتأخر',
+  lateCashWhy: 'سُجّل أو صُحّح شيء بعد العدّ. تبقى أرقام الإغلاق كما هي.',
   hidden: 'مخفي',
   blindWhy: 'العدّ دون رؤية المتوقع: يظهر النقد المتوقع والمجاميع بعد تسليم العدّ.',
   salesRung: 'عدد الفواتير',
@@ -56,6 +55,9 @@ export const shifts = {
     voids: 'الفواتير الملغاة',
     returns: 'المرتجعات',
     late: 'المتأخر والملغى',
+    cardRepaymentsMinor: 'سداد بالبطاقة',
+    transferRepaymentsMinor: 'سداد بالتحويل',
+    paymentChanges: 'تغييرات الدفع',
   },
   moves: {
     payIn: 'إيداع',
@@ -63,7 +65,16 @@ export const shifts = {
     expense: 'مصروف',
     repayment: 'سداد',
     supplierPayment: 'دفعة لمورد',
+    payback: 'ردّ دفعة مقدمة',
   },
+  afterTheCount: 'بعد العدّ',
+  varianceNow: 'الفرق الآن',
+  repayments: 'السداد',
+  otherRefunds: 'مرتجعات غير نقدية',
+  corrected: { openingFloatMinor: 'رصيد الافتتاح المصحَّح', countedCashMinor: 'العدّ المصحَّح' },
+  correctFloat: 'تصحيح رصيد الافتتاح',
+  correctFigures: 'تصحيح رصيد الافتتاح أو العدّ',
+  correctHint: 'تبقى الوردية مغلقة، ويظهر تصحيحك بجانب أرقامها.',
 };
 
 export const closing = {

@@ -104,6 +104,7 @@ export const conversions = {
   gained: 'وزن الناتج يزيد على المأخوذ بمقدار {{weight}}.',
   reverseHint: 'يعود المخزون والربح كما لو أنها لم تُسجَّل.',
   needsBoth: 'أدخل ما أخذته من المخزون وما نتج عنه.',
+  doubtful: 'هذا يعني ناتجًا وزنه {{made}} من {{taken}}، وهو غير معتاد. تأكد أن الأوزان بالكيلوجرام.',
 };
 
 export const supplierYields = {

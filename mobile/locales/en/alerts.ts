@@ -8,7 +8,7 @@ export const alerts = {
   markAs: 'Mark as',
   hints: { reviewed: 'You have looked into it.', dismissed: 'It was a false alarm. Say why.' },
   notRestocked: 'Not all the goods went back into stock.',
-  otherMethod: 'The sale was not paid that way.',
+  otherMethod: 'The money did not go back the way it came.',
   rules: {
     lowYield: {
       title: 'Low yield',
@@ -26,6 +26,8 @@ export const alerts = {
     manyVoids: {
       title: 'Many voids',
       text: 'Voided sales in one shift reached {{voidCount}}. The limit is {{limit}}.',
+      withChanges:
+        'Voids and changes away from cash in one shift reached {{voidCount}}, of which changes: {{cashChangeCount}}. The limit is {{limit}}.',
     },
     belowCost: {
       title: 'Sold below cost',
@@ -51,6 +53,8 @@ export const alerts = {
       lateVoid: 'A sale of {{amountMinor}} was voided after its shift had closed.',
       uncounted:
         'A shift that should hold {{amountMinor}} closed without a count, because a second one was opened from another phone.',
+      payback: 'An advance of {{amountMinor}} was paid back when its shift was not open.',
+      lateRetender: 'The payment of a sale of {{amountMinor}} was changed after its shift had closed.',
     },
     staleTerms: {
       title: 'Sold on earlier terms',
@@ -62,7 +66,16 @@ export const alerts = {
       cashStep: 'An offline sale was rounded by {{roundingMinor}}, on an earlier cash step.',
     },
     cashierReturn: { title: 'Return by a cashier', text: 'A cashier refunded {{refundMinor}} ({{method}}).' },
-    cashierPayOut: { title: 'Cash paid out', text: 'A cashier took {{amountMinor}} from the drawer: {{reason}}' },
+    cashierPayOut: {
+      title: 'Cash paid out',
+      text: 'A cashier took {{amountMinor}} from the drawer: {{reason}}',
+      payback: 'A cashier paid {{amountMinor}} of an advance back to {{reason}}.',
+    },
+    oddRefund: {
+      title: 'Refund differs from the books',
+      text: 'A till that was offline handed back {{paidOutMinor}}. By the books it should have been {{dueMinor}}.',
+    },
   },
   putRight: 'Closed by itself: the figures were put right.',
+  reopen: 'Reopen',
 };

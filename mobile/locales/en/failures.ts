@@ -10,6 +10,8 @@ export const failures = {
     lastingOwner: 'The owner cannot be changed or removed.',
     onlyWhenCreating: 'That can only be set when first adding it.',
     inFuture: 'That date is in the future.',
+    missing: 'Something that a new record needs was left out.',
+    notCounted: 'This shift has not been counted yet.',
   },
   FORBIDDEN: 'You are not allowed to do that. Ask the owner.',
   NOT_FOUND: 'That record does not exist any more.',
@@ -32,7 +34,7 @@ export const failures = {
   PRODUCT_IN_USE:
     '{{product}} is used by other records, so it cannot be deleted or change its unit. You can archive it.',
   CUSTOMER_REQUIRED: 'Choose a customer for credit.',
-  HAS_RETURNS: 'Part of this sale was returned, so it cannot be voided.',
+  HAS_RETURNS: 'Part of this sale was returned, so it cannot be voided or changed.',
   RETURN_EXCEEDS_SALE: 'Only {{leftQty}} of {{product}} is left to return.',
   EMAIL_IN_USE: 'That address already belongs to a business.',
   MEMBER_REMOVED: 'This account was removed from the business.',
@@ -52,4 +54,7 @@ export const failures = {
   NO_CONNECTION: 'The server cannot be reached. Connect and try again.',
   NOT_SAVED: "Not saved: the phone's storage is full or failing. Free some space and try again.",
   UNEXPECTED: 'Something went wrong. Try again.',
+  REFUND_CHANGED: "The customer's balance or the sale has just changed. Check the refund and save again.",
+  EXCEEDS_ADVANCE: "The customer's advance is only {{advanceMinor}}.",
+  PLU_IN_USE: '{{product}} already has the scale item number {{plu}}.',
 };

@@ -7,7 +7,7 @@ export const parties = {
   advances: 'Advances',
   opening: 'Opening balance',
   entries: 'Account history',
-  entriesHint: 'Tap a line to open it, or a payment to reverse it.',
+  entriesHint: 'Tap a line to open it, or a payment to put it right.',
   ownEntries: 'What you recorded',
   kinds: {
     opening: 'Opening balance',
@@ -17,6 +17,7 @@ export const parties = {
     repayment: 'Repayment',
     refund: 'Refund',
     reversal: 'Reversal',
+    payback: 'Advance paid back',
   },
   supplier: {
     add: 'Add supplier',
@@ -29,7 +30,7 @@ export const parties = {
     settled: 'Settled',
     pay: 'Record payment',
     drawer: 'Paid from drawer',
-    openingHint: 'What you already owe them. It can only be set now.',
+    openingHint: 'What you owed them before you began with this app.',
     opensInAdvance: 'They owe this to me instead',
   },
   customer: {
@@ -43,9 +44,20 @@ export const parties = {
     settled: 'Settled',
     pay: 'Record repayment',
     drawer: 'Put into drawer',
-    openingHint: 'What they already owe you. It can only be set now.',
+    openingHint: 'What they owed you before you began with this app.',
     opensInAdvance: 'I owe this to them instead',
   },
+  twin: 'You already have {{known}}. If this is someone else, add a surname or phone number to tell them apart.',
+  someoneElse: 'It is someone else',
+  archiveHint: 'They are no longer offered on forms. Their account and balance stay.',
+  chooseDrawer: 'Choose where the cash went.',
+  payback: { pay: 'Pay the advance back', offer: 'Pay back the advance of {{amount}}', drawer: 'Paid from drawer' },
+  whatIsWrong: 'What is wrong with it?',
+  wrongAccount: 'Wrong account or amount',
+  neverHappened: 'It never happened',
+  correct: 'Correct payment',
+  correctHint: 'It keeps its date and its drawer.',
+  nothingChanged: 'Change the account or the amount.',
 };
 
 export const reversal = {
@@ -54,6 +66,7 @@ export const reversal = {
   reason: 'Reason for reversing',
   explanation: 'It stays in the history, marked as reversed, and no longer counts. This cannot be undone.',
   by: 'Undone by',
+  fromTo: 'Was {{from}}. Now {{to}}.',
 };
 
 export const purchases = {

@@ -89,9 +89,9 @@ export const sales = {
   returnedQty: 'Returned {{qty}}',
   voidReason: 'Why it was voided',
   void: 'Void sale',
-  voidMessage:
-    'The goods go back into stock, and {{amount}} comes off the sales. Give back whatever the customer paid.',
+  voidMessage: 'The goods go back into stock, and {{amount}} comes off the sales.',
   voidClosed: 'Its shift is closed, so it cannot be voided. Take a return instead.',
+  afterRefunds: 'After refunds',
 };
 
 export const receipt = {
@@ -104,12 +104,12 @@ export const receipt = {
 
 export const returns = {
   title: 'Returns',
-  codeHint: 'The 8 characters at the foot of the receipt.',
-  codeInvalid: 'A code has 8 characters: digits and the letters A to F.',
+  codeHint: 'The number at the top of the receipt, or the 8 characters at its foot.',
+  codeInvalid: 'Type the number, or the code of 8 digits and letters A to F.',
   find: 'Find sale',
-  notFound: 'This branch has no sale with that code. Check the receipt.',
+  notFound: 'This branch has no sale with that number or code. Check the receipt.',
   needsConnection: 'That sale is not on this phone. Connect to look it up.',
-  noRecent: 'Type the code from the receipt to find the sale.',
+  noRecent: 'Type the number or the code from the receipt to find the sale.',
   nothingLeft: 'Everything in this sale was already returned.',
   voided: 'This sale was voided, so there is nothing to return.',
   otherBranch: 'This sale belongs to another branch. Switch to it to take the return.',
@@ -120,7 +120,9 @@ export const returns = {
   method: 'Refund by',
   chooseLine: 'Enter how much came back of at least one item.',
   save: 'Refund {{amount}}',
-  saved: 'Returned. Refund {{amount}}',
+  saved: 'Returned. Hand back {{amount}}',
+  savedNoCash: 'Returned. No cash goes back',
+  numberOrCode: 'Receipt number or code',
 };
 
 export const scaleLabels = {
@@ -152,4 +154,20 @@ export const scaleLabels = {
     notByWeight: 'The label holds a weight, but item {{plu}} is sold by the piece.',
     notWholePieces: "The label's price is not a whole number of pieces of item {{plu}}.",
   },
+};
+
+export const refund = {
+  paidBy: 'Paid by',
+  asPaid: 'As it was paid',
+  cash: 'Cash to hand back',
+  card: 'Back to the card',
+  debt: 'Off their debt',
+  advance: 'Kept as their advance',
+};
+
+export const retender = {
+  title: 'Change payment',
+  rungAs: 'Rung up as',
+  reallyPaid: 'Really paid by',
+  changed: 'Payment changed',
 };

@@ -4,6 +4,8 @@ export const settings = {
   backups: 'Backups',
   language: 'Language',
   deleteAccount: 'Delete account',
+  business: 'Name and time zone',
+  timeZoneHint: 'Days follow a new time zone from tomorrow.',
 };
 
 export const branches = {
@@ -51,4 +53,9 @@ export const thresholds = {
     label: 'Maximum waste',
     hint: 'Of the weight that came in over 7 days. More than this raises an alert.',
   },
+  doubtfulStep:
+    'With cash rounded to {{step}}, a bill of {{bill}} is paid as {{paid}}. Is {{step}} really your smallest coin?',
+  newDayStart:
+    "From tomorrow, each day starts at {{time}}, and anything sold earlier counts for the day before. Today's takings stay today's.",
+  fromTomorrow: 'Change it from tomorrow',
 };

@@ -48,6 +48,7 @@ export const home = {
   newSale: 'New sale',
   slaughter: 'Slaughter',
   firstProduct: 'Start by adding the products that you sell.',
+  afterRefunds: 'After refunds of {{amount}}',
 };
 
 export const menu = {

@@ -23,8 +23,7 @@ export const shifts = {
   firstCount: 'First blind count',
   late: 'Late',
   lateCash: 'Late cash',
-  lateCashWhy: 'Cash was recorded for this drawer after its count. The figures of the close stay as they were.',
-  afterLateCash: 'After late cash',
+  lateCashWhy: 'Something was recorded or corrected after the count. The figures of the close stay as they were.',
   hidden: 'Hidden',
   blindWhy: 'Blind count: the expected cash and the totals show once you hand in your count.',
   salesRung: 'Sales rung up',
@@ -56,6 +55,9 @@ export const shifts = {
     voids: 'Voids',
     returns: 'Returns',
     late: 'Late or reversed',
+    cardRepaymentsMinor: 'Repayments by card',
+    transferRepaymentsMinor: 'Repayments by transfer',
+    paymentChanges: 'Payments changed',
   },
   moves: {
     payIn: 'Pay in',
@@ -63,7 +65,16 @@ export const shifts = {
     expense: 'Expense',
     repayment: 'Repayment',
     supplierPayment: 'Supplier payment',
+    payback: 'Advance paid back',
   },
+  afterTheCount: 'After the count',
+  varianceNow: 'Variance now',
+  repayments: 'Repayments',
+  otherRefunds: 'Refunds not in cash',
+  corrected: { openingFloatMinor: 'Corrected float', countedCashMinor: 'Corrected count' },
+  correctFloat: 'Correct the float',
+  correctFigures: 'Correct the float or the count',
+  correctHint: 'The shift stays locked. Your correction stands beside its figures.',
 };
 
 export const closing = {

@@ -100,6 +100,7 @@ export const conversions = {
   gained: 'What was made weighs {{weight}} more than what was taken.',
   reverseHint: 'Stock and profit become what they would have been without it.',
   needsBoth: 'Enter what you took from stock, and what you made from it.',
+  doubtful: 'That is {{made}} made from {{taken}}, which is unlikely. Check that the weights are in kilograms.',
 };
 
 export const supplierYields = {

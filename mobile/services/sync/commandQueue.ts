@@ -1,7 +1,8 @@
 import type { Command, Problem, Write } from '@butcher/domain';
+import { withNewerFields } from './olderRows';
 import type { KeyValueStore } from './surroundings';
 
-const QUEUE_FORMAT = 1;
+const QUEUE_FORMAT = 2;
 const PREFIX = 'queue/';
 
 export interface QueuedCommand {
@@ -17,6 +18,13 @@ export interface QueuedCommand {
 }
 
 const keyOf = (item: QueuedCommand): string => `${PREFIX}${item.seq}`;
+
+function upgrade(item: QueuedCommand): void {
+  item.format = QUEUE_FORMAT;
+  item.lookedUp = item.lookedUp?.map(
+    ({ collection, row }) => ({ collection, row: withNewerFields(collection, row) }) as Write,
+  );
+}
 
 /** Every command that the user saw as saved and the local copy does not yet show, each under its own key. */
 export class CommandQueue {
@@ -41,7 +49,8 @@ export class CommandQueue {
       .flatMap((value) => (value ? [JSON.parse(value) as QueuedCommand] : []))
       .sort((a, b) => a.seq - b.seq);
     // Sending or dropping what a newer app wrote could lose it.
-    if (items.some(({ format }) => format !== QUEUE_FORMAT)) throw new Error('The queue has an unknown format');
+    if (items.some(({ format }) => format > QUEUE_FORMAT)) throw new Error('The queue has an unknown format');
+    for (const item of items) if (item.format < QUEUE_FORMAT) upgrade(item);
     const queue = new CommandQueue(store, items, Math.max(settledSeq, items.at(-1)?.seq ?? 0));
     await queue.drop(items.filter((item) => item.seq <= settledSeq && !item.rejection));
     return queue;

@@ -108,6 +108,7 @@ export class LiveView {
       willRead: () => undefined,
       openShifts: () => books.openShifts(),
       members: () => books.members(),
+      products: () => books.products(),
       isEmailInUse: (email) => books.isEmailInUse(email),
     };
   }

@@ -91,9 +91,11 @@ export class LocalCopy {
     const pointer = whole ? found : { ...NO_COPY, generation: found.generation };
     const books = new MemoryBooks();
     for (const part of whole ?? []) putChanges(books, JSON.parse(part) as Changes);
-    if (pointer.format < COPY_FORMAT) fillOlderRows(books);
+    const older = pointer.format < COPY_FORMAT;
+    if (older) fillOlderRows(books);
 
-    const copy = new LocalCopy(store, pointer, books);
+    // Without a cursor the next pull brings a whole copy, in today's format.
+    const copy = new LocalCopy(store, older ? { ...pointer, cursor: null } : pointer, books);
     await copy.removeUnusedParts(await store.keys());
     return copy;
   }
@@ -121,7 +123,7 @@ export class LocalCopy {
 
     const generation = this.pointer.generation + 1;
     const parts = reset ? {} : { ...this.pointer.parts };
-    const pointer = { format: reset ? COPY_FORMAT : this.pointer.format, generation, parts, ...update };
+    const pointer = { format: COPY_FORMAT, generation, parts, ...update };
     try {
       for (const [part, rows] of splitIntoParts(books, touched)) {
         parts[part] = generation;

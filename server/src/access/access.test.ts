@@ -104,6 +104,7 @@ function batch({ ids, lamb }) {
 
 /** A new command is one line. Its payload also gets a new `id`, the cashier's `branchId` and a `reason`. */
 const COMMANDS = {
+  'business.update': [ANY_OWNER, () => ({ name: 'Renamed' })],
   'branch.save': [ANY_OWNER, ({ branchId }) => ({ id: branchId, name: 'Renamed' })],
   'member.invite': [OUR_OWNER, ({ branchId }) => ({ email: 'new@example.com', branchIds: [branchId] })],
   'member.remove': [OUR_OWNER, ({ memberId }) => ({ id: memberId })],
@@ -115,6 +116,7 @@ const COMMANDS = {
   'purchase.record': [OUR_OWNER, (shop) => ({ lines: [{ ...kilo(shop), costMinor: 1 }] })],
   'supplier.pay': [OUR_OWNER, (shop) => ({ ...inDrawer(shop), supplierId: shop.ids.supplier, date: YEAR.from })],
   'customer.repay': [OUR_BRANCH, (shop) => ({ ...inDrawer(shop), customerId: shop.ids.customer })],
+  'customer.refund': [OUR_BRANCH, (shop) => ({ ...inDrawer(shop), customerId: shop.ids.customer })],
   'batch.record': [OUR_OWNER, batch],
   'batch.void': [OUR_OWNER, record('batch')],
   'stock.convert': [OUR_OWNER, (shop) => ({ inputs: [kilo(shop)], outputs: [kilo(shop)] })],
@@ -126,10 +128,12 @@ const COMMANDS = {
     () => ({ openingFloatMinor: 0 }),
   ],
   'shift.close': [OUR_BRANCH, ({ ids }) => ({ id: ids.shift, countedCashMinor: 0, closeNote: 'Empty' })],
+  'shift.correct': [OUR_OWNER, ({ ids }) => ({ shiftId: ids.shift, openingFloatMinor: 1 })],
   'drawer.move': [OUR_BRANCH, (shop) => ({ ...inDrawer(shop), direction: 'out' })],
   'expense.record': [OUR_BRANCH, (shop) => ({ ...inDrawer(shop), category: 'Ice' })],
   'sale.record': [OUR_BRANCH, sale],
   'sale.void': [OUR_BRANCH, record('sale')],
+  'sale.retender': [OUR_BRANCH, ({ ids }) => ({ saleId: ids.sale, tenders: [{ method: 'card', amountMinor: 4000 }] })],
   'sale.return': [OUR_BRANCH, saleReturn],
   'entry.reverse': [OUR_OWNER, ({ ids }) => ({ refId: ids.expense })],
   'alert.resolve': [OUR_OWNER, ({ ids }) => ({ id: ids.alert, status: 'reviewed' })],

@@ -45,9 +45,9 @@ export function checkBusiness(
         totals.add(postingsOf({ collection, row } as Write, audit.unitOf));
     await checkBalances(audit, totals);
     await checkShifts(audit, totals);
-    await audit.compareAll('dayTotals', [...REPORTED_TOTALS, 'wastedG', 'receivedG'], totals.dayTotals);
+    await audit.compareAll('dayTotals', [...REPORTED_TOTALS, 'refundsMinor', 'wastedG', 'receivedG'], totals.dayTotals);
     await audit.compareAll('productDays', ['qty', 'revenueMinor', 'cogsMinor'], totals.productDays);
-    await audit.compareAll('sellerDays', ['revenueMinor', 'saleCount', 'soldG'], totals.sellerDays);
+    await audit.compareAll('sellerDays', ['revenueMinor', 'refundsMinor', 'saleCount', 'soldG'], totals.sellerDays);
     await checkMeatIsAccountedFor(audit);
   });
 }

@@ -1,4 +1,4 @@
-import { cashEffect, EMPTY_SHIFT_TOTALS, expectedCash, postingsOf, type Totals } from '@butcher/domain';
+import { cashEffect, EMPTY_SHIFT_TOTALS, expectedCash, postingsOf, settledTotals, type Totals } from '@butcher/domain';
 import type { Audit } from './audit';
 
 const SHIFT_TOTALS = Object.keys(EMPTY_SHIFT_TOTALS);
@@ -23,6 +23,7 @@ export async function checkShifts(audit: Audit, totals: Totals): Promise<void> {
       lateCashMinor: cashEffect(recomputed) - cashEffect(shift.totals),
     };
     audit.compare('shifts', id, Object.keys(figures), shift, figures);
+    audit.compare('shifts', id, SHIFT_TOTALS, settledTotals(shift), recomputed);
     totals.add(postingsOf({ collection: 'shifts', row: { ...shift, ...figures } }, audit.unitOf));
   }
 

@@ -4,6 +4,7 @@ import {
   type BooksView,
   type Collection,
   type Member,
+  type Product,
   type RowKey,
   type Rows,
   type Shift,
@@ -141,6 +142,11 @@ export class LockedBooks implements BooksView {
   members(): Member[] {
     this.search('members', (query) => query);
     return this.loaded.members();
+  }
+
+  products(): Product[] {
+    this.search('products', (query) => query);
+    return this.loaded.products();
   }
 
   isEmailInUse(email: string): boolean {

@@ -18,7 +18,10 @@ const saleCodeSchema = z
 
 /** Each is a list at its path, and a single row at `<path>/{id}`. */
 export const HISTORIES: Record<string, History> = {
-  '/sales': { collection: 'sales', filters: { shiftId: id, code: saleCodeSchema } },
+  '/sales': {
+    collection: 'sales',
+    filters: { shiftId: id, code: saleCodeSchema, number: z.string().regex(/^\d{1,15}$/) },
+  },
   '/returns': { collection: 'returns', filters: { shiftId: id, saleId: id } },
   '/shifts': {
     collection: 'shifts',

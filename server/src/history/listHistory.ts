@@ -1,6 +1,7 @@
 import { saleAsOnReceipt, visibleRow, type Actor, type Collection, type ListPage, type Rows } from '@butcher/domain';
 import { selectBook, unindexed, type BookQuery } from '../db/bookRows';
 import type { Queries } from '../db/schema';
+import { HttpProblem } from '../http/errors';
 import type { History } from './histories';
 import { listPage, type Paging } from './listPage';
 import { withinMovementDays } from './movementDays';
@@ -18,7 +19,7 @@ export function visiblePage<C extends Collection>(
 /** The filter that leaves the fewest rows, where that is known. */
 function narrowestOf(filters: Filters): string | undefined {
   if (filters.status === 'open' || filters.status === 'voided') return 'status';
-  return ['code', 'saleId', 'shiftId', 'supplierId'].find((column) => column in filters);
+  return ['code', 'number', 'saleId', 'shiftId', 'supplierId'].find((column) => column in filters);
 }
 
 /** Nearly every old record has the same status, so any other filter's index is better. */
@@ -27,12 +28,22 @@ function mayUseIndex(column: string, filters: Filters): boolean {
   return narrowest ? column === narrowest : column !== 'status' || Object.keys(filters).length === 1;
 }
 
+/** As a query of its own, or SQLite would rather walk the branch's sales in the list's order than sort one row. */
+function numbered(tx: Queries, { businessId }: Actor, { branchId, number }: Filters): BookQuery {
+  const sales = selectBook(tx, businessId, 'sales')
+    .where('branchId', '=', branchId)
+    .where('number', '=', Number(number));
+  return sales.clearSelect().select('id') as BookQuery;
+}
+
 function selectMatching(tx: Queries, actor: Actor, collection: Collection, filters: Filters): BookQuery {
   let query = selectBook(tx, actor.businessId, collection);
   // The index of codes does not start with the business, so it must be the only one left to choose.
   if (filters.code) query = query.clearWhere().where(unindexed('businessId'), '=', actor.businessId);
-  for (const [column, value] of Object.entries(filters))
-    query = query.where(mayUseIndex(column, filters) ? column : unindexed(column), '=', value);
+  for (const [column, value] of Object.entries(filters)) {
+    if (column === 'number') query = query.where('id', 'in', numbered(tx, actor, filters));
+    else query = query.where(mayUseIndex(column, filters) ? column : unindexed(column), '=', value);
+  }
 
   if (actor.role === 'owner') return query;
   return actor.branchIds.length > 0
@@ -40,7 +51,7 @@ function selectMatching(tx: Queries, actor: Actor, collection: Collection, filte
     : query.where((row) => row.or([]));
 }
 
-/** A cashier gets their own rows, and by its code any sale of their branches, as its receipt shows it. */
+/** A cashier gets their own rows, and by its code or number any sale of their branches, as its receipt shows it. */
 export async function listHistory(
   tx: Queries,
   actor: Actor,
@@ -48,7 +59,9 @@ export async function listHistory(
   asked: Filters,
   paging: Paging,
 ): Promise<ListPage<object>> {
-  if (actor.role !== 'owner' && asked.code) {
+  if (asked.number && !asked.branchId)
+    throw new HttpProblem('INVALID', "branchId: A sale's number is its branch's", { field: 'branchId' });
+  if (actor.role !== 'owner' && (asked.code || asked.number)) {
     const page = await listPage('sales', selectMatching(tx, actor, 'sales', asked), paging);
     return { ...page, data: page.data.map((sale) => visibleRow(actor, 'sales', sale) ?? saleAsOnReceipt(sale)) };
   }

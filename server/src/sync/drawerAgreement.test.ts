@@ -1,4 +1,4 @@
-import { CASH_TERMS, expectedCash, shiftEntries, sumBy } from '@butcher/domain';
+import { CASH_TERMS, expectedCash, shiftEntries, splitRefund, sumBy } from '@butcher/domain';
 import { productPayload, salePayload } from '@butcher/domain/testing';
 import fc from 'fast-check';
 import { randomUUID } from 'node:crypto';
@@ -102,12 +102,25 @@ function drawerEvents(phone, shift) {
         if (!sale) return 0;
         const qty = Math.min(grams, sale.lines[0].qty);
         const lines = [{ saleLineId: sale.lines[0].id, qty, restock: true }];
-        return record(
-          byCashier,
-          'sale.return',
-          { saleId: sale.id, lines, method, reason: 'Fat' },
-          -cashIf(method, qty * 10),
-        );
+        // The customer repays at random, so the split is this phone's own.
+        const owedMinor = phone.tables.customers.rows.get(customerId).balanceMinor;
+        const refunds = splitRefund(phone.tables.sales.rows.get(sale.id), lines, {
+          owedMinor,
+          cashStepMinor: 1,
+          method,
+        });
+        const cashMinor = sumBy(refunds, (refund) => cashIf(refund.method, refund.amountMinor));
+        return record(byCashier, 'sale.return', { saleId: sale.id, lines, refunds, reason: 'Fat' }, -cashMinor);
+      },
+      async retender(_, method) {
+        const last = sales.at(-1);
+        if (!last) return 0;
+        const amountMinor = last.sale.lines[0].amountMinor;
+        const beforeMinor = last.cashMinor;
+        const change = { id: randomUUID(), saleId: last.sale.id, tenders: [{ method, amountMinor }], reason: 'Tapped' };
+        await byCashier('sale.retender', change);
+        last.cashMinor = cashIf(method, amountMinor);
+        return last.cashMinor - beforeMinor;
       },
       async connection() {
         phone.online = !phone.online;

@@ -1,5 +1,6 @@
 import {
-  businessDay,
+  clockOf,
+  dayAt,
   dayTotalsId,
   productDayId,
   RULES,
@@ -67,12 +68,7 @@ export async function preload(
   for (const { item, parsed } of submissions) {
     want('rejections', item.clientId);
     if (parsed.ok && business && settings)
-      wantRowsOf(
-        parsed.command,
-        businessDay(item.offline ? item.at : now, business.timeZone, settings.dayStartHour),
-        actor,
-        want,
-      );
+      wantRowsOf(parsed.command, dayAt(item.offline ? item.at : now, clockOf(business, settings)), actor, want);
   }
   for (const [collection, ids] of wanted) await books.load(collection, ids);
 }

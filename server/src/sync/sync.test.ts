@@ -156,6 +156,8 @@ test('a long shift arrives whole over several pages, and after its close only th
   const page = (await owner.get('/sales?limit=2')).body;
   const next = (await owner.get(`/sales?limit=2&after=${page.next}`)).body;
   expect([...page.data, ...next.data].map((row) => row.number)).toEqual([1600, 1599, 1598, 1597]);
+  const byNumber = await cashier.get(`/sales?branchId=${shift.branchId}&number=1200`);
+  expect(byNumber.body.data).toMatchObject([{ number: 1200 }]);
 });
 
 test('no cost or supplier reaches a cashier', async () => {

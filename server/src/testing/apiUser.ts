@@ -50,11 +50,11 @@ export class ApiUser {
   }
 
   /** Pushes one command, fails unless it is applied, and hands its payload back. */
-  async run<Type extends CommandType>(
+  async run<Type extends CommandType, Given extends Payload<Type>>(
     type: Type,
-    payload: Payload<Type>,
+    payload: Given,
     overrides?: Partial<PushItem>,
-  ): Promise<Payload<Type>> {
+  ): Promise<Given> {
     const [result] = await this.push(this.item(type, payload, overrides));
     if (result?.status !== 'applied') throw new Error(`${type} was not applied: ${JSON.stringify(result)}`);
     return payload;

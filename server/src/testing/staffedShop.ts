@@ -1,5 +1,5 @@
 import type { CommandType, Payload } from '@butcher/domain';
-import { productPayload, salePayload, testId } from '@butcher/domain/testing';
+import { productPayload, salePayload, testId, type NewProduct } from '@butcher/domain/testing';
 import type { ApiUser } from './apiUser';
 import type { TestServer } from './testServer';
 
@@ -13,7 +13,7 @@ export interface StaffedShop {
   branchId: string;
   otherBranchId: string;
   memberId: string;
-  lamb: Payload<'product.save'>;
+  lamb: NewProduct;
   ids: Record<
     | 'spareProduct'
     | 'supplier'
@@ -71,7 +71,7 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
   const ids = {
     spareProduct: await make(owner, 'product.save', productPayload({ name: 'Liver' })),
     supplier,
-    customer: await make(owner, 'customer.save', { name: 'Corner Grill', openingBalanceMinor: 5000 }),
+    customer: await make(owner, 'customer.save', { name: 'Corner Grill', openingBalanceMinor: -5000 }),
     batch,
     purchase: await make(owner, 'purchase.record', { supplierId: supplier, lines: [{ ...kilo, costMinor: 2500 }] }),
     conversion: await make(owner, 'stock.convert', { inputs: [kilo], outputs: [kilo] }),

@@ -1,9 +1,9 @@
 import type { CommandType, Payload, PushItem } from '@butcher/domain';
-import { productPayload, salePayload, testId } from '@butcher/domain/testing';
+import { productPayload, salePayload, testId, type NewProduct } from '@butcher/domain/testing';
 import type { ApiUser } from './apiUser';
 import type { TestServer } from './testServer';
 
-type Product = Payload<'product.save'>;
+type Product = NewProduct;
 type Batch = Payload<'batch.record'>;
 const reason = 'Put right';
 
@@ -29,7 +29,11 @@ class CaseBranch {
     return new CaseBranch(this.server, this.owner, this.supplierId, `${this.name} North`).open();
   }
 
-  run<Type extends CommandType>(type: Type, payload: Payload<Type>, how?: Partial<PushItem>): Promise<Payload<Type>> {
+  run<Type extends CommandType, Given extends Payload<Type>>(
+    type: Type,
+    payload: Given,
+    how?: Partial<PushItem>,
+  ): Promise<Given> {
     this.server.time += 60_000;
     return this.owner.run(type, payload, how);
   }

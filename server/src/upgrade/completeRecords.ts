@@ -10,7 +10,7 @@ import {
   type Stamp,
   type Write,
 } from '@butcher/domain';
-import { findRowsBy, selectBook, type BookQuery } from '../db/bookRows';
+import { selectBook, type BookQuery } from '../db/bookRows';
 import { LockedBooks } from '../db/lockedBooks';
 import type { Queries } from '../db/schema';
 
@@ -49,7 +49,7 @@ async function findCountedQuantities(books: LockedBooks): Promise<void> {
 async function describeReturns(books: LockedBooks): Promise<void> {
   const returnedQty = new Map<string, number>();
   for (const saleReturn of await books.loadWhere('returns', inOrderOfArrival)) {
-    const [sale] = await findRowsBy(books.tx, books.businessId, 'sales', 'id', [saleReturn.saleId]);
+    const sale = await books.consult(() => books.get('sales', saleReturn.saleId));
     const lines = saleReturn.lines.map((line) => {
       const index = sale?.lines.findIndex(({ id }) => id === line.saleLineId) ?? 0;
       const key = `${saleReturn.saleId}:${index}`;
@@ -60,6 +60,7 @@ async function describeReturns(books: LockedBooks): Promise<void> {
     const refunds = [{ method: saleReturn.method, amountMinor: saleReturn.refundMinor }];
     const row = { ...saleReturn, lines, refunds, customerId: sale?.customerId ?? null };
     books.commitUnseen([{ collection: 'returns', row }]);
+    if (sale) books.commitUnseen([{ collection: 'sales', row: { ...sale, refunds: [...sale.refunds, ...refunds] } }]);
   }
 }
 

@@ -18,6 +18,7 @@ import { LockedBooks } from '../db/lockedBooks';
 import { decodeRow } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { completeRecords } from './completeRecords';
+import { completeTotals } from './completeTotals';
 
 /** Forgets every figure that the old costing gave. */
 async function clearCosts(tx: Queries, businessId: string): Promise<void> {
@@ -79,6 +80,7 @@ function movementsOf(record: StockRecord, { arrival, undoneIn, dayOf }: Placing)
 /** Makes each record's movements afresh, all stale. */
 export async function toTimelines(tx: Queries, businessId: string): Promise<void> {
   const arrivals = await completeRecords(tx, businessId);
+  await completeTotals(tx, businessId);
   await clearCosts(tx, businessId);
   await linkWasteAlerts(tx, businessId);
   const [business] = await findRows(tx, businessId, 'business');

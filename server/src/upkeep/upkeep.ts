@@ -7,12 +7,17 @@ import { takeBackup } from '../backups/takeBackup';
 import type { ServerContext } from '../context';
 import { sweep } from './sweep';
 
+type KeptBusiness = Omit<Business, 'amendments'>;
+
 /** By the shop's own clock. */
 const BACKUP_HOUR = 3;
 /** After a start, the phones that were waiting get to hand in their queues before the books are backed up. */
 const SETTLING_MS = 5 * 60_000;
 
-async function backUpIfDue(context: ServerContext, { id: businessId, timeZone, createdAt }: Business): Promise<void> {
+async function backUpIfDue(
+  context: ServerContext,
+  { id: businessId, timeZone, createdAt }: KeptBusiness,
+): Promise<void> {
   const { database, files, now } = context;
   const night = businessDay(now().toISOString(), timeZone, BACKUP_HOUR);
   const clientId = `night ${night}`;
@@ -33,7 +38,7 @@ export function runUpkeep(
   { backups = true, signal }: { backups?: boolean; signal?: AbortSignal } = {},
 ): Promise<void> {
   const { database, now } = context;
-  async function lookAfter(business: Business): Promise<void> {
+  async function lookAfter(business: KeptBusiness): Promise<void> {
     const { id, deletionRequestedAt } = business;
     if (!deletionRequestedAt) return backups ? backUpIfDue(context, business) : undefined;
     if (now().getTime() - Date.parse(deletionRequestedAt) >= ERASED_AFTER_DAYS * DAY_MS)

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { raiseAlert } from '../alerts/raiseAlert';
+import type { Draft } from '../books/draft';
+import { fields } from '../books/fields';
+import { LIMITS } from '../books/limits';
+import { refuse, refuseField } from '../books/refusal';
+import { defineRule } from '../books/rule';
+import { listInAccounts } from '../ledger/accountEntries';
+import { post } from '../ledger/post';
+import { undoRecord } from '../ledger/records';
+import type { Sale } from '../models';
+import { sumBy } from '../money/arithmetic';
+import { checkVoidCount } from '../shifts/shiftAlerts';
+import { largestMethod, tenderedBy } from './pricing';
+import { checkTenders, requireCustomer, tendersSchema } from './saleTerms';
+
+/** A sale may be changed by its seller or the owner while its shift is open, and offline also later. */
+function amend(draft: Draft, saleId: string, lateEvent: string, change: (sale: Sale) => void): void {
+  const sale = draft.require('sales', saleId);
+  const { branchId, shiftId } = sale;
+  if (!draft.byOwner && sale.createdBy !== draft.actor.userId) refuse('FORBIDDEN');
+  draft.requireBranch(branchId);
+  if (sale.status === 'voided') refuse('ALREADY_VOIDED');
+  if (sale.lines.some((line) => line.returnedQty > 0)) refuse('HAS_RETURNS');
+  const late = draft.get('shifts', shiftId)?.status !== 'open';
+  if (late && !draft.offline) refuse('SHIFT_CLOSED');
+
+  draft.notBefore(sale.createdAt);
+  change(sale);
+  checkVoidCount(draft, shiftId);
+  const facts = { shiftId, event: lateEvent, amountMinor: sale.totalMinor };
+  if (late) raiseAlert(draft, 'outsideShift', { branchId, refType: 'sale', refId: saleId }, 'high', facts);
+}
+
+export const voidSale = defineRule({
+  schema: z.object({ id: fields.id, reason: fields.reason }),
+  cashierMay: true,
+  apply: (draft, { id, reason }) =>
+    amend(draft, id, 'lateVoid', (row) => undoRecord(draft, { collection: 'sales', row }, reason)),
+});
+
+export const retenderSale = defineRule({
+  schema: z.object({
+    id: fields.id,
+    saleId: fields.id,
+    tenders: tendersSchema,
+    customerId: fields.id.nullish(),
+    reason: fields.reason,
+  }),
+  cashierMay: true,
+  apply: (draft, { id, saleId, tenders, customerId: given, reason }) =>
+    amend(draft, saleId, 'lateRetender', (sale) => {
+      if (sale.earlierPayments.some((earlier) => earlier.id === id)) refuse('ALREADY_EXISTS');
+      if (sale.earlierPayments.length >= LIMITS.lines) refuseField('saleId', 'overLimit');
+      // Only cash is rounded, so the total may change with the method.
+      const totalMinor = sumBy(tenders, (tender) => tender.amountMinor);
+      const roundingMinor = totalMinor - sumBy(sale.lines, (line) => line.amountMinor);
+      if (totalMinor !== sale.totalMinor) checkTenders(draft, tenders, totalMinor, roundingMinor);
+      const customerId = given === undefined ? sale.customerId : given;
+      requireCustomer(draft, tenders, customerId);
+
+      const { createdBy: changedBy, createdAt: changedAt } = draft.stamp;
+      const tookCash = tenderedBy(tenders, 'cash') < tenderedBy(sale.tenders, 'cash');
+      const earlier = {
+        id,
+        tenders: sale.tenders,
+        customerId: sale.customerId,
+        tookCash,
+        reason,
+        changedBy,
+        changedAt,
+      };
+      const paid = { tenders, totalMinor, roundingMinor, customerId, method: largestMethod(tenders) };
+      const row = { ...sale, ...paid, earlierPayments: [...sale.earlierPayments, earlier] };
+      const details = { ...draft.stamp, day: sale.day, refId: saleId, shiftId: sale.shiftId };
+      listInAccounts(draft, post(draft, [{ collection: 'sales', row }]), 'changed', details);
+    }),
+});

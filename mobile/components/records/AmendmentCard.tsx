@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { t } from '@/locales';
+import { isolate } from '@/utils/format';
+import { RecordCard } from '../data/RecordCard';
+import { AppText } from '../ui/AppText';
+
+interface AmendmentCardProps {
+  title: string;
+  from: string;
+  to: string;
+  reason: string;
+  /** A cashier is not told who. */
+  by?: string;
+  at: string;
+}
+
+/** Both versions of something that was put right. */
+export function AmendmentCard({ title, from, to, reason, by, at }: AmendmentCardProps): ReactElement {
+  const { formats } = useShop();
+  const personName = usePersonName();
+  return (
+    <RecordCard
+      title={title}
+      facts={[
+        { icon: 'clock-outline', text: formats.dateTime(at) },
+        !!by && { icon: 'account-outline', text: personName(by) },
+        { icon: 'text', text: reason },
+      ]}
+    >
+      <AppText>{t('reversal.fromTo', { from: isolate(from), to: isolate(to) })}</AppText>
+    </RecordCard>
+  );
+}

@@ -1,0 +1,49 @@
+import { fields, roundToCashStep, TENDER_METHODS, type Sale, type Tender, type TenderMethod } from '@butcher/domain';
+import { useState } from 'react';
+import { useWatch } from 'react-hook-form';
+import { z } from 'zod';
+import { t } from '@/locales';
+import { saveCommand } from '@/services/core/openBooks';
+import { useNewId } from '../core/useSave';
+import { useSavingForm, type SavingForm } from '../core/useSavingForm';
+import { useShop } from '../core/useShop';
+
+type TypedRetender = { method: TenderMethod; customerId: string; reason: string };
+
+interface RetenderForm {
+  form: SavingForm<TypedRetender>;
+  /** The sale as it was on opening. */
+  sale: Sale;
+  methods: TenderMethod[];
+  tender: Tender;
+}
+
+/** The whole sale, paid by one other method. */
+export function useRetenderForm(found: Sale, onSaved: () => void): RetenderForm {
+  const { cashStepMinor } = useShop().settings;
+  const id = useNewId();
+  const [sale] = useState(found);
+  const methods = TENDER_METHODS.filter((method) => sale.tenders.some((tender) => tender.method !== method));
+  const linesMinor = sale.totalMinor - sale.roundingMinor;
+  const tenderBy = (method: TenderMethod): Tender => ({
+    method,
+    amountMinor: method === 'cash' ? roundToCashStep(linesMinor, cashStepMinor) : linesMinor,
+  });
+
+  const form = useSavingForm({
+    schema: z
+      .object({ method: z.enum(TENDER_METHODS), customerId: z.string(), reason: fields.reason })
+      .refine(({ method, customerId }) => method !== 'credit' || customerId, {
+        path: ['customerId'],
+        message: t('failures.CUSTOMER_REQUIRED'),
+      }),
+    defaults: { method: methods[0] ?? 'cash', customerId: sale.customerId ?? '', reason: '' },
+    save: ({ method, customerId, reason }) =>
+      saveCommand('sale.retender', {
+        ...{ id, saleId: sale.id, reason, tenders: [tenderBy(method)] },
+        customerId: method === 'credit' ? customerId : null,
+      }),
+    onSaved,
+  });
+  return { form, sale, methods, tender: tenderBy(useWatch({ control: form.control, name: 'method' })) };
+}
