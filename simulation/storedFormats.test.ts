@@ -42,3 +42,18 @@ test('a copy written by a newer app is pulled afresh', async () => {
   const copy = await LocalCopy.open(storeOf({ copy: { ...copySample.copy, format: 3 } }));
   expect(copy.pointer.cursor).toBeNull();
 });
+
+test('a damaged value costs only itself: the rest of the queue opens, and the copy is pulled afresh', async () => {
+  const spoil = (values, spoilt) => ({
+    ...storeOf(values),
+    getMany: async (keys) => keys.map((key) => (key === spoilt ? '{"form\0\0' : JSON.stringify(values[key]))),
+    remove: async () => undefined,
+  });
+  const last = Object.keys(queueSample).at(-1);
+  const queue = await CommandQueue.open(spoil(queueSample, last), 0);
+  expect([queue.items.length, queue.damagedKeys]).toEqual([2, [last]]);
+
+  const part = Object.keys(copySample).find((key) => key !== 'copy');
+  const { pointer, books } = await LocalCopy.open(spoil(copySample, part));
+  expect([pointer.cursor, books.all('products')]).toEqual([null, []]);
+});

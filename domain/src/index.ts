@@ -8,8 +8,10 @@ export { decide, invalidInput, parseCommand, type Outcome, type ParsedCommand } 
 export { fields, linesOf } from './books/fields';
 export { LIMITS } from './books/limits';
 export { MemoryBooks } from './books/memoryBooks';
+export { idsNamedBy, rowMadeBy, rowsNamedBy, shiftOf } from './books/namedRows';
 export { businessSetupSchema, openingBooks, type BusinessSetup } from './books/openingBooks';
 export { REFUSALS, type Refusal } from './books/refusal';
+export { KEPT_BY_RESTORE, recreation, ROLLBACK_COUNTS, SET_ASIDE_BY_RESTORE, setAsideId } from './books/restoring';
 export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
 export { Worksheet } from './books/worksheet';

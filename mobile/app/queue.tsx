@@ -4,15 +4,18 @@ import { CardList } from '@/components/data/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { RefusedPhotos } from '@/components/photos/RefusedPhotos';
 import { QueueCard } from '@/components/sync/QueueCard';
+import { RejectedGroups } from '@/components/sync/RejectedGroups';
 import { SyncStatus } from '@/components/sync/SyncStatus';
 import { announce } from '@/components/ui/Notice';
 import { useSave } from '@/hooks/core/useSave';
+import { useShop } from '@/hooks/core/useShop';
 import { useQueue } from '@/hooks/sync/useQueue';
 import { t } from '@/locales';
 import { syncNow } from '@/services/core/openBooks';
 
 export default function QueueScreen(): ReactElement | null {
   const queue = useQueue();
+  const { isOwner } = useShop();
   const { run, busy } = useSave();
   // A failure needs no message of its own: the status above the list gives its cause.
   const sync = async (): Promise<void> => {
@@ -33,6 +36,7 @@ export default function QueueScreen(): ReactElement | null {
           <>
             <SyncStatus queue={queue} />
             <RefusedPhotos />
+            {isOwner && <RejectedGroups />}
           </>
         }
         empty={{ icon: 'cloud-check-outline', message: t('queue.empty') }}

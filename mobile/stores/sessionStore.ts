@@ -11,6 +11,8 @@ interface SessionState {
   session: SignedIn | null;
   /** Why the server ended the last sign-in, to tell the user. */
   ending: Ending | null;
+  /** The names of the businesses, since left, that this phone has just sent its last work to. */
+  handedInTo: string[];
 }
 
 export const useSessionStore = create<SessionState>(() => ({
@@ -19,4 +21,5 @@ export const useSessionStore = create<SessionState>(() => ({
   serverUrl: '',
   session: null,
   ending: null,
+  handedInTo: [],
 }));

@@ -15,8 +15,10 @@ jest.mock('expo-localization', () => ({
 jest.mock('expo-secure-store', () => {
   const values = new Map();
   return {
+    __esModule: true,
     getItem: (key) => values.get(key) ?? null,
     setItem: (key, value) => void values.set(key, value),
     deleteItemAsync: async (key) => void values.delete(key),
   };
 });
+jest.mock('expo-sqlite', () => require('./sqliteStandIn.cjs'));

@@ -10,6 +10,7 @@ function sentenceName({ rule, refType, facts }: Alert): string {
   if (rule === 'outsideShift') return facts.event === 'late' ? refType : String(facts.event);
   if (rule === 'manyVoids' && facts.cashChangeCount) return 'withChanges';
   if (rule === 'cashierPayOut' && refType === 'payback') return 'payback';
+  if (rule === 'wrongClock') return String(facts.event);
   if (rule === 'staleTerms') return String(facts.term);
   if (rule === 'highWaste' && facts.receivedG === 0) return 'nothingIn';
   return 'text';
@@ -20,9 +21,11 @@ export function alertSentence(alert: Alert, formats: Formats, product: Product |
   const { rule, facts } = alert;
   const values = wordFacts({ ...facts, gapMinor: Math.abs(Number(facts.varianceMinor ?? 0)) }, formats, product);
   if (facts.animalType) values.animalType = t(`common.animals.${facts.animalType as AnimalType}`);
+  if (facts.stampedAt) values.stampedAt = formats.dateTime(String(facts.stampedAt));
   if (facts.method) values.method = t(`common.methods.${facts.method as TenderMethod}`);
   return [
     tKey(`alerts.rules.${rule}.${sentenceName(alert)}`, values),
+    Number(facts.recordCount) > 1 && t('alerts.andMore', { sales: facts.recordCount }),
     facts.restocked === false && t('alerts.notRestocked'),
     facts.sameMethod === false && t('alerts.otherMethod'),
   ]
@@ -41,6 +44,7 @@ export function alertLink({ rule, refType, refId, facts }: Alert): Href {
     expense: `/expenses/${refId}`,
     repayment: `/customers/${facts.customerId}`,
     payback: `/customers/${facts.customerId}`,
+    user: '/settings/team',
     drawerMove: `/shifts/entries/${facts.shiftId}?term=${rule === 'cashierPayOut' ? 'paidOutMinor' : 'late'}`,
   };
   return links[refType];

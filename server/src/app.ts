@@ -1,4 +1,3 @@
-import { LIMITS } from '@butcher/domain';
 import compress from '@fastify/compress';
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
@@ -7,6 +6,7 @@ import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from 'fa
 import { version } from '../../package.json';
 import { businessRoutes } from './account/businessRoutes';
 import { deletionRoutes } from './account/deletionRoutes';
+import { standingRoutes } from './account/standingRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { backupRoutes } from './backups/backupRoutes';
 import type { ServerContext } from './context';
@@ -14,6 +14,7 @@ import { fileRoutes } from './files/fileRoutes';
 import { historyRoutes } from './history/historyRoutes';
 import type { Api } from './http/api';
 import { HttpProblem, sendError } from './http/errors';
+import { readJsonBodies, SMALL_BODY_BYTES } from './http/jsonBodies';
 import { privateLogger } from './http/logging';
 import { secure } from './http/security';
 import { serveWebApp } from './http/webApp';
@@ -38,7 +39,7 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
     logger: privateLogger(logLevel),
     // For receiving a request, so that a stalled upload does not hold its connection for ever.
     requestTimeout: 120_000,
-    bodyLimit: LIMITS.pushBytes,
+    bodyLimit: SMALL_BODY_BYTES,
     frameworkErrors: sendError,
   }).withTypeProvider<ZodTypeProvider>();
   api.setValidatorCompiler(validatorCompiler);
@@ -47,6 +48,7 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
     throw new HttpProblem('NOT_FOUND', 'No such route');
   });
 
+  readJsonBodies(api);
   secure(api, { httpsOnly: !!trustProxy });
   await api.register(multipart);
   // A page of a list or a pull is zipped in less time than it takes to hand it to another thread.
@@ -66,6 +68,7 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
   api.get('/openapi.json', async () => api.swagger());
   authRoutes(api, context);
   businessRoutes(api, context);
+  standingRoutes(api, context);
   syncRoutes(api, context);
   historyRoutes(api, context);
   reportRoutes(api, context);

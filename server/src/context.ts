@@ -11,5 +11,7 @@ export interface ServerContext {
   backupKey: string;
   jobs: JobQueue;
   mailer: Mailer;
+  /** Who may found a business beside the first: anyone, or these addresses. */
+  signUp: 'open' | string[];
   now: () => Date;
 }

@@ -1,4 +1,4 @@
-import { DAY_MS } from '@butcher/domain';
+import { DAY_MS, type Backup } from '@butcher/domain';
 import type { Phone } from '../world/phone';
 import type { Switches, SyncRequest } from '../world/standIn';
 import type { World } from '../world/world';
@@ -9,6 +9,7 @@ export const LONGEST_DELAY_MS = 25_000;
 /** Everything that goes wrong, until `heal`. */
 export class Mishaps {
   private readonly offlineUntil = new Map<Phone, number>();
+  private readonly backupIds: string[] = [];
   /** Each seed has its own weather, so that some are calm enough for forms to hear the server's answer. */
   private readonly faultRate: number;
 
@@ -27,11 +28,16 @@ export class Mishaps {
       [10, 'killed at a write', () => (phone.writesToLive = dice.pick([1, 2, 3, 4, 5, 6, 9]))],
       [3, 'killed', () => clock.after(dice.between(0, 100), () => phone.kill())],
       [5, 'offline', () => this.offlineUntil.set(phone, clock.now + dice.between(3000, 30_000))],
-      [2, 'clock set wrong', () => (phone.clockErrorMs = dice.pick([-5 * DAY_MS, -3_600_000, 900_000, 5 * DAY_MS]))],
+      [
+        3,
+        'clock set wrong',
+        () => (phone.clockErrorMs = dice.pick([-9900 * DAY_MS, -5 * DAY_MS, -3_600_000, 900_000, 5 * DAY_MS])),
+      ],
       [2, 'disk full', () => this.fillDisk(phone)],
       [1, 'token expired', () => userId && this.world.expireTokens(userId)],
       [1, 'signed out', () => void (userId && phone.engine && !phone.busy && phone.signOut())],
       [4, 'membership changed', () => this.changeMembership(phone)],
+      [2.5, this.backupIds.length > 0 ? 'restored' : 'backed up', () => this.backUpOrRestore()],
       [0.3, 'server restarted', () => standIn.restart(dice.between(0, 8000))],
     ];
     const [, name, happen] = dice.pick(mishaps, ([weight]) => weight);
@@ -42,6 +48,19 @@ export class Mishaps {
   heal(): void {
     this.world.standIn.switches = () => ({});
     for (const phone of this.world.phones) phone.room = phone.writesToLive = Infinity;
+  }
+
+  /** A restore's safety backup is among the choices, so some restores undo an earlier one. */
+  private async backUpOrRestore(): Promise<void> {
+    const { world, backupIds } = this;
+    const { office, dice } = world;
+    if (backupIds.length === 0) return void backupIds.push((await office.post<Backup>('/backups')).body.id);
+    const before = await world.appliedIds();
+    const { status, body } = await office.post<{ safetyBackupId: string }>(`/backups/${dice.pick(backupIds)}/restore`);
+    if (status !== 200) throw new Error(`The restore failed: ${JSON.stringify(body)}`);
+    backupIds.push(body.safetyBackupId);
+    const after = await world.appliedIds();
+    for (const clientId of before) if (!after.has(clientId)) world.takenBack.add(clientId);
   }
 
   private fillDisk(phone: Phone): void {

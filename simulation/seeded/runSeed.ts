@@ -29,7 +29,7 @@ async function staff(world: World): Promise<void> {
 }
 
 async function pickUp(phone: Phone): Promise<void> {
-  if (!phone.session) await phone.signIn();
+  if (!phone.session && !phone.running) await phone.signIn();
   void phone.start();
 }
 
@@ -47,16 +47,6 @@ async function trade(world: World, mishaps: Mishaps): Promise<void> {
   }
 }
 
-/** Someone removed who has no working token cannot hand in. Their queue waits until they are invited back. */
-async function inviteBackTheStranded(world: World): Promise<void> {
-  for (const { id, userId, email, branchIds, status } of await world.serverRows('members')) {
-    const isStranded = ({ session, ending, disk }: Phone): boolean =>
-      !session && (ending !== 'MEMBER_REMOVED' || (disk.size > 0 && world.expiredUserIds.has(userId)));
-    if (status === 'removed' && world.phones.some((phone) => phone.email === email && isStranded(phone)))
-      await world.office.run('member.invite', { id, email, branchIds });
-  }
-}
-
 async function settle(world: World): Promise<void> {
   const { clock, phones } = world;
   // Requests still on their way land, and those that were dropped time out.
@@ -69,7 +59,6 @@ async function settle(world: World): Promise<void> {
     await clock.pass(2000);
   };
   await syncAll();
-  await inviteBackTheStranded(world);
   await syncAll();
   await syncAll();
 }

@@ -25,7 +25,8 @@ async function* fateProblems(world: World, applied: Set<string>, note: (fate: st
     const isRejected = status === 'open' || status === 'discarded';
     const what = `${type} ${clientId}`;
     if (isApplied && isRejected) yield `Doubled: ${what} is both applied and rejected`;
-    if (result?.ok && !isApplied && !isRejected) yield `Lost: ${what} was saved, and is neither applied nor rejected`;
+    if (result?.ok && !isApplied && !isRejected && !world.takenBack.has(clientId))
+      yield `Lost: ${what} was saved, and is neither applied nor rejected`;
     // A command that is never queued fails this way when only its answer is lost.
     const withdrawn = result?.ok === false && result.failure.code !== 'NO_CONNECTION';
     if (withdrawn && (isApplied || isRejected)) yield `Revived: ${what} was refused, yet reached the books`;
@@ -55,10 +56,18 @@ async function* ledgerProblems(world: World, applied: Set<string>): AsyncGenerat
     if (balanceMinor !== owedMinor) yield `Miscounted: the customer owes ${balanceMinor}, not ${owedMinor}`;
 
   const bookedSales = await world.serverRows('sales');
+  for (const { id, createdAt } of [
+    ...bookedSales,
+    ...(await world.serverRows('shifts')).map((row) => ({ ...row, createdAt: row.openedAt })),
+  ])
+    if (createdAt < world.foundedAt) yield `Misdated: ${id} at ${createdAt}`;
   if (bookedSales.length !== sales.length) yield `Miscounted: ${bookedSales.length} sales, not ${sales.length}`;
   for (const branchId of world.branchIds) {
     const numbers = bookedSales.flatMap((sale) => (sale.branchId === branchId ? [sale.number] : []));
-    if (numbers.sort((a, b) => a - b).some((number, index) => number !== index + 1)) yield `Misnumbered: ${numbers}`;
+    // A restore leaves gaps, since no number is used again.
+    const highest = world.takenBack.size > 0 ? Infinity : numbers.length;
+    if (new Set(numbers).size < numbers.length || numbers.some((number) => number < 1 || number > highest))
+      yield `Misnumbered: ${numbers}`;
   }
 }
 
@@ -81,10 +90,10 @@ async function* copyProblems(world: World, phones: Phone[]): AsyncGenerator<stri
   }
 }
 
-function* phoneProblems(phone: Phone, rejectedIds: Set<string | null>): Generator<string> {
+function* phoneProblems(phone: Phone, excusedIds: Set<string | null>): Generator<string> {
   const { email, state, ending, disk } = phone;
   for (const clientId of phone.unshownSales)
-    if (!rejectedIds.has(clientId)) yield `Vanished: sale ${clientId} left the screen of ${email} for a time`;
+    if (!excusedIds.has(clientId)) yield `Vanished: sale ${clientId} left the screen of ${email} for a time`;
   if (ending === 'MEMBER_REMOVED' && disk.size > 0) yield `Not wiped: the phone of ${email}`;
   if (state?.queue.some(({ rejection, clientId }) => !rejection || !state.tables.rejections.rows.has(clientId)))
     yield `Stuck: the queue of ${email}`;
@@ -94,15 +103,10 @@ function* phoneProblems(phone: Phone, rejectedIds: Set<string | null>): Generato
 export async function verdict(world: World, note: (fate: string) => void): Promise<string[]> {
   const { businessId, phones } = world;
   const { database } = world.standIn.server.context;
-  const log = await database.queries
-    .selectFrom('appliedCommands')
-    .select('clientId')
-    .where('businessId', '=', businessId)
-    .execute();
-  const applied = new Set(log.map(({ clientId }) => clientId));
-  const rejectedIds = new Set((await world.serverRows('rejections')).map(({ id }) => id));
+  const applied = await world.appliedIds();
+  const excusedIds = new Set([...(await world.serverRows('rejections')).map(({ id }) => id), ...world.takenBack]);
 
-  const problems = phones.flatMap((phone) => [...phoneProblems(phone, rejectedIds)]);
+  const problems = phones.flatMap((phone) => [...phoneProblems(phone, excusedIds)]);
   for (const found of [fateProblems(world, applied, note), ledgerProblems(world, applied), copyProblems(world, phones)])
     for await (const problem of found) problems.push(problem);
   // The cost identity is among its checks.

@@ -45,9 +45,15 @@ export class Phone {
     return [...(this.state?.tables[collection].rows.values() ?? [])] as Rows[C][];
   }
 
+  /** Someone who was removed gets a token to hand in what the phone still holds. */
   async signIn(): Promise<void> {
-    const session = await signIn(this.world.standIn.server.context, this.email);
+    const { businessId, standIn } = this.world;
+    const session = await signIn(standIn.server.context, this.email);
     if (session.businessId) this.session = session;
+    else if (this.disk.size > 0) {
+      const user = Object.assign(standIn.server.client(), { session });
+      this.session = (await user.post<SignedIn>(`/account/hand-in/${businessId}`, {})).body;
+    }
   }
 
   async start(): Promise<void> {
@@ -74,9 +80,11 @@ export class Phone {
 
   async signOut(): Promise<void> {
     this.busy = true;
-    await this.engine?.stop();
-    this.kill();
+    const { engine } = this;
+    await engine?.stop();
     this.session = null;
+    await engine?.keepOnlyUnsent();
+    this.kill();
   }
 
   async save<Type extends CommandType>(type: Type, payload: Payload<Type>): Promise<SaveResult> {

@@ -14,6 +14,8 @@ const OPENING_STOCK = { kg: 8000, piece: 10 };
 /** One business with two branches, a small catalogue, and the phones that work in it. */
 export class World {
   readonly clock = new VirtualClock();
+  /** A little early, since a phone knows the server's time only to within a round trip. */
+  readonly foundedAt = new Date(this.clock.now - 60_000).toISOString();
   readonly dice: Dice;
   readonly standIn: StandIn;
   readonly phones: Phone[] = [];
@@ -23,7 +25,8 @@ export class World {
   readonly products: NewProduct[];
   readonly supplierId: string;
   readonly customerId: string;
-  readonly expiredUserIds = new Set<string | null>();
+  /** The clientIds of booked commands that a restore rolled back at some time. */
+  readonly takenBack = new Set<string | null>();
   openingStock: Payload<'purchase.record'>[] = [];
   businessId = '';
   branchIds: string[] = [];
@@ -85,8 +88,17 @@ export class World {
     return findRows(this.standIn.server.context.database.queries, this.businessId, collection);
   }
 
+  async appliedIds(): Promise<Set<string>> {
+    const { queries } = this.standIn.server.context.database;
+    const log = await queries
+      .selectFrom('appliedCommands')
+      .select('clientId')
+      .where('businessId', '=', this.businessId)
+      .execute();
+    return new Set(log.map(({ clientId }) => clientId));
+  }
+
   async expireTokens(userId: string): Promise<void> {
-    this.expiredUserIds.add(userId);
     await this.standIn.server.context.database.queries
       .updateTable('tokens')
       .set({ lastUsedAt: '2020-01-01T00:00:00.000Z' })

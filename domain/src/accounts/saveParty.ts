@@ -46,11 +46,13 @@ function saveParty(draft: Draft, collection: 'suppliers' | 'customers', given: z
 
 export const saveSupplier = defineRule({
   schema: partySchema,
+  saves: 'suppliers',
   apply: (draft, supplier) => saveParty(draft, 'suppliers', supplier),
 });
 
 export const saveCustomer = defineRule({
   schema: partySchema,
   cashierMay: true,
+  saves: 'customers',
   apply: (draft, customer) => saveParty(draft, 'customers', customer),
 });

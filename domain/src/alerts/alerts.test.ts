@@ -107,6 +107,7 @@ describe('just under, at and just over the threshold', () => {
     [3959, ['low']],
   ])('an offline price of %i after the discount limit fell to 1%%', (price, raised) => {
     shop.run('settings.update', { maxDiscountPct: 1 });
+    shop.now = '2027-01-06T08:01:00.000Z';
     sell(1000, price, offline);
     expect(severities('staleTerms')).toEqual(raised);
   });

@@ -58,6 +58,14 @@ export function raiseAlert(
   draft.put('alerts', openAlert(rule, subject, severity, facts, stamp));
 }
 
+/** One alert for all that a person hands in on one day in one branch. It shows the first record, and counts them. */
+export function raiseCountedAlert(draft: Draft, rule: AlertRule, subject: AlertSubject, facts: Facts): void {
+  const id = alertId(`${draft.actor.userId}:${subject.branchId}:${draft.today}`, rule);
+  const alert = draft.get('alerts', id) ?? { ...openAlert(rule, subject, 'low', facts, draft.stamp), id };
+  const recordCount = Number(alert.facts.recordCount ?? 0) + 1;
+  draft.put('alerts', { ...alert, status: 'open', facts: { ...alert.facts, recordCount } });
+}
+
 /** The owner's own dismissal always has a note. */
 export const closedByItself = ({ status, note }: Alert): boolean => status === 'dismissed' && note === null;
 

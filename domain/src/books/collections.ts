@@ -33,6 +33,7 @@ export interface Rows {
   pastTerms: models.PastTerms;
   saleCounters: models.SaleCounter;
   strayTotals: models.StrayTotals;
+  setAside: models.SetAside;
 }
 
 export type Collection = keyof Rows;

@@ -1,4 +1,5 @@
 import type { z } from 'zod';
+import { reportWrongClock } from '../alerts/wrongClock';
 import { addToCorrection } from '../ledger/corrections';
 import type { Actor } from '../models';
 import { reviewVariances } from '../shifts/shiftAlerts';
@@ -36,6 +37,7 @@ export function decide(books: BooksView, actor: Actor, command: Command, circums
       refuse('ALREADY_EXISTS');
     rule.apply(draft, command.payload);
     reviewVariances(draft);
+    reportWrongClock(draft);
     for (const correction of draft.changedRows('corrections')) addToCorrection(draft, correction);
     return { ok: true, writes: draft.writes() };
   } catch (error) {

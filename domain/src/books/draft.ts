@@ -1,4 +1,4 @@
-import type { Actor, Business, Settings, Stamp } from '../models';
+import type { Actor, Business, Settings, Stamp, Tenure } from '../models';
 import { clockOf, dayAt, type ShopClock } from '../time/shopClock';
 import type { BooksView, Collection, Rows } from './collections';
 import { LIMITS } from './limits';
@@ -17,16 +17,23 @@ export interface Circumstances {
   arrival?: number;
   /** A phone that cannot reach the server does not trust its own stock figures. */
   waiveStock?: boolean;
+  /** A cashier's, on the server. */
+  tenure?: Tenure;
   newId: () => string;
 }
 
-const FUTURE_TOLERANCE_MS = 10 * 60_000;
+const CLOCK_TOLERANCE_MS = 10 * 60_000;
+
+const isWellBefore = (time: string, other: string): boolean =>
+  Date.parse(other) - Date.parse(time) > CLOCK_TOLERANCE_MS;
 
 /** The books as one command sees and changes them. Nothing leaves it unless the whole rule passes. */
 export class Draft extends Worksheet {
   readonly business: Business;
   readonly settings: Settings;
   readonly clock: ShopClock;
+  /** Why an offline item's time cannot be right. */
+  readonly clockFault: 'beforeJoining' | 'beforeLastSync' | null;
   private currentStamp: Stamp;
 
   constructor(
@@ -39,7 +46,9 @@ export class Draft extends Worksheet {
     this.settings = this.require('settings', actor.businessId);
     this.clock = clockOf(this.business, this.settings);
     const { at, arrivedAt, offline } = circumstances;
-    this.currentStamp = this.stampAt(offline && !this.isInFuture(at) ? at : arrivedAt);
+    this.clockFault = this.faultOfClock();
+    const believed = offline && !this.isInFuture(at) && this.clockFault !== 'beforeJoining';
+    this.currentStamp = this.stampAt(believed ? at : arrivedAt);
   }
 
   /** When the command was given. */
@@ -76,7 +85,9 @@ export class Draft extends Worksheet {
 
   requireBranch(branchId: string): void {
     this.require('branches', branchId);
-    if (!this.byOwner && !this.actor.branchIds.includes(branchId)) refuse('FORBIDDEN');
+    if (this.byOwner || this.actor.branchIds.includes(branchId)) return;
+    const left = this.circumstances.tenure?.formerBranches.find((former) => former.branchId === branchId);
+    if (!this.offline || !left || left.until < this.stamp.createdAt) refuse('FORBIDDEN');
   }
 
   override put<C extends Collection>(collection: C, row: Rows[C]): void {
@@ -87,7 +98,14 @@ export class Draft extends Worksheet {
   }
 
   private isInFuture(time: string): boolean {
-    return Date.parse(time) - Date.parse(this.circumstances.arrivedAt) > FUTURE_TOLERANCE_MS;
+    return isWellBefore(this.circumstances.arrivedAt, time);
+  }
+
+  private faultOfClock(): Draft['clockFault'] {
+    const { at, offline, tenure } = this.circumstances;
+    if (!offline || !tenure) return null;
+    if (isWellBefore(at, tenure.joinedAt ?? this.business.createdAt)) return 'beforeJoining';
+    return tenure.syncedAt && isWellBefore(at, tenure.syncedAt) ? 'beforeLastSync' : null;
   }
 
   private stampAt(createdAt: string): Stamp {

@@ -42,7 +42,9 @@ export function openingBooks({ branchName, ...business }: BusinessSetup, foundin
         branchIds: [],
         status: 'active',
         invitedAt: now,
+        joinedAt: null,
         removedAt: null,
+        formerBranches: [],
       },
     },
   ];

@@ -8,6 +8,10 @@ export interface Rule<Schema extends z.ZodType = z.ZodType> {
   cashierMay?: true;
   /** Where `payload.id` must still be free. */
   creates?: Collection;
+  /** Where `payload.id` is added, or changed if it is there. */
+  saves?: Collection;
+  /** Where `payload.id` must be already. */
+  changes?: Collection;
   /** The app sends it only when connected, and never queues it. */
   connectedOnly?: true;
   apply(draft: Draft, payload: z.output<Schema>): void;

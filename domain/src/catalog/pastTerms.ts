@@ -22,3 +22,12 @@ export function earlierTerms(draft: Draft, id: string): number[] {
   if (!draft.offline) return [];
   return stillHonoured(draft.get('pastTerms', id), draft.circumstances.arrivedAt).map((past) => past.value);
 }
+
+/** Those of them that had not yet been replaced when the command was given. */
+export function termsOfItsTime(draft: Draft, id: string): number[] {
+  const values = draft.offline ? (draft.get('pastTerms', id)?.values ?? []) : [];
+  return values.filter(({ until }) => until >= draft.stamp.createdAt).map((past) => past.value);
+}
+
+/** The term under which a product's time on sale is kept. */
+export const onSaleTerm = (productId: string): string => `${productId}:onSale`;

@@ -4,7 +4,7 @@ import { fields } from '../books/fields';
 import { refuse, required } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { UNITS, type Product } from '../models';
-import { retireTerm } from './pastTerms';
+import { onSaleTerm, retireTerm } from './pastTerms';
 
 export const pluSchema = z
   .string()
@@ -34,6 +34,7 @@ export const saveProduct = defineRule({
       .nullish(),
     archived: z.boolean().optional(),
   }),
+  saves: 'products',
   apply(draft, { id, name, unit, priceMinor, lowStockQty, plu, archived }) {
     const before = draft.get('products', id);
     const product: Product = {
@@ -49,6 +50,7 @@ export const saveProduct = defineRule({
     };
     if (before?.used && before.unit !== product.unit) refuse('PRODUCT_IN_USE', { productId: id });
     if (before && before.priceMinor !== product.priceMinor) retireTerm(draft, id, before.priceMinor);
+    if (before?.archived === false && product.archived) retireTerm(draft, onSaleTerm(id), 1);
     if (numberOnSale(product) !== numberOnSale(before)) requireFreeNumber(draft, product);
     draft.put('products', product);
   },
@@ -56,10 +58,12 @@ export const saveProduct = defineRule({
 
 export const deleteProduct = defineRule({
   schema: z.object({ id: fields.id }),
+  changes: 'products',
   apply(draft, { id }) {
     const product = draft.require('products', id);
     if (product.deleted) refuse('NOT_FOUND', { collection: 'products', id });
     if (product.used) refuse('PRODUCT_IN_USE', { productId: id });
+    if (!product.archived) retireTerm(draft, onSaleTerm(id), 1);
     draft.put('products', { ...product, deleted: true });
   },
 });

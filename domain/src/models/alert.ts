@@ -11,6 +11,7 @@ export const ALERT_RULES = [
   'cashierReturn',
   'cashierPayOut',
   'oddRefund',
+  'wrongClock',
 ] as const;
 export type AlertRule = (typeof ALERT_RULES)[number];
 
@@ -24,7 +25,8 @@ export type AlertRefType =
   | 'expense'
   | 'repayment'
   | 'payback'
-  | 'drawerMove';
+  | 'drawerMove'
+  | 'user';
 
 /** Values for a sentence that the app words in the user's language. Names end in their unit, as in `limitMinor`. */
 export type Facts = Record<string, string | number | boolean>;

@@ -1,3 +1,6 @@
+import type { Write } from '../books/collections';
+import type { CountedCollection } from '../books/restoring';
+
 export type BackupKind = 'manual' | 'nightly' | 'beforeRestore';
 
 /** A new backup pushes out the oldest of its own kind. */
@@ -17,21 +20,16 @@ export interface Backup {
   createdBy: string | null;
 }
 
-/** The records that a restore is said to roll back, counted. */
-export const ROLLBACK_COUNTS = [
-  'sales',
-  'returns',
-  'shifts',
-  'expenses',
-  'batches',
-  'purchases',
-  'adjustments',
-  'supplierEntries',
-  'customerEntries',
-  'products',
-] as const;
-
 export interface BackupDetail extends Backup {
   /** Records of each kind that were added or changed after the backup. */
-  changedSince: Record<(typeof ROLLBACK_COUNTS)[number], number>;
+  changedSince: Record<CountedCollection, number>;
+}
+
+/** A record that a restore removed, held in case a phone's queue still names it. */
+export interface SetAside {
+  /** `<collection>:<id>` */
+  id: string;
+  record: Extract<Write, { collection: 'shifts' | 'customers' | 'suppliers' | 'products' | 'branches' }>;
+  /** When the restore ran. */
+  at: string;
 }

@@ -35,6 +35,7 @@ function amend(draft: Draft, saleId: string, lateEvent: string, change: (sale: S
 export const voidSale = defineRule({
   schema: z.object({ id: fields.id, reason: fields.reason }),
   cashierMay: true,
+  changes: 'sales',
   apply: (draft, { id, reason }) =>
     amend(draft, id, 'lateVoid', (row) => undoRecord(draft, { collection: 'sales', row }, reason)),
 });

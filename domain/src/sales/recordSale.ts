@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { raiseAlert, type AlertSubject } from '../alerts/raiseAlert';
+import { raiseCountedAlert, type AlertSubject } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { requireDistinct } from '../books/refusal';
@@ -84,6 +84,6 @@ export const recordSale = defineRule({
       ...draft.stamp,
     };
     enterRecord(draft, { collection: 'sales', row: sale });
-    if (staleTerm) raiseAlert(draft, 'staleTerms', subject, 'low', staleTerm);
+    if (staleTerm) raiseCountedAlert(draft, 'staleTerms', subject, staleTerm);
   },
 });

@@ -2,20 +2,24 @@ import { z } from 'zod';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { refuse } from '../books/refusal';
-import { earlierTerms } from '../catalog/pastTerms';
+import { earlierTerms, onSaleTerm, termsOfItsTime } from '../catalog/pastTerms';
 import { TENDER_METHODS, type Facts, type PricedLine, type Product, type Tender } from '../models';
 import { sumBy } from '../money/arithmetic';
 import { amountFitsLine, priceRefusal, roundToCashStep, tenderedBy } from './pricing';
 
-/** The outdated term on which an offline sale rests, or null if it meets today's. */
+/** The outdated term on which an offline sale rests, or null if it meets today's or those of its time. */
 export type StaleTerm = (Facts & { term: 'product' | 'price' | 'discount' | 'cashStep' }) | null;
 
 function checkListPrice(draft: Draft, { listPriceMinor }: PricedLine, product: Product): StaleTerm {
   const { id: productId, priceMinor } = product;
   if (product.archived && !draft.offline) refuse('PRODUCT_ARCHIVED', { productId });
-  if (listPriceMinor === priceMinor) return product.archived ? { term: 'product', productId } : null;
-  if (!earlierTerms(draft, productId).includes(listPriceMinor)) refuse('PRICE_CHANGED', { productId, priceMinor });
-  return { term: 'price', productId, listPriceMinor, priceMinor };
+  if (listPriceMinor !== priceMinor) {
+    if (!earlierTerms(draft, productId).includes(listPriceMinor)) refuse('PRICE_CHANGED', { productId, priceMinor });
+    if (!termsOfItsTime(draft, productId).includes(listPriceMinor))
+      return { term: 'price', productId, listPriceMinor, priceMinor };
+  }
+  const wasOffSale = product.archived && termsOfItsTime(draft, onSaleTerm(productId)).length === 0;
+  return wasOffSale ? { term: 'product', productId } : null;
 }
 
 function checkCashierPrice(draft: Draft, line: PricedLine): StaleTerm {
@@ -24,6 +28,7 @@ function checkCashierPrice(draft: Draft, line: PricedLine): StaleTerm {
   if (!refusal) return null;
   if (earlierTerms(draft, 'maxDiscountPct').every((pct) => priceRefusal(line, pct)))
     refuse(refusal.code, refusal.details);
+  if (termsOfItsTime(draft, 'maxDiscountPct').some((pct) => !priceRefusal(line, pct))) return null;
   return { term: 'discount', productId: line.productId, unitPriceMinor: line.unitPriceMinor, limitPct };
 }
 
@@ -46,7 +51,7 @@ export function checkTenders(draft: Draft, tenders: Tender[], totalMinor: number
   if (hasCashTender && roundsTo(draft.settings.cashStepMinor)) return null;
   if (!hasCashTender || !earlierTerms(draft, 'cashStepMinor').some(roundsTo))
     refuse('AMOUNT_MISMATCH', { field: 'roundingMinor' });
-  return { term: 'cashStep', roundingMinor };
+  return termsOfItsTime(draft, 'cashStepMinor').some(roundsTo) ? null : { term: 'cashStep', roundingMinor };
 }
 
 export const tendersSchema = linesOf(z.object({ method: z.enum(TENDER_METHODS), amountMinor: fields.money }));

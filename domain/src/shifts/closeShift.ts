@@ -22,6 +22,7 @@ export const closeShift = defineRule({
       .nullish(),
   }),
   cashierMay: true,
+  changes: 'shifts',
   apply(draft, { id, countedCashMinor, closeNote, firstVarianceMinor = null, denominations }) {
     const shift = draft.require('shifts', id);
     if (!draft.byOwner && shift.cashierId !== draft.actor.userId) refuse('FORBIDDEN');

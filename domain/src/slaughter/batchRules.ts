@@ -99,6 +99,7 @@ export const recordBatch = defineRule({
 
 export const voidBatch = defineRule({
   schema: z.object({ id: fields.id, reason: fields.reason }),
+  changes: 'batches',
   apply: (draft, { id, reason }) =>
     undoRecord(draft, { collection: 'batches', row: draft.require('batches', id) }, reason),
 });

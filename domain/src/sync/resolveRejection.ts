@@ -5,7 +5,13 @@ import { defineRule } from '../books/rule';
 
 /** Only checks the request. Running a kept command again as its author is the server's work. */
 export const resolveRejection = defineRule({
-  schema: z.object({ rejectedClientId: fields.id, action: z.enum(['retry', 'discard']), note: fields.note.nullish() }),
+  schema: z.object({
+    rejectedClientId: fields.id,
+    action: z.enum(['retry', 'discard']),
+    note: fields.note.nullish(),
+    /** Decides alike on every open item of the same author, or on those of them in the same shift. */
+    scope: z.enum(['shift', 'queue']).optional(),
+  }),
   connectedOnly: true,
   apply(draft, { rejectedClientId, action, note }) {
     const { status } = draft.require('rejections', rejectedClientId);

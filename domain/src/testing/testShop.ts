@@ -38,6 +38,7 @@ export class TestShop {
       arrivedAt: this.now,
       arrival: ++this.arrivals,
       newId: testId,
+      ...(by.role === 'cashier' && { tenure: { joinedAt: null, formerBranches: [], syncedAt: null } }),
     });
     if (outcome.ok) this.books.apply(outcome.writes);
     if (outcome.ok && outcome.writes.some(({ row }) => 'stale' in row && row.stale)) costWholeHistory(this.books);

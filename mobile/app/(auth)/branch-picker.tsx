@@ -1,22 +1,37 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { DeclineRow } from '@/components/auth/DeclineRow';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { MenuRow } from '@/components/buttons/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { EmptyState } from '@/components/ui/EmptyState';
+import { useBooks, useRows } from '@/hooks/core/useBooks';
 import { useBranchChoice } from '@/hooks/core/useStage';
 import { t } from '@/locales';
 
 export default function BranchPicker(): ReactElement {
   const { branches, chosen, choose } = useBranchChoice();
+  const [business] = useRows('business');
+  const isCashier = useBooks((books) => books?.actor.role === 'cashier');
   const enter = (id: string): void => {
     choose(id);
     router.dismissTo('/');
   };
   return (
-    <Screen root={!chosen} title={t('auth.chooseBranch')} footer={!chosen && <SignOutRow />}>
-      <Section>
+    <Screen
+      root={!chosen}
+      title={t('auth.chooseBranch')}
+      footer={
+        !chosen && (
+          <>
+            {isCashier && business && <DeclineRow business={business} />}
+            <SignOutRow />
+          </>
+        )
+      }
+    >
+      <Section title={business?.name}>
         {branches.map(({ id, name }) => (
           <MenuRow
             key={id}

@@ -1,14 +1,19 @@
-import type { ReactElement } from 'react';
+import type { BusinessSetup as Setup, Standing } from '@butcher/domain';
+import { useState, type ReactElement } from 'react';
+import { SignOutRow } from '@/components/auth/SignOutRow';
+import { StandingNotes } from '@/components/auth/StandingNotes';
+import { ActionButton } from '@/components/buttons/ActionButton';
 import { TextField } from '@/components/form/fields';
 import { FormActions } from '@/components/form/FormActions';
-import { Screen } from '@/components/layout/Screen';
+import { Screen, Spinner } from '@/components/layout/Screen';
 import { announce, Notice } from '@/components/ui/Notice';
 import { useBusinessSetup } from '@/hooks/auth/useBusinessSetup';
+import { useStanding } from '@/hooks/auth/useStanding';
+import type { SavingForm } from '@/hooks/core/useSavingForm';
 import { t } from '@/locales';
 import { signOut } from '@/services/core/session';
 
-export default function BusinessSetup(): ReactElement {
-  const form = useBusinessSetup(() => announce(t('auth.alreadySetUp')));
+function SetupForm({ form }: { form: SavingForm<Setup> }): ReactElement {
   const { control } = form;
   return (
     <Screen
@@ -38,6 +43,34 @@ export default function BusinessSetup(): ReactElement {
         autoCorrect={false}
       />
       <Notice tone="info" message={t('auth.setupIntro')} />
+    </Screen>
+  );
+}
+
+export default function BusinessSetup(): ReactElement {
+  const { standing, loading, refresh } = useStanding();
+  /** The invitations that the person had seen when they chose to found a business after all. */
+  const [passedOver, setPassedOver] = useState<string[] | null>(null);
+  const idsIn = (known?: Standing): string[] => known?.invitations.map(({ businessId }) => businessId) ?? [];
+  const hasNewInvitation = (known?: Standing): boolean => idsIn(known).some((id) => !passedOver?.includes(id));
+  // Here and not in the form, so that what was typed outlasts an invitation that interrupts it.
+  const form = useBusinessSetup(
+    async () => hasNewInvitation(await refresh()),
+    () => announce(t('auth.alreadySetUp')),
+  );
+  if (loading) return <Spinner />;
+
+  const mustExplain =
+    standing && (hasNewInvitation(standing) || !standing.mayFound || (!passedOver && standing.former.length > 0));
+  if (!mustExplain) return <SetupForm form={form} />;
+  return (
+    <Screen root title={t('common.appName')} footer={<SignOutRow />}>
+      <StandingNotes standing={standing} />
+      {standing.mayFound ? (
+        <ActionButton kind="secondary" label={t('auth.foundOwn')} onPress={() => setPassedOver(idsIn(standing))} />
+      ) : (
+        standing.invitations.length === 0 && <Notice tone="info" message={t('failures.SIGN_UP_CLOSED')} />
+      )}
     </Screen>
   );
 }

@@ -25,10 +25,9 @@ export default function TeamList(): ReactElement {
         renderCard={(member) => (
           <RecordCard
             title={member.email}
-            facts={member.branchIds.map((id) => ({
-              icon: 'storefront-outline',
-              text: branches.rows.get(id)?.name ?? '',
-            }))}
+            facts={member.branchIds
+              .flatMap((id) => branches.rows.get(id) ?? [])
+              .map(({ name }) => ({ icon: 'storefront-outline', text: name }))}
             pills={[{ label: t(`team.statuses.${member.status}`), tone: STATUS_TONES[member.status] }]}
             onPress={() => setEditing({ member })}
           />

@@ -7,6 +7,7 @@ import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 
 export function SignOutRow(): ReactElement {
   const count = useBooks((books) => books?.pendingCount ?? 0);
+  const offline = useBooks((books) => books?.reachable === false);
   const [warning, setWarning] = useState(false);
   return (
     <>
@@ -14,13 +15,15 @@ export function SignOutRow(): ReactElement {
         danger
         icon="logout"
         label={t('auth.signOut')}
-        onPress={() => (count > 0 ? setWarning(true) : void signOut())}
+        onPress={() => (count > 0 || offline ? setWarning(true) : void signOut())}
       />
       {warning && (
         <ConfirmDialog
           danger
           icon="cloud-off-outline"
-          message={t('auth.signOutPending', { count })}
+          message={[offline && t('auth.signOutOffline'), count > 0 && t('auth.signOutPending', { count })]
+            .filter(Boolean)
+            .join('\n')}
           confirmLabel={t('auth.signOut')}
           onConfirm={signOut}
           onClose={() => setWarning(false)}

@@ -1,6 +1,7 @@
 import type { Branch } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useBranchForm } from '@/hooks/settings/useBranchForm';
+import { useOpenShiftWords } from '@/hooks/settings/useOpenShiftWords';
 import { t } from '@/locales';
 import { FormDialog } from '../dialogs/FormDialog';
 import { CheckField, TextField } from '../form/fields';
@@ -8,12 +9,13 @@ import { Notice } from '../ui/Notice';
 
 export function BranchDialog({ branch, onClose }: { branch?: Branch; onClose(): void }): ReactElement {
   const { form, keptOpenBy } = useBranchForm(branch, onClose);
+  const openShifts = useOpenShiftWords(({ branchId }) => keptOpenBy === 'openShift' && branchId === branch?.id);
   return (
     <FormDialog form={form} title={t(branch ? 'branches.edit' : 'branches.add')} onClose={onClose}>
       <TextField control={form.control} name="name" label={t('common.name')} required autoFocus={!branch} />
       {branch &&
         (keptOpenBy ? (
-          <Notice tone="info" message={t(`branches.${keptOpenBy}`)} />
+          <Notice tone="info" message={`${t(`branches.${keptOpenBy}`)}\n${openShifts}`.trim()} />
         ) : (
           <CheckField
             control={form.control}

@@ -2,6 +2,7 @@ import type { Member } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useDismissal } from '@/hooks/core/useDismissal';
 import { useMemberForm } from '@/hooks/settings/useMemberForm';
+import { useOpenShiftWords } from '@/hooks/settings/useOpenShiftWords';
 import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate } from '@/utils/format';
@@ -15,6 +16,7 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
   const { form, branches } = useMemberForm(member, onClose);
   const [removing, setRemoving] = useState(false);
   const { dismissal, dismiss } = useDismissal();
+  const openShifts = useOpenShiftWords(({ cashierId }) => cashierId === member?.userId);
   const purpose = !member ? 'invite' : member.status === 'removed' ? 'bringBack' : 'change';
 
   if (member && removing)
@@ -22,7 +24,12 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
       <ConfirmDialog
         danger
         icon="account-remove-outline"
-        message={t('team.removeQuestion', { email: isolate(member.email) })}
+        message={[
+          t('team.removeQuestion', { email: isolate(member.email) }),
+          openShifts && `${t('team.leftOpen')}\n${openShifts}`,
+        ]
+          .filter(Boolean)
+          .join('\n\n')}
         confirmLabel={t('common.remove')}
         onConfirm={() => saveCommand('member.remove', { id: member.id })}
         onClose={onClose}

@@ -1,56 +1,14 @@
-import { useState, type ReactElement } from 'react';
-import { useFailureText } from '@/hooks/core/useFailureText';
-import { useSave } from '@/hooks/core/useSave';
+import type { ReactElement } from 'react';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { useCommandWords } from '@/hooks/sync/useCommandWords';
+import { useCommandWords, useRejectionText } from '@/hooks/sync/useCommandWords';
 import type { QueueEntry } from '@/hooks/sync/useQueue';
 import { t } from '@/locales';
-import { saveCommand } from '@/services/core/openBooks';
-import type { Failure } from '@/services/sync/syncEngine';
-import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
-import { ReasonDialog } from '../dialogs/ReasonDialog';
-import { SideBySide } from '../layout/SideBySide';
 import { AppText } from '../ui/AppText';
-import { announce, Notice } from '../ui/Notice';
+import { Notice } from '../ui/Notice';
+import { OwnersChoice } from './OwnersChoice';
 
 const TONES = { pending: 'warning', sent: 'success', rejected: 'danger' } as const;
-
-/** The usual sentence for FORBIDDEN speaks to the author, but here the reader may be the owner. */
-function useRejectionText(): (failure: Failure) => string {
-  const failureText = useFailureText();
-  return (failure) => (failure.code === 'FORBIDDEN' ? t('queue.forbidden') : failureText(failure));
-}
-
-function OwnersChoice({ rejectedClientId }: { rejectedClientId: string }): ReactElement {
-  const { run, busy } = useSave();
-  const [failure, setFailure] = useState<Failure | null>(null);
-  const reasonFor = useRejectionText();
-  const [discarding, setDiscarding] = useState(false);
-  async function retry(): Promise<void> {
-    setFailure(null);
-    const result = await saveCommand('rejection.resolve', { rejectedClientId, action: 'retry' });
-    if (result.ok) announce(t('queue.booked'));
-    else setFailure(result.failure);
-  }
-  return (
-    <>
-      <Notice tone="warning" message={failure && t('queue.retryFailed', { error: reasonFor(failure) })} />
-      <SideBySide>
-        <ActionButton grow={1} kind="danger" label={t('queue.discard')} onPress={() => setDiscarding(true)} />
-        <ActionButton grow={1} kind="secondary" label={t('queue.retry')} busy={busy} onPress={() => run(retry)} />
-      </SideBySide>
-      {discarding && (
-        <ReasonDialog
-          title={t('queue.discard')}
-          message={t('queue.discardWarning')}
-          save={(note) => saveCommand('rejection.resolve', { rejectedClientId, action: 'discard', note })}
-          onClose={() => setDiscarding(false)}
-        />
-      )}
-    </>
-  );
-}
 
 export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
   const { clientId, at, state, error, kept, createdBy } = entry;

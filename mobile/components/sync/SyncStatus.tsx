@@ -1,10 +1,13 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
+import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import type { QueueOverview } from '@/hooks/sync/useQueue';
 import { t } from '@/locales';
+import { giveUpDamaged } from '@/services/core/openBooks';
 import { color, radius, space } from '@/styles/tokens';
+import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { TotalsStrip } from '../data/TotalsStrip';
 import { AppText } from '../ui/AppText';
@@ -12,7 +15,8 @@ import { Notice } from '../ui/Notice';
 
 export function SyncStatus({ queue }: { queue: QueueOverview }): ReactElement {
   const { formats } = useShop();
-  const { pendingCount, rejectedCount, syncedAt, backlog, reachable, storageFailing } = queue;
+  const { run, busy } = useSave();
+  const { pendingCount, rejectedCount, syncedAt, backlog, reachable, storageFailing, damagedCount } = queue;
   return (
     <>
       <TotalsStrip
@@ -41,6 +45,12 @@ export function SyncStatus({ queue }: { queue: QueueOverview }): ReactElement {
       )}
       <Notice tone="warning" message={!reachable && t('queue.offline')} />
       <Notice message={storageFailing && t('queue.storageFailing')} />
+      {damagedCount > 0 && (
+        <>
+          <Notice message={t('queue.damaged', { items: damagedCount })} />
+          <ActionButton kind="secondary" label={t('queue.damageSeen')} busy={busy} onPress={() => run(giveUpDamaged)} />
+        </>
+      )}
     </>
   );
 }

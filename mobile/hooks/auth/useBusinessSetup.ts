@@ -7,7 +7,8 @@ import { useSessionStore } from '@/stores/sessionStore';
 import { typedTimeZone } from '@/utils/formFields';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 
-export function useBusinessSetup(onExisting: () => void): SavingForm<BusinessSetup> {
+/** `hasNews` finds an invitation that the person has not seen, and then nothing is founded. */
+export function useBusinessSetup(hasNews: () => Promise<boolean>, onExisting: () => void): SavingForm<BusinessSetup> {
   const session = useSessionStore((state) => state.session);
   return useSavingForm({
     schema: businessSetupSchema.extend({
@@ -21,6 +22,7 @@ export function useBusinessSetup(onExisting: () => void): SavingForm<BusinessSet
       timeZone: getCalendars()[0].timeZone ?? '',
     },
     save: async (setup) => {
+      if (await hasNews()) return;
       if (session && (await setUpBusiness(session, setup)) === 'existing') onExisting();
     },
   });

@@ -1,19 +1,25 @@
 import { parseCommand, saleCode, sumBy, type Command } from '@butcher/domain';
 import { t } from '@/locales';
 import type { Tables } from '@/services/sync/liveView';
+import type { Failure } from '@/services/sync/syncEngine';
 import { categoryName } from '@/utils/expenseCategories';
 import { isolate, type Formats } from '@/utils/format';
 import { useBooks } from '../core/useBooks';
+import { useFailureText } from '../core/useFailureText';
 import { useShop } from '../core/useShop';
 
 type AnyPayload = Command['payload'];
 
 function amountOf(payload: AnyPayload): number | undefined {
   if ('tenders' in payload) return sumBy(payload.tenders, (tender) => tender.amountMinor);
+  if ('refunds' in payload && payload.refunds) return sumBy(payload.refunds, (refund) => refund.amountMinor);
   if ('amountMinor' in payload) return payload.amountMinor;
   if ('openingFloatMinor' in payload) return payload.openingFloatMinor;
   if ('countedCashMinor' in payload) return payload.countedCashMinor;
   if ('costMinor' in payload) return payload.costMinor;
+  const costs =
+    'lines' in payload ? payload.lines.flatMap((line) => ('costMinor' in line ? [line.costMinor] : [])) : [];
+  if (costs.length > 0) return sumBy(costs, (cost) => cost);
   return 'priceMinor' in payload ? payload.priceMinor : undefined;
 }
 
@@ -61,4 +67,10 @@ export function useCommandWords({ type, payload }: { type: string; payload: unkn
     figure: amountMinor === undefined ? undefined : formats.amount(amountMinor),
     subject: subjectOf(command, tables, formats),
   };
+}
+
+/** The usual sentence for FORBIDDEN speaks to the author, but here the reader may be the owner. */
+export function useRejectionText(): (failure: Failure) => string {
+  const failureText = useFailureText();
+  return (failure) => (failure.code === 'FORBIDDEN' ? t('queue.forbidden') : failureText(failure));
 }

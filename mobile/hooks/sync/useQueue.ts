@@ -21,7 +21,7 @@ export interface QueueEntry {
 
 export interface QueueOverview extends Pick<
   SyncState,
-  'pendingCount' | 'rejectedCount' | 'reachable' | 'storageFailing' | 'syncedAt'
+  'pendingCount' | 'rejectedCount' | 'reachable' | 'storageFailing' | 'damagedCount' | 'syncedAt'
 > {
   /** The rejected first, since they wait for a person; then the pending, in the order they will go. */
   entries: QueueEntry[];

@@ -18,6 +18,7 @@ export function useSyncSummary(): SyncSummary | null {
       if (!books) return null;
       const pending = books.pendingCount;
       const rejected = books.rejectedCount + refusedPhotos;
+      if (books.damagedCount > 0) return { text: t('queue.damagedBanner'), tone: 'danger', icon: 'cloud-alert' };
       if (!books.reachable)
         return { text: t('banner.offline', { pending }), tone: 'warning', icon: 'cloud-off-outline' };
       if (books.storageFailing) return { text: t('queue.storageBanner'), tone: 'danger', icon: 'cloud-alert' };

@@ -31,6 +31,8 @@ export const team = {
   emailHint: 'اطلب منه تسجيل الدخول إلى التطبيق بهذا البريد.',
   alreadyIn: 'هذا البريد موجود في الفريق.',
   statuses: { invited: 'مدعو', active: 'نشط', removed: 'تمت إزالته' },
+  leftOpen: 'يبقى ما يلي مفتوحًا حتى تعدّه وتغلقه:',
+  openShift: 'وردية {{person}} في {{branch}}، مفتوحة منذ {{time}}',
 };
 
 export const thresholds = {

@@ -75,7 +75,15 @@ export const alerts = {
       title: 'Refund differs from the books',
       text: 'A till that was offline handed back {{paidOutMinor}}. By the books it should have been {{dueMinor}}.',
     },
+    wrongClock: {
+      title: "A till's clock was wrong",
+      beforeJoining:
+        'Offline work came dated {{stampedAt}}, before this cashier joined. It was booked at the time it arrived.',
+      beforeLastSync:
+        'Offline work came dated {{stampedAt}}, although that phone had synced since. It was booked at that date: check that it is true.',
+    },
   },
   putRight: 'Closed by itself: the figures were put right.',
   reopen: 'Reopen',
+  andMore: 'Sales like it: {{sales}} in all.',
 };

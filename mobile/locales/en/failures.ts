@@ -57,4 +57,6 @@ export const failures = {
   REFUND_CHANGED: "The customer's balance or the sale has just changed. Check the refund and save again.",
   EXCEEDS_ADVANCE: "The customer's advance is only {{advanceMinor}}.",
   PLU_IN_USE: '{{product}} already has the scale item number {{plu}}.',
+  SIGN_UP_CLOSED:
+    'This server takes no new business. Ask an owner to invite you, or ask whoever runs the server to list your address.',
 };

@@ -20,7 +20,7 @@ export const queue = {
     'The server holds too many rejected items to take this one. It is offered again every few minutes; the owner should clear some.',
   otherTab: 'Butcher Shop is open in another tab. Use that one, or close it to carry on here.',
   unreadable:
-    "This phone's storage cannot be read. Free some space or restart the phone, then try again. Do not clear the app's data: it may hold unsent sales.",
+    "This phone's storage cannot be read: it is full or damaged. Free some space or restart the phone, then try again. Do not clear the app's data: it may hold unsent sales.",
   unreadableItem: 'Unreadable item',
   receipt: 'Sale {{code}}',
   directions: { in: 'Paid in', out: 'Paid out' },
@@ -43,4 +43,17 @@ export const queue = {
     rejection: { resolve: 'Rejected item reviewed' },
     business: { update: 'Business details changed' },
   },
+  retryAll: 'Retry all {{items}}',
+  discardAll: 'Discard all {{items}}',
+  retriedAll: 'Done. Anything that still cannot be booked stays in the list.',
+  discardAllWarning: 'None of them will ever be booked. This cannot be undone.',
+  groups: { queue: 'Everything from one person', shift: 'One shift' },
+  since: 'From {{time}}',
+  damagedBanner: 'Storage is damaged – tap to see',
+  damaged:
+    "This phone's storage is damaged. Unsent items that can no longer be read: {{items}}. Check your latest sales against the receipts, enter what is missing, and tell the owner.",
+  damageSeen: 'I have checked',
+  startAfresh: 'Start afresh',
+  startAfreshQuestion:
+    'Do this only if trying again never helps. Any sale that was not sent is lost, for everyone who uses this phone. The rest comes back from the server.',
 };

@@ -13,7 +13,7 @@ export const safety = {
   restoreTitle: 'Restore this backup?',
   restoreTo: 'The books of every branch go back to {{time}}.',
   rolledBack: 'Added or changed since, and rolled back',
-  nothingCounted: 'No sales, stock, payments or products have changed since.',
+  nothingCounted: 'Nothing in the books has changed since.',
   counts: {
     sales: 'Sales',
     returns: 'Returns',
@@ -25,8 +25,16 @@ export const safety = {
     supplierEntries: 'Supplier account entries',
     customerEntries: 'Customer account entries',
     products: 'Products',
+    drawerMoves: 'Drawer movements',
+    conversions: 'Conversions',
+    suppliers: 'Suppliers',
+    customers: 'Customers',
+    branches: 'Branches',
+    settings: 'Settings',
+    alerts: 'Alerts',
   },
-  canUndo: 'Settings and branches go back too; your team stays. The present is backed up first, so you can undo this.',
+  canUndo:
+    'Your team stays, and what phones have not sent yet is still booked. The present is backed up first, so you can undo this.',
   restored: 'Restored. To undo it, restore the newest backup marked "Before a restore".',
   deleteTitle: 'Delete account',
   ownerWarning:

@@ -32,6 +32,8 @@ export const team = {
   emailHint: 'Tell them to sign in to the app with this address.',
   alreadyIn: 'This address is already in the team.',
   statuses: { invited: 'Invited', active: 'Active', removed: 'Removed' },
+  leftOpen: 'This stays open until you count and close it:',
+  openShift: 'The shift of {{person}} in {{branch}}, open since {{time}}',
 };
 
 export const thresholds = {

@@ -7,7 +7,8 @@ export const auth = {
   serverInvalid: 'Enter an address such as shop.example.com.',
   serverNotSecure: 'The address must start with https://, so that your data is encrypted.',
   sendCode: 'Send me a code',
-  codeSent: 'We sent an 8-digit code to {{email}}. It works for 10 minutes.',
+  codeSent:
+    'We sent a code to {{email}}. It works for 10 minutes. If none comes, check that this is the address that was invited.',
   code: 'Code',
   wrongCode: 'That code is wrong or has expired. Check it, or ask for a new one.',
   newCode: 'Send a new code',
@@ -16,7 +17,7 @@ export const auth = {
   connectToSignIn: 'Connect to sign in',
   setupTitle: 'Set up your business',
   alreadySetUp: 'Your business was already set up',
-  setupIntro: 'Are you a cashier? Ask the owner to invite your address, then sign in again.',
+  setupIntro: 'Are you a cashier? Ask the owner to invite your address. The invitation will show here.',
   businessName: 'Business name',
   currency: 'Currency',
   currencyHint: 'Three letters, such as SAR, EGP, KWD or USD. It cannot be changed later.',
@@ -33,6 +34,17 @@ export const auth = {
     '{{count}} item has not reached the server. It stays on this phone and is sent when you sign in again.',
   signOutPending_other:
     '{{count}} items have not reached the server. They stay on this phone and are sent when you sign in again.',
+  invitesYou: 'Invites you to work as a cashier',
+  chooseInvitation: 'Join only a shop that you know. You can work for one at a time.',
+  join: 'Join',
+  decline: 'Decline',
+  notMyShop: 'I do not work here',
+  declineQuestion: 'Decline the invitation from {{name}}? You leave its team, and need a new invitation to come back.',
+  foundOwn: 'Set up my own business',
+  former: { removed: 'You were removed from the team of {{name}}.', deleted: '{{name}} was deleted by its owner.' },
+  handedIn: 'What this phone had not sent is now with the owner of {{name}}.',
+  signOutOffline:
+    'Signing out removes the shop from this phone. You cannot sign in or sell again until you are connected.',
 };
 
 export const home = {

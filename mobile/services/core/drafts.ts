@@ -1,8 +1,11 @@
 import { useDraftStore } from '@/stores/draftStore';
+import { readStored } from '../sync/storedJson';
 import type { KeyValueStore } from '../sync/surroundings';
 
 const PREFIX = 'draft/';
 let lastWrite: Promise<unknown> = Promise.resolve();
+
+export const isDraftKey = (key: string): boolean => key.startsWith(PREFIX);
 
 export function draftsSaved(): Promise<unknown> {
   return lastWrite;
@@ -10,12 +13,10 @@ export function draftsSaved(): Promise<unknown> {
 
 /** Loads a user's unfinished work and writes each change back. Returns a function that stops doing so. */
 export async function keepDrafts(store: KeyValueStore): Promise<() => void> {
-  const keys = (await store.keys()).filter((key) => key.startsWith(PREFIX));
+  const keys = (await store.keys()).filter(isDraftKey);
   const values = await store.getMany(keys);
   useDraftStore.setState(
-    Object.fromEntries(
-      keys.map((key, index) => [key.slice(PREFIX.length), JSON.parse(values[index] ?? 'null') as unknown]),
-    ),
+    Object.fromEntries(keys.map((key, index) => [key.slice(PREFIX.length), readStored(values[index])])),
     true,
   );
 

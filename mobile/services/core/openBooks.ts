@@ -2,12 +2,13 @@ import type { Actor, CommandType, Payload, PullPage, PushResult, SignedIn, Write
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
 import { newId } from '../device/newId';
+import { isDueMark } from '../photos/photoUploads';
 import { keepPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
 import { SyncEngine, type SaveResult } from '../sync/syncEngine';
 import type { Ending } from '../sync/syncLoop';
 import { Turns } from '../sync/turns';
-import { keepDrafts } from './drafts';
+import { isDraftKey, keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';
 import { userStorage } from './userStorage';
@@ -17,7 +18,7 @@ const cleanUps: (() => void)[] = [];
 /** Two engines on one store would tear its copy, so each makes its last write before the next opens. */
 const handovers = new Turns();
 
-function phoneSurroundings(store: KeyValueStore, connection: Connection): Surroundings {
+export function phoneSurroundings(store: KeyValueStore, connection: Connection): Surroundings {
   return {
     store,
     api: {
@@ -63,8 +64,13 @@ export function openBooks(
   });
 }
 
-export function closeBooks(): Promise<void> {
-  return handovers.take(letGo);
+/** Removes the books from the device, all but unsent work. Half-typed forms stay for someone who did not choose to go. */
+export function closeBooks({ keepingDrafts }: { keepingDrafts: boolean }): Promise<void> {
+  return handovers.take(async () => {
+    const closing = engine;
+    await letGo();
+    await closing?.keepOnlyUnsent((key) => isDueMark(key) || (keepingDrafts && isDraftKey(key)));
+  });
 }
 
 async function letGo(): Promise<void> {
@@ -82,6 +88,10 @@ export async function saveCommand<Type extends CommandType>(
   lookedUp?: Write[],
 ): Promise<SaveResult> {
   return engine ? engine.save(type, payload, lookedUp) : { ok: false, failure: { code: 'UNAUTHENTICATED' } };
+}
+
+export async function giveUpDamaged(): Promise<void> {
+  await engine?.giveUpDamaged();
 }
 
 export async function syncNow(): Promise<boolean> {

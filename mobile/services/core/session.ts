@@ -2,10 +2,12 @@ import type { BusinessSetup, SignedIn } from '@butcher/domain';
 import { currentLanguage } from '@/locales';
 import { useSessionStore } from '@/stores/sessionStore';
 import { builtInServer } from '../device/builtInServer';
+import { discardStorage } from '../device/deviceStorage';
 import { secureStorage } from '../device/secureStorage';
 import { becomeSoleInstance } from '../device/soleInstance';
 import { RequestFailure } from '../sync/surroundings';
 import type { Ending } from '../sync/syncLoop';
+import { handInLeftovers, stopHandingIn } from './handIn';
 import { historyCache } from './historyCache';
 import { request } from './http';
 import { closeBooks, openBooks } from './openBooks';
@@ -18,13 +20,13 @@ const noteUnreadable = (): void => useSessionStore.setState({ obstacle: 'storage
 async function enter(session: SignedIn): Promise<void> {
   useSessionStore.setState({ session, started: true, ending: null });
   const { businessId, userId, role, branchIds } = session;
+  const { serverUrl } = useSessionStore.getState();
+  await stopHandingIn();
+  handInLeftovers(serverUrl, session).catch(() => undefined);
   if (!businessId || !role) return;
-  await openBooks(
-    useSessionStore.getState().serverUrl,
-    session,
-    { businessId, userId, role, branchIds },
-    (ending) => void leave(ending),
-  ).catch(noteUnreadable);
+  await openBooks(serverUrl, session, { businessId, userId, role, branchIds }, (ending) => void leave(ending)).catch(
+    noteUnreadable,
+  );
 }
 
 function remember(session: SignedIn): Promise<void> {
@@ -36,9 +38,10 @@ function remember(session: SignedIn): Promise<void> {
 /** The queue stays on the device for when this user signs in again. */
 async function leave(ending: Ending | null): Promise<void> {
   await secureStorage.remove(SESSION_KEY);
-  useSessionStore.setState({ session: null, ending });
+  useSessionStore.setState({ session: null, ending, handedInTo: [] });
   historyCache.clear();
-  await closeBooks();
+  await stopHandingIn();
+  await closeBooks({ keepingDrafts: ending === 'UNAUTHENTICATED' });
 }
 
 async function enterCachedSession(): Promise<void> {
@@ -53,6 +56,11 @@ export async function resumeSession(): Promise<void> {
   await becomeSoleInstance(() => useSessionStore.setState({ obstacle: 'otherTab' }));
   useSessionStore.setState({ obstacle: null });
   await enterCachedSession().catch(noteUnreadable);
+}
+
+export async function startAfresh(): Promise<void> {
+  await discardStorage();
+  await resumeSession();
 }
 
 export async function requestSignInCode(serverUrl: string, email: string): Promise<void> {
@@ -76,6 +84,18 @@ export async function setUpBusiness(session: SignedIn, setup: BusinessSetup): Pr
     await remember({ ...session, ...(error.details as Pick<SignedIn, 'businessId' | 'role'>) });
     return 'existing';
   }
+}
+
+/** Someone who has only just joined can still decline. */
+export async function answerInvitation(businessId: string, accept: boolean): Promise<void> {
+  const joined = useSessionStore.getState().session?.businessId;
+  const session = await request<SignedIn>({
+    method: 'POST',
+    url: `/account/invitations/${businessId}`,
+    data: { accept },
+  });
+  if (joined) await leave(null);
+  await remember(session);
 }
 
 export async function signOut(): Promise<void> {

@@ -1,7 +1,7 @@
-import { createStore, delMany, getMany, keys, set, type UseStore } from 'idb-keyval';
+import { clear, createStore, delMany, getMany, keys, set, type UseStore } from 'idb-keyval';
 import type { KeyValueStore } from '../sync/surroundings';
 
-// AsyncStorage's web build is localStorage, which is full at 5 MB.
+// Not localStorage, which is full at 5 MB.
 const database = createStore('butcher-shop', 'values');
 
 /** By default a browser reports a write as done before it is on the disk. */
@@ -16,3 +16,5 @@ export const deviceStorage: KeyValueStore = {
   set: (key, value) => set(key, value, durably),
   remove: (unwanted) => delMany(unwanted, durably),
 };
+
+export const discardStorage = (): Promise<void> => clear(durably);

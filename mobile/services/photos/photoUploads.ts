@@ -17,6 +17,7 @@ interface PhotoPost {
 }
 
 const DUE_PREFIX = 'photo/';
+export const isDueMark = (key: string): boolean => key.startsWith(DUE_PREFIX);
 /** The same bytes would get the same answer. */
 const FINAL_REFUSALS = ['INVALID', 'TOO_LARGE', 'ALREADY_EXISTS'];
 

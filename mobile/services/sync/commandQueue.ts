@@ -1,5 +1,6 @@
 import type { Command, Problem, Write } from '@butcher/domain';
 import { withNewerFields } from './olderRows';
+import { readStored } from './storedJson';
 import type { KeyValueStore } from './surroundings';
 
 const QUEUE_FORMAT = 2;
@@ -38,20 +39,23 @@ export class CommandQueue {
     /** In order of saving. It is replaced on every change, never changed in place. */
     public items: QueuedCommand[],
     private lastSeq: number,
+    /** Values that can no longer be read. They stay until the user has been told. */
+    public damagedKeys: string[],
   ) {
     this.pendingCount = items.filter((item) => !item.rejection).length;
   }
 
   /** Commands up to `settledSeq` are in the local copy already, so any that a crash left behind are dropped. */
   static async open(store: KeyValueStore, settledSeq: number): Promise<CommandQueue> {
-    const values = await store.getMany((await store.keys()).filter((key) => key.startsWith(PREFIX)));
-    const items = values
-      .flatMap((value) => (value ? [JSON.parse(value) as QueuedCommand] : []))
-      .sort((a, b) => a.seq - b.seq);
+    const keys = (await store.keys()).filter((key) => key.startsWith(PREFIX));
+    const values = (await store.getMany(keys)).map((value) => readStored<QueuedCommand>(value));
+    const items = values.filter((item) => item !== null).sort((a, b) => a.seq - b.seq);
+    const damagedKeys = keys.filter((_, index) => !values[index]);
+    const lastSeq = keys.reduce((last, key) => Math.max(last, Number(key.slice(PREFIX.length))), settledSeq);
     // Sending or dropping what a newer app wrote could lose it.
     if (items.some(({ format }) => format > QUEUE_FORMAT)) throw new Error('The queue has an unknown format');
     for (const item of items) if (item.format < QUEUE_FORMAT) upgrade(item);
-    const queue = new CommandQueue(store, items, Math.max(settledSeq, items.at(-1)?.seq ?? 0));
+    const queue = new CommandQueue(store, items, lastSeq, damagedKeys);
     await queue.drop(items.filter((item) => item.seq <= settledSeq && !item.rejection));
     return queue;
   }
@@ -107,7 +111,12 @@ export class CommandQueue {
 
   /** The keys of the commands that exist nowhere else. */
   keysNotHandedIn(): string[] {
-    return [...this.pending(Infinity), ...this.unkept()].map(keyOf);
+    return [...[...this.pending(Infinity), ...this.unkept()].map(keyOf), ...this.damagedKeys];
+  }
+
+  async giveUpDamaged(): Promise<void> {
+    await this.store.remove(this.damagedKeys);
+    this.damagedKeys = [];
   }
 
   private isPending(item: QueuedCommand): boolean {

@@ -160,8 +160,9 @@ export class Exchange {
     // The server read its clock somewhere within the round trip, so only a larger difference is ours.
     const halfTripMs = (this.surroundings.now() - askedAt) / 2;
     const offsetMs = Math.round(Date.parse(page.serverTime) - askedAt - halfTripMs);
-    if (Math.abs(offsetMs - this.phone.clockOffsetMs) > halfTripMs + CLOCK_TOLERANCE_MS)
-      this.phone.clockOffsetMs = offsetMs;
+    const { clock } = this.phone;
+    if (Math.abs(offsetMs - clock.offsetMs) > halfTripMs + CLOCK_TOLERANCE_MS) clock.offsetMs = offsetMs;
+    clock.startFrom(page.serverTime);
     return page;
   }
 

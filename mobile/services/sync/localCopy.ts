@@ -1,6 +1,7 @@
 import { MemoryBooks, SYNCED_COLLECTIONS, type Changes, type PullPage, type SyncedCollection } from '@butcher/domain';
 import { withNewerFields } from './olderRows';
 import { outdatedRows, type RowKey } from './pruning';
+import { readStored } from './storedJson';
 import type { KeyValueStore } from './surroundings';
 
 const COPY_FORMAT = 2;
@@ -84,13 +85,14 @@ export class LocalCopy {
 
   static async open(store: KeyValueStore): Promise<LocalCopy> {
     const [stored] = await store.getMany([POINTER_KEY]);
-    const found = stored ? (JSON.parse(stored) as CopyPointer) : NO_COPY;
-    const parts = found.format <= COPY_FORMAT ? await store.getMany(partKeys(found.parts)) : null;
-    // A wipe that was cut short leaves a pointer without all its parts. The server has it all, so it is pulled afresh.
+    const found = readStored<CopyPointer>(stored) ?? NO_COPY;
+    const texts = found.format <= COPY_FORMAT ? await store.getMany(partKeys(found.parts)) : null;
+    const parts = texts?.map((text) => readStored<Changes>(text));
+    // Damage, or a wipe that was cut short, leaves a pointer without all its parts. The server has it all, so it is pulled afresh.
     const whole = parts?.every((part) => part !== null) ? parts : null;
     const pointer = whole ? found : { ...NO_COPY, generation: found.generation };
     const books = new MemoryBooks();
-    for (const part of whole ?? []) putChanges(books, JSON.parse(part) as Changes);
+    for (const part of whole ?? []) putChanges(books, part);
     const older = pointer.format < COPY_FORMAT;
     if (older) fillOlderRows(books);
 

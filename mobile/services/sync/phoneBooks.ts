@@ -2,6 +2,7 @@ import type { Actor, PullPage } from '@butcher/domain';
 import { CommandQueue } from './commandQueue';
 import { LiveView, type Tables } from './liveView';
 import { LocalCopy } from './localCopy';
+import { SteadyClock } from './steadyClock';
 import type { Surroundings } from './surroundings';
 
 const minuteOf = (time: string | null): string | undefined => time?.slice(0, 16);
@@ -10,17 +11,20 @@ const minuteOf = (time: string | null): string | undefined => time?.slice(0, 16)
 export class PhoneBooks {
   view: LiveView;
   rejectedCount: number;
-  clockOffsetMs: number;
+  readonly clock: SteadyClock;
   syncedAt: string | null;
 
   private constructor(
-    private readonly surroundings: Surroundings,
+    surroundings: Surroundings,
     private actor: Actor,
     public copy: LocalCopy,
     readonly queue: CommandQueue,
   ) {
-    this.clockOffsetMs = copy.pointer.clockOffsetMs;
-    this.syncedAt = copy.pointer.syncedAt;
+    const { clockOffsetMs, syncedAt, settledSeq } = copy.pointer;
+    const lastSavedAt = queue.items.findLast(({ seq }) => seq > settledSeq)?.at;
+    const passedMs = Math.max(...[syncedAt, lastSavedAt].map((time) => (time ? Date.parse(time) : 0)));
+    this.clock = new SteadyClock(surroundings.now, clockOffsetMs, passedMs);
+    this.syncedAt = syncedAt;
     this.view = this.freshView();
     this.rejectedCount = this.countRejected();
   }
@@ -33,11 +37,6 @@ export class PhoneBooks {
       copy,
       await CommandQueue.open(surroundings.store, copy.pointer.settledSeq),
     );
-  }
-
-  /** The time by the server's clock. */
-  now(): string {
-    return new Date(this.surroundings.now() + this.clockOffsetMs).toISOString();
   }
 
   rebuildView(): void {
@@ -53,7 +52,7 @@ export class PhoneBooks {
   ): Promise<void> {
     const before = this.copy;
     const { pointer } = before;
-    const { clockOffsetMs } = this;
+    const clockOffsetMs = this.clock.offsetMs;
     const settledSeq = Math.max(answeredSeq, pointer.settledSeq);
     const changed =
       cursor !== pointer.cursor || settledSeq !== pointer.settledSeq || clockOffsetMs !== pointer.clockOffsetMs;

@@ -39,6 +39,8 @@ export interface SyncState {
   rejectedCount: number;
   reachable: boolean;
   storageFailing: boolean;
+  /** Saved items that the disk has spoilt. */
+  damagedCount: number;
   syncedAt: string | null;
 }
 
@@ -80,7 +82,7 @@ export class SyncEngine {
 
   /** The time by the server's clock. */
   now(): string {
-    return this.phone.now();
+    return this.phone.clock.now();
   }
 
   /** `ok` means that the command is on disk, and will be applied exactly once or shown as rejected. */
@@ -110,6 +112,18 @@ export class SyncEngine {
     this.ended ??= { code: 'UNAUTHENTICATED' };
     await this.saves.take(() => this.loop.stop());
     await this.windingUp;
+  }
+
+  /** After `stop`. Leaves on the phone only what the server does not have, and the keys that `isSpared` names. */
+  async keepOnlyUnsent(isSpared: (key: string) => boolean = () => false): Promise<void> {
+    const { store } = this.surroundings;
+    const unsent = new Set(this.phone.queue.keysNotHandedIn());
+    await store.remove((await store.keys()).filter((key) => !unsent.has(key) && !isSpared(key)));
+  }
+
+  async giveUpDamaged(): Promise<void> {
+    await this.phone.queue.giveUpDamaged();
+    this.publish();
   }
 
   private async enqueue(command: Command, lookedUp: Write[] | undefined): Promise<SaveResult> {
@@ -180,7 +194,7 @@ export class SyncEngine {
     if (!this.closed) this.listener.onEnded(ending);
   }
 
-  /** A removed member cannot sign in again, so the token is held until the server has the queue or refuses it. */
+  /** The token is held until the server has the queue or refuses it. */
   private async handIn(): Promise<void> {
     while (!this.closed) {
       try {
@@ -193,11 +207,10 @@ export class SyncEngine {
     }
   }
 
-  /** What a removed member could not hand in stays, to be sent if they are invited back. */
+  /** What a removed member could not hand in stays, for their next sign-in. */
   private async wipe(ending: Ending): Promise<void> {
     const { store } = this.surroundings;
-    const spared = new Set(ending === 'MEMBER_REMOVED' ? this.phone.queue.keysNotHandedIn() : []);
-    await store.remove((await store.keys()).filter((key) => !spared.has(key)));
+    await (ending === 'MEMBER_REMOVED' ? this.keepOnlyUnsent() : store.remove(await store.keys()));
   }
 
   private publish(): void {
@@ -213,6 +226,7 @@ export class SyncEngine {
       rejectedCount: this.phone.rejectedCount,
       reachable,
       storageFailing,
+      damagedCount: queue.damagedKeys.length,
       syncedAt,
     });
   }

@@ -43,6 +43,15 @@ const ROUTES = {
   'POST /auth/verify': [all('UNAUTHENTICATED'), body({ email: 'guess@example.com', code: '00000000' })],
   'POST /auth/sign-out': [ANY_TOKEN],
   'POST /business': [outcomes(...Array(4).fill('ALREADY_EXISTS')), body(SETUP)],
+  'GET /account': [ANY_TOKEN],
+  'POST /account/invitations/:id': [
+    ['NOT_FOUND', 'ok', 'ok', 'NOT_FOUND', 'NOT_FOUND', 'UNAUTHENTICATED'],
+    ({ businessId }) => ({ id: businessId, payload: { accept: true } }),
+  ],
+  'POST /account/hand-in/:id': [
+    ['NOT_FOUND', 'NOT_FOUND', 'NOT_FOUND', 'ok', 'NOT_FOUND', 'UNAUTHENTICATED'],
+    ({ businessId }) => ({ id: businessId }),
+  ],
   'POST /sync/push': [ANY_TOKEN, body({ items: [] })],
   'GET /sync': [ANY_MEMBER],
   'GET /sales': [BRANCH_LIST, ofBranch],

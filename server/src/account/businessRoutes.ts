@@ -1,12 +1,13 @@
 import { businessSetupSchema, openingBooks } from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
 import { requireMember, requireToken } from '../auth/caller';
-import { bindTokens, findMembership } from '../auth/signIn';
+import { bindTokens, findMemberships, lockUser } from '../auth/signIn';
 import type { ServerContext } from '../context';
 import { LockedBooks } from '../db/lockedBooks';
 import { SCHEMA } from '../db/migrate';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
+import { mayFound } from './signUp';
 
 export function businessRoutes(api: Api, context: ServerContext): void {
   api.post('/business', { schema: { body: businessSetupSchema } }, async (request, reply) => {
@@ -18,18 +19,20 @@ export function businessRoutes(api: Api, context: ServerContext): void {
     const businessId = randomUUID();
     const branchId = randomUUID();
     await context.database.write(async (tx) => {
-      // Updating the user's row locks it, so that a double tap makes one business.
-      const { email } = await tx
-        .updateTable('users')
-        .set({ id: userId })
-        .where('id', '=', userId)
-        .returning('email')
-        .executeTakeFirstOrThrow();
-      const member = await findMembership(tx, email, 'active');
+      const { email } = await lockUser(tx, userId);
+      const [member] = await findMemberships(tx, email, 'active');
       if (member) {
         const details = { businessId: member.businessId, role: member.role };
         throw new HttpProblem('ALREADY_EXISTS', 'This user already belongs to a business', details);
       }
+
+      // Two strangers must not both be the first.
+      await context.database.takeTurn(tx, 'founding');
+      if (!(await mayFound(context, tx, email)))
+        throw new HttpProblem(
+          'SIGN_UP_CLOSED',
+          "This server takes no new business unless its host lists the owner's address",
+        );
 
       await tx.insertInto('heads').values({ businessId, version: 0, epoch: 0, stale: 0, format: SCHEMA }).execute();
       const founding = { businessId, branchId, userId, email, now: context.now().toISOString() };

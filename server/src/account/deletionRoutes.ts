@@ -1,4 +1,4 @@
-import { confirmsName, fields, type Actor, type Member } from '@butcher/domain';
+import { confirmsName, fields, type Actor } from '@butcher/domain';
 import { z } from 'zod';
 import { requireMember } from '../auth/caller';
 import type { ServerContext } from '../context';
@@ -7,26 +7,17 @@ import { LockedBooks } from '../db/lockedBooks';
 import type { Queries } from '../db/schema';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
+import { disableBusiness, forgetMembers } from './erasure';
 import { changeStandingBooks } from './standingBooks';
 
-const removed = (member: Member, now: string): Member => ({
-  ...member,
-  status: 'removed',
-  removedAt: member.removedAt ?? now,
-});
-
-/** The team is let go at once, so that their addresses are free to work elsewhere and no invitation stays open. */
-function disableBusiness(tx: Queries, { businessId }: Actor, now: string): Promise<void> {
+function deleteBusiness({ files, now }: ServerContext, tx: Queries, { businessId }: Actor): Promise<void> {
   return changeStandingBooks(tx, businessId, async (books) => {
-    for (const business of await books.loadWhere('business', (query) => query))
-      books.commit([{ collection: 'business', row: { ...business, deletionRequestedAt: now } }]);
-    for (const member of await books.consult(() => books.members()))
-      books.commit([{ collection: 'members', row: removed(member, now) }]);
+    await disableBusiness(books, now().toISOString());
+    await files.noteErasure(businessId);
   });
 }
 
-/** Their sales stay, under an id that leads to nobody. Their tokens stay too, so that each phone hands in its queue. */
-async function forgetCashier(tx: Queries, { userId }: Actor, now: string): Promise<void> {
+async function forgetCashier({ files, now }: ServerContext, tx: Queries, { userId }: Actor): Promise<void> {
   const user = await tx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
   if (!user) return;
   await tx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
@@ -41,22 +32,23 @@ async function forgetCashier(tx: Queries, { userId }: Actor, now: string): Promi
     .execute();
   for (const { businessId } of employers) {
     await LockedBooks.change(tx, businessId, async (books) => {
-      for (const member of await books.loadWhere('members', (query) => query.where('email', '=', user.email)))
-        books.commit([{ collection: 'members', row: { ...removed(member, now), email: '' } }]);
+      const members = await books.loadWhere('members', (query) => query.where('email', '=', user.email));
+      await forgetMembers(books, members, now().toISOString());
+      for (const { id } of members) await files.noteErasure(`${businessId}.${id}`);
     });
   }
 }
 
 export function deletionRoutes(api: Api, context: ServerContext): void {
-  const { database, now } = context;
+  const { database } = context;
   api.post('/account/deletion', { schema: { body: z.object({ confirm: fields.note }) } }, async (request, reply) => {
     const actor = await requireMember(context, request);
     const business = await findRow(database.queries, actor.businessId, 'business', actor.businessId);
     if (!business || !confirmsName(request.body.confirm, business.name))
       throw new HttpProblem('INVALID', "confirm: Type the business's name", { field: 'confirm' });
 
-    const remove = actor.role === 'owner' ? disableBusiness : forgetCashier;
-    await database.write((tx) => remove(tx, actor, now().toISOString()));
+    const remove = actor.role === 'owner' ? deleteBusiness : forgetCashier;
+    await database.write((tx) => remove(context, tx, actor));
     return reply.status(202).send({});
   });
 }

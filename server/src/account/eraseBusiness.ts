@@ -1,7 +1,9 @@
 import type { ServerContext } from '../context';
-import { TableRows, type BusinessTable } from '../db/businessTables';
+import { NO_ROWS, TableRows, type BusinessTable } from '../db/businessTables';
+import { inSlices } from '../db/inSlices';
 import { COLLECTIONS } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
+import { noteScrubDue } from '../upkeep/scrub';
 
 /** What a token of an erased business names instead, so that a phone which wakes up late is still told to wipe itself. */
 export const ERASED = 'erased';
@@ -35,15 +37,20 @@ async function forgetTeam(tx: Queries, businessId: string): Promise<void> {
   await tx.deleteFrom('users').where('id', 'in', leavers).execute();
 }
 
-export function eraseBusiness({ database, files, jobs }: ServerContext, businessId: string): Promise<void> {
+export function eraseBusiness({ database, files, jobs, now }: ServerContext, businessId: string): Promise<void> {
   return jobs.run(businessId, async () => {
     await files.erase(businessId);
-    for (const table of FIRST) await database.longWrite((tx) => new TableRows(tx, businessId, table).clear());
+    for (const table of FIRST) {
+      await inSlices(database, businessId, async ({ tx }) => {
+        const { rest } = await new TableRows(tx, businessId, table).replaceStart(NO_ROWS);
+        return rest !== null;
+      });
+    }
     await database.write(async (tx) => {
       await forgetTeam(tx, businessId);
       for (const table of LAST) await new TableRows(tx, businessId, table).clear();
       await tx.deleteFrom('heads').where('businessId', '=', businessId).execute();
+      await noteScrubDue(database, tx, now());
     });
-    await database.scrub();
   });
 }

@@ -1,5 +1,6 @@
 import { fields, westernDigits } from '@butcher/domain';
 import { z } from 'zod';
+import { isWelcome } from '../account/signUp';
 import type { ServerContext } from '../context';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
@@ -15,14 +16,17 @@ const verificationSchema = z.object({ email: fields.email, code: z.string().max(
 export function authRoutes(api: Api, context: ServerContext): void {
   api.post('/auth/request', { schema: { body: codeRequestSchema } }, async (request, reply) => {
     const { email, language = languageOf(request) } = request.body;
-    const code = await issueSignInCode(context, { email, networkAddress: request.ip });
-    await context.mailer.sendSignInCode(email, code, language);
+    await issueSignInCode(context, { email, ip: request.ip }, async (code) => {
+      if (await isWelcome(context, email)) await context.mailer.sendSignInCode(email, code, language);
+    });
     return reply.status(202).send({});
   });
 
   api.post('/auth/verify', { schema: { body: verificationSchema } }, async (request) => {
     const { email, code } = request.body;
-    if (!(await redeemSignInCode(context, email, westernDigits(code).replace(/[\s\p{Cf}-]/gu, '')))) {
+    if (
+      !(await redeemSignInCode(context, { email, ip: request.ip }, westernDigits(code).replace(/[\s\p{Cf}-]/gu, '')))
+    ) {
       throw new HttpProblem('UNAUTHENTICATED', 'The code is wrong, used or expired');
     }
     return signIn(context, email);

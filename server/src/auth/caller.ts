@@ -1,4 +1,4 @@
-import { DAY_MS, type Actor, type Member } from '@butcher/domain';
+import { DAY_MS, type Actor, type Member, type Tenure } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { findRowsBy } from '../db/bookRows';
@@ -15,20 +15,27 @@ export interface TokenHolder {
   tokenHash: string;
   userId: string;
   businessId: string | null;
+  issuedAt: string | null;
+  syncedAt: string | null;
 }
 
 export interface Caller extends Actor {
   removed: boolean;
+  tenure: Tenure;
 }
 
 const signInAgain = (): HttpProblem => new HttpProblem('UNAUTHENTICATED', 'Sign in again');
 const memberRemoved = (): HttpProblem => new HttpProblem('MEMBER_REMOVED', 'This user was removed from the business');
 
-/** Anyone signed in, with or without a business. */
-export async function requireToken({ database, now }: ServerContext, request: FastifyRequest): Promise<TokenHolder> {
+function tokenHashOf(request: FastifyRequest): string {
   const token = /^Bearer (\S+)$/i.exec(request.headers.authorization ?? '')?.[1];
   if (!token) throw signInAgain();
-  const tokenHash = sha256(token);
+  return sha256(token);
+}
+
+/** Anyone signed in, with or without a business. */
+export async function requireToken({ database, now }: ServerContext, request: FastifyRequest): Promise<TokenHolder> {
+  const tokenHash = tokenHashOf(request);
   const [found] = await runBuiltOnce(database.queries, 'token', [tokenHash], () =>
     database.queries
       .selectFrom('tokens')
@@ -37,6 +44,8 @@ export async function requireToken({ database, now }: ServerContext, request: Fa
         'tokens.userId',
         'tokens.businessId',
         'tokens.lastUsedAt',
+        'tokens.issuedAt',
+        'tokens.syncedAt',
         'business.id as standingId',
         'business.deletionRequestedAt',
       ])
@@ -53,7 +62,28 @@ export async function requireToken({ database, now }: ServerContext, request: Fa
       tx.updateTable('tokens').set({ lastUsedAt: now().toISOString() }).where('tokenHash', '=', tokenHash).execute(),
     );
   }
-  return { tokenHash, userId: found.userId, businessId: found.businessId };
+  const { userId, businessId, issuedAt, syncedAt } = found;
+  return { tokenHash, userId, businessId, issuedAt, syncedAt };
+}
+
+/** A phone sends its whole queue before it pulls, so nothing that it sends later can be much older than this. */
+export async function noteSynced(
+  { database, now }: ServerContext,
+  request: FastifyRequest,
+  caller: Caller,
+): Promise<void> {
+  const { syncedAt } = caller.tenure;
+  const isDue = !syncedAt || now().getTime() - Date.parse(syncedAt) > TOUCH_EVERY_MS;
+  if (caller.role === 'owner' || !isDue || database.writesMayWait) return;
+  const noting = database.write((tx) =>
+    tx
+      .updateTable('tokens')
+      .set({ syncedAt: now().toISOString() })
+      .where('tokenHash', '=', tokenHashOf(request))
+      .execute(),
+  );
+  // A full disk must not stop a pull.
+  await noting.catch((error: unknown) => request.log.warn(error));
 }
 
 /** Someone invited again under a new id has several rows, and the latest invitation is the one in force. */
@@ -67,17 +97,21 @@ export function currentMembership(members: Member[], userId: string): Member | u
 
 /** A member, or one lately removed, who may still hand in their queue. */
 export async function requirePusher(context: ServerContext, request: FastifyRequest): Promise<Caller> {
-  const { userId, businessId } = await requireToken(context, request);
+  const { userId, businessId, issuedAt, syncedAt } = await requireToken(context, request);
   if (!businessId) throw new HttpProblem('FORBIDDEN', 'Set up a business first');
   const members = await findRowsBy(context.database.queries, businessId, 'members', 'userId', [userId]);
   const member = currentMembership(members, userId);
   if (member?.status === 'invited') throw signInAgain();
-  if (!member || (member.removedAt && context.now().getTime() - Date.parse(member.removedAt) > HAND_IN_MS))
-    throw memberRemoved();
-  return { businessId, userId, role: member.role, branchIds: member.branchIds, removed: member.status === 'removed' };
+  if (!member) throw memberRemoved();
+  const { role, branchIds, status, removedAt, joinedAt, formerBranches } = member;
+  // A phone that was lost is shut out in time. Its owner can always sign in again to hand in.
+  const isLongAgo = (time: string | null): boolean => !time || context.now().getTime() - Date.parse(time) > HAND_IN_MS;
+  if (removedAt && isLongAgo(removedAt) && isLongAgo(issuedAt)) throw memberRemoved();
+  const tenure = { joinedAt, formerBranches, syncedAt };
+  return { businessId, userId, role, branchIds, tenure, removed: status === 'removed' };
 }
 
-export async function requireMember(context: ServerContext, request: FastifyRequest): Promise<Actor> {
+export async function requireMember(context: ServerContext, request: FastifyRequest): Promise<Caller> {
   const caller = await requirePusher(context, request);
   if (caller.removed) throw memberRemoved();
   return caller;

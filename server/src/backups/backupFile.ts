@@ -5,12 +5,12 @@ import { Readable } from 'node:stream';
 import { pipeline } from 'node:stream/promises';
 import { ReadableStream as NodeReadableStream } from 'node:stream/web';
 import { constants, createGunzip, createGzip } from 'node:zlib';
-import { TableRows, type BusinessTable, type KeyRange } from '../db/businessTables';
+import { NO_ROWS, TableRows, type BusinessTable, type Page } from '../db/businessTables';
 import { isKnownSchema, SCHEMA } from '../db/migrate';
-import { COLLECTIONS, type Columns } from '../db/rowCodec';
+import { COLLECTIONS } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { HttpProblem } from '../http/errors';
-import { fitRows, upgradeBooks } from '../upgrade/upgradeBooks';
+import { fitRows } from '../upgrade/upgradeBooks';
 import type { ReportProgress } from './jobQueue';
 
 const BACKED_UP: BusinessTable[] = [...COLLECTIONS, 'appliedCommands', 'photos'];
@@ -25,9 +25,8 @@ export interface BackupHeader {
   rowCount: number;
 }
 
-interface Page extends KeyRange {
+export interface TablePage extends Page {
   table: BusinessTable;
-  rows: Columns[];
 }
 
 // Node 20's Readable.toWeb counts chunks against a limit meant for bytes, and so reads far ahead.
@@ -60,7 +59,7 @@ export async function writeBackupFile(
     let done = 0;
     for (const source of tables) {
       for await (const page of source.pages()) {
-        yield `${JSON.stringify({ table: source.table, ...page } satisfies Page)}\n`;
+        yield `${JSON.stringify({ table: source.table, ...page } satisfies TablePage)}\n`;
         report((done += page.rows.length) / header.rowCount);
       }
     }
@@ -107,8 +106,8 @@ async function* readLines(path: string, key: string): AsyncGenerator<unknown> {
 
 export interface OpenedBackup {
   header: BackupHeader;
-  /** Makes the business's books the backup's, in a new epoch. It may throw part-way, and then `tx` must roll back. */
-  copyInto(tx: Queries, options?: { except?: BusinessTable[]; report?: ReportProgress }): Promise<void>;
+  /** Pages that cover every table, as today's tables take them. It may throw part-way. */
+  pages(report?: ReportProgress): AsyncGenerator<TablePage, void>;
 }
 
 export async function withBackupFile<Result>(
@@ -121,19 +120,17 @@ export async function withBackupFile<Result>(
     if (!header || !isKnownSchema(header.schema)) throw unreadable('was made by a newer version of the server');
     return await work({
       header,
-      async copyInto(tx, { except = [], report } = {}) {
-        const { businessId, schema } = header;
-        const unlisted = new Set(BACKED_UP.filter((table) => !except.includes(table)));
+      async *pages(report) {
+        const unlisted = new Set(BACKED_UP);
         let done = 0;
-        for await (const { table, rows, ...range } of lines as AsyncIterable<Page>) {
-          const fitting = except.includes(table) ? null : fitRows(schema, table, rows);
-          if (fitting) await new TableRows(tx, businessId, table).replace(range, fitting);
-          unlisted.delete(table);
-          report?.((done += rows.length) / header.rowCount);
+        for await (const page of lines as AsyncIterable<TablePage>) {
+          const rows = fitRows(header.schema, page.table, page.rows);
+          if (rows) yield { ...page, rows };
+          unlisted.delete(page.table);
+          report?.((done += page.rows.length) / header.rowCount);
         }
         // Tables that are newer than the backup.
-        for (const table of unlisted) await new TableRows(tx, businessId, table).clear();
-        await upgradeBooks(tx, businessId, schema);
+        for (const table of unlisted) yield { table, ...NO_ROWS };
       },
     });
   } finally {

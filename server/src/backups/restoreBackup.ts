@@ -1,96 +1,118 @@
-import { SALE_TERM_SETTINGS, withRetiredValue, type Actor, type Product, type Settings } from '@butcher/domain';
+import type { Actor } from '@butcher/domain';
 import { changeStandingBooks } from '../account/standingBooks';
 import type { ServerContext } from '../context';
 import { settleCosts } from '../costing/settledBooks';
-import { findRows } from '../db/bookRows';
-import type { BusinessTable } from '../db/businessTables';
-import type { LockedBooks } from '../db/lockedBooks';
 import { HttpProblem } from '../http/errors';
 import { unreadable, withBackupFile, type OpenedBackup } from './backupFile';
-import { backupPath, dropOldest, findBackup } from './backupList';
+import { backupPath, dropOldest, findBackup, type StoredBackup } from './backupList';
 import type { ReportProgress } from './jobQueue';
-import { draftBackup, listBackup } from './takeBackup';
+import { awaitRestore, restoreUnderWay } from './restoreUnderWay';
+import { rollBack } from './rollBack';
+import { addBackup } from './takeBackup';
 
-/** A restore must not let a dismissed cashier back in, reuse a sale's number or revive a discarded command. */
-const NOT_ROLLED_BACK: BusinessTable[] = ['business', 'members', 'rejections', 'saleCounters', 'pastTerms', 'photos'];
-
-interface Terms {
-  products: Product[];
-  settings: Settings | undefined;
+/** It is kept in `heads.restoring` from before the safety backup until the last row is back. */
+interface RestoreOrder {
+  backupId: string;
+  /** That of the safety backup. */
+  clientId: string;
+  createdBy: string;
 }
 
-async function readTerms({ tx, businessId }: LockedBooks): Promise<Terms> {
-  const [settings] = await findRows(tx, businessId, 'settings');
-  return { settings, products: await findRows(tx, businessId, 'products') };
+function withFileOf<Result>(
+  { files, backupKey }: ServerContext,
+  backup: Pick<StoredBackup, 'businessId' | 'id'>,
+  work: (file: OpenedBackup) => Promise<Result>,
+): Promise<Result> {
+  return withBackupFile({ path: backupPath(files, backup), key: backupKey }, (file) => {
+    if (file.header.backupId !== backup.id) throw unreadable('file holds some other backup');
+    return work(file);
+  });
 }
 
-/** Phones that are offline keep selling on the terms from before the restore, and those sales must still be booked. */
-async function honourTerms(books: LockedBooks, before: Terms, now: string): Promise<void> {
-  const after = await readTerms(books);
-  async function retire(id: string, value: number | undefined, restored: number | undefined): Promise<void> {
-    if (value === undefined || value === restored) return;
-    const terms = await books.consult(() => books.get('pastTerms', id));
-    books.commit([{ collection: 'pastTerms', row: withRetiredValue(terms, id, value, now) }]);
-  }
-
-  for (const term of SALE_TERM_SETTINGS) await retire(term, before.settings?.[term], after.settings?.[term]);
-  const prices = new Map(after.products.map((product) => [product.id, product.priceMinor]));
-  for (const product of before.products) {
-    if (prices.has(product.id)) await retire(product.id, product.priceMinor, prices.get(product.id));
-    // Newer than the backup, so it counts as deleted: an offline sale brings it back as archived.
-    else books.commit([{ collection: 'products', row: { ...product, deleted: true, used: false } }]);
-  }
+/** Damage may show only at a file's end, and must be found before anything is changed. */
+async function requireWhole(
+  context: ServerContext,
+  businessId: string,
+  id: string,
+  report: ReportProgress,
+): Promise<void> {
+  if (!(await findBackup(context.database.queries, businessId, 'id', id)))
+    throw new HttpProblem('NOT_FOUND', 'No such backup');
+  await withFileOf(context, { businessId, id }, async (file) => {
+    for (const pages = file.pages(report); !(await pages.next()).done;);
+  });
 }
 
-async function dropLostBranches(books: LockedBooks): Promise<void> {
-  const branches = new Set((await findRows(books.tx, books.businessId, 'branches')).map((branch) => branch.id));
-  for (const member of await books.consult(() => books.members())) {
-    const branchIds = member.branchIds.filter((id) => branches.has(id));
-    if (branchIds.length < member.branchIds.length)
-      books.commit([{ collection: 'members', row: { ...member, branchIds } }]);
-  }
+async function carryOut(context: ServerContext, businessId: string, report: ReportProgress): Promise<void> {
+  const { database, now } = context;
+  const order = await restoreUnderWay(database, businessId);
+  if (!order) return;
+  const { backupId, ...safetyOrder } = JSON.parse(order) as RestoreOrder;
+
+  const safety = await addBackup(context, { businessId, kind: 'beforeRestore', ...safetyOrder }, (done) =>
+    report(0.2 + done * 0.3),
+  ).catch(async (error: unknown) => {
+    // Without its safety backup a restore has changed nothing, and is called off.
+    await database.write(async (tx) => {
+      if (await findBackup(tx, businessId, 'clientId', safetyOrder.clientId)) return;
+      await tx.updateTable('heads').set({ restoring: null }).where('businessId', '=', businessId).execute();
+    });
+    throw error;
+  });
+
+  const goBackTo = (id: string): Promise<void> =>
+    withFileOf(context, { businessId, id }, (file) =>
+      rollBack(database, file, { order, now: now().toISOString() }, (done) => report(0.5 + done * 0.5)),
+    );
+  await goBackTo(backupId).catch(async (error: unknown) => {
+    if (error instanceof HttpProblem && error.code === 'BACKUP_UNREADABLE') await goBackTo(safety.id);
+    throw error;
+  });
+  await settleCosts(database, businessId);
+  await dropOldest(context, businessId, 'beforeRestore');
 }
 
-async function rollBack(books: LockedBooks, file: OpenedBackup, now: string, report: ReportProgress): Promise<void> {
-  const terms = await readTerms(books);
-  await file.copyInto(books.tx, { except: NOT_ROLLED_BACK, report });
-  await honourTerms(books, terms, now);
-  await dropLostBranches(books);
+const finish = (context: ServerContext, businessId: string, report: ReportProgress): Promise<void> =>
+  context.database.unlessUnderWay(`restore ${businessId}`, () => carryOut(context, businessId, report));
+
+/** Ends a restore that a kill or a failing disk cut short, if there is one. */
+export async function resumeRestore(context: ServerContext, businessId: string): Promise<void> {
+  if (await restoreUnderWay(context.database, businessId))
+    await context.jobs.run(businessId, (report) => finish(context, businessId, report));
 }
 
 /**
- * One transaction under the business's lock backs up the present and then rolls the books back, so no sale can fall
- * between the two. Resolves to the id of that safety backup.
+ * Closes the books to everyone, backs up the present and then rolls the books back, so no sale can fall between the
+ * two. Resolves to the id of that safety backup.
  */
 export function restoreBackup(
   context: ServerContext,
   { businessId, userId }: Actor,
   { backupId, clientId }: { backupId: string; clientId: string },
 ): Promise<string> {
-  const { database, files, jobs, backupKey, now } = context;
-  const order = { businessId, clientId: `restore ${clientId}`, kind: 'beforeRestore', createdBy: userId } as const;
-
-  async function restore(books: LockedBooks, draft: string, report: ReportProgress): Promise<string> {
-    const { tx } = books;
-    const earlier = await findBackup(tx, businessId, 'clientId', order.clientId);
-    if (earlier) return earlier.id;
-    const backup = await findBackup(tx, businessId, 'id', backupId);
-    if (!backup) throw new HttpProblem('NOT_FOUND', 'No such backup');
-
-    return withBackupFile({ path: backupPath(files, backup), key: backupKey }, async (file) => {
-      if (file.header.backupId !== backupId) throw unreadable('file holds some other backup');
-      const safety = await draftBackup(context, tx, { ...order, draft }, (done) => report(done / 2));
-      await rollBack(books, file, now().toISOString(), (done) => report((1 + done) / 2));
-      return (await listBackup(context, tx, safety)).id;
-    });
-  }
+  const { database, jobs } = context;
+  const order: RestoreOrder = { backupId, clientId: `restore ${clientId}`, createdBy: userId };
+  const findSafety = (tx = database.queries): Promise<StoredBackup | undefined> =>
+    findBackup(tx, businessId, 'clientId', order.clientId);
 
   return jobs.run(businessId, async (report) => {
-    const safetyBackupId = await files.withDraft(businessId, (draft) =>
-      database.longWrite((tx) => changeStandingBooks(tx, businessId, (books) => restore(books, draft, report))),
-    );
-    await settleCosts(database, businessId);
-    await dropOldest(context, businessId, order.kind);
-    return safetyBackupId;
+    if (!(await findSafety())) {
+      await requireWhole(context, businessId, backupId, (done) => report(done * 0.2));
+      await database.write((tx) =>
+        changeStandingBooks(tx, businessId, async ({ restoring }) => {
+          if (restoring || (await findSafety(tx))) return;
+          await tx
+            .updateTable('heads')
+            .set({ restoring: JSON.stringify(order) })
+            .where('businessId', '=', businessId)
+            .execute();
+        }),
+      );
+    }
+    await finish(context, businessId, report);
+    await awaitRestore(database, businessId);
+    const safety = await findSafety();
+    if (!safety) throw new HttpProblem('UNAVAILABLE', 'Another restore was under way; try again');
+    return safety.id;
   });
 }

@@ -3,58 +3,68 @@ import { stat } from 'node:fs/promises';
 import { changeStandingBooks } from '../account/standingBooks';
 import type { ServerContext } from '../context';
 import type { Queries } from '../db/schema';
+import { flushToDisk } from '../files/fileStore';
 import { writeBackupFile } from './backupFile';
 import { backupPath, dropOldest, findBackup, selectBackups, type StoredBackup } from './backupList';
 import type { ReportProgress } from './jobQueue';
+import { beingRestored } from './restoreUnderWay';
 
-export type BackupOrder = Pick<StoredBackup, 'businessId' | 'clientId' | 'kind' | 'createdBy'>;
+type BackupOrder = Pick<StoredBackup, 'businessId' | 'clientId' | 'kind' | 'createdBy'>;
 
-/** Written to a draft file, and not yet on the list. */
-type DraftBackup = Omit<StoredBackup, 'seq'> & { draft: string };
-
-export async function draftBackup(
-  { backupKey, now }: ServerContext,
-  tx: Queries,
-  { draft, ...order }: BackupOrder & { draft: string },
+async function writeDraft(
+  { database, backupKey, now }: ServerContext,
+  order: BackupOrder,
+  draft: string,
   report: ReportProgress,
-): Promise<DraftBackup> {
-  const about = { backupId: randomUUID(), businessId: order.businessId, createdAt: now().toISOString() };
-  const { version } = await writeBackupFile(tx, { path: draft, key: backupKey }, about, report);
-  const { size } = await stat(draft);
-  return { ...order, draft, id: about.backupId, createdAt: about.createdAt, version, sizeBytes: size };
+): Promise<Omit<StoredBackup, 'seq'>> {
+  const { businessId, kind } = order;
+  const about = { backupId: randomUUID(), businessId, createdAt: now().toISOString() };
+  const { version } = await database.longRead(async (tx) => {
+    const head = await tx
+      .selectFrom('heads')
+      .select('restoring')
+      .where('businessId', '=', businessId)
+      .executeTakeFirst();
+    if (head?.restoring && kind !== 'beforeRestore') throw beingRestored();
+    return writeBackupFile(tx, { path: draft, key: backupKey }, about, report);
+  });
+  return { ...order, id: about.backupId, createdAt: about.createdAt, version, sizeBytes: (await stat(draft)).size };
 }
 
-/** `tx` holds the business's lock. */
-export async function listBackup(
-  { files }: ServerContext,
-  tx: Queries,
-  { draft, ...backup }: DraftBackup,
+/** A repeat of the order's clientId gets the first result. */
+export async function addBackup(
+  context: ServerContext,
+  order: BackupOrder,
+  report: ReportProgress,
 ): Promise<StoredBackup> {
-  const newest = await selectBackups(tx, backup.businessId).executeTakeFirst();
-  const row = { ...backup, seq: (newest?.seq ?? 0) + 1 };
-  await tx.insertInto('backups').values(row).execute();
-  await files.keep(draft, backupPath(files, row));
-  return row;
-}
-
-/** The shop keeps selling meanwhile. A repeat of the order's clientId gets the first result. */
-export function takeBackup(context: ServerContext, order: BackupOrder): Promise<StoredBackup> {
-  const { database, files, jobs } = context;
-  const { businessId, clientId, kind } = order;
+  const { database, files } = context;
+  const { businessId, clientId } = order;
   const earlier = (tx: Queries): Promise<StoredBackup | undefined> => findBackup(tx, businessId, 'clientId', clientId);
 
-  async function take(draft: string, report: ReportProgress): Promise<StoredBackup> {
-    const drafted = await database.longRead((tx) => draftBackup(context, tx, { ...order, draft }, report));
-    const backup = await database.write((tx) =>
-      // Another process may have had the same order.
-      changeStandingBooks(tx, businessId, async () => (await earlier(tx)) ?? listBackup(context, tx, drafted)),
+  async function add(draft: string): Promise<StoredBackup> {
+    const drafted = await writeDraft(context, order, draft, report);
+    // Before the lock is taken, since it may be many megabytes.
+    await flushToDisk(draft);
+    return database.write((tx) =>
+      changeStandingBooks(tx, businessId, async () => {
+        // Another process may have had the same order.
+        const found = await earlier(tx);
+        if (found) return found;
+        const row = { ...drafted, seq: ((await selectBackups(tx, businessId).executeTakeFirst())?.seq ?? 0) + 1 };
+        await tx.insertInto('backups').values(row).execute();
+        await files.keep(draft, backupPath(files, row));
+        return row;
+      }),
     );
-    await dropOldest(context, businessId, kind);
-    return backup;
   }
+  return (await earlier(database.queries)) ?? files.withDraft(businessId, add);
+}
 
-  return jobs.run(
-    businessId,
-    async (report) => (await earlier(database.queries)) ?? files.withDraft(businessId, (draft) => take(draft, report)),
-  );
+/** The shop keeps selling meanwhile. */
+export function takeBackup(context: ServerContext, order: BackupOrder): Promise<StoredBackup> {
+  return context.jobs.run(order.businessId, async (report) => {
+    const backup = await addBackup(context, order, report);
+    await dropOldest(context, order.businessId, order.kind);
+    return backup;
+  });
 }

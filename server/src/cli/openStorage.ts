@@ -46,7 +46,7 @@ export function openConfiguredDatabase(location: DatabaseLocation): Promise<Data
 export async function openStorage(
   settings: StorageSettings,
   { mayMakeKey }: { mayMakeKey: boolean },
-): Promise<Omit<ServerContext, 'mailer'>> {
+): Promise<Omit<ServerContext, 'mailer' | 'signUp'>> {
   process.umask(0o077);
   await blaming('DATA_DIR', () => prepareFolder(settings.dataDir));
   await blaming('FILES_DIR', () => prepareFolder(settings.filesDir));

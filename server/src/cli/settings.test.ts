@@ -14,6 +14,7 @@ test.each([
   [{ SMTP_URL: 'mail.example.com', MAIL_FROM: 'a@example.com' }, 'SMTP_URL must'],
   [{ SMTP_URL: 'smtps://mail.example.com' }, 'MAIL_FROM must be set together'],
   [{ DATABASE_URL: 'mysql://localhost/shop' }, 'DATABASE_URL must'],
+  [{ SIGN_UP: 'yes' }, 'SIGN_UP must be open, or'],
   [{ BACKUP_KEY: 'hunter2' }, 'BACKUP_KEY must'],
 ])('%o is refused', async (env, message) => {
   await expect(async () => [storageSettings(env), await serverSettings(env)]).rejects.toThrow(message);
@@ -24,4 +25,13 @@ test('blank settings are unset, and a proxy allows any host', async () => {
   expect(await serverSettings({ HOST: '0.0.0.0', TRUST_PROXY: '10.0.0.0/24, ::1' })).toMatchObject({
     trustProxy: ['10.0.0.0/24', '::1'],
   });
+});
+
+test.each([
+  [{}, 'open'],
+  [{ TRUST_PROXY: '127.0.0.1' }, []],
+  [{ TRUST_PROXY: '127.0.0.1', SIGN_UP: 'Open' }, 'open'],
+  [{ SIGN_UP: 'Huda@Example.com, ali@example.com,' }, ['huda@example.com', 'ali@example.com']],
+])('with %o, sign-up is for %o', async (env, signUp) => {
+  expect((await serverSettings(env)).signUp).toEqual(signUp);
 });

@@ -1,7 +1,9 @@
+import { fields } from '@butcher/domain';
 import { readFileSync } from 'node:fs';
 import { join, resolve } from 'node:path';
 import { createSecureContext } from 'node:tls';
 import { z } from 'zod';
+import type { ServerContext } from '../context';
 import type { DatabaseLocation } from '../db/database';
 import { isLoopback } from '../http/security';
 import { OperatorError } from '../operatorError';
@@ -48,6 +50,11 @@ const serverSchema = z.object({
     .string()
     .regex(/^([^\s<>@]+@[^\s<>@]+|[^<>\n]*<[^\s<>@]+@[^\s<>@]+>)$/, 'must be an address, or Name <address>')
     .optional(),
+  SIGN_UP: z
+    .string()
+    .transform((list) => (list.toLowerCase() === 'open' ? ('open' as const) : list.split(/[\s,]+/).filter(Boolean)))
+    .pipe(z.union([z.literal('open'), z.array(fields.email)], 'must be open, or e-mail addresses separated by commas'))
+    .optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('warn'),
 });
 
@@ -65,6 +72,7 @@ export interface ServerSettings {
   tls?: { cert: Buffer; key: Buffer };
   trustProxy?: string[];
   mail?: { url: string; from: string };
+  signUp: ServerContext['signUp'];
   logLevel: string;
 }
 
@@ -108,7 +116,7 @@ async function readCertificate(certFile: string, keyFile: string): Promise<Serve
 
 export async function serverSettings(env = process.env): Promise<ServerSettings> {
   const given = parse(serverSchema, env);
-  const { HOST, PORT, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, SMTP_URL, MAIL_FROM, LOG_LEVEL } = given;
+  const { HOST, PORT, TLS_CERT_FILE, TLS_KEY_FILE, TRUST_PROXY, SMTP_URL, MAIL_FROM, SIGN_UP, LOG_LEVEL } = given;
   for (const [one, other] of [
     ['TLS_CERT_FILE', 'TLS_KEY_FILE'],
     ['SMTP_URL', 'MAIL_FROM'],
@@ -125,6 +133,8 @@ export async function serverSettings(env = process.env): Promise<ServerSettings>
     tls: TLS_CERT_FILE && TLS_KEY_FILE ? await readCertificate(TLS_CERT_FILE, TLS_KEY_FILE) : undefined,
     trustProxy: TRUST_PROXY,
     mail: SMTP_URL && MAIL_FROM ? { url: SMTP_URL, from: MAIL_FROM } : undefined,
+    // Any other host needs one of these two.
+    signUp: SIGN_UP ?? (TLS_CERT_FILE || TRUST_PROXY ? [] : 'open'),
     logLevel: LOG_LEVEL,
   };
 }

@@ -8,12 +8,13 @@ import { isKeyItself } from './openStorage';
 import { blaming, BOOKS_FILE, FILES_FOLDER, KEY_FILE, storageSettings } from './settings';
 
 function copyBooks(from: string, to: string): void {
+  const copiedAt = new Date().toISOString();
   const live = new Sqlite(from);
   live.prepare('vacuum into ?').run(to);
   live.close();
-  // The live books move on, and the copy will give their later versions to other changes. No cursor may carry over.
+  // The live books move on, and the copy must not give out their later versions and sale numbers again.
   const copy = new Sqlite(to);
-  copy.prepare('update heads set epoch = ?').run(Date.now());
+  copy.prepare('update heads set copiedAt = ?').run(copiedAt);
   copy.close();
 }
 

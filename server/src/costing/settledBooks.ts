@@ -1,4 +1,5 @@
 import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { awaitRestore } from '../backups/restoreUnderWay';
 import { runBuiltOnce } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { LockedBooks } from '../db/lockedBooks';
@@ -14,6 +15,7 @@ export async function settleCosts(database: Database, businessId: string): Promi
     await letOthersIn();
     stale = await database.write((tx) =>
       LockedBooks.change(tx, businessId, async (books) => {
+        if (books.restoring) return false;
         if (books.stale) await costNextSlice(books);
         return books.stale;
       }),
@@ -21,7 +23,7 @@ export async function settleCosts(database: Database, businessId: string): Promi
   }
 }
 
-/** Reads at one instant, and never one at which only half of the past has been costed again. */
+/** Reads at one instant, and never one at which only half of the past has been costed again or restored. */
 export async function readBooks<Result>(
   database: Database,
   businessId: string,
@@ -33,9 +35,10 @@ export async function readBooks<Result>(
         tx.selectFrom('heads').selectAll().where('businessId', '=', businessId),
       );
       if (!head) throw new Error(`There is no business ${businessId}`);
-      return head.stale ? null : { result: await work(tx, head) };
+      return head.stale || head.restoring ? null : { result: await work(tx, head) };
     });
     if (read) return read.result;
+    await awaitRestore(database, businessId);
     await settleCosts(database, businessId);
   }
 }

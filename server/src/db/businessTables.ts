@@ -14,6 +14,15 @@ export interface KeyRange {
   upTo: string | null;
 }
 
+export interface Page extends KeyRange {
+  rows: Columns[];
+}
+
+/** A row that made way, and the one that took its key, if any. */
+export type Replaced = [before: Columns, after: Columns | undefined];
+
+export const NO_ROWS: Page = { after: '', upTo: null, rows: [] };
+
 const PAGE_ROWS = 250;
 
 /** One business's rows of one table, as stored, a page at a time so that memory stays flat. */
@@ -28,7 +37,7 @@ export class TableRows {
     this.key = table === 'appliedCommands' || table === 'refusedAttempts' ? 'clientId' : 'id';
   }
 
-  keyOf(row: Columns): string {
+  private keyOf(row: Columns): string {
     return String(row[this.key]);
   }
 
@@ -40,38 +49,46 @@ export class TableRows {
     return rows;
   }
 
-  /** In key order. The pages' ranges cover the whole range without gaps, so there is always at least one. */
-  async *pages({ after, upTo }: KeyRange = { after: '', upTo: null }): AsyncGenerator<KeyRange & { rows: Columns[] }> {
-    for (;;) {
-      const rows: Columns[] = await selectBook(this.tx, this.businessId, this.table)
-        .where(this.key, '>', after)
-        .$if(upTo !== null, (query) => query.where(this.key, '<=', upTo))
-        .orderBy(this.key)
-        .limit(PAGE_ROWS)
-        .execute();
-      const last = rows[PAGE_ROWS - 1];
-      const end = last ? this.keyOf(last) : upTo;
-      yield { after, upTo: end, rows };
-      if (end === null || end === upTo) return;
-      after = end;
+  /** The first rows of a range, with the part of the range that they cover. */
+  private async firstPage({ after, upTo }: KeyRange): Promise<Page> {
+    const rows: Columns[] = await selectBook(this.tx, this.businessId, this.table)
+      .where(this.key, '>', after)
+      .$if(upTo !== null, (query) => query.where(this.key, '<=', upTo))
+      .orderBy(this.key)
+      .limit(PAGE_ROWS)
+      .execute();
+    const last = rows[PAGE_ROWS - 1];
+    return { after, upTo: last ? this.keyOf(last) : upTo, rows };
+  }
+
+  /** In key order. The pages' ranges cover all keys without gaps, so there is always at least one. */
+  async *pages(): AsyncGenerator<Page> {
+    for (let after: string | null = ''; after !== null;) {
+      const page: Page = await this.firstPage({ after, upTo: null });
+      yield page;
+      after = page.upTo;
     }
   }
 
-  /** Makes a range hold exactly these rows. Most of a restore's rows never changed, and those are not written. */
-  async replace(range: KeyRange, wanted: Columns[]): Promise<void> {
-    const missing = new Map(wanted.map((row) => [this.keyOf(row), row]));
-    const isWanted = (row: Columns): boolean => {
-      const match = missing.get(this.keyOf(row));
-      return (
-        !!match &&
-        Object.keys(row).every((column) => row[column] === (match[column] ?? null)) &&
-        missing.delete(this.keyOf(row))
-      );
-    };
+  /**
+   * Makes the start of the page's range hold exactly the page's rows, and says what is left to do. Most of a restore's
+   * rows never changed, and those are not written.
+   */
+  async replaceStart(page: Page): Promise<{ rest: Page | null; replaced: Replaced[] }> {
+    const stored = await this.firstPage(page);
+    const end = stored.upTo === page.upTo ? null : stored.upTo;
+    const isLater = (row: Columns): boolean => end !== null && this.keyOf(row) > end;
+    const missing = new Map(page.rows.filter((row) => !isLater(row)).map((row) => [this.keyOf(row), row]));
 
-    for await (const { rows } of this.pages(range)) {
-      const unwanted = rows.filter((row) => !isWanted(row)).map((row) => this.keyOf(row));
-      if (unwanted.length === 0) continue;
+    const replaced: Replaced[] = [];
+    for (const row of stored.rows) {
+      const match = missing.get(this.keyOf(row));
+      if (match && Object.keys(row).every((column) => row[column] === (match[column] ?? null)))
+        missing.delete(this.keyOf(row));
+      else replaced.push([row, match]);
+    }
+    const unwanted = replaced.map(([row]) => this.keyOf(row));
+    if (unwanted.length > 0) {
       await untyped(this.tx)
         .deleteFrom(this.table as 'book')
         .where('businessId', '=', this.businessId)
@@ -80,9 +97,14 @@ export class TableRows {
     }
     const added = [...missing.values()].map((row) => ({ ...row, businessId: this.businessId }));
     await insertRows(this.tx, this.table, added);
+    return { rest: end === null ? null : { ...page, after: end, rows: page.rows.filter(isLater) }, replaced };
+  }
+
+  async replace(page: Page): Promise<void> {
+    for (let rest: Page | null = page; rest;) ({ rest } = await this.replaceStart(rest));
   }
 
   clear(): Promise<void> {
-    return this.replace({ after: '', upTo: null }, []);
+    return this.replace(NO_ROWS);
   }
 }

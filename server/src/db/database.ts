@@ -9,7 +9,7 @@ export type DatabaseLocation = { engine: 'sqlite'; file: string } | { engine: 'p
 
 type Work<Result> = (tx: Queries) => Promise<Result>;
 
-/** Separate connections, so that a pull waits neither for a restore nor for a backup. */
+/** Separate connections, so that a pull waits neither for a push nor for a backup. */
 export interface Lanes {
   reads: Queries;
   longReads: Queries;
@@ -50,11 +50,6 @@ export class Database {
     return this.lanes.writes.transaction().execute(work);
   }
 
-  /** A write that may take minutes. */
-  longWrite<Result>(work: Work<Result>): Promise<Result> {
-    return this.onLongWriteLane((lane) => lane.transaction().execute(work));
-  }
-
   /** Whether a write begun now might wait for minutes, so that one which can be left out should be. */
   get writesMayWait(): boolean {
     return this.longWrites > 0;
@@ -86,25 +81,22 @@ export class Database {
     });
   }
 
-  /** Rewrites SQLite's files, so that deleted rows leave no bytes behind. PostgreSQL vacuums by itself. */
-  async scrub(): Promise<void> {
-    if (this.engine === 'postgres') return;
-    await this.onLongWriteLane((lane) =>
-      lane.connection().execute(async (connection) => {
-        // A vacuum makes a whole scratch copy of the books, which must not be in memory.
-        await sql`pragma temp_store = FILE`.execute(connection);
-        await sql`vacuum`.execute(connection);
-      }),
-    );
+  /** Rewrites SQLite's file. Every other write waits for it. */
+  async vacuum(): Promise<void> {
+    this.longWrites += 1;
+    await this.lanes
+      .longWrites((lane) =>
+        lane.connection().execute(async (connection) => {
+          // A vacuum makes a whole scratch copy of the books, which must not be in memory.
+          await sql`pragma temp_store = FILE`.execute(connection);
+          await sql`vacuum`.execute(connection);
+        }),
+      )
+      .finally(() => (this.longWrites -= 1));
   }
 
   async close(): Promise<void> {
     const { reads, longReads, writes } = this.lanes;
     for (const lane of new Set([reads, longReads, writes])) await lane.destroy();
-  }
-
-  private onLongWriteLane<Result>(work: Work<Result>): Promise<Result> {
-    this.longWrites += 1;
-    return this.lanes.longWrites(work).finally(() => (this.longWrites -= 1));
   }
 }

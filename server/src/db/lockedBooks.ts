@@ -1,5 +1,6 @@
 import {
   MemoryBooks,
+  sumBy,
   Worksheet,
   type BooksView,
   type Collection,
@@ -12,7 +13,7 @@ import {
 } from '@butcher/domain';
 import { findRows, findRowsBy, type BookQuery } from './bookRows';
 import { runBuiltOnce } from './builtOnce';
-import type { Queries } from './schema';
+import type { Queries, Tables } from './schema';
 import { worksElsewhere } from './worksElsewhere';
 import { saveRows, type ChangedRow } from './writeRows';
 
@@ -26,13 +27,13 @@ async function advanceHead(
   tx: Queries,
   businessId: string,
   steps: number,
-): Promise<{ version: number; stale: number }> {
+): Promise<Pick<Tables['heads'], 'version' | 'stale' | 'restoring'>> {
   const [head] = await runBuiltOnce(tx, 'advance head', [steps, businessId], () =>
     tx
       .updateTable('heads')
       .set((row) => ({ version: row('version', '+', steps) }))
       .where('businessId', '=', businessId)
-      .returning(['version', 'stale']),
+      .returning(['version', 'stale', 'restoring']),
   );
   if (!head) throw new Error(`There is no business ${businessId}`);
   return head;
@@ -52,10 +53,17 @@ export class LockedBooks implements BooksView {
     private version: number,
     /** Whether any movement waits to be costed again. */
     public stale: boolean,
+    /** The order of the restore that is under way. */
+    readonly restoring: string | null,
   ) {}
 
   get nextVersion(): number {
     return this.version + 1;
+  }
+
+  /** How many rows wait to be written. */
+  get changedCount(): number {
+    return sumBy([...this.changed.values()], (rows) => rows.size);
   }
 
   /** Versions are handed out under the lock, so commit order is version order and no pull can skip a row. */
@@ -65,7 +73,7 @@ export class LockedBooks implements BooksView {
     work: (books: LockedBooks) => Promise<Result>,
   ): Promise<Result> {
     const head = await advanceHead(tx, businessId, 0);
-    const books = new LockedBooks(tx, businessId, head.version, head.stale === 1);
+    const books = new LockedBooks(tx, businessId, head.version, head.stale === 1, head.restoring);
     const result = await work(books);
 
     await books.save();

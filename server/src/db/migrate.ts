@@ -4,12 +4,18 @@ import type { Engine } from './database';
 import { firstRelease } from './migrations/001-first-release';
 import { corrections } from './migrations/002-corrections';
 import { timelines } from './migrations/003-timelines';
+import { recovery } from './migrations/004-recovery';
 import type { Queries } from './schema';
 
-const MIGRATIONS = { '001-first-release': firstRelease, '002-corrections': corrections, '003-timelines': timelines };
+const MIGRATIONS = {
+  '001-first-release': firstRelease,
+  '002-corrections': corrections,
+  '003-timelines': timelines,
+  '004-recovery': recovery,
+};
 
 /** The last migration's name. A backup carries it too. */
-export const SCHEMA: keyof typeof MIGRATIONS = '003-timelines';
+export const SCHEMA: keyof typeof MIGRATIONS = '004-recovery';
 
 export function isKnownSchema(schema: string): boolean {
   return Object.hasOwn(MIGRATIONS, schema);

@@ -23,12 +23,12 @@ function connect(url: string, options: pg.PoolConfig): Queries {
 }
 
 export function openPostgres(url: string): Lanes {
-  // Pushes that wait behind one business's restore must give their connections back to the other businesses.
+  // Pushes that wait behind one business's lock must give their connections back to the other businesses.
   const writes = connect(url, { max: 10, lock_timeout: 10_000 });
   return {
     reads: connect(url, { max: 8 }),
-    // One holds the lock of the nightly jobs while the other reads for them.
-    longReads: connect(url, { max: 2 }),
+    // For the locks of the upkeep and of a restore, and for reading a backup.
+    longReads: connect(url, { max: 3 }),
     writes,
     longWrites: (work) => work(writes),
   };

@@ -11,7 +11,7 @@ const ENCODINGS: { [C in Collection]: Encodings<Rows[C]> } = {
   business: { amendments: 'json' },
   settings: { minYieldPctByAnimal: 'json', scaleLabels: 'json', earlierClock: 'json', blindCount: 'flag' },
   branches: { archived: 'flag' },
-  members: { branchIds: 'json' },
+  members: { branchIds: 'json', formerBranches: 'json' },
   products: { archived: 'flag', used: 'flag', deleted: 'flag' },
   pastTerms: { values: 'json' },
   suppliers: { archived: 'flag' },
@@ -39,6 +39,7 @@ const ENCODINGS: { [C in Collection]: Encodings<Rows[C]> } = {
   dayTotals: {},
   productDays: {},
   sellerDays: {},
+  setAside: { record: 'json' },
 };
 
 export const COLLECTIONS = Object.keys(ENCODINGS) as Collection[];
@@ -48,6 +49,10 @@ export type Columns = Record<string, unknown>;
 type Encoding = 'flag' | 'json';
 
 const encodingsOf = (collection: Collection): Record<string, Encoding | undefined> => ENCODINGS[collection];
+
+export function jsonColumns(collection: Collection): string[] {
+  return Object.entries(encodingsOf(collection)).flatMap(([field, encoding]) => (encoding === 'json' ? [field] : []));
+}
 
 /** Reads one field of a row, as its column holds it. */
 export function fieldEncoder(collection: Collection, field: string): (row: Columns) => unknown {

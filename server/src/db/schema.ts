@@ -29,6 +29,10 @@ export interface Tables extends BookTables {
     stale: number;
     /** The last migration whose changes the business's rows have been through. */
     format: string;
+    /** The order, as JSON, of a restore that has not ended. Nobody else reads the books or adds to them meanwhile. */
+    restoring: string | null;
+    /** Set in a copy of the database: when it was made. The server clears it on taking the copy into use. */
+    copiedAt: string | null;
   };
   appliedCommands: { businessId: string; clientId: string; userId: string; appliedAt: string };
   /** Online attempts marked `once` that were refused, with the error as JSON. */
@@ -54,7 +58,15 @@ export interface Tables extends BookTables {
     triesLeft: number;
     createdAt: string;
   };
-  tokens: { tokenHash: string; userId: string; businessId: string | null; lastUsedAt: string };
+  tokens: {
+    tokenHash: string;
+    userId: string;
+    businessId: string | null;
+    issuedAt: string | null;
+    lastUsedAt: string;
+    /** When its phone finished a sync, noted about hourly. */
+    syncedAt: string | null;
+  };
 }
 
 export type Queries = Kysely<Tables>;

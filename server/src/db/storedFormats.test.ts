@@ -2,6 +2,7 @@
 import { expect, onTestFinished, test } from 'vitest';
 import { withBackupFile } from '../backups/backupFile';
 import { rebuildBusiness } from '../backups/rebuildBusiness';
+import { rollBack } from '../backups/rollBack';
 import { bookDifferences, TestServer } from '../testing';
 import { SAMPLE_KEY as backupKey, samplePath as sample, unpackedSample } from '../testing/samples';
 
@@ -34,8 +35,10 @@ test.each(FORMATS)('a backup of format %s opens', async (format) => {
 
 test('a backup of format 001 rolls back books of format 002', async () => {
   const server = await startOnDatabase('002');
-  await withBackupFile({ path: sample('backup-001.age'), key: backupKey }, ({ copyInto }) =>
-    server.context.database.longWrite(copyInto),
+  const { database } = server.context;
+  await database.write((tx) => tx.updateTable('heads').set({ restoring: 'by hand' }).execute());
+  await withBackupFile({ path: sample('backup-001.age'), key: backupKey }, (file) =>
+    rollBack(database, file, { order: 'by hand', now: new Date(server.time).toISOString() }, () => undefined),
   );
   await expectTheSampleShop(server, '001');
 });

@@ -1,9 +1,11 @@
-import { DAY_MS } from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
-import { mkdir, open, readdir, rename, rm, stat } from 'node:fs/promises';
+import { mkdir, open, readdir, rename, rm, stat, writeFile } from 'node:fs/promises';
 import { dirname, join } from 'node:path';
+import { sha256 } from '../sha256';
 
 export type Shelf = 'photos' | 'backups' | 'incoming';
+
+const ERASURES = 'erased';
 
 export async function flushToDisk(path: string): Promise<void> {
   const handle = await open(path);
@@ -33,14 +35,32 @@ export class FileStore {
     for (const folder of [dirname(path), dirname(dirname(path)), this.root]) await flushToDisk(folder);
   }
 
-  /** Deletes the drafts that a killed process left. A newer one may be another process's work in hand. */
-  async dropOldDrafts(businessId: string): Promise<void> {
+  /** Deletes the drafts that a killed process left: those that nobody has written to for `idleMs`. */
+  async dropDrafts(businessId: string, idleMs: number): Promise<void> {
     const folder = this.pathOf(businessId, 'incoming');
     await mkdir(folder, { recursive: true });
     for (const name of await readdir(folder)) {
       const path = join(folder, name);
-      if ((await stat(path)).mtimeMs < Date.now() - DAY_MS) await rm(path);
+      // A draft in hand may be kept or deleted at any moment.
+      const found = await stat(path).catch(() => null);
+      if (found && found.mtimeMs <= Date.now() - idleMs) await rm(path, { force: true });
     }
+  }
+
+  /** Beside the backups and not in the database, so that it lasts as long as they do. It is an id's hash and nothing more. */
+  async noteErasure(id: string): Promise<void> {
+    const folder = join(this.root, ERASURES);
+    await mkdir(folder, { recursive: true });
+    await writeFile(join(folder, sha256(id)), '', { flush: true });
+    for (const path of [folder, this.root]) await flushToDisk(path);
+  }
+
+  /** Tells whether `<businessId>`, or the person `<businessId>.<memberId>`, was erased. */
+  async erasures(): Promise<{ has(id: string): boolean }> {
+    const folder = join(this.root, ERASURES);
+    await mkdir(folder, { recursive: true });
+    const hashes = new Set(await readdir(folder));
+    return { has: (id) => hashes.has(sha256(id)) };
   }
 
   erase(businessId: string): Promise<void> {

@@ -6,7 +6,7 @@ import { findRow } from '../db/bookRows';
 import { HttpProblem } from '../http/errors';
 import { languageOf } from './mailer';
 
-/** Anyone can found a business, and must not get a free mailing service with it. */
+/** A business must not come with a free mailing service. */
 export const INVITATIONS_PER_DAY = 50;
 
 function countInvitation({ database, now }: ServerContext, businessId: string): Promise<void> {

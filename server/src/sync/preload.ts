@@ -3,7 +3,8 @@ import {
   dayAt,
   dayTotalsId,
   productDayId,
-  RULES,
+  rowMadeBy,
+  rowsNamedBy,
   sellerDayId,
   stockLevelId,
   type Actor,
@@ -11,38 +12,23 @@ import {
   type Command,
   type PushItem,
   type ParsedCommand,
-  type Rule,
 } from '@butcher/domain';
 import type { LockedBooks } from '../db/lockedBooks';
 
-type Want = (collection: Collection, id: string | null | undefined) => void;
-
-function productsNamed({ payload }: Command): string[] {
-  const lines =
-    'cuts' in payload
-      ? payload.cuts
-      : 'inputs' in payload
-        ? [...payload.inputs, ...payload.outputs]
-        : 'lines' in payload
-          ? payload.lines
-          : [payload];
-  return lines.flatMap((line) => ('productId' in line ? [line.productId] : []));
-}
+type Want = (collection: Collection, id: string) => void;
 
 function wantRowsOf(command: Command, day: string, actor: Actor, want: Want): void {
   const { payload } = command;
-  const { creates }: Rule = RULES[command.type];
-  if (creates && 'id' in payload) want(creates, payload.id);
-  if ('shiftId' in payload) want('shifts', payload.shiftId);
-  if ('customerId' in payload) want('customers', payload.customerId);
+  const made = rowMadeBy(command);
+  const named = rowsNamedBy(command);
+  for (const key of made ? [made, ...named] : named) want(...key);
   if (!('branchId' in payload)) return;
 
   const { branchId } = payload;
   const isSale = command.type === 'sale.record';
-  want('branches', branchId);
   want('dayTotals', dayTotalsId({ branchId, day }));
-  for (const productId of productsNamed(command)) {
-    want('products', productId);
+  for (const [collection, productId] of named) {
+    if (collection !== 'products') continue;
     want('stockLevels', stockLevelId(branchId, productId));
     if (isSale) want('productDays', productDayId({ branchId, day }, productId));
   }
@@ -62,9 +48,8 @@ export async function preload(
     () => [books.get('business', actor.businessId), books.get('settings', actor.businessId)] as const,
   );
   const wanted = new Map<Collection, Set<string>>();
-  const want: Want = (collection, id) => {
-    if (id) wanted.set(collection, (wanted.get(collection) ?? new Set<string>()).add(id));
-  };
+  const want: Want = (collection, id) =>
+    void wanted.set(collection, (wanted.get(collection) ?? new Set<string>()).add(id));
   for (const { item, parsed } of submissions) {
     want('rejections', item.clientId);
     if (parsed.ok && business && settings)

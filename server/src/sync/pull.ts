@@ -20,12 +20,16 @@ import { readBooks } from '../costing/settledBooks';
 import { selectBook, type BookQuery } from '../db/bookRows';
 import { runBuiltOnce } from '../db/builtOnce';
 import { newestIds, openShiftIds } from '../db/heldRows';
-import { decodeRow, type Columns } from '../db/rowCodec';
+import { decodeRow, jsonColumns, type Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { readCursor, writeCursor, type Position } from './cursor';
 
 /** Per collection. It is above what one command can write, so that every page gets somewhere. */
 const PAGE_ROWS = 1000;
+/** Per collection, counting the rows' lists and payloads. */
+const PAGE_BYTES = 1_000_000;
+/** So few commands cannot make a large page, and a phone that keeps up is spared the weighing. */
+const FEW_VERSIONS = 20;
 /** Enough to suggest a float from the last count. */
 const CLOSED_SHIFT_DAYS = 7;
 
@@ -46,21 +50,49 @@ function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, t
   return [...open, all.where('status', '!=', 'open').where('day', '>=', addDays(today, -CLOSED_SHIFT_DAYS))];
 }
 
-/** Lists in version order, each with one row more than a page holds if there are that many. */
+/** Rows in version order, and the version of the first that the page has no room for. */
+interface Listed {
+  rows: Columns[];
+  leftOut?: number;
+}
+
+function asListed(rows: Columns[], room: number): Listed {
+  const firstLeftOut = rows[room];
+  return firstLeftOut ? { rows, leftOut: Number(firstLeftOut.version) } : { rows };
+}
+
+/** Asks for the rows' sizes first, so that large ones are never all in memory. The first version always goes whole. */
+async function listWithinBytes(query: BookQuery, collection: SyncedCollection): Promise<Listed> {
+  const lengths = jsonColumns(collection).map((column) => sql`octet_length(${sql.ref(column)})`);
+  let room = PAGE_ROWS;
+  if (lengths.length > 0) {
+    const bytes = sql<number>`${sql.join(lengths, sql` + `)}`.as('bytes');
+    const sizes = await query.clearSelect().select(['version', bytes]).limit(PAGE_ROWS).execute();
+    let total = 0;
+    const over = sizes.findIndex((size) => (total += size.bytes) > PAGE_BYTES && size.version !== sizes[0]?.version);
+    if (over > 0) room = over;
+  }
+  return asListed(await query.limit(room + 1).execute(), room);
+}
+
 async function readChanges(
   tx: Queries,
   actor: Actor,
   collection: SyncedCollection,
-  { version, resetFloor }: Position,
+  { version, resetFloor, behind }: Position & { behind: number },
   today: string,
-): Promise<Columns[][]> {
+): Promise<Listed[]> {
   const { businessId } = actor;
   const floor = Math.max(version, resetFloor ?? 0);
+  const newer = (): BookQuery => selectBook(tx, businessId, collection).where('version', '>', floor).orderBy('version');
   const limit = PAGE_ROWS + 1;
   const lists = [
-    await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor, limit], () =>
-      selectBook(tx, businessId, collection).where('version', '>', floor).orderBy('version').limit(limit),
-    ),
+    behind > FEW_VERSIONS
+      ? await listWithinBytes(newer(), collection)
+      : asListed(
+          await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor, limit], () => newer().limit(limit)),
+          PAGE_ROWS,
+        ),
   ];
   if (floor === version) return lists;
 
@@ -68,7 +100,7 @@ async function readChanges(
   const rowVersion = sql<number>`version + 0`;
   for (const standing of standingRows(tx, actor, collection, today)) {
     const older = standing.where(rowVersion, '>', version).where(rowVersion, '<=', floor);
-    lists.push(await older.orderBy(rowVersion).limit(limit).execute());
+    lists.push(await listWithinBytes(older.orderBy(rowVersion), collection));
   }
   return lists;
 }
@@ -102,13 +134,13 @@ export function pull(context: ServerContext, actor: Actor, since: string | undef
     const collections =
       from.version < head.version ? SYNCED_COLLECTIONS.filter((collection) => maySeeCollection(actor, collection)) : [];
 
+    const position = { ...from, behind: head.version - from.version };
     let upTo = head.version;
     const found: [SyncedCollection, Columns[]][] = [];
     for (const collection of collections) {
-      for (const stored of await readChanges(tx, actor, collection, from, serverTime.slice(0, 10))) {
-        const firstLeftOut = stored[PAGE_ROWS];
-        if (firstLeftOut) upTo = Math.min(upTo, Number(firstLeftOut.version) - 1);
-        found.push([collection, stored]);
+      for (const { rows, leftOut } of await readChanges(tx, actor, collection, position, serverTime.slice(0, 10))) {
+        if (leftOut) upTo = Math.min(upTo, leftOut - 1);
+        found.push([collection, rows]);
       }
     }
 

@@ -1,8 +1,8 @@
 import {
   decide,
-  type Actor,
   type Outcome,
   type ParsedCommand,
+  type Payload,
   type Problem,
   type PushItem,
   type PushResult,
@@ -13,17 +13,23 @@ import { v7 as uuidv7 } from 'uuid';
 import type { Caller } from '../auth/caller';
 import type { LockedBooks } from '../db/lockedBooks';
 import { problemOf } from '../http/errors';
+import { bringBackNamed } from './bringBack';
 import { CommandLog } from './commandLog';
 import { preload } from './preload';
-import { keepRejection, resolveRejection } from './rejections';
+import { discard, RejectionShelf, retryOf } from './rejections';
 
 export interface Submission {
   item: PushItem;
   parsed: ParsedCommand;
+  /** Of a kept item that the owner retries. Any other is the caller's. */
+  author?: Caller;
 }
 
 /** The item, and those after it, must wait for a transaction of their own. */
 export const LATER = 'later';
+
+/** A full push of ordinary sales changes fewer. More would keep other businesses waiting. */
+const ROWS_PER_TRANSACTION = 1000;
 
 const opensCorrection = (outcome: Outcome): boolean =>
   outcome.ok && outcome.writes.some(({ collection }) => collection === 'corrections');
@@ -31,13 +37,16 @@ const opensCorrection = (outcome: Outcome): boolean =>
 /** Items of one push, decided in order under the business's lock. */
 export class PushRun {
   private correcting = false;
+  private readonly shelf: RejectionShelf;
 
   private constructor(
-    readonly books: LockedBooks,
-    readonly log: CommandLog,
-    readonly caller: Caller,
-    readonly now: string,
-  ) {}
+    private readonly books: LockedBooks,
+    private readonly log: CommandLog,
+    private readonly caller: Caller,
+    private readonly now: string,
+  ) {
+    this.shelf = new RejectionShelf(books, now);
+  }
 
   static async begin(books: LockedBooks, caller: Caller, now: string, submissions: Submission[]): Promise<PushRun> {
     const log = new CommandLog(books.tx, books.businessId, now);
@@ -52,51 +61,58 @@ export class PushRun {
   }
 
   async submit(submission: Submission): Promise<PushResult | typeof LATER> {
-    const { item } = submission;
+    const { books } = this;
+    const { item, author = this.caller } = submission;
     const { clientId } = item;
     if (this.log.wasApplied(clientId)) return { clientId, status: 'duplicate' };
-    if (this.books.get('rejections', clientId)?.status === 'discarded') {
+    if (books.changedCount > ROWS_PER_TRANSACTION) return LATER;
+    if (books.get('rejections', clientId)?.status === 'discarded') {
       return { clientId, status: 'rejected', error: problemOf({ code: 'DISCARDED', details: {} }), kept: true };
     }
     const earlierRefusal = item.once && !item.offline && this.log.earlierRefusal(clientId);
     if (earlierRefusal) return { clientId, status: 'rejected', error: earlierRefusal };
 
-    if (this.caller.removed) return this.reject(item, problemOf({ code: 'MEMBER_REMOVED', details: {} }));
+    if (author.removed) return this.reject(item, author, problemOf({ code: 'MEMBER_REMOVED', details: {} }));
 
     // An online item and a count go by the stock as it is now, which stale books only estimate.
-    if (this.correcting || (this.books.stale && (!item.offline || item.type === 'stock.count'))) return LATER;
-    const outcome = await this.decide(submission, this.caller);
+    if (this.correcting || (books.stale && (!item.offline || item.type === 'stock.count'))) return LATER;
+    const outcome = await this.decide(submission, author);
     // What the costing changes is put down to the open correction, so nothing else may have called for it.
-    if (this.books.stale && opensCorrection(outcome)) return LATER;
-    const refusal = await this.book(submission, this.caller, outcome);
-    return refusal ? this.reject(item, problemOf(refusal)) : { clientId, status: 'applied' };
-  }
-
-  /** Books a command as `author`, or says why not. */
-  async apply(submission: Submission, author: Actor): Promise<Refusal | null> {
-    return this.book(submission, author, await this.decide(submission, author));
+    if (books.stale && opensCorrection(outcome)) return LATER;
+    const refusal = await this.book(submission, author, outcome);
+    return refusal ? this.reject(item, author, problemOf(refusal)) : { clientId, status: 'applied' };
   }
 
   finish(): Promise<void> {
     return this.log.save();
   }
 
-  private async decide({ item, parsed }: Submission, author: Actor): Promise<Outcome> {
+  private async decide({ item, parsed }: Submission, author: Caller): Promise<Outcome> {
     if (!parsed.ok) return parsed;
     const { books } = this;
     const { clientId, at, offline } = item;
+    if (offline) await bringBackNamed(books, parsed.command, author, this.now);
     const arrivedAt = books.get('rejections', clientId)?.createdAt ?? this.now;
-    const circumstances = { clientId, at, offline, arrivedAt, arrival: books.nextVersion, newId: () => uuidv7() };
+    const tenure = author.role === 'owner' ? undefined : author.tenure;
+    const circumstances = {
+      clientId,
+      at,
+      offline,
+      arrivedAt,
+      tenure,
+      arrival: books.nextVersion,
+      newId: () => uuidv7(),
+    };
     return books.consult(() => decide(books, author, parsed.command, circumstances));
   }
 
-  private async book({ item, parsed }: Submission, author: Actor, outcome: Outcome): Promise<Refusal | null> {
+  private async book({ item, parsed }: Submission, author: Caller, outcome: Outcome): Promise<Refusal | null> {
     if (!outcome.ok) return outcome.refusal;
     const { clientId } = item;
     const command = parsed.ok ? parsed.command : null;
     const rejection = this.books.get('rejections', clientId);
 
-    const retryRefusal = command?.type === 'rejection.resolve' && (await resolveRejection(this, command.payload));
+    const retryRefusal = command?.type === 'rejection.resolve' && (await this.resolve(command.payload));
     if (retryRefusal) return retryRefusal;
 
     const settled: Write[] =
@@ -109,10 +125,31 @@ export class PushRun {
     return null;
   }
 
-  private async reject(item: PushItem, error: Problem): Promise<PushResult> {
+  /** With a scope, the chosen item waits for its turn among the others. */
+  private async resolve({
+    rejectedClientId,
+    action,
+    note,
+    scope,
+  }: Payload<'rejection.resolve'>): Promise<Refusal | null> {
+    const { books, log } = this;
+    const chosen = books.get('rejections', rejectedClientId);
+    if (!chosen || scope) return null;
+    if (action === 'discard') return discard(books, [chosen.id], note).then(() => null);
+
+    const retry = retryOf(chosen, books.businessId, await books.consult(() => books.members()));
+    await log.load([retry.item]);
+    const refusal: Refusal | null = log.wasApplied(chosen.id)
+      ? { code: 'ALREADY_EXISTS', details: {} }
+      : await this.book(retry, retry.author, await this.decide(retry, retry.author));
+    if (refusal) await this.shelf.keep(retry.item, chosen.createdBy, problemOf(refusal));
+    return refusal;
+  }
+
+  private async reject(item: PushItem, author: Caller, error: Problem): Promise<PushResult> {
     const { clientId } = item;
-    if (item.offline || this.caller.removed)
-      return { clientId, status: 'rejected', error, kept: await keepRejection(this, item, error) };
+    if (item.offline || author.removed)
+      return { clientId, status: 'rejected', error, kept: await this.shelf.keep(item, author.userId, error) };
     if (item.once) await this.log.noteRefused(clientId, error);
     return { clientId, status: 'rejected', error };
   }

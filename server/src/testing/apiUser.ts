@@ -1,4 +1,12 @@
-import type { CommandType, Payload, PullPage, PushItem, PushResult, SignedIn } from '@butcher/domain';
+import {
+  LIMITS,
+  type CommandType,
+  type Payload,
+  type PullPage,
+  type PushItem,
+  type PushResult,
+  type SignedIn,
+} from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
 
 export interface Answer<Body> {
@@ -47,6 +55,18 @@ export class ApiUser {
 
   async push(...items: unknown[]): Promise<PushResult[]> {
     return succeeded(await this.post<{ results: PushResult[] }>('/sync/push', { items })).results;
+  }
+
+  /** In as many pushes as it takes. Resolves to how many items had each status or error. */
+  async pushAll(items: unknown[]): Promise<Record<string, number>> {
+    const counts: Record<string, number> = {};
+    for (let from = 0; from < items.length; from += LIMITS.pushItems) {
+      for (const result of await this.push(...items.slice(from, from + LIMITS.pushItems))) {
+        const outcome = result.status === 'rejected' ? result.error.code : result.status;
+        counts[outcome] = (counts[outcome] ?? 0) + 1;
+      }
+    }
+    return counts;
   }
 
   /** Pushes one command, fails unless it is applied, and hands its payload back. */

@@ -28,6 +28,7 @@ export class TestServer {
       files: new FileStore(join(tmpdir(), `butcher-files-${randomUUID()}`)),
       backupKey: await generateX25519Identity(),
       jobs: new JobQueue(),
+      signUp: 'open',
       mailer: { ...terminalMailer, sendSignInCode: async (email, code) => void server.codes.set(email, code) },
       now: () => new Date(server.time),
       ...overrides,

@@ -3,6 +3,7 @@ import { ERASED } from '../account/eraseBusiness';
 import { TOKEN_IDLE_MS } from '../auth/caller';
 import { LIMIT_WINDOW_MS } from '../auth/signInCodes';
 import type { ServerContext } from '../context';
+import { DISCARDED_KEPT_MS } from '../sync/rejections';
 
 /** A phone that was off for a season must still hear that its business was deleted. */
 const LAPSED_TOKEN_KEPT_MS = 365 * DAY_MS;
@@ -15,6 +16,13 @@ export function sweep({ database, now }: ServerContext): Promise<void> {
   return database.write(async (tx) => {
     await tx.deleteFrom('signInCodes').where('createdAt', '<=', ago(LIMIT_WINDOW_MS)).execute();
     await tx.deleteFrom('refusedAttempts').where('refusedAt', '<', ago(REFUSAL_KEPT_MS)).execute();
+    await tx
+      .updateTable('rejections')
+      .set({ payload: 'null' })
+      .where('status', '=', 'discarded')
+      .where('createdAt', '<', ago(DISCARDED_KEPT_MS))
+      .where('payload', '!=', 'null')
+      .execute();
     await tx.deleteFrom('sentInvitations').where('sentAt', '<', ago(DAY_MS)).execute();
     await tx
       .deleteFrom('tokens')

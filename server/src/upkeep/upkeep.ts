@@ -3,8 +3,10 @@ import { Cron } from 'croner';
 import type { FastifyBaseLogger } from 'fastify';
 import { eraseBusiness } from '../account/eraseBusiness';
 import { findBackup } from '../backups/backupList';
+import { resumeRestore } from '../backups/restoreBackup';
 import { takeBackup } from '../backups/takeBackup';
 import type { ServerContext } from '../context';
+import { scrubIfDue } from './scrub';
 import { sweep } from './sweep';
 
 type KeptBusiness = Omit<Business, 'amendments'>;
@@ -13,18 +15,19 @@ type KeptBusiness = Omit<Business, 'amendments'>;
 const BACKUP_HOUR = 3;
 /** After a start, the phones that were waiting get to hand in their queues before the books are backed up. */
 const SETTLING_MS = 5 * 60_000;
+/** Longer than an upload may stall. A newer draft may be some process's work in hand. */
+const DRAFT_IDLE_MS = 5 * 60_000;
 
 async function backUpIfDue(
   context: ServerContext,
   { id: businessId, timeZone, createdAt }: KeptBusiness,
 ): Promise<void> {
-  const { database, files, now } = context;
+  const { database, now } = context;
   const night = businessDay(now().toISOString(), timeZone, BACKUP_HOUR);
   const clientId = `night ${night}`;
   if (businessDay(createdAt, timeZone, BACKUP_HOUR) >= night) return;
   if (await findBackup(database.queries, businessId, 'clientId', clientId)) return;
 
-  await files.dropOldDrafts(businessId);
   await takeBackup(context, { businessId, clientId, kind: 'nightly', createdBy: null });
 }
 
@@ -37,10 +40,14 @@ export function runUpkeep(
   log: FastifyBaseLogger,
   { backups = true, signal }: { backups?: boolean; signal?: AbortSignal } = {},
 ): Promise<void> {
-  const { database, now } = context;
+  const { database, files, now } = context;
   async function lookAfter(business: KeptBusiness): Promise<void> {
     const { id, deletionRequestedAt } = business;
-    if (!deletionRequestedAt) return backups ? backUpIfDue(context, business) : undefined;
+    await files.dropDrafts(id, DRAFT_IDLE_MS);
+    if (!deletionRequestedAt) {
+      await resumeRestore(context, id);
+      return backups ? backUpIfDue(context, business) : undefined;
+    }
     if (now().getTime() - Date.parse(deletionRequestedAt) >= ERASED_AFTER_DAYS * DAY_MS)
       await eraseBusiness(context, id);
   }
@@ -55,6 +62,7 @@ export function runUpkeep(
           log.error(error, `Upkeep failed for business ${business.id}`),
         );
       }
+      await scrubIfDue(context);
     })
     .catch((error: unknown) => log.error(error, 'Upkeep failed'));
 }

@@ -1,0 +1,95 @@
+import {
+  isOneOf,
+  KEPT_BY_RESTORE,
+  SALE_TERM_SETTINGS,
+  SET_ASIDE_BY_RESTORE,
+  setAsideId,
+  withRetiredValue,
+  type SetAside,
+} from '@butcher/domain';
+import { TableRows, type BusinessTable, type Replaced } from '../db/businessTables';
+import type { Database } from '../db/database';
+import { inSlices } from '../db/inSlices';
+import type { LockedBooks } from '../db/lockedBooks';
+import { decodeRow } from '../db/rowCodec';
+import { HttpProblem } from '../http/errors';
+import { upgradeBooks } from '../upgrade/upgradeBooks';
+import type { OpenedBackup, TablePage } from './backupFile';
+import type { ReportProgress } from './jobQueue';
+
+const NOT_ROLLED_BACK: BusinessTable[] = [...KEPT_BY_RESTORE, 'photos'];
+
+/** Phones that are offline keep selling on the terms and records from before the restore, and those sales must be booked. */
+async function rememberForQueues(
+  books: LockedBooks,
+  table: BusinessTable,
+  [before, after]: Replaced,
+  now: string,
+): Promise<void> {
+  async function retire(id: string, column: string): Promise<void> {
+    if (!after || before[column] === after[column]) return;
+    const terms = await books.consult(() => books.get('pastTerms', id));
+    books.commit([{ collection: 'pastTerms', row: withRetiredValue(terms, id, Number(before[column]), now) }]);
+  }
+  if (table === 'settings') for (const term of SALE_TERM_SETTINGS) await retire(term, term);
+  if (table === 'products') await retire(String(before.id), 'priceMinor');
+
+  if (after || !isOneOf(SET_ASIDE_BY_RESTORE, table)) return;
+  const record = { collection: table, row: decodeRow(table, before) } as SetAside['record'];
+  books.commit([{ collection: 'setAside', row: { id: setAsideId([table, record.row.id]), record, at: now } }]);
+}
+
+/** A retry that was rolled back is open again, and one that is back in the books is not. */
+async function squareRejections({ tx, businessId }: LockedBooks): Promise<void> {
+  for (const [from, status] of [
+    ['retried', 'open'],
+    ['open', 'retried'],
+    ['discarded', 'retried'],
+  ] as const) {
+    await tx
+      .updateTable('rejections')
+      .set({ status })
+      .where('businessId', '=', businessId)
+      .where('status', '=', from)
+      .where(({ exists, not, selectFrom }) => {
+        const applied = exists(
+          selectFrom('appliedCommands')
+            .select('clientId')
+            .where('appliedCommands.businessId', '=', businessId)
+            .whereRef('appliedCommands.clientId', '=', 'rejections.id'),
+        );
+        return status === 'retried' ? applied : not(applied);
+      })
+      .execute();
+  }
+}
+
+/** Makes the books the backup's, and opens them again. Cut short, it can be run again from the start. */
+export async function rollBack(
+  database: Database,
+  file: OpenedBackup,
+  { order, now }: { order: string; now: string },
+  report: ReportProgress,
+): Promise<void> {
+  const { businessId, schema } = file.header;
+  const pages = file.pages(report);
+  let page: TablePage | null = null;
+
+  await inSlices(database, businessId, async (books) => {
+    if (books.restoring !== order) throw new HttpProblem('UNAVAILABLE', 'Another process has ended this restore');
+    page ??= (await pages.next()).value ?? null;
+    if (page) {
+      const { table }: TablePage = page;
+      const done = NOT_ROLLED_BACK.includes(table)
+        ? null
+        : await new TableRows(books.tx, businessId, table).replaceStart(page);
+      for (const replaced of done?.replaced ?? []) await rememberForQueues(books, table, replaced, now);
+      page = done?.rest ? { ...done.rest, table } : null;
+      return true;
+    }
+    await squareRejections(books);
+    await upgradeBooks(books.tx, businessId, schema);
+    await books.tx.updateTable('heads').set({ restoring: null }).where('businessId', '=', businessId).execute();
+    return false;
+  });
+}
