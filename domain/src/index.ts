@@ -27,7 +27,7 @@ export { addFigures, sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
-export { dayTotalsId, productDayId, sellerDayId, type BranchDay } from './reports/dailyTotals';
+export { dayTotalsId, productDayId, sellerDayId, totalIdsOf, type BranchDay } from './reports/dailyTotals';
 export {
   profitLoss,
   REPORTED_BATCH_FIELDS,

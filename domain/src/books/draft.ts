@@ -25,7 +25,7 @@ export interface Circumstances {
 const CLOCK_TOLERANCE_MS = 10 * 60_000;
 
 const isWellBefore = (time: string, other: string): boolean =>
-  Date.parse(other) - Date.parse(time) > CLOCK_TOLERANCE_MS;
+  time < other && Date.parse(other) - Date.parse(time) > CLOCK_TOLERANCE_MS;
 
 /** The books as one command sees and changes them. Nothing leaves it unless the whole rule passes. */
 export class Draft extends Worksheet {

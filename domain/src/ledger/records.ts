@@ -24,7 +24,7 @@ export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: Stock
   const movements = isStockRecord(given) ? addMovements(draft, movesOf(given), inPlaceOf) : [];
   const record = isStockRecord(given) ? withCosts(given, movements) : given;
   const totals = post(draft, [
-    { ...record, before: null },
+    { collection: record.collection, row: record.row, before: null } as RowChange,
     ...movements.map((row): RowChange => ({ collection: 'movements', row, before: null })),
   ]);
 

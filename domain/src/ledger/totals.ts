@@ -1,6 +1,6 @@
 import type { DayTotals, Party, ProductDay, SellerDay, ShiftTotals } from '../models';
 import type { Figures } from '../money/arithmetic';
-import { dayTotalsId, productDayId, sellerDayId } from '../reports/dailyTotals';
+import { totalIdsOf } from '../reports/dailyTotals';
 import type { Account, Cause, Posting } from './postings';
 
 const isRevenue = (account: Account): boolean =>
@@ -125,13 +125,13 @@ export class Totals {
       if (ofShift) this.shifts.add(shiftId, ofShift, sign);
       if (!branchId) continue;
 
-      const place = { branchId, day };
+      const ids = totalIdsOf(branchId, day);
       const ofDay = dayFigures(posting);
-      if (ofDay) this.dayTotals.add(dayTotalsId(place), ofDay, sign);
+      if (ofDay) this.dayTotals.add(ids.day, ofDay, sign);
       const ofProduct = productId && productFigures(posting);
-      if (ofProduct) this.productDays.add(productDayId(place, productId), ofProduct, sign);
+      if (ofProduct) this.productDays.add(ids.ofProduct(productId), ofProduct, sign);
       const ofSeller = sellerId && sellerFigures(posting);
-      if (ofSeller) this.sellerDays.add(sellerDayId(place, sellerId), ofSeller, sign);
+      if (ofSeller) this.sellerDays.add(ids.ofSeller(sellerId), ofSeller, sign);
     }
     return this;
   }

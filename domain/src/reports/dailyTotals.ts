@@ -51,3 +51,31 @@ export function blankSellerDay(id: string): SellerDay {
   const [day = '', branchId = '', userId = ''] = id.split(':');
   return { id, branchId, day, userId, revenueMinor: 0, refundsMinor: 0, saleCount: 0, soldG: 0 };
 }
+
+interface TotalIds {
+  day: string;
+  ofProduct(productId: string): string;
+  ofSeller(userId: string): string;
+}
+
+function remembered(make: (key: string) => string): (key: string) => string {
+  const made = new Map<string, string>();
+  return (key) => {
+    let id = made.get(key);
+    if (!id) made.set(key, (id = make(key)));
+    return id;
+  };
+}
+
+let latest: (BranchDay & { ids: TotalIds }) | undefined;
+
+/** The same strings while the place stays the same, since looking up a newly joined one costs more than the sum. */
+export function totalIdsOf(branchId: string, day: string): TotalIds {
+  if (latest?.day !== day || latest.branchId !== branchId) {
+    const place = { branchId, day };
+    const ofProduct = remembered((productId) => productDayId(place, productId));
+    const ofSeller = remembered((userId) => sellerDayId(place, userId));
+    latest = { branchId, day, ids: { day: dayTotalsId(place), ofProduct, ofSeller } };
+  }
+  return latest.ids;
+}

@@ -58,8 +58,21 @@ export const recordSale = defineRule({
 
     requireCustomer(draft, tenders, customerId);
 
-    // V8 is several times slower to add fields to a literal that starts with a spread.
-    const lines = pricedLines.map((line): SaleLine => ({ returnedQty: 0, unitCostMinor: 0, costMinor: 0, ...line }));
+    // Spelt out, since V8 is several times slower with a spread beside other fields.
+    const lines = pricedLines.map(
+      ({ id: lineId, productId, qty, unitPriceMinor, listPriceMinor, amountMinor }): SaleLine => ({
+        id: lineId,
+        productId,
+        qty,
+        unitPriceMinor,
+        listPriceMinor,
+        amountMinor,
+        returnedQty: 0,
+        unitCostMinor: 0,
+        costMinor: 0,
+      }),
+    );
+    const { createdBy, createdAt, day } = draft.stamp;
     const sale: Sale = {
       id,
       branchId,
@@ -81,7 +94,9 @@ export const recordSale = defineRule({
       voidedBy: null,
       voidedAt: null,
       clientId: draft.circumstances.clientId,
-      ...draft.stamp,
+      createdBy,
+      createdAt,
+      day,
     };
     enterRecord(draft, { collection: 'sales', row: sale });
     if (staleTerm) raiseCountedAlert(draft, 'staleTerms', subject, staleTerm);

@@ -3,6 +3,7 @@ import type { RowKey } from '../books/collections';
 import type { Worksheet } from '../books/worksheet';
 import { post, type RowChange } from '../ledger/post';
 import type { StockMovement } from '../models';
+import { dayTotalsId, productDayId } from '../reports/dailyTotals';
 import { holdingAfter, NOTHING_HELD } from './holding';
 import { levelHolding, stockLevelOf } from './levels';
 import { collectionBehind, movesOf, withCosts, type StockRecord } from './moves';
@@ -23,52 +24,67 @@ const wasOrIsShort = ({ before, after }: Change): boolean => isShort(before) || 
 
 const isBelowCost = ({ collection, row }: StockRecord): boolean => collection === 'sales' && !!saleBelowCost(row.lines);
 
-/** Shows the new costs on the records, and opens or closes the alerts that rest on them. */
-function updateRecords(sheet: Worksheet, changes: Change[]): void {
-  const byRecord = new Map<string, { key: RowKey; changes: Change[] }>();
+interface RecordChange {
+  key: RowKey;
+  changes: Change[];
+}
+
+function byRecord(changes: Change[]): RecordChange[] {
+  const records = new Map<string, RecordChange>();
   for (const change of changes) {
     if (!differs(change, SHOWN_ON_RECORD) && !wasOrIsShort(change)) continue;
-    const key: RowKey = [collectionBehind(change.after), change.after.refId];
-    const entry = byRecord.get(key.join()) ?? { key, changes: [] };
-    byRecord.set(key.join(), entry);
-    entry.changes.push(change);
+    const { refId } = change.after;
+    const known = records.get(refId);
+    if (known) known.changes.push(change);
+    else records.set(refId, { key: [collectionBehind(change.after), refId], changes: [change] });
   }
-  sheet.books.willRead([...byRecord.values()].map(({ key }) => key));
+  return [...records.values()];
+}
 
+const totalsOf = ({ after }: Change): RowKey[] => [
+  ['dayTotals', dayTotalsId(after)],
+  ['productDays', productDayId(after, after.productId)],
+];
+
+const alertsAndMovementsOf = (record: StockRecord): RowKey[] => [
+  ['alerts', alertId(record.row.id, 'negativeStock')],
+  ['alerts', alertId(record.row.id, 'belowCost')],
+  ...movesOf(record).map(({ id }): RowKey => ['movements', id]),
+];
+
+/**
+ * Brings movements, totals, records and alerts in line with what a walk found. It names what it reads before the
+ * heavy work, since the server starts it again each time that it finds rows missing.
+ */
+export function bookCosts(sheet: Worksheet, costed: StockMovement[]): void {
+  const changes = costed
+    .map((after) => ({ before: sheet.require('movements', after.id), after }))
+    .filter((change) => differs(change, SHOWN_ON_RECORD) || differs(change, WALKED));
+  const records = byRecord(changes);
+  sheet.books.willRead([...records.map(({ key }) => key), ...changes.flatMap(totalsOf)]);
+
+  const recosted: StockRecord[] = [];
   const reviewed: StockRecord[] = [];
-  for (const { key, changes: own } of byRecord.values()) {
+  for (const { key, changes: own } of records) {
     const before = { collection: key[0], row: sheet.require(...key) } as StockRecord;
     const after = withCosts(
       before,
       own.map((change) => change.after),
     );
-    if (JSON.stringify(after.row) !== JSON.stringify(before.row)) sheet.put(after.collection, after.row);
+    if (after.row !== before.row && own.some((change) => differs(change, SHOWN_ON_RECORD))) recosted.push(after);
     if (own.some(wasOrIsShort) || isBelowCost(before) || isBelowCost(after)) reviewed.push(after);
   }
+  sheet.books.willRead(reviewed.flatMap(alertsAndMovementsOf));
 
-  sheet.books.willRead(
-    reviewed.flatMap((record): RowKey[] => [
-      ['alerts', alertId(record.row.id, 'negativeStock')],
-      ['alerts', alertId(record.row.id, 'belowCost')],
-      ...movesOf(record).map(({ id }): RowKey => ['movements', id]),
-    ]),
-  );
-  for (const record of reviewed) {
-    const movements = movesOf(record).map(({ id }) => sheet.require('movements', id));
-    reviewStockAlerts(sheet, record, movements);
-  }
-}
-
-/** Brings movements, totals, records and alerts in line with what a walk found. */
-export function bookCosts(sheet: Worksheet, costed: StockMovement[]): void {
-  const changes = costed
-    .map((after) => ({ before: sheet.require('movements', after.id), after }))
-    .filter((change) => differs(change, SHOWN_ON_RECORD) || differs(change, WALKED));
   post(
     sheet,
     changes.map(({ before, after }): RowChange => ({ collection: 'movements', row: after, before })),
   );
-  updateRecords(sheet, changes);
+  for (const { collection, row } of recosted) sheet.put(collection, row);
+  for (const record of reviewed) {
+    const movements = movesOf(record).map(({ id }) => sheet.require('movements', id));
+    reviewStockAlerts(sheet, record, movements);
+  }
 }
 
 export interface TimelineEnd {

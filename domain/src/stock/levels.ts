@@ -30,12 +30,18 @@ export function holdingOf({ qty, valueMinor, avgCostMinor, hasAverage }: StockLe
 
 export function levelHolding(level: StockLevel, held: Holding, lastPosition: string | null): StockLevel {
   const { qty, valueMinor, avgCostMinor } = held;
+  const { id, branchId, productId, timesSold, lastCountAt } = level;
+  // Spelt out, since a spread here costs a twentieth of a sale's time.
   return {
-    ...level,
+    id,
+    branchId,
+    productId,
     qty,
     valueMinor,
     avgCostMinor: avgCostMinor ?? 0,
     hasAverage: avgCostMinor !== null,
+    timesSold,
+    lastCountAt,
     lastPosition,
   };
 }

@@ -49,7 +49,8 @@ function addMovement(draft: Draft, move: Move, position: string): StockMovement 
 
 /** Puts one record's moves on their timelines, and returns them with their costs. */
 export function addMovements(draft: Draft, moves: Move[], inPlaceOf?: StockMovement): StockMovement[] {
-  willMove(draft, moves);
+  // The server has already read the products that a sale names.
+  if (moves[0]?.kind !== 'sale') willMove(draft, moves);
   const time = moves[0]?.createdAt ?? '';
   const moment =
     inPlaceOf?.createdAt === time ? momentOf(inPlaceOf.position) : momentAt(time, draft.circumstances.arrival);

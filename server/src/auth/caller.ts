@@ -33,8 +33,7 @@ function tokenHashOf(request: FastifyRequest): string {
   return sha256(token);
 }
 
-/** Anyone signed in, with or without a business. */
-export async function requireToken({ database, now }: ServerContext, request: FastifyRequest): Promise<TokenHolder> {
+async function findHolder({ database, now }: ServerContext, request: FastifyRequest): Promise<TokenHolder> {
   const tokenHash = tokenHashOf(request);
   const [found] = await runBuiltOnce(database.queries, 'token', [tokenHash], () =>
     database.queries
@@ -64,6 +63,15 @@ export async function requireToken({ database, now }: ServerContext, request: Fa
   }
   const { userId, businessId, issuedAt, syncedAt } = found;
   return { tokenHash, userId, businessId, issuedAt, syncedAt };
+}
+
+const holders = new WeakMap<FastifyRequest, TokenHolder>();
+
+/** Anyone signed in, with or without a business. It is looked up once for a request. */
+export async function requireToken(context: ServerContext, request: FastifyRequest): Promise<TokenHolder> {
+  const holder = holders.get(request) ?? (await findHolder(context, request));
+  holders.set(request, holder);
+  return holder;
 }
 
 /** A phone sends its whole queue before it pulls, so nothing that it sends later can be much older than this. */

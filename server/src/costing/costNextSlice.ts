@@ -8,6 +8,7 @@ import {
   movesOf,
   settleLevel,
   stockLevelId,
+  sumBy,
   Worksheet,
   type Correction,
   type RowKey,
@@ -20,6 +21,8 @@ import { commitCosts } from './commitCosts';
 import { loadSlice, type Stretch } from './loadSlice';
 import { endOfNext, firstStalePosition, standingMovement } from './movementQueries';
 import { SLICE_MOVEMENTS } from './sliceSize';
+
+const WIDEST_SPAN = 8;
 
 async function walk(books: LockedBooks, stretches: Stretch[]): Promise<StockMovement[]> {
   const standing = stretches.flatMap(({ movements }) => movements.filter(({ voidReason }) => !voidReason));
@@ -89,7 +92,8 @@ async function laterReturns(books: LockedBooks, sheet: Worksheet, end: string): 
     .filter((found) => !found.voidReason && found.position > end);
 }
 
-async function costUpTo(books: LockedBooks, end: string): Promise<void> {
+/** Resolves to how many movements it walked. */
+async function costUpTo(books: LockedBooks, end: string): Promise<number> {
   const stretches = await loadSlice(books, end);
   const costed = await walk(books, stretches);
   const sheet = await books.workOut((fresh) => bookCosts(fresh, costed));
@@ -106,22 +110,25 @@ async function costUpTo(books: LockedBooks, end: string): Promise<void> {
   for (const correction of await openCorrections(books)) addToCorrection(sheet, correction);
   await commitCosts(books, sheet.writes());
   await books.save();
+  return sumBy(stretches, ({ movements }) => movements.length);
 }
 
-const openCorrections = (books: LockedBooks): Promise<Correction[]> =>
+export const openCorrections = (books: LockedBooks): Promise<Correction[]> =>
   books.loadWhere('corrections', (query) => query.where('status', '=', 'open'));
 
 /**
  * Costs the oldest stale movements and what follows them, as if the books ended soon after, and marks where to go
- * on. Leaves `books.stale` saying whether there is more.
+ * on. Leaves `books.stale` saying whether there is more, and resolves to the span for the next slice.
  */
-export async function costNextSlice(books: LockedBooks): Promise<void> {
+export async function costNextSlice(books: LockedBooks, span = SLICE_MOVEMENTS): Promise<number> {
   await books.save();
   const from = await firstStalePosition(books);
-  if (from) await costUpTo(books, await endOfNext(books, from, SLICE_MOVEMENTS));
+  const walked = from ? await costUpTo(books, await endOfNext(books, from, span)) : 0;
 
   books.stale = (await firstStalePosition(books)) !== null;
-  if (books.stale) return;
-  for (const correction of await openCorrections(books))
+  for (const correction of books.stale ? [] : await openCorrections(books))
     books.commit([{ collection: 'corrections', row: { ...correction, status: 'settled' } }]);
+  // One batch touches few of a shop's timelines, and then a slice can reach further for the same work.
+  const sameWork = (span * SLICE_MOVEMENTS) / walked;
+  return Math.round(Math.max(Math.min(sameWork, 2 * span, WIDEST_SPAN * SLICE_MOVEMENTS), SLICE_MOVEMENTS));
 }

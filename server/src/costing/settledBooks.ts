@@ -11,12 +11,13 @@ import { costNextSlice } from './costNextSlice';
  * is in the database, so whoever needs the books next carries on after a crash.
  */
 export async function settleCosts(database: Database, businessId: string): Promise<void> {
+  let span: number | undefined;
   for (let stale = true; stale;) {
     await letOthersIn();
     stale = await database.write((tx) =>
       LockedBooks.change(tx, businessId, async (books) => {
         if (books.restoring) return false;
-        if (books.stale) await costNextSlice(books);
+        if (books.stale) span = await costNextSlice(books, span);
         return books.stale;
       }),
     );

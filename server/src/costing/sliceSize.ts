@@ -1,2 +1,2 @@
-/** How many of a business's movements one transaction of costing spans. Other businesses wait for one at most. */
-export const SLICE_MOVEMENTS = 2000;
+/** About how many movements one transaction of costing walks. Other businesses wait for one at most. */
+export const SLICE_MOVEMENTS = 1000;

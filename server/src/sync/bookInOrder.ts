@@ -4,7 +4,7 @@ import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { Caller } from '../auth/caller';
 import { awaitRestore } from '../backups/restoreUnderWay';
 import type { ServerContext } from '../context';
-import { costNextSlice } from '../costing/costNextSlice';
+import { costNextSlice, openCorrections } from '../costing/costNextSlice';
 import { settleCosts } from '../costing/settledBooks';
 import { LockedBooks } from '../db/lockedBooks';
 import { isOutage } from '../db/outage';
@@ -27,12 +27,18 @@ const asBroken = (incoming: Incoming): Incoming => ({
 });
 
 /** Books as many of the items as can go together, and starts the costing that they call for. */
-function inOneTransaction({ database, now }: ServerContext, caller: Caller, items: Incoming[]): Promise<Progress> {
+function inOneTransaction(
+  { database, now }: ServerContext,
+  caller: Caller,
+  items: Incoming[],
+  isFirst: boolean,
+): Promise<Progress> {
   return database.write((tx) =>
     LockedBooks.change(tx, caller.businessId, async (books): Promise<Progress> => {
       const results: PushResult[] = [];
       if (books.restoring) return { results, waitFor: 'restore' };
-      if (books.stale) return { results, waitFor: 'costing' };
+      // A push goes on over what it has itself left to cost, so that it is costed once and not in every transaction.
+      if (books.stale && (isFirst || (await openCorrections(books)).length > 0)) return { results, waitFor: 'costing' };
 
       const run = await PushRun.begin(books, caller, now().toISOString(), items.filter(isSubmission));
       for (const incoming of items) {
@@ -41,7 +47,9 @@ function inOneTransaction({ database, now }: ServerContext, caller: Caller, item
         results.push(result);
       }
       await run.finish();
-      if (books.stale) await costNextSlice(books);
+      if (run.isFull && !run.correcting && results.length < items.length) return { results };
+      // A late sale's costing is often short enough to share its commit.
+      if (books.stale && !run.correcting && !run.isFull) await costNextSlice(books);
       return books.stale ? { results, waitFor: 'costing' } : { results };
     }),
   );
@@ -59,11 +67,11 @@ export async function bookInOrder(
   while (results.length < items.length) {
     if (results.length > 0) await letOthersIn();
     const next = items.slice(results.length, results.length + together);
-    const progress = await inOneTransaction(context, caller, next).catch(
+    const progress = await inOneTransaction(context, caller, next, results.length === 0).catch(
       (error: unknown): Progress | Promise<Progress> => {
         if (isOutage(error)) throw error;
         log.error(error);
-        if (next.length === 1) return inOneTransaction(context, caller, next.map(asBroken));
+        if (next.length === 1) return inOneTransaction(context, caller, next.map(asBroken), true);
         together = 1;
         return { results: [] };
       },

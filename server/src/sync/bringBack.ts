@@ -14,10 +14,10 @@ import { v7 as uuidv7 } from 'uuid';
 import type { LockedBooks } from '../db/lockedBooks';
 
 /** An owner's save may be an edit of a few fields. A cashier's only ever adds. */
-function rowsNeededBy(command: Command, { role }: Actor): RowKey[] {
+export function rowsNeededBy(command: Command, { role }: Actor): RowKey[] {
   const { saves }: Rule = RULES[command.type];
   const edited = saves && role === 'owner' && rowMadeBy(command);
-  return [...rowsNamedBy(command), ...(edited ? [edited] : [])];
+  return edited ? [edited, ...rowsNamedBy(command)] : rowsNamedBy(command);
 }
 
 async function bringBackRows(books: LockedBooks, keys: RowKey[], author: Actor, arrivedAt: string): Promise<void> {

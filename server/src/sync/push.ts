@@ -1,10 +1,14 @@
 import { invalidInput, parseCommand, pushItemSchema, type PushResult } from '@butcher/domain';
 import type { FastifyBaseLogger } from 'fastify';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { problemOf } from '../http/errors';
 import { bookInOrder, type Incoming } from './bookInOrder';
 import { decideAlike, decisionIn } from './ownersDecision';
+
+/** Reading a full push of long sales in one go would hold up other businesses. */
+const READ_TOGETHER = 50;
 
 function readItem(raw: unknown): Incoming {
   const envelope = pushItemSchema.safeParse(raw);
@@ -23,7 +27,9 @@ export async function push(
   const book = (items: Incoming[]): Promise<PushResult[]> => bookInOrder(context, caller, items, log);
   const results: PushResult[] = [];
   const waiting: Incoming[] = [];
-  for (const incoming of rawItems.map(readItem)) {
+  for (const [index, raw] of rawItems.entries()) {
+    if ((index + 1) % READ_TOGETHER === 0) await letOthersIn();
+    const incoming = readItem(raw);
     const decision = decisionIn(incoming);
     if (!decision) waiting.push(incoming);
     else {

@@ -31,12 +31,17 @@ export const LATER = 'later';
 /** A full push of ordinary sales changes fewer. More would keep other businesses waiting. */
 const ROWS_PER_TRANSACTION = 1000;
 
+/** Stale books only estimate it. */
+const goesByPresentStock = ({ type, offline }: PushItem): boolean =>
+  offline ? type === 'stock.count' : type !== 'sale.void';
+
 const opensCorrection = (outcome: Outcome): boolean =>
   outcome.ok && outcome.writes.some(({ collection }) => collection === 'corrections');
 
 /** Items of one push, decided in order under the business's lock. */
 export class PushRun {
-  private correcting = false;
+  /** An item has opened a correction of the past. */
+  correcting = false;
   private readonly shelf: RejectionShelf;
 
   private constructor(
@@ -44,6 +49,8 @@ export class PushRun {
     private readonly log: CommandLog,
     private readonly caller: Caller,
     private readonly now: string,
+    /** Whether no item names a row that is missing. */
+    private allThere: boolean,
   ) {
     this.shelf = new RejectionShelf(books, now);
   }
@@ -51,13 +58,17 @@ export class PushRun {
   static async begin(books: LockedBooks, caller: Caller, now: string, submissions: Submission[]): Promise<PushRun> {
     const log = new CommandLog(books.tx, books.businessId, now);
     await log.load(submissions.map(({ item }) => item));
-    await preload(
+    const allThere = await preload(
       books,
       caller,
       submissions.filter(({ item }) => !log.wasApplied(item.clientId)),
       now,
     );
-    return new PushRun(books, log, caller, now);
+    return new PushRun(books, log, caller, now, allThere);
+  }
+
+  get isFull(): boolean {
+    return this.books.changedCount > ROWS_PER_TRANSACTION;
   }
 
   async submit(submission: Submission): Promise<PushResult | typeof LATER> {
@@ -65,7 +76,7 @@ export class PushRun {
     const { item, author = this.caller } = submission;
     const { clientId } = item;
     if (this.log.wasApplied(clientId)) return { clientId, status: 'duplicate' };
-    if (books.changedCount > ROWS_PER_TRANSACTION) return LATER;
+    if (this.isFull) return LATER;
     if (books.get('rejections', clientId)?.status === 'discarded') {
       return { clientId, status: 'rejected', error: problemOf({ code: 'DISCARDED', details: {} }), kept: true };
     }
@@ -74,8 +85,7 @@ export class PushRun {
 
     if (author.removed) return this.reject(item, author, problemOf({ code: 'MEMBER_REMOVED', details: {} }));
 
-    // An online item and a count go by the stock as it is now, which stale books only estimate.
-    if (this.correcting || (books.stale && (!item.offline || item.type === 'stock.count'))) return LATER;
+    if (this.correcting || (books.stale && goesByPresentStock(item))) return LATER;
     const outcome = await this.decide(submission, author);
     // What the costing changes is put down to the open correction, so nothing else may have called for it.
     if (books.stale && opensCorrection(outcome)) return LATER;
@@ -91,7 +101,7 @@ export class PushRun {
     if (!parsed.ok) return parsed;
     const { books } = this;
     const { clientId, at, offline } = item;
-    if (offline) await bringBackNamed(books, parsed.command, author, this.now);
+    if (offline && !this.allThere) await bringBackNamed(books, parsed.command, author, this.now);
     const arrivedAt = books.get('rejections', clientId)?.createdAt ?? this.now;
     const tenure = author.role === 'owner' ? undefined : author.tenure;
     const circumstances = {
@@ -139,6 +149,7 @@ export class PushRun {
 
     const retry = retryOf(chosen, books.businessId, await books.consult(() => books.members()));
     await log.load([retry.item]);
+    this.allThere = false;
     const refusal: Refusal | null = log.wasApplied(chosen.id)
       ? { code: 'ALREADY_EXISTS', details: {} }
       : await this.book(retry, retry.author, await this.decide(retry, retry.author));
