@@ -1,7 +1,7 @@
 import type { UnitOf } from '../ledger/postings';
 import type { Move, StockMovement } from '../models';
 import { sumBy } from '../money/arithmetic';
-import { NOTHING_HELD, returnedShare, sharesOfCost, type Holding } from './holding';
+import { NOTHING_HELD, returnedShare, sharesOfCost, unitCost, type Holding } from './holding';
 import { stockLevelId } from './levels';
 import { momentOf } from './position';
 import { Timeline, type Origin } from './timeline';
@@ -77,9 +77,15 @@ export class CostWalk {
     const qty = Math.abs(move.qty);
     const back = restock ? timeline.takeBack(movementId, qty) : { qty: 0, costMinor: 0 };
     const rest = { qty: sold.qty, returnedQty: sold.returnedQty + back.qty };
-    const restMinor = qty > back.qty ? returnedShare(this.answer(movementId) ?? 0, rest, qty - back.qty) : 0;
+    const soldMinor = qty > back.qty ? (this.answer(movementId) ?? 0) : 0;
+    const restMinor = returnedShare(soldMinor, rest, qty - back.qty);
+    const soldAtMinor = back.qty > 0 ? unitCost(soldMinor, sold.qty, this.start.unitOf(move.productId)) : undefined;
     const costed = { ...move, costMinor: back.costMinor + restMinor };
-    if (restock) timeline.receive(costed, move.position, this.soldOrigins.get(movementId) ?? { sources: [] }, back);
+    if (restock)
+      timeline.receive(costed, move.position, this.soldOrigins.get(movementId) ?? { sources: [] }, {
+        ...back,
+        soldAtMinor,
+      });
     else timeline.step(costed, move.position);
   }
 

@@ -22,6 +22,13 @@ interface Shortfall {
   coveredMinor: number;
 }
 
+interface TakenBack {
+  qty: number;
+  costMinor: number;
+  /** The sale's unit cost. The rest of the return may be a few grams, whose rounded cost would make a poor average. */
+  soldAtMinor?: number;
+}
+
 export interface TimelineListener {
   /** The movement's cost is final. That is later than its own step if it was a shortfall. */
   onCosted(movement: StockMovement): void;
@@ -77,10 +84,10 @@ export class Timeline {
   }
 
   /** Goods in. `takenBack` is the part of them that `takeBack` has dealt with. */
-  receive(move: Move, position: string, origin: Origin, takenBack = { qty: 0, costMinor: 0 }): void {
+  receive(move: Move, position: string, origin: Origin, takenBack: TakenBack = { qty: 0, costMinor: 0 }): void {
     const { qty, costMinor } = move;
     const fresh = { ...move, qty: qty - takenBack.qty, costMinor: costMinor - takenBack.costMinor };
-    const correctionMinor = fresh.qty > 0 ? this.bringIn(fresh, position, origin) : 0;
+    const correctionMinor = fresh.qty > 0 ? this.bringIn(fresh, position, origin, takenBack.soldAtMinor) : 0;
     const { qty: qtyAfter, valueMinor: valueAfterMinor, avgCostMinor: avgAfterMinor } = this.held;
     const after = { qtyAfter, valueAfterMinor, avgAfterMinor };
     this.listener.onCosted({ ...costMove(this.held, move, position, this.unit), correctionMinor, ...after });
@@ -92,7 +99,7 @@ export class Timeline {
   }
 
   /** Returns the cost correction, which only goods that descend from a shortfall can leave. */
-  private bringIn(goods: Move, position: string, origin: Origin): number {
+  private bringIn(goods: Move, position: string, origin: Origin, avgMinor?: number): number {
     const before = this.held;
     const waiting = this.shortfalls.length > 0 || before.avgCostMinor === null;
     const ancestors = waiting ? ancestorsOf(origin) : new Set<Origin>();
@@ -102,7 +109,7 @@ export class Timeline {
       this.shortfalls.some((shortfall) => ancestors.has(shortfall.origin)) ||
       (before.avgCostMinor === null && ancestors.has(this.firstAverageOrigin));
     const after = holdingAfter(costMove(before, goods, position, this.unit));
-    this.held = { ...after, avgCostMinor: restsOnItself ? before.avgCostMinor : after.avgCostMinor };
+    this.held = { ...after, avgCostMinor: restsOnItself ? before.avgCostMinor : (avgMinor ?? after.avgCostMinor) };
     if (before.qty < 0) this.held.valueMinor = leftMinor - sumBy(this.shortfalls, ({ openQty }) => this.guess(openQty));
     this.origin = before.qty > 0 || restsOnItself ? { sources: [this.origin, origin] } : origin;
     if (restsOnItself) return correctionMinor;
@@ -110,7 +117,7 @@ export class Timeline {
     for (const shortfall of this.shortfalls) shortfall.origin.sources.push(origin);
     if (before.avgCostMinor === null) {
       this.firstAverageOrigin.sources.push(origin);
-      this.listener.onFirstAverage(unitCost(goods.costMinor, goods.qty, this.unit));
+      this.listener.onFirstAverage(avgMinor ?? unitCost(goods.costMinor, goods.qty, this.unit));
     }
     return correctionMinor;
   }

@@ -4,9 +4,9 @@ import * as SecureStore from 'expo-secure-store';
 const OPTIONS = { keychainAccessible: SecureStore.AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 /** Android's Keystore can fail for good, and a crash would send people to clear the app's data, queue and all. */
-function unlessFailing<Result>(use: () => Result): Result | null {
+function unlessFailing<Result>(work: () => Result): Result | null {
   try {
-    return use();
+    return work();
   } catch {
     return null;
   }

@@ -52,8 +52,12 @@ const serverSchema = z.object({
     .optional(),
   SIGN_UP: z
     .string()
-    .transform((list) => (list.toLowerCase() === 'open' ? ('open' as const) : list.split(/[\s,]+/).filter(Boolean)))
-    .pipe(z.union([z.literal('open'), z.array(fields.email)], 'must be open, or e-mail addresses separated by commas'))
+    .transform((list, context) => {
+      if (list.toLowerCase() === 'open') return 'open' as const;
+      const addresses = z.array(fields.email).safeParse(list.split(/[\s,]+/).filter(Boolean)).data;
+      if (!addresses) context.addIssue('must be open, or e-mail addresses separated by commas');
+      return addresses;
+    })
     .optional(),
   LOG_LEVEL: z.enum(['error', 'warn', 'info'], 'must be error, warn or info').default('warn'),
 });

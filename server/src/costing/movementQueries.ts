@@ -58,7 +58,7 @@ export async function standingMovement(
   const [found] = await movementsAt(books, place, (query) =>
     narrow(query.where('voidReason', 'is', null))
       .orderBy('position', which === 'first' ? 'asc' : 'desc')
-      .limit(1),
+      .limit(sql.lit(1)),
   );
   return found;
 }

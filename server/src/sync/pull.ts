@@ -85,12 +85,13 @@ async function readChanges(
   const { businessId } = actor;
   const floor = Math.max(version, resetFloor ?? 0);
   const newer = (): BookQuery => selectBook(tx, businessId, collection).where('version', '>', floor).orderBy('version');
-  const limit = PAGE_ROWS + 1;
+  // Spelt out, since SQLite plans a statement again each time that its limit is a parameter.
+  const limit = sql.lit(PAGE_ROWS + 1);
   const lists = [
     behind > FEW_VERSIONS
       ? await listWithinBytes(newer(), collection)
       : asListed(
-          await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor, limit], () => newer().limit(limit)),
+          await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor], () => newer().limit(limit)),
           PAGE_ROWS,
         ),
   ];
