@@ -27,7 +27,7 @@ export { addFigures, sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
-export { dayTotalsId, productDayId, sellerDayId, totalIdsOf, type BranchDay } from './reports/dailyTotals';
+export { dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
 export {
   profitLoss,
   REPORTED_BATCH_FIELDS,
@@ -101,7 +101,7 @@ export { bookCosts, settleLevel, type TimelineEnd } from './stock/bookCosts';
 export { costTimelines, CostWalk, type PlacedMove } from './stock/costWalk';
 export { holdingAfter, isSettled, NOTHING_HELD, unwalked, type Holding } from './stock/holding';
 export { isLowStock, stockLevelId } from './stock/levels';
-export { collectionBehind, movesOf, STOCK_RECORDS, withCosts, type StockRecord } from './stock/moves';
+export { collectionBehind, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
 export { undoingOf } from './stock/moveStock';
 export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';
 export {

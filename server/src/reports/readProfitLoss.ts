@@ -6,7 +6,7 @@ const summed = <Column extends string>(columns: readonly Column[]): AliasedRawBu
   columns.map((column) => sql<number>`sum(${sql.ref(column)})`.as(column));
 
 /** The ids of daily totals start with `<day>:`, and `;` is the character after `:`. */
-export function idWithinDays(from: string, to: string): RawBuilder<boolean> {
+function idWithinDays(from: string, to: string): RawBuilder<boolean> {
   return sql<boolean>`id >= ${from} and id < ${`${to};`}`;
 }
 
