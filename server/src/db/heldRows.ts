@@ -23,5 +23,6 @@ export function newestIds(tx: Queries, businessId: string, collection: CostedCol
     )
     .orderBy('day', 'desc')
     .orderBy('createdAt', 'desc')
+    .orderBy('seq', 'desc')
     .limit(RECENT_COMMANDS) as BookQuery;
 }

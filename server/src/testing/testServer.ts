@@ -25,7 +25,8 @@ export class TestServer {
     const server = new TestServer();
     server.context = {
       database: await openDatabase(location ?? (await emptyDatabase())),
-      files: new FileStore(join(tmpdir(), `butcher-files-${randomUUID()}`)),
+      // The simulation seeds its ids, so two of its processes draw the same one.
+      files: new FileStore(join(tmpdir(), `butcher-files-${process.pid}-${randomUUID()}`)),
       backupKey: await generateX25519Identity(),
       jobs: new JobQueue(),
       signUp: 'open',
