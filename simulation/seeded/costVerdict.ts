@@ -1,4 +1,4 @@
-import { STOCK_RECORDS, type Command } from '@butcher/domain';
+import { STOCK_RECORDS, sumBy, type Command } from '@butcher/domain';
 import { selectBook } from '../../server/src/db/bookRows';
 import { departuresFromModel } from '../../server/src/testing/costModel';
 import { deedsOf } from '../../server/src/testing/deedsOf';
@@ -6,6 +6,8 @@ import type { World } from '../world/world';
 
 /** The average is rounded to a coin a kilogram, and every line to a coin. */
 const ROUNDING_MINOR = 25;
+/** A shortfall of kilograms may be guessed at the average of a hundred grams, whose cost was rounded to a coin. */
+const ROUNDING_OF_GUESS = 0.005;
 
 export function undoneIds(commands: Command[]): Set<string | null | undefined> {
   return new Set(
@@ -41,5 +43,7 @@ export async function costProblems(world: World, applied: Command[]): Promise<st
     .filter(({ id }) => !undone.has(id))
     .sort((a, b) => Date.parse(a.createdAt) - Date.parse(b.createdAt) || a.seq - b.seq);
   const kept = { stockLevels: await world.serverRows('stockLevels'), dayTotals: await world.serverRows('dayTotals') };
-  return departuresFromModel(deedsOf(standing), kept, ROUNDING_MINOR).map((departure) => `Miscosted: ${departure}`);
+  const guessedMinor = sumBy(kept.stockLevels, ({ valueMinor }) => Math.max(-valueMinor, 0));
+  const toleranceMinor = ROUNDING_MINOR + guessedMinor * ROUNDING_OF_GUESS;
+  return departuresFromModel(deedsOf(standing), kept, toleranceMinor).map((departure) => `Miscosted: ${departure}`);
 }
