@@ -1,6 +1,6 @@
 import { fields, type NamedBusiness, type SignedIn, type Standing } from '@butcher/domain';
 import { z } from 'zod';
-import { requireToken } from '../auth/caller';
+import { requireToken, signInAgain } from '../auth/caller';
 import { acceptInvitation, findMemberships, issueToken, lockUser, type Membership } from '../auth/signIn';
 import type { ServerContext } from '../context';
 import { findRow } from '../db/bookRows';
@@ -28,7 +28,7 @@ async function formerMemberships(tx: Queries, email: string): Promise<Membership
 
 async function standingOf(context: ServerContext, tx: Queries, userId: string): Promise<Standing> {
   const user = await tx.selectFrom('users').select('email').where('id', '=', userId).executeTakeFirst();
-  if (!user) throw new HttpProblem('UNAUTHENTICATED', 'Sign in again');
+  if (!user) throw signInAgain();
   const invitations: NamedBusiness[] = [];
   for (const invitation of await findMemberships(tx, user.email, 'invited')) {
     const { businessId, businessName } = await describe(tx, invitation);

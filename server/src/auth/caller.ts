@@ -24,7 +24,7 @@ export interface Caller extends Actor {
   tenure: Tenure;
 }
 
-const signInAgain = (): HttpProblem => new HttpProblem('UNAUTHENTICATED', 'Sign in again');
+export const signInAgain = (): HttpProblem => new HttpProblem('UNAUTHENTICATED', 'Sign in again');
 const memberRemoved = (): HttpProblem => new HttpProblem('MEMBER_REMOVED', 'This user was removed from the business');
 
 function tokenHashOf(request: FastifyRequest): string {

@@ -5,9 +5,8 @@ import { findRows } from '../db/bookRows';
 import { LockedBooks } from '../db/lockedBooks';
 import { decodeRow } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
-import { HttpProblem } from '../http/errors';
 import { sha256 } from '../sha256';
-import { TOKEN_IDLE_MS } from './caller';
+import { signInAgain, TOKEN_IDLE_MS } from './caller';
 
 export type Membership = Member & { businessId: string };
 
@@ -105,7 +104,7 @@ export async function lockUser(tx: Queries, userId: string): Promise<User> {
     .where('id', '=', userId)
     .returning(['id', 'email'])
     .executeTakeFirst();
-  if (!user) throw new HttpProblem('UNAUTHENTICATED', 'Sign in again');
+  if (!user) throw signInAgain();
   return user;
 }
 

@@ -45,7 +45,7 @@ async function requireWhole(
 
 async function carryOut(context: ServerContext, businessId: string, report: ReportProgress): Promise<void> {
   const { database, now } = context;
-  const order = await restoreUnderWay(database, businessId);
+  const order = await restoreUnderWay(database.queries, businessId);
   if (!order) return;
   const { backupId, ...safetyOrder } = JSON.parse(order) as RestoreOrder;
 
@@ -77,7 +77,7 @@ const finish = (context: ServerContext, businessId: string, report: ReportProgre
 
 /** Ends a restore that a kill or a failing disk cut short, if there is one. */
 export async function resumeRestore(context: ServerContext, businessId: string): Promise<void> {
-  if (await restoreUnderWay(context.database, businessId))
+  if (await restoreUnderWay(context.database.queries, businessId))
     await context.jobs.run(businessId, (report) => finish(context, businessId, report));
 }
 

@@ -7,7 +7,7 @@ import { flushToDisk } from '../files/fileStore';
 import { writeBackupFile } from './backupFile';
 import { backupPath, dropOldest, findBackup, selectBackups, type StoredBackup } from './backupList';
 import type { ReportProgress } from './jobQueue';
-import { beingRestored } from './restoreUnderWay';
+import { beingRestored, restoreUnderWay } from './restoreUnderWay';
 
 type BackupOrder = Pick<StoredBackup, 'businessId' | 'clientId' | 'kind' | 'createdBy'>;
 
@@ -20,12 +20,7 @@ async function writeDraft(
   const { businessId, kind } = order;
   const about = { backupId: randomUUID(), businessId, createdAt: now().toISOString() };
   const { version } = await database.longRead(async (tx) => {
-    const head = await tx
-      .selectFrom('heads')
-      .select('restoring')
-      .where('businessId', '=', businessId)
-      .executeTakeFirst();
-    if (head?.restoring && kind !== 'beforeRestore') throw beingRestored();
+    if (kind !== 'beforeRestore' && (await restoreUnderWay(tx, businessId))) throw beingRestored();
     return writeBackupFile(tx, { path: draft, key: backupKey }, about, report);
   });
   return { ...order, id: about.backupId, createdAt: about.createdAt, version, sizeBytes: (await stat(draft)).size };

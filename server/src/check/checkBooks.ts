@@ -1,6 +1,7 @@
 import { postingsOf, REPORTED_TOTALS, type Totals, type Write } from '@butcher/domain';
 import { sql } from 'kysely';
 import { readBooks } from '../costing/settledBooks';
+import { ACCOUNTS } from '../db/accountTables';
 import type { Database } from '../db/database';
 import { Audit, type Difference } from './audit';
 import { checkMeatIsAccountedFor } from './checkMeat';
@@ -8,11 +9,6 @@ import { checkShifts } from './checkShifts';
 import { walkRecords } from './walkRecords';
 
 const MONEY_RECORDS = ['expenses', 'drawerMoves', 'supplierEntries', 'customerEntries'] as const;
-
-const ACCOUNTS = [
-  ['suppliers', 'supplierEntries', 'supplierId'],
-  ['customers', 'customerEntries', 'customerId'],
-] as const;
 
 /** A balance is what the records post, and also what the lines of the account add up to. */
 async function checkBalances(audit: Audit, totals: Totals): Promise<void> {

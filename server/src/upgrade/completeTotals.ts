@@ -8,6 +8,7 @@ import {
   type Write,
 } from '@butcher/domain';
 import { sql } from 'kysely';
+import { ACCOUNTS } from '../db/accountTables';
 import { findRows } from '../db/bookRows';
 import { TableRows } from '../db/businessTables';
 import { LockedBooks } from '../db/lockedBooks';
@@ -15,11 +16,6 @@ import { decodeRow } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 
 const OF_SHIFTS = ['sales', 'returns', 'drawerMoves', 'customerEntries'] as const;
-
-const ACCOUNTS = [
-  ['suppliers', 'supplierEntries', 'supplierId'],
-  ['customers', 'customerEntries', 'customerId'],
-] as const;
 
 async function completeAccounts(tx: Queries, businessId: string): Promise<void> {
   for (const [parties, entries, partyId] of ACCOUNTS) {
