@@ -82,6 +82,16 @@ export default defineConfig(
     message: 'The sync engine is given its surroundings, so that it also runs in plain Node.',
   }),
   {
+    files: ['mobile/{app,components,hooks}/**'],
+    ignores: TESTS,
+    rules: {
+      '@typescript-eslint/no-restricted-imports': [
+        'error',
+        { name: '@/locales', importNames: ['t'], message: 'Components and hooks take `t` from useTranslation.' },
+      ],
+    },
+  },
+  {
     files: ['mobile/**/*.ts', 'mobile/**/*.tsx'],
     ignores: ['mobile/styles/tokens.ts', ...TESTS],
     rules: {

@@ -1,11 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { fileURLToPath } from 'node:url';
-import { cashierMayOpen } from '../mobile/utils/routeAccess';
+import { mayOpen } from '../mobile/utils/routeAccess';
 import { CASHIER, expect, t, test } from './support/fixtures';
 import { appRoutes, fillShop, LONG_NAME, withSampleId } from './support/fullShop';
 import { pressKeys } from './support/saleSteps';
 import { allowSystemText } from './support/systemText';
-import { UPRIGHT, SMALL_PHONE, Tour } from './support/tour';
+import { SMALL_PHONE, Tour, UPRIGHT } from './support/tour';
 
 const ROUTES = appRoutes(fileURLToPath(new URL('../mobile/app', import.meta.url)));
 const FOR_EVERYONE = ['/', '/sale', '/shift', '/more', '/branch-picker'];
@@ -149,7 +149,9 @@ test.describe('in Arabic', () => {
 
   test("every screen of a cashier's fits and is accessible", async ({ shop, server }) => {
     const ids = await fillShop(shop.owner, shop.branchId, await server.signIn(CASHIER));
-    const theirs = ROUTES.filter((route) => FOR_EVERYONE.includes(route) || cashierMayOpen(route.slice(1)));
+    const theirs = ROUTES.filter(
+      (route) => FOR_EVERYONE.includes(route) || mayOpen({ role: 'cashier' }, route.slice(1)),
+    );
     await walk(await startTour(await shop.cashierPhone(), 'cashier', SMALL_PHONE), theirs, ids);
   });
 });

@@ -1,10 +1,11 @@
 // Named one by one, so that the app runs a module when it first needs it. `export *` would run them all at start-up.
 export * from './models';
-export { closedByItself } from './alerts/raiseAlert';
 export { balanceAfterPaying, standingOf, totalBalances } from './accounts/balances';
+export { closedByItself } from './alerts/raiseAlert';
 export { type BooksView, type Collection, type RowKey, type Rows, type Write } from './books/collections';
 export { RULES, type Command, type CommandType, type Payload } from './books/commands';
 export { decide, invalidInput, parseCommand, type Outcome, type ParsedCommand } from './books/decide';
+export { type Circumstances } from './books/draft';
 export { fields, linesOf } from './books/fields';
 export { LIMITS } from './books/limits';
 export { MemoryBooks } from './books/memoryBooks';
@@ -36,6 +37,7 @@ export {
   type ReportScope,
 } from './reports/profitLoss';
 export { revenueTrend } from './reports/revenueTrend';
+export { approve, approvedTerms, type Approval } from './sales/approval';
 export {
   addLine,
   addProduct,
@@ -66,20 +68,21 @@ export {
   saleCode,
   tenderedBy,
 } from './sales/pricing';
+export { onAccount, splitRefund } from './sales/refunds';
 export { lineFromLabel, looksLikeLabel, readScaleLabel, valueDigits } from './sales/scaleLabels';
 export { likelyHanded, settle, type Settlement } from './sales/tender';
-export { onAccount, splitRefund } from './sales/refunds';
 export { cashierFigures, type CashierFigures } from './shifts/cashierFigures';
 export { denominationsTotal, denominationValues } from './shifts/denominations';
+export { CASH_TERMS, cashEffect, EMPTY_SHIFT_TOTALS, exceedsVarianceLimit, expectedCash } from './shifts/expectedCash';
 export { concernsShift, salesMatchingVariance } from './shifts/likelyCauses';
 export { shiftEntries, type ShiftEntry, type ShiftTerm } from './shifts/shiftEntries';
-export { CASH_TERMS, cashEffect, EMPTY_SHIFT_TOTALS, exceedsVarianceLimit, expectedCash } from './shifts/expectedCash';
 export {
   amendedFigure,
   cashTakings,
   countVariance,
   isCounted,
   lastCount,
+  leftInDrawer,
   settledTotals,
   settledVariance,
   shiftTakings,
@@ -104,6 +107,7 @@ export { isLowStock, stockLevelId } from './stock/levels';
 export { collectionBehind, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
 export { undoingOf } from './stock/moveStock';
 export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';
+export { saleAsOnReceipt } from './sync/cashierSees';
 export {
   COSTED_COLLECTIONS,
   DAY_COLLECTIONS,
@@ -119,6 +123,7 @@ export {
 } from './sync/localCopy';
 export {
   pushItemSchema,
+  type Approver,
   type Changes,
   type ListPage,
   type PullPage,
@@ -126,9 +131,10 @@ export {
   type PushResult,
   type SignedIn,
 } from './sync/protocol';
-export { maySeeCollection, saleAsOnReceipt, visibleRow, withBlankCosts } from './sync/visibility';
+export { maySeeCollection, seesOthers, visibleRow, withHiddenAsBlank } from './sync/visibility';
+export { nameFromEmail } from './team/memberName';
+export { can, worksIn, type Permission } from './team/permissions';
 export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './team/settingsRules';
 export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
-export type { Circumstances } from './books/draft';
 export { timeAmongCounts, timeOnDay, type Happening } from './time/placing';
 export { clockOf, dayAt } from './time/shopClock';

@@ -85,7 +85,7 @@ export async function fillShop(owner: ApiUser, branchId: string, seller = owner)
 /** Every route of the signed-in app, read from its folder so that a new one cannot be missed. */
 export function appRoutes(appFolder: string): string[] {
   return readdirSync(appFolder, { recursive: true, encoding: 'utf8' })
-    .filter((file) => file.endsWith('.tsx') && !/_layout|\+|sign-in|setup/.test(file))
+    .filter((file) => file.endsWith('.tsx') && !/_layout|\+|sign-in|setup|people|new-pin/.test(file))
     .map((file) => `/${file.replace(/\(\w+\)\/|(\/?index)?\.tsx$/g, '')}`)
     .sort();
 }

@@ -1,10 +1,11 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { t } from '@/locales';
 
 export default function MissingPage(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen title={t('common.appName')}>
       <EmptyState

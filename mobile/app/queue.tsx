@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { CardList } from '@/components/data/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -10,12 +11,12 @@ import { announce } from '@/components/ui/Notice';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import { useQueue } from '@/hooks/sync/useQueue';
-import { t } from '@/locales';
 import { syncNow } from '@/services/core/openBooks';
 
 export default function QueueScreen(): ReactElement | null {
+  const { t } = useTranslation();
   const queue = useQueue();
-  const { isOwner } = useShop();
+  const { can } = useShop();
   const { run, busy } = useSave();
   // A failure needs no message of its own: the status above the list gives its cause.
   const sync = async (): Promise<void> => {
@@ -36,7 +37,7 @@ export default function QueueScreen(): ReactElement | null {
           <>
             <SyncStatus queue={queue} />
             <RefusedPhotos />
-            {isOwner && <RejectedGroups />}
+            {can('review') && <RejectedGroups />}
           </>
         }
         empty={{ icon: 'cloud-check-outline', message: t('queue.empty') }}

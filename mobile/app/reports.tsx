@@ -1,11 +1,12 @@
 import { lazy, Suspense, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen, Spinner } from '@/components/layout/Screen';
 import { EmptyState } from '@/components/ui/EmptyState';
-import { t } from '@/locales';
 import { restartApp } from '@/services/device/layoutDirection';
 
 /** A browser that lost its connection before it had stored the whole app. */
 function NotLoaded(): ReactElement {
+  const { t } = useTranslation();
   const retry = { label: t('common.retry'), onPress: restartApp };
   return (
     <Screen title={t('menu.reports')}>
@@ -17,6 +18,7 @@ function NotLoaded(): ReactElement {
 const ReportScreen = lazy(() => import('@/components/reports/ReportScreen').catch(() => ({ default: NotLoaded })));
 
 export default function Reports(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Suspense
       fallback={

@@ -1,6 +1,7 @@
 import { createInstance, type TFunction } from 'i18next';
 import { ar } from './ar';
 import { en } from './en';
+import { initReactI18next } from 'react-i18next';
 
 export const LANGUAGES = ['en', 'ar'] as const;
 export type Language = (typeof LANGUAGES)[number];
@@ -11,19 +12,20 @@ declare module 'i18next' {
   }
 }
 
-const i18n = createInstance();
+export const i18n = createInstance().use(initReactI18next);
 
 export function startTranslations(language: Language): void {
   void i18n.init({
     lng: language,
     resources: { en: { translation: en }, ar: { translation: ar } },
     initAsync: false,
+    react: { useSuspense: false },
     // React and `markup` escape text where it is shown.
     interpolation: { escapeValue: false },
   });
 }
 
-/** A change of language restarts the app, so components need no subscription. */
+/** For plain functions. Components and hooks take theirs from `useTranslation`. */
 export const t: TFunction = i18n.t;
 
 export function currentLanguage(): Language {

@@ -75,7 +75,7 @@ test('a double tap opens a screen once', async () => {
   renderRouter({
     _layout: () => <Stack />,
     index: () => (
-      <StageContext value={{ name: 'ready', shop: { isOwner: true } }}>
+      <StageContext value={{ name: 'ready', shop: { actor: { role: 'owner' } } }}>
         <More />
       </StageContext>
     ),

@@ -1,5 +1,4 @@
-import { TestCounter } from '../../domain/src/testing/testCounter';
-import { stockLevelId } from '@butcher/domain';
+import { can, stockLevelId } from '@butcher/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { TextInput } from 'react-native';
 import { TillScreen } from '@/components/sales/TillScreen';
@@ -9,6 +8,7 @@ import { LiveView } from '@/services/sync/liveView';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
 import { Formats } from '@/utils/format';
+import { TestCounter } from '../../domain/src/testing/testCounter';
 
 jest.mock('@react-navigation/native', () => ({
   ...jest.requireActual('@react-navigation/native'),
@@ -26,7 +26,14 @@ async function openTill() {
   useDraftStore.setState({}, true);
 
   const [[business], [settings], [branch]] = [books.all('business'), books.all('settings'), books.all('branches')];
-  const shop = { actor, isOwner: false, business, settings, branch, formats: new Formats(business) };
+  const shop = {
+    actor,
+    can: (permission) => can(actor, permission),
+    business,
+    settings,
+    branch,
+    formats: new Formats(business),
+  };
   render(
     <StageContext value={{ name: 'ready', shop }}>
       <TillScreen shiftId={counter.till.id} />

@@ -1,7 +1,7 @@
 import type { Alert, AnimalType, Product, TenderMethod } from '@butcher/domain';
 import type { Href } from 'expo-router';
 import { t, tKey } from '@/locales';
-import type { Formats } from './format';
+import { isolate, type Formats } from './format';
 import { wordFacts } from './wording';
 
 /** Which of a rule's sentences fits. */
@@ -17,9 +17,16 @@ function sentenceName({ rule, refType, facts }: Alert): string {
 }
 
 /** What happened, with the figure and the threshold. */
-export function alertSentence(alert: Alert, formats: Formats, product: Product | undefined): string {
+export function alertSentence(
+  alert: Alert,
+  formats: Formats,
+  product: Product | undefined,
+  nameOf: (userId: string) => string,
+): string {
   const { rule, facts } = alert;
   const values = wordFacts({ ...facts, gapMinor: Math.abs(Number(facts.varianceMinor ?? 0)) }, formats, product);
+  values.person = isolate(nameOf(String(facts.userId)));
+  if (facts.fromUserId) values.fromPerson = isolate(nameOf(String(facts.fromUserId)));
   if (facts.animalType) values.animalType = t(`common.animals.${facts.animalType as AnimalType}`);
   if (facts.stampedAt) values.stampedAt = formats.dateTime(String(facts.stampedAt));
   if (facts.method) values.method = t(`common.methods.${facts.method as TenderMethod}`);

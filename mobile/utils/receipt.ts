@@ -20,6 +20,7 @@ interface ReceiptFacts {
   title: string;
   shop: string;
   branch: string | undefined;
+  seller: string;
   customer: string | undefined;
 }
 
@@ -37,7 +38,7 @@ const row = (label: string, value: string): Markup =>
   markup`<div class="row"><span>${label}</span><span><bdi>${value}</bdi></span></div>`;
 
 export function receiptDocument(facts: ReceiptFacts, formats: Formats, paperMm: PaperWidth): PrintableDocument {
-  const { sale, lines, title, shop, branch, customer } = facts;
+  const { sale, lines, title, shop, branch, seller, customer } = facts;
   const items = lines.map(({ name, unit, qty, unitPriceMinor, listPriceMinor, amountMinor, returnedQty }) => ({
     name,
     detail: `${formats.qty(qty, unit)} × ${formats.amount(unitPriceMinor)}`,
@@ -51,6 +52,7 @@ export function receiptDocument(facts: ReceiptFacts, formats: Formats, paperMm: 
     ...sale.tenders.map(({ method, amountMinor }) => [t(`common.methods.${method}`), formats.amount(amountMinor)]),
     ...(sale.refundedMinor > 0 ? [[t('sales.refunded'), formats.amount(sale.refundedMinor)]] : []),
     ...(customer ? [[t('sales.customer'), customer]] : []),
+    [t('sales.soldBy'), seller],
   ] as [string, string][];
 
   // A page cannot be as long as its content, so its length is reckoned from the text, on the generous side.

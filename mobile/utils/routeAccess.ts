@@ -1,29 +1,25 @@
-/** Route files, without their ending or `/index`. Every other route is the owner's. */
-const CASHIER_ROUTES = new Set([
-  '(tabs)',
-  '+not-found',
-  'queue',
-  'sales',
-  'sales/[id]',
-  'returns/create',
-  'shifts',
-  'shifts/[id]',
-  'shifts/close/[id]',
-  'shifts/entries/[id]',
-  'expenses',
-  'expenses/create',
-  'expenses/[id]',
-  'inventory',
-  'inventory/[id]',
-  'adjustments/[id]',
-  'records/[id]',
-  'customers',
-  'customers/create',
-  'customers/[id]',
-  'settings',
-  'settings/delete-account',
-]);
+import { can, type Actor, type Permission } from '@butcher/domain';
 
-export function cashierMayOpen(route: string): boolean {
-  return CASHIER_ROUTES.has(route.replace(/\/index$/, ''));
+/** Route files, without their ending or `/index`. Every other route needs `manageBusiness`. */
+const ROUTES: Partial<Record<Permission, string[]>> = {
+  sell: [
+    ...['(tabs)', '+not-found', 'queue', 'records/[id]'],
+    ...['sales', 'sales/[id]', 'returns/create'],
+    ...['shifts', 'shifts/[id]', 'shifts/close/[id]', 'shifts/entries/[id]'],
+    ...['expenses', 'expenses/create', 'expenses/[id]'],
+    ...['inventory', 'inventory/[id]', 'adjustments/[id]'],
+    ...['customers', 'customers/create', 'customers/[id]'],
+    ...['settings', 'settings/phone', 'settings/approver', 'settings/delete-account'],
+  ],
+  handleStock: [
+    ...['batches', 'batches/create', 'batches/[id]'],
+    ...['conversions', 'conversions/create', 'conversions/[id]'],
+    ...['purchases', 'purchases/create', 'purchases/[id]', 'inventory/opening'],
+  ],
+};
+
+export function mayOpen(actor: Pick<Actor, 'role'>, route: string): boolean {
+  const name = route.replace(/\/index$/, '');
+  const needed = (Object.keys(ROUTES) as Permission[]).find((permission) => ROUTES[permission]?.includes(name));
+  return can(actor, needed ?? 'manageBusiness');
 }

@@ -4,6 +4,7 @@ import {
   cashTakings,
   expectedCash,
   isCounted,
+  leftInDrawer,
   PAYMENT_METHODS,
   settledTotals,
   settledVariance,
@@ -120,6 +121,11 @@ function countSection(shift: Shift, formats: Formats): ShiftSection {
     { label: t('shifts.counted'), value: formats.amount(shift.countedCashMinor ?? 0), bold: true },
     verdictLine(t('shifts.variance'), shift.varianceMinor ?? 0, formats),
   ];
+  if (shift.toSafeMinor > 0)
+    lines.push(
+      { label: t('handOver.toSafe'), value: formats.amount(shift.toSafeMinor) },
+      { label: t('handOver.leftInDrawer'), value: formats.amount(leftInDrawer(shift) ?? 0) },
+    );
   if (firstVarianceMinor !== null) lines.push(verdictLine(t('shifts.firstCount'), firstVarianceMinor, formats));
   return { title: t('shifts.theCount'), lines };
 }

@@ -7,6 +7,7 @@ import { version } from '../../package.json';
 import { businessRoutes } from './account/businessRoutes';
 import { deletionRoutes } from './account/deletionRoutes';
 import { standingRoutes } from './account/standingRoutes';
+import { approvalKeyRoutes } from './auth/approvalKeyRoutes';
 import { authRoutes } from './auth/authRoutes';
 import { backupRoutes } from './backups/backupRoutes';
 import type { ServerContext } from './context';
@@ -67,6 +68,7 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
   });
   api.get('/openapi.json', async () => api.swagger());
   authRoutes(api, context);
+  approvalKeyRoutes(api, context);
   businessRoutes(api, context);
   standingRoutes(api, context);
   syncRoutes(api, context);

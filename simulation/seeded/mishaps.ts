@@ -8,7 +8,7 @@ export const LONGEST_DELAY_MS = 25_000;
 
 /** Everything that goes wrong, until `heal`. */
 export class Mishaps {
-  private readonly offlineUntil = new Map<Phone, number>();
+  private readonly offlineUntil = new Map<Phone[], number>();
   private readonly backupIds: string[] = [];
   /** Each seed has its own weather, so that some are calm enough for forms to hear the server's answer. */
   private readonly faultRate: number;
@@ -23,17 +23,14 @@ export class Mishaps {
 
   async strike(phone: Phone): Promise<void> {
     const { clock, dice, standIn } = this.world;
-    const userId = phone.session?.role === 'cashier' && phone.session.userId;
+    const userId = phone.session?.role !== 'owner' && phone.session?.userId;
+    const toAll = (change: (sharer: Phone) => unknown): void => phone.sharers.forEach(change);
     const mishaps: [weight: number, name: string, happen: () => unknown][] = [
       [10, 'killed at a write', () => (phone.writesToLive = dice.pick([1, 2, 3, 4, 5, 6, 9]))],
-      [3, 'killed', () => clock.after(dice.between(0, 100), () => phone.kill())],
-      [5, 'offline', () => this.offlineUntil.set(phone, clock.now + dice.between(3000, 30_000))],
-      [
-        3,
-        'clock set wrong',
-        () => (phone.clockErrorMs = dice.pick([-9900 * DAY_MS, -5 * DAY_MS, -3_600_000, 900_000, 5 * DAY_MS])),
-      ],
-      [2, 'disk full', () => this.fillDisk(phone)],
+      [3, 'killed', () => clock.after(dice.between(0, 100), () => toAll((sharer) => sharer.kill()))],
+      [5, 'offline', () => this.offlineUntil.set(phone.sharers, clock.now + dice.between(3000, 30_000))],
+      [3, 'clock set wrong', () => this.setClock(phone)],
+      [2, 'disk full', () => toAll((sharer) => this.fillDisk(sharer))],
       [1, 'token expired', () => userId && this.world.expireTokens(userId)],
       [1, 'signed out', () => void (userId && phone.engine && !phone.busy && phone.signOut())],
       [4, 'membership changed', () => this.changeMembership(phone)],
@@ -63,6 +60,11 @@ export class Mishaps {
     for (const clientId of before) if (!after.has(clientId)) world.takenBack.add(clientId);
   }
 
+  private setClock({ sharers }: Phone): void {
+    const errorMs = this.world.dice.pick([-9900 * DAY_MS, -5 * DAY_MS, -3_600_000, 900_000, 5 * DAY_MS]);
+    for (const sharer of sharers) sharer.clockErrorMs = errorMs;
+  }
+
   private fillDisk(phone: Phone): void {
     const { clock, dice } = this.world;
     phone.room = dice.pick([0, 1, 3]);
@@ -72,16 +74,18 @@ export class Mishaps {
   private async changeMembership({ email }: Phone): Promise<void> {
     const { dice, office, branchIds } = this.world;
     const member = (await this.world.serverRows('members')).find((row) => row.email === email);
-    if (member?.role !== 'cashier') return;
+    if (!member || member.role === 'owner') return;
     const { id } = member;
     if (member.status === 'active' && dice.chance(0.5)) await office.run('member.remove', { id });
+    else if (member.role === 'manager' && dice.chance(0.5))
+      await office.run('member.invite', { id, role: 'cashier', branchIds: member.branchIds });
     else await office.run('member.invite', { id, email, branchIds: [dice.pick(branchIds)] });
   }
 
   private fateOf({ token, items }: SyncRequest): Switches {
     const { clock, dice, phones } = this.world;
     const phone = phones.find(({ session }) => session?.token === token);
-    if (phone && clock.now < (this.offlineUntil.get(phone) ?? 0)) return { fail: 'before' };
+    if (phone && clock.now < (this.offlineUntil.get(phone.sharers) ?? 0)) return { fail: 'before' };
     const usual = { delayMs: dice.between(10, 300), answerDelayMs: dice.between(10, 300) };
     if (!dice.chance(this.faultRate)) return usual;
 

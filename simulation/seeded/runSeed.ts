@@ -22,15 +22,19 @@ export interface SeedReport {
 async function staff(world: World): Promise<void> {
   const { dice, branchIds } = world;
   await world.addPhone(world.ownerEmail);
-  await world.hire(branchIds.slice(0, 1));
+  const counter = [
+    await world.hire(branchIds.slice(0, 1)),
+    await world.hire(branchIds.slice(0, 1), dice.chance(0.6) ? 'manager' : undefined),
+  ];
+  for (const phone of counter) phone.sharers = counter;
   const { email } = await world.hire(dice.pick([branchIds, branchIds.slice(1)]));
-  // A third cashier, or a second phone for the same one.
-  await (dice.chance(0.5) ? world.hire(branchIds.slice(0, 1)) : world.addPhone(email));
+  if (dice.chance(0.4)) await world.addPhone(email);
 }
 
 async function pickUp(phone: Phone): Promise<void> {
   if (!phone.session && !phone.running) await phone.signIn();
-  void phone.start();
+  // Whoever is in front, the app syncs for everyone who is signed in on it.
+  for (const sharer of phone.sharers) void sharer.start();
 }
 
 async function trade(world: World, mishaps: Mishaps): Promise<void> {

@@ -11,4 +11,5 @@ export function reseedServerIds(seed: number): void {
 }
 
 export const randomUUID = (): string => dice.id();
+export const randomBytes = (size: number): Buffer => Buffer.from(dice.id() + dice.id()).subarray(0, size);
 export const v7 = randomUUID;

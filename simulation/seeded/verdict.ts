@@ -71,6 +71,17 @@ async function* ledgerProblems(world: World, applied: Set<string>): AsyncGenerat
   }
 }
 
+async function* handOverProblems(world: World): AsyncGenerator<string> {
+  const shifts = await world.serverRows('shifts');
+  const alerts = await world.serverRows('alerts');
+  for (const { id, openingFloatMinor } of shifts) {
+    const earlier = shifts.find(({ nextShiftId }) => nextShiftId === id);
+    const differs = !!earlier && (earlier.countedCashMinor ?? 0) - earlier.toSafeMinor !== openingFloatMinor;
+    const told = alerts.some(({ rule, refId }) => rule === 'floatMismatch' && refId === id);
+    if (told !== differs) yield `Misreported: the hand-over to shift ${id}`;
+  }
+}
+
 /** What a local copy keeps of a business this young. */
 function belongsInCopy(collection: SyncedCollection, { status, day = '' }: Row, today: string): boolean {
   if (collection === 'dayTotals' || collection === 'sellerDays') return day >= addDays(today, -2);
@@ -107,7 +118,12 @@ export async function verdict(world: World, note: (fate: string) => void): Promi
   const excusedIds = new Set([...(await world.serverRows('rejections')).map(({ id }) => id), ...world.takenBack]);
 
   const problems = phones.flatMap((phone) => [...phoneProblems(phone, excusedIds)]);
-  for (const found of [fateProblems(world, applied, note), ledgerProblems(world, applied), copyProblems(world, phones)])
+  for (const found of [
+    fateProblems(world, applied, note),
+    ledgerProblems(world, applied),
+    handOverProblems(world),
+    copyProblems(world, phones),
+  ])
     for await (const problem of found) problems.push(problem);
   // The cost identity is among its checks.
   await checkBusiness(database, businessId, (difference) => problems.push(`Unbalanced: ${JSON.stringify(difference)}`));

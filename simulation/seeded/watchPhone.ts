@@ -1,4 +1,4 @@
-import type { Payload } from '@butcher/domain';
+import { worksIn, type Payload } from '@butcher/domain';
 import type { Phone } from '../world/phone';
 import { SUPPLIER_NAME } from '../world/world';
 
@@ -11,11 +11,22 @@ const OWNERS_ONLY = new RegExp(
   ].join('|'),
 );
 
+const NOT_FOR_MANAGERS =
+  /cogsMinor|maxVoidsPerShift|openingBalanceMinor|"(supplierEntries|alerts|dayTotals|corrections)"/;
+
 /** What must hold at every moment, not only once the network has healed. */
 export function watchPhone(phone: Phone, otherUserIds: string[], fail: (problem: string) => void): void {
+  if (phone.session?.role === 'manager') {
+    phone.onWrite = (value) => {
+      const forbidden = NOT_FOR_MANAGERS.exec(value)?.[0];
+      if (forbidden) fail(`Forbidden: ${phone.email} stored ${forbidden}`);
+    };
+  }
   if (phone.session?.role === 'cashier') {
     phone.onWrite = (value) => {
-      const forbidden = OWNERS_ONLY.exec(value)?.[0] ?? otherUserIds.find((id) => value.includes(id));
+      // A sale names whoever approved it.
+      const unnamed = value.replace(/"approvedBy":"[^"]*"|"approval":\{[^}]*\}/g, '');
+      const forbidden = OWNERS_ONLY.exec(value)?.[0] ?? otherUserIds.find((id) => unnamed.includes(id));
       if (forbidden) fail(`Forbidden: ${phone.email} stored ${forbidden}`);
     };
   }
@@ -30,7 +41,8 @@ export function watchPhone(phone: Phone, otherUserIds: string[], fail: (problem:
 
     // A copy torn between two pulls, or a sale counted in both the copy and the queue, shows here.
     const sales = [...tables.sales.rows.values()];
-    for (const { id, status, totals } of tables.shifts.rows.values()) {
+    for (const { id, status, totals, cashierId } of tables.shifts.rows.values()) {
+      if (actor.role !== 'owner' && cashierId !== actor.userId) continue;
       const listed = sales.filter(({ shiftId }) => shiftId === id).length;
       if (status === 'open' && totals.saleCount !== listed)
         fail(`Torn: ${phone.email} lists ${listed} sales in a shift that counts ${totals.saleCount}`);
@@ -39,7 +51,7 @@ export function watchPhone(phone: Phone, otherUserIds: string[], fail: (problem:
     for (const { clientId, type, payload, result } of phone.attempts) {
       if (type !== 'sale.record' || !result?.ok) continue;
       const { id, branchId } = payload as Payload<typeof type>;
-      if (actor.role === 'cashier' && !actor.branchIds.includes(branchId)) excused.add(clientId);
+      if (!worksIn(actor, branchId)) excused.add(clientId);
       if (!excused.has(clientId) && !tables.sales.rows.has(id)) phone.unshownSales.add(clientId);
     }
   };

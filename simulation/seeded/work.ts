@@ -1,10 +1,13 @@
 import {
   amountFor,
+  approve,
+  can,
   DAY_MS,
   lowestAllowedPrice,
   roundToCashStep,
   splitRefund,
   sumBy,
+  worksIn,
   type Payload,
   type Shift,
 } from '@butcher/domain';
@@ -16,20 +19,25 @@ type Product = World['products'][number];
 /** Something a person may do, and how often. It returns nothing if their screen gives no occasion for it. */
 type Job = [weight: number, start: () => Promise<unknown> | undefined];
 
-function basket({ dice, customerId }: World, phone: Phone, shift: Shift): Payload<'sale.record'> {
+function basket({ dice, customerId, approver }: World, phone: Phone, shift: Shift): Payload<'sale.record'> {
   const { maxDiscountPct = 0, cashStepMinor = 1 } = phone.rows('settings')[0] ?? {};
+  const needsApproval = dice.chance(0.1);
   const lines = Array.from({ length: dice.pick([1, 1, 2]) }, () => {
     const { id: productId, unit, priceMinor } = dice.pick(phone.rows('products'));
     const qty = unit === 'kg' ? dice.around(1500, 0.9) : dice.pick([1, 2, 3]);
-    const unitPriceMinor = dice.chance(0.3) ? lowestAllowedPrice(priceMinor, maxDiscountPct) : priceMinor;
+    const unitPriceMinor = dice.chance(0.3)
+      ? lowestAllowedPrice(priceMinor, needsApproval ? 30 : maxDiscountPct)
+      : priceMinor;
     const amountMinor = amountFor(qty, unitPriceMinor, unit);
     return { id: dice.id(), productId, qty, unitPriceMinor, listPriceMinor: priceMinor, amountMinor };
   });
   const method = dice.pick(['cash', 'cash', 'card', 'credit'] as const);
   const dueMinor = sumBy(lines, (line) => line.amountMinor);
   const amountMinor = method === 'cash' ? roundToCashStep(dueMinor, cashStepMinor) : dueMinor;
+  const id = dice.id();
   return {
-    id: dice.id(),
+    id,
+    approval: needsApproval ? approve(approver, { id, sellerId: shift.cashierId, lines }) : null,
     branchId: shift.branchId,
     shiftId: shift.id,
     lines,
@@ -62,7 +70,23 @@ function tillJobs(world: World, phone: Phone, shift: Shift): Job[] {
     [1, () => phone.save('drawer.move', { id, shiftId, direction: 'out', amountMinor, reason })],
     [1, () => phone.save('stock.waste', { id, branchId, productId, qty: 2, reason })],
     [1, () => phone.save('shift.close', { id: shiftId, countedCashMinor: amountMinor, closeNote: reason })],
+    [phone.sharers.length > 1 ? 2 : 0, () => handOver(world, phone, shift)],
   ];
+}
+
+/** The close and the opening go into two people's queues, and reach the server in any order. */
+async function handOver({ dice }: World, phone: Phone, { id, branchId }: Shift): Promise<void> {
+  const nextShiftId = dice.id();
+  const closed = await phone.save('shift.close', {
+    id,
+    countedCashMinor: 9000,
+    toSafeMinor: 4000,
+    nextShiftId,
+    closeNote: 'Handed over',
+  });
+  const next = phone.sharers.find((sharer) => sharer !== phone && sharer.engine && !sharer.busy);
+  const openingFloatMinor = dice.pick([5000, 4500]);
+  if (closed.ok) await next?.save('shift.open', { id: nextShiftId, branchId, openingFloatMinor, previousShiftId: id });
 }
 
 /** Goods move one way only, from lamb to mince and from the first branch to the second, as the cost model needs. */
@@ -124,15 +148,16 @@ function ownerJobs({ dice, products }: World, phone: Phone): Job[] {
 /** Starts whatever this person would do next, going by their own screen. */
 export function doSomething(world: World, phone: Phone): void {
   const { dice } = world;
-  const branches = phone.rows('branches');
   const actor = phone.state?.actor;
+  const branches = phone.rows('branches').filter(({ id }) => actor && worksIn(actor, id));
   if (!actor || !phone.engine || phone.busy || branches.length === 0) return;
 
   const shift = phone.rows('shifts').find(({ status, cashierId }) => status === 'open' && cashierId === actor.userId);
   const opening = { id: dice.id(), branchId: dice.pick(branches).id, openingFloatMinor: 10_000 };
   const jobs: Job[] = [
     ...(shift ? tillJobs(world, phone, shift) : [[8, () => phone.save('shift.open', opening)] satisfies Job]),
-    ...(actor.role === 'owner' ? [...ownerJobs(world, phone), ...stockJobs(world, phone)] : []),
+    ...(can(actor, 'review') ? ownerJobs(world, phone) : []),
+    ...(can(actor, 'handleStock') ? stockJobs(world, phone) : []),
   ];
   const [, start] = dice.pick(jobs, ([weight]) => weight);
   void start();

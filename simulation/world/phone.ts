@@ -13,12 +13,14 @@ export interface Attempt {
   result: SaveResult | null;
 }
 
-/** The app's real sync engine on a phone that can be killed, filled up and set to the wrong time. */
+/** One person's real sync engine, on a phone that can be killed, filled up and set to the wrong time. */
 export class Phone {
   readonly disk = new Map<string, string>();
   readonly attempts: Attempt[] = [];
   /** The clientIds of saved sales that the screen at some moment did not show. */
   readonly unshownSales = new Set<string | null>();
+  /** Everyone who is signed in on the same handset, this person included. */
+  sharers: Phone[] = [this];
   session: SignedIn | null = null;
   engine: SyncEngine | null = null;
   /** What the screen shows. Null unless the app is running. */
@@ -131,7 +133,7 @@ export class Phone {
     const change = (apply: () => void): void => {
       if (life !== this.life) return;
       apply();
-      if (--this.writesToLive <= 0) this.kill();
+      if (--this.writesToLive <= 0) for (const sharer of this.sharers) sharer.kill();
     };
 
     return {

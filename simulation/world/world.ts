@@ -1,4 +1,5 @@
-import type { Collection, Payload, Rows } from '@butcher/domain';
+import type { Approver, Collection, Payload, Rows } from '@butcher/domain';
+import type { NewProduct } from '@butcher/domain/testing';
 import { Dice } from '../../bench/shop/dice';
 import { signIn } from '../../server/src/auth/signIn';
 import { findRows } from '../../server/src/db/bookRows';
@@ -6,7 +7,6 @@ import type { ApiUser, TestServer } from '../../server/src/testing';
 import { Phone } from './phone';
 import { StandIn } from './standIn';
 import { VirtualClock } from './virtualClock';
-import type { NewProduct } from '@butcher/domain/testing';
 
 export const SUPPLIER_NAME = 'Confidential Farm';
 const OPENING_STOCK = { kg: 8000, piece: 10 };
@@ -27,6 +27,8 @@ export class World {
   readonly customerId: string;
   /** The clientIds of booked commands that a restore rolled back at some time. */
   readonly takenBack = new Set<string | null>();
+  /** The owner's key, which the counter's phone holds. */
+  approver!: Approver;
   openingStock: Payload<'purchase.record'>[] = [];
   businessId = '';
   branchIds: string[] = [];
@@ -67,12 +69,13 @@ export class World {
       ...products.map((product) => office.item('product.save', product)),
       ...world.openingStock.map((purchase) => office.item('purchase.record', purchase)),
     );
+    world.approver = (await office.post<Approver>('/approval-keys')).body;
     return world;
   }
 
-  async hire(branchIds: string[]): Promise<Phone> {
+  async hire(branchIds: string[], role?: 'manager'): Promise<Phone> {
     const email = `cashier-${this.seed}-${this.phones.length}@example.com`;
-    await this.office.run('member.invite', { id: this.dice.id(), email, branchIds });
+    await this.office.run('member.invite', { id: this.dice.id(), email, branchIds, role });
     return this.addPhone(email);
   }
 

@@ -1,10 +1,10 @@
 import type { Party } from '../models';
 import { sumBy } from '../money/arithmetic';
 
-export type Standing = 'debt' | 'advance' | 'settled';
+type BalanceKind = 'debt' | 'advance' | 'settled';
 
 /** A balance without its sign, which people read as words. */
-export function standingOf(balanceMinor: number): { standing: Standing; amountMinor: number } {
+export function standingOf(balanceMinor: number): { standing: BalanceKind; amountMinor: number } {
   const standing = balanceMinor > 0 ? 'debt' : balanceMinor < 0 ? 'advance' : 'settled';
   return { standing, amountMinor: Math.abs(balanceMinor) };
 }

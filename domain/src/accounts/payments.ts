@@ -30,7 +30,7 @@ function giveWay(
   { replacesId, voidReason }: z.output<typeof replacingSchema>,
 ): void {
   if (!replacesId) return;
-  if (!draft.byOwner) refuse('FORBIDDEN');
+  draft.demand('correctAnything');
   reverse(draft, draft.require(collection, replacesId).id, voidReason || refuse('NOTE_REQUIRED'));
 }
 
@@ -42,6 +42,7 @@ function stampOnDate(draft: Draft, drawer: Drawer | null, date: string): Stamp {
 
 export const paySupplier = defineRule({
   schema: replacingSchema.extend({ supplierId: fields.id, date: fields.day }),
+  needs: 'manageAccounts',
   creates: 'supplierEntries',
   apply(draft, payment) {
     const { id, supplierId, amountMinor, date, method, shiftId } = payment;
@@ -78,7 +79,7 @@ function settleWithCustomer(
 
 export const takeRepayment = defineRule({
   schema: replacingSchema.extend({ customerId: fields.id, happenedAt: fields.time.nullish() }),
-  cashierMay: true,
+  needs: 'sell',
   creates: 'customerEntries',
   apply(draft, repayment) {
     giveWay(draft, 'customerEntries', repayment);
@@ -88,7 +89,7 @@ export const takeRepayment = defineRule({
 
 export const payAdvanceBack = defineRule({
   schema: paymentSchema.extend({ customerId: fields.id, happenedAt: fields.time.nullish() }),
-  cashierMay: true,
+  needs: 'sell',
   creates: 'customerEntries',
   apply(draft, payback) {
     const { id: refId, customerId, amountMinor } = payback;
@@ -105,7 +106,7 @@ export const payAdvanceBack = defineRule({
         paidOutMinor: amountMinor,
         dueMinor: advanceMinor,
       });
-    else if (!draft.byOwner)
+    else if (!draft.can('review'))
       raiseAlert(draft, 'cashierPayOut', subject, 'low', { customerId, amountMinor, reason: name });
   },
 });

@@ -16,7 +16,7 @@ export const recordExpense = defineRule({
     note: fields.note.nullish(),
     happenedAt: fields.time.nullish(),
   }),
-  cashierMay: true,
+  needs: 'sell',
   creates: 'expenses',
   apply(draft, { id, branchId, shiftId = null, category, amountMinor, note, happenedAt }) {
     draft.requireBranch(branchId);

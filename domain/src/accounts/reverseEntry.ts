@@ -6,6 +6,7 @@ import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { undoRecord, type BookedRecord } from '../ledger/records';
 import { noteOnSale } from '../sales/returnSale';
+import { isStockRecord } from '../stock/moves';
 
 /** A payment, repayment or expense made from a drawer has a drawer move under the same id, and both are undone. */
 const REVERSIBLE = [
@@ -29,6 +30,8 @@ export function reverse(draft: Draft, refId: string, reason: string): void {
     .filter(isOwnRecord);
   if (records.length === 0) refuse('NOT_FOUND', { id: refId });
   for (const record of records as BookedRecord[]) {
+    if (isStockRecord(record) && record.collection !== 'returns') draft.demandOwn(record.row);
+    else draft.demand('correctAnything');
     undoRecord(draft, record, reason);
     if (record.collection === 'returns') noteOnSale(draft, record.row, -1);
   }
@@ -36,6 +39,7 @@ export function reverse(draft: Draft, refId: string, reason: string): void {
 
 export const reverseEntry = defineRule({
   schema: z.object({ id: fields.id, refId: fields.id, reason: fields.reason }),
+  needs: 'handleStock',
   creates: 'reversals',
   apply(draft, { id, refId, reason }) {
     reverse(draft, refId, reason);

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
-import { refuse, required } from '../books/refusal';
+import { required } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { ledgerEntry } from '../ledger/accountEntries';
 import { enterRecord } from '../ledger/records';
@@ -19,7 +19,7 @@ const partySchema = z.object({
 function saveParty(draft: Draft, collection: 'suppliers' | 'customers', given: z.output<typeof partySchema>): void {
   const { id, name, phone, archived, reason } = given;
   const before = draft.get(collection, id);
-  if (!draft.byOwner && (before || given.openingBalanceMinor)) refuse('FORBIDDEN');
+  if (before || given.openingBalanceMinor) draft.demand('manageAccounts');
 
   const openedWithMinor = before?.openingBalanceMinor ?? 0;
   const { openingBalanceMinor = openedWithMinor } = given;
@@ -46,13 +46,14 @@ function saveParty(draft: Draft, collection: 'suppliers' | 'customers', given: z
 
 export const saveSupplier = defineRule({
   schema: partySchema,
+  needs: 'manageAccounts',
   saves: 'suppliers',
   apply: (draft, supplier) => saveParty(draft, 'suppliers', supplier),
 });
 
 export const saveCustomer = defineRule({
   schema: partySchema,
-  cashierMay: true,
+  needs: 'sell',
   saves: 'customers',
   apply: (draft, customer) => saveParty(draft, 'customers', customer),
 });

@@ -34,6 +34,7 @@ export interface Rows {
   saleCounters: models.SaleCounter;
   strayTotals: models.StrayTotals;
   setAside: models.SetAside;
+  approvalKeys: models.ApprovalKey;
 }
 
 export type Collection = keyof Rows;

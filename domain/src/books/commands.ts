@@ -1,13 +1,13 @@
 import type { z } from 'zod';
-import { recordExpense } from '../accounts/recordExpense';
-import { saveCustomer, saveSupplier } from '../accounts/saveParty';
 import { payAdvanceBack, paySupplier, takeRepayment } from '../accounts/payments';
+import { recordExpense } from '../accounts/recordExpense';
 import { reverseEntry } from '../accounts/reverseEntry';
+import { saveCustomer, saveSupplier } from '../accounts/saveParty';
 import { resolveAlert } from '../alerts/resolveAlert';
 import { deleteProduct, saveProduct } from '../catalog/productRules';
+import { retenderSale, voidSale } from '../sales/amendSale';
 import { recordSale } from '../sales/recordSale';
 import { returnSale } from '../sales/returnSale';
-import { retenderSale, voidSale } from '../sales/amendSale';
 import { closeShift } from '../shifts/closeShift';
 import { correctShift } from '../shifts/correctShift';
 import { moveDrawerCash } from '../shifts/moveDrawerCash';
@@ -17,8 +17,8 @@ import { convertStock } from '../slaughter/convertStock';
 import { countStock, transferStock, wasteStock } from '../stock/adjustmentRules';
 import { recordPurchase } from '../stock/recordPurchase';
 import { resolveRejection } from '../sync/resolveRejection';
+import { inviteMember, removeMember, renameMember } from '../team/memberRules';
 import { saveBranch } from '../team/saveBranch';
-import { inviteMember, removeMember } from '../team/memberRules';
 import { updateSettings } from '../team/settingsRules';
 import { updateBusiness } from '../team/updateBusiness';
 
@@ -26,6 +26,7 @@ export const RULES = {
   'business.update': updateBusiness,
   'branch.save': saveBranch,
   'member.invite': inviteMember,
+  'member.rename': renameMember,
   'member.remove': removeMember,
   'settings.update': updateSettings,
   'product.save': saveProduct,

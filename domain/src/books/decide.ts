@@ -2,6 +2,7 @@ import type { z } from 'zod';
 import { reportWrongClock } from '../alerts/wrongClock';
 import { addToCorrection } from '../ledger/corrections';
 import type { Actor } from '../models';
+import { reviewHandOvers } from '../shifts/handOver';
 import { reviewVariances } from '../shifts/shiftAlerts';
 import type { BooksView, Write } from './collections';
 import { RULES, type Command, type CommandType } from './commands';
@@ -31,12 +32,13 @@ export function parseCommand(type: string, payload: unknown): ParsedCommand {
 export function decide(books: BooksView, actor: Actor, command: Command, circumstances: Circumstances): Outcome {
   const rule: Rule = RULES[command.type];
   try {
-    if (actor.role !== 'owner' && !rule.cashierMay) refuse('FORBIDDEN');
     const draft = new Draft(books, actor, circumstances);
+    draft.demand(rule.needs);
     if (rule.creates && 'id' in command.payload && draft.get(rule.creates, command.payload.id))
       refuse('ALREADY_EXISTS');
     rule.apply(draft, command.payload);
     reviewVariances(draft);
+    reviewHandOvers(draft);
     reportWrongClock(draft);
     for (const correction of draft.changedRows('corrections')) addToCorrection(draft, correction);
     return { ok: true, writes: draft.writes() };

@@ -1,4 +1,5 @@
 import type { Actor, Business, Settings, Stamp, Tenure } from '../models';
+import { can, worksIn, type Permission } from '../team/permissions';
 import { clockOf, dayAt, type ShopClock } from '../time/shopClock';
 import type { BooksView, Collection, Rows } from './collections';
 import { LIMITS } from './limits';
@@ -17,8 +18,12 @@ export interface Circumstances {
   arrival?: number;
   /** A phone that cannot reach the server does not trust its own stock figures. */
   waiveStock?: boolean;
-  /** A cashier's, on the server. */
+  /** On the server, for everyone but the owner. */
   tenure?: Tenure;
+  /** A phone's forecast. It holds no approval keys, and leaves their check to the server. */
+  onPhone?: boolean;
+  /** The owner who is retrying a rejected item. */
+  retriedBy?: string;
   newId: () => string;
 }
 
@@ -60,8 +65,21 @@ export class Draft extends Worksheet {
     return this.circumstances.offline;
   }
 
-  get byOwner(): boolean {
-    return this.actor.role === 'owner';
+  /** What a manager did offline before losing the role is still a manager's work. */
+  can(permission: Permission): boolean {
+    const { managerUntil } = this.circumstances.tenure ?? {};
+    const wasManager = this.offline && !!managerUntil && this.stamp.createdAt <= managerUntil;
+    return can(wasManager ? { role: 'manager' } : this.actor, permission);
+  }
+
+  demand(permission: Permission): void {
+    if (!this.can(permission)) refuse('FORBIDDEN');
+  }
+
+  /** For undoing or replacing a record: a manager may put right only what they recorded themselves. */
+  demandOwn({ createdBy, branchId }: Stamp & { branchId: string }): void {
+    if (createdBy !== this.actor.userId) this.demand('correctAnything');
+    this.requireBranch(branchId);
   }
 
   /** The business day of the command's arrival. */
@@ -72,7 +90,7 @@ export class Draft extends Worksheet {
   /** The stamp of a record that may say when it happened. */
   stampFor(happenedAt: string | null | undefined): Stamp {
     if (!happenedAt) return this.stamp;
-    if (!this.byOwner) refuse('FORBIDDEN');
+    this.demand('backdate');
     if (this.isInFuture(happenedAt) && !this.offline) refuseField('happenedAt', 'inFuture');
     const { arrivedAt } = this.circumstances;
     return this.stampAt(happenedAt < arrivedAt ? happenedAt : arrivedAt);
@@ -85,7 +103,7 @@ export class Draft extends Worksheet {
 
   requireBranch(branchId: string): void {
     this.require('branches', branchId);
-    if (this.byOwner || this.actor.branchIds.includes(branchId)) return;
+    if (worksIn(this.actor, branchId)) return;
     const left = this.circumstances.tenure?.formerBranches.find((former) => former.branchId === branchId);
     if (!this.offline || !left || left.until < this.stamp.createdAt) refuse('FORBIDDEN');
   }

@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { isCurrency } from '../money/currency';
+import { nameFromEmail } from '../team/memberName';
 import { defaultSettings } from '../team/settingsRules';
 import { isTimeZone } from '../time/businessDay';
 import type { Write } from './collections';
@@ -10,6 +11,7 @@ export const businessSetupSchema = z.object({
   currency: z.string().trim().toUpperCase().refine(isCurrency, 'Not an ISO 4217 currency code'),
   timeZone: z.string().trim().max(64).refine(isTimeZone, 'Not an IANA time zone'),
   branchName: fields.name,
+  ownerName: fields.name.optional(),
 });
 export type BusinessSetup = z.output<typeof businessSetupSchema>;
 
@@ -22,7 +24,7 @@ interface Founding {
 }
 
 /** The rows that a new business starts with. */
-export function openingBooks({ branchName, ...business }: BusinessSetup, founding: Founding): Write[] {
+export function openingBooks({ branchName, ownerName, ...business }: BusinessSetup, founding: Founding): Write[] {
   const { businessId, branchId, userId, email, now } = founding;
   return [
     {
@@ -37,6 +39,7 @@ export function openingBooks({ branchName, ...business }: BusinessSetup, foundin
       row: {
         id: userId,
         userId,
+        name: ownerName ?? nameFromEmail(email),
         email,
         role: 'owner',
         branchIds: [],
@@ -45,6 +48,7 @@ export function openingBooks({ branchName, ...business }: BusinessSetup, foundin
         joinedAt: null,
         removedAt: null,
         formerBranches: [],
+        managerUntil: null,
       },
     },
   ];

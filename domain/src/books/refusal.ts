@@ -18,6 +18,7 @@ export const REFUSALS = {
   AMOUNT_MISMATCH: 'The amounts do not add up',
   PRICE_ABOVE_LIST: 'The price is above the list price',
   DISCOUNT_TOO_HIGH: 'The discount is more than a cashier may give',
+  APPROVAL_INVALID: 'The approval is not for this sale, or whoever gave it may no longer approve',
   PRICE_CHANGED: 'The list price has changed',
   PRODUCT_ARCHIVED: 'The product is archived',
   PRODUCT_IN_USE: 'The product is used by other records',

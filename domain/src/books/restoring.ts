@@ -40,6 +40,7 @@ const ON_RESTORE = {
   saleCounters: 'kept',
   pastTerms: 'kept',
   setAside: 'kept',
+  approvalKeys: 'kept',
 } as const satisfies Record<Collection, 'counted' | 'derived' | 'kept'>;
 
 export type CountedCollection = { [C in Collection]: (typeof ON_RESTORE)[C] extends 'counted' ? C : never }[Collection];

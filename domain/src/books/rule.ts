@@ -1,11 +1,11 @@
 import type { z } from 'zod';
+import type { Permission } from '../team/permissions';
 import type { Collection } from './collections';
 import type { Draft } from './draft';
 
 export interface Rule<Schema extends z.ZodType = z.ZodType> {
   schema: Schema;
-  /** Commands are the owner's unless they say otherwise. */
-  cashierMay?: true;
+  needs: Permission;
   /** Where `payload.id` must still be free. */
   creates?: Collection;
   /** Where `payload.id` is added, or changed if it is there. */

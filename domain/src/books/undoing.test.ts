@@ -79,6 +79,7 @@ const PUT_RIGHT_BY = {
   'business.update': 'business.update',
   'branch.save': 'branch.save',
   'member.invite': 'member.remove',
+  'member.rename': 'member.rename',
   'member.remove': 'member.invite',
   'settings.update': 'settings.update',
   'product.save': 'product.save',

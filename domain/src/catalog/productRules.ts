@@ -34,6 +34,7 @@ export const saveProduct = defineRule({
       .nullish(),
     archived: z.boolean().optional(),
   }),
+  needs: 'manageProducts',
   saves: 'products',
   apply(draft, { id, name, unit, priceMinor, lowStockQty, plu, archived }) {
     const before = draft.get('products', id);
@@ -58,6 +59,7 @@ export const saveProduct = defineRule({
 
 export const deleteProduct = defineRule({
   schema: z.object({ id: fields.id }),
+  needs: 'manageProducts',
   changes: 'products',
   apply(draft, { id }) {
     const product = draft.require('products', id);

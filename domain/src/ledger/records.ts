@@ -37,7 +37,8 @@ export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: Stock
   if (!isStockRecord(record)) return;
   raiseStockAlerts(draft, record, movements);
   reviewWasteRate(draft, totals, record.collection === 'adjustments' && record.row.kind === 'waste' ? row.id : null);
-  if (draft.byOwner && !isOfTheTill(record) && movements.some(({ stale }) => stale)) openCorrection(draft, row.id);
+  if (draft.can('backdate') && !isOfTheTill(record) && movements.some(({ stale }) => stale))
+    openCorrection(draft, row.id);
 }
 
 /** Leaves the books as if the record had never been entered. It stays on view, marked. */

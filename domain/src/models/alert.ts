@@ -12,6 +12,7 @@ export const ALERT_RULES = [
   'cashierPayOut',
   'oddRefund',
   'wrongClock',
+  'floatMismatch',
 ] as const;
 export type AlertRule = (typeof ALERT_RULES)[number];
 

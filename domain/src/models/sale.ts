@@ -56,6 +56,8 @@ export interface Sale extends Stamp, Voidable {
   status: 'completed' | 'voided';
   /** It arrived after its shift had closed. */
   late: boolean;
+  /** Who let it pass a cashier's limits. */
+  approvedBy: string | null;
   clientId: string;
 }
 

@@ -57,6 +57,11 @@ export interface Shift {
   lateTotals: ShiftTotals;
   lateCashMinor: number;
   amendments: ShiftAmendment[];
+  /** A hand-over links two shifts. Each names the other, since their queues may arrive in either order. */
+  previousShiftId: string | null;
+  nextShiftId: string | null;
+  /** The part of the count that was not left in the drawer. */
+  toSafeMinor: number;
 }
 
 /** One made after the count stands beside the shift's figures. An earlier one is already in them. */

@@ -18,8 +18,7 @@ import { checkTenders, requireCustomer, tendersSchema } from './saleTerms';
 function amend(draft: Draft, saleId: string, lateEvent: string, change: (sale: Sale) => void): void {
   const sale = draft.require('sales', saleId);
   const { branchId, shiftId } = sale;
-  if (!draft.byOwner && sale.createdBy !== draft.actor.userId) refuse('FORBIDDEN');
-  draft.requireBranch(branchId);
+  draft.demandOwn(sale);
   if (sale.status === 'voided') refuse('ALREADY_VOIDED');
   if (sale.lines.some((line) => line.returnedQty > 0)) refuse('HAS_RETURNS');
   const late = draft.get('shifts', shiftId)?.status !== 'open';
@@ -34,7 +33,7 @@ function amend(draft: Draft, saleId: string, lateEvent: string, change: (sale: S
 
 export const voidSale = defineRule({
   schema: z.object({ id: fields.id, reason: fields.reason }),
-  cashierMay: true,
+  needs: 'sell',
   changes: 'sales',
   apply: (draft, { id, reason }) =>
     amend(draft, id, 'lateVoid', (row) => undoRecord(draft, { collection: 'sales', row }, reason)),
@@ -48,7 +47,7 @@ export const retenderSale = defineRule({
     customerId: fields.id.nullish(),
     reason: fields.reason,
   }),
-  cashierMay: true,
+  needs: 'sell',
   apply: (draft, { id, saleId, tenders, customerId: given, reason }) =>
     amend(draft, saleId, 'lateRetender', (sale) => {
       if (sale.earlierPayments.some((earlier) => earlier.id === id)) refuse('ALREADY_EXISTS');

@@ -1,6 +1,7 @@
 import type { Product } from '../models';
 import { QTY_DECIMALS } from '../money/quantity';
 import { decimalText } from '../money/typedNumber';
+import type { Approval } from './approval';
 import { readLine, startLine, type BasketLine } from './basketLine';
 
 export type EntryField = BasketLine['by'] | 'price';
@@ -14,6 +15,8 @@ export interface Basket {
   editingPrice: boolean;
   /** The next digit starts the figure afresh, as on a calculator. */
   overwrite: boolean;
+  /** It holds for as long as the basket still has these `terms`. */
+  approved?: { terms: string; approval: Approval };
 }
 
 /** Longer than any figure that the books can hold, so no acceptable figure is ever cut short. */

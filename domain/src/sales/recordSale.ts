@@ -6,10 +6,11 @@ import { requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
 import { enterRecord } from '../ledger/records';
-import type { Sale, SaleLine } from '../models';
+import type { PricedLine, Sale, SaleLine } from '../models';
 import { sumBy } from '../money/arithmetic';
 import { enterOwnShift } from '../shifts/shiftAccess';
-import { largestMethod, saleCode } from './pricing';
+import { approvalSchema, approverOf } from './approval';
+import { largestMethod, priceRefusal, saleCode } from './pricing';
 import { checkLine, checkTenders, requireCustomer, tendersSchema } from './saleTerms';
 
 /** Only the server holds the counter, so a sale has no number until it arrives there. */
@@ -18,6 +19,12 @@ function takeSaleNumber(draft: Draft, branchId: string): number {
   if (!counter) return 0;
   draft.put('saleCounters', { id: branchId, lastNumber: counter.lastNumber + 1 });
   return counter.lastNumber + 1;
+}
+
+/** A manager needs nobody's PIN, and a sale of theirs that passes the limit names them. */
+function ownApproval(draft: Draft, lines: PricedLine[]): string | null {
+  if (!draft.can('approve') || draft.can('priceFreely')) return null;
+  return lines.some((line) => priceRefusal(line, draft.settings.maxDiscountPct)) ? draft.actor.userId : null;
 }
 
 export const recordSale = defineRule({
@@ -38,10 +45,11 @@ export const recordSale = defineRule({
     tenders: tendersSchema,
     roundingMinor: fields.signedMoney.optional(),
     customerId: fields.id.nullish(),
+    approval: approvalSchema.nullish(),
   }),
-  cashierMay: true,
+  needs: 'sell',
   creates: 'sales',
-  apply(draft, { id, branchId, shiftId, lines: pricedLines, tenders, roundingMinor = 0, customerId = null }) {
+  apply(draft, { id, branchId, shiftId, lines: pricedLines, tenders, roundingMinor = 0, customerId = null, approval }) {
     const subject: AlertSubject = { branchId, refType: 'sale', refId: id };
     draft.requireBranch(branchId);
     requireDistinct(
@@ -51,8 +59,11 @@ export const recordSale = defineRule({
     const totalMinor = sumBy(pricedLines, (line) => line.amountMinor) + roundingMinor;
     const { late } = enterOwnShift(draft, shiftId, { ...subject, facts: { amountMinor: totalMinor } });
 
+    const approvedBy = approval
+      ? approverOf(draft, approval, { id, sellerId: draft.actor.userId, lines: pricedLines }, branchId)
+      : ownApproval(draft, pricedLines);
     const staleTerm = [
-      ...pricedLines.map((line) => checkLine(draft, line, claimProduct(draft, line.productId))),
+      ...pricedLines.map((line) => checkLine(draft, line, claimProduct(draft, line.productId), approvedBy !== null)),
       checkTenders(draft, tenders, totalMinor, roundingMinor),
     ].find(Boolean);
 
@@ -90,6 +101,7 @@ export const recordSale = defineRule({
       customerId,
       status: 'completed',
       late,
+      approvedBy,
       voidReason: null,
       voidedBy: null,
       voidedAt: null,

@@ -100,7 +100,7 @@ function raiseReturnAlerts(draft: Draft, subject: AlertSubject, saleReturn: Sale
       dueMinor,
     });
   }
-  if (draft.byOwner) return;
+  if (draft.can('review')) return;
   const restocked = lines.every((line) => line.restock);
   const sameMethod = refunds.every((refund) => refund.amountMinor <= tenderedBy(usual, refund.method));
   const facts = { saleId, refundMinor, method, restocked, sameMethod };
@@ -109,7 +109,7 @@ function raiseReturnAlerts(draft: Draft, subject: AlertSubject, saleReturn: Sale
 
 export const returnSale = defineRule({
   schema: returnSchema,
-  cashierMay: true,
+  needs: 'sell',
   creates: 'returns',
   apply(draft, request) {
     const { id, saleId, shiftId, reason } = request;

@@ -22,8 +22,8 @@ function checkListPrice(draft: Draft, { listPriceMinor }: PricedLine, product: P
   return wasOffSale ? { term: 'product', productId } : null;
 }
 
-function checkCashierPrice(draft: Draft, line: PricedLine): StaleTerm {
-  const limitPct = draft.settings.maxDiscountPct;
+function checkDiscount(draft: Draft, line: PricedLine, approved: boolean): StaleTerm {
+  const limitPct = approved ? 100 : draft.settings.maxDiscountPct;
   const refusal = priceRefusal(line, limitPct);
   if (!refusal) return null;
   if (earlierTerms(draft, 'maxDiscountPct').every((pct) => priceRefusal(line, pct)))
@@ -32,9 +32,9 @@ function checkCashierPrice(draft: Draft, line: PricedLine): StaleTerm {
   return { term: 'discount', productId: line.productId, unitPriceMinor: line.unitPriceMinor, limitPct };
 }
 
-export function checkLine(draft: Draft, line: PricedLine, product: Product): StaleTerm {
+export function checkLine(draft: Draft, line: PricedLine, product: Product, approved: boolean): StaleTerm {
   const staleList = checkListPrice(draft, line, product);
-  const staleDiscount = draft.byOwner ? null : checkCashierPrice(draft, line);
+  const staleDiscount = draft.can('priceFreely') ? null : checkDiscount(draft, line, approved);
   if (!amountFitsLine(line, product.unit)) refuse('AMOUNT_MISMATCH', { field: 'lines', productId: product.id });
   return staleList ?? staleDiscount;
 }

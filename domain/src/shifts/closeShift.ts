@@ -16,20 +16,27 @@ export const closeShift = defineRule({
     countedCashMinor: fields.money,
     closeNote: fields.note.nullish(),
     firstVarianceMinor: fields.signedMoney.nullish(),
+    toSafeMinor: fields.money.optional(),
+    nextShiftId: fields.id.nullish(),
     denominations: z
       .array(z.object({ valueMinor: fields.positiveMoney, count: fields.qtyOrZero }))
       .max(LIMITS.lines)
       .nullish(),
   }),
-  cashierMay: true,
+  needs: 'sell',
   changes: 'shifts',
-  apply(draft, { id, countedCashMinor, closeNote, firstVarianceMinor = null, denominations }) {
+  apply(
+    draft,
+    { id, countedCashMinor, closeNote, firstVarianceMinor = null, denominations, toSafeMinor = 0, nextShiftId = null },
+  ) {
     const shift = draft.require('shifts', id);
-    if (!draft.byOwner && shift.cashierId !== draft.actor.userId) refuse('FORBIDDEN');
+    if (shift.cashierId !== draft.actor.userId) draft.demand('closeAnyShift');
     draft.requireBranch(shift.branchId);
     if (isCounted(shift)) refuse('SHIFT_CLOSED');
     if (denominations?.length && denominationsTotal(denominations) !== countedCashMinor)
       refuse('AMOUNT_MISMATCH', { field: 'denominations' });
+
+    if (toSafeMinor > countedCashMinor) refuse('AMOUNT_MISMATCH', { field: 'toSafeMinor' });
 
     const expectedCashMinor = expectedCash(shift);
     const varianceMinor = countedCashMinor - expectedCashMinor;
@@ -53,6 +60,8 @@ export const closeShift = defineRule({
       firstVarianceMinor: firstVarianceMinor === varianceMinor ? null : firstVarianceMinor,
       closeNote: closeNote || null,
       denominations: denominations ?? [],
+      toSafeMinor,
+      nextShiftId,
     };
     post(draft, [{ collection: 'shifts', row }]);
 

@@ -15,6 +15,7 @@ export const correctShift = defineRule({
     countedCashMinor: fields.money.optional(),
     reason: fields.reason,
   }),
+  needs: 'correctAnything',
   apply(draft, { id, shiftId, reason, ...figures }) {
     const shift = draft.require('shifts', shiftId);
     if (shift.amendments.some((earlier) => earlier.id === id)) refuse('ALREADY_EXISTS');

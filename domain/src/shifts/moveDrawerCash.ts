@@ -14,13 +14,13 @@ export const moveDrawerCash = defineRule({
     amountMinor: fields.positiveMoney,
     reason: fields.reason,
   }),
-  cashierMay: true,
+  needs: 'sell',
   creates: 'drawerMoves',
   apply(draft, { id, shiftId, direction, amountMinor, reason }) {
     const record = { refType: 'drawerMove', refId: id } as const;
     const drawer = enterDrawer(draft, shiftId, { ...record, facts: { amountMinor } }) ?? refuse('NO_OPEN_SHIFT');
     postDrawerMove(draft, drawer, { id, kind: direction === 'in' ? 'payIn' : 'payOut', amountMinor, reason });
-    if (direction === 'out' && !draft.byOwner) {
+    if (direction === 'out' && !draft.can('review')) {
       raiseAlert(draft, 'cashierPayOut', { ...record, branchId: drawer.branchId }, 'low', {
         shiftId,
         amountMinor,

@@ -18,10 +18,15 @@ function closeUncounted(draft: Draft, earlier: Shift, later: Shift): void {
 }
 
 export const openShift = defineRule({
-  schema: z.object({ id: fields.id, branchId: fields.id, openingFloatMinor: fields.money }),
-  cashierMay: true,
+  schema: z.object({
+    id: fields.id,
+    branchId: fields.id,
+    openingFloatMinor: fields.money,
+    previousShiftId: fields.id.nullish(),
+  }),
+  needs: 'sell',
   creates: 'shifts',
-  apply(draft, { id, branchId, openingFloatMinor }) {
+  apply(draft, { id, branchId, openingFloatMinor, previousShiftId = null }) {
     draft.requireBranch(branchId);
     const { createdBy: cashierId, createdAt: openedAt, day } = draft.stamp;
     const other = draft.books.openShifts().find((open) => open.branchId === branchId && open.cashierId === cashierId);
@@ -48,6 +53,9 @@ export const openShift = defineRule({
       lateTotals: EMPTY_SHIFT_TOTALS,
       lateCashMinor: 0,
       amendments: [],
+      previousShiftId,
+      nextShiftId: null,
+      toSafeMinor: 0,
     };
     draft.put('shifts', shift);
     if (other && other.openedAt <= openedAt) closeUncounted(draft, other, shift);

@@ -35,7 +35,7 @@ export function enterOwnShift(draft: Draft, shiftId: string, record: ShiftRecord
 
 /** For cash records other than sales and returns, where an owner may name any shift, or none. */
 export function enterDrawer(draft: Draft, shiftId: string | null | undefined, record: ShiftRecord): Drawer | null {
-  if (!draft.byOwner) return enterOwnShift(draft, shiftId ?? refuse('NO_OPEN_SHIFT'), record);
+  if (!draft.can('useAnyDrawer')) return enterOwnShift(draft, shiftId ?? refuse('NO_OPEN_SHIFT'), record);
   if (!shiftId) return null;
   if (draft.offline && record.branchId && !draft.get('shifts', shiftId)) return enterOwnShift(draft, shiftId, record);
 

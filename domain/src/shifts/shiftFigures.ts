@@ -45,8 +45,14 @@ export function countVariance(shift: Shift, countedCashMinor: number): number {
   return countedCashMinor - expectedCash(shift);
 }
 
-/** The latest count among a branch's shifts, which is what the drawer holds unless someone has emptied it. */
+/** What the count left in the drawer, or null before the count. */
+export function leftInDrawer(shift: Shift): number | null {
+  const countedMinor = amendedFigure(shift, 'countedCashMinor');
+  return countedMinor === null ? null : Math.max(countedMinor - shift.toSafeMinor, 0);
+}
+
+/** What the latest of a branch's counts left, which is what the drawer holds unless someone has emptied it. */
 export function lastCount(shifts: Shift[]): number | null {
   const counted = shifts.filter(isCounted).sort((a, b) => compareText(b.openedAt, a.openedAt));
-  return counted[0] ? amendedFigure(counted[0], 'countedCashMinor') : null;
+  return counted[0] ? leftInDrawer(counted[0]) : null;
 }

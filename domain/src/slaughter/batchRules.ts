@@ -34,6 +34,7 @@ function pricedCuts(
 
 /** Voids `old` if it still stands. */
 function giveWay(draft: Draft, old: SlaughterBatch, replacedById: string, reason: string | null | undefined): void {
+  draft.demandOwn(old);
   if (old.replacedById) refuse('ALREADY_VOIDED');
   const row = { ...old, replacedById };
   if (old.voidReason) draft.put('batches', row);
@@ -59,6 +60,7 @@ export const recordBatch = defineRule({
     voidReason: fields.note.nullish(),
     happenedAt: fields.time.nullish(),
   }),
+  needs: 'handleStock',
   creates: 'batches',
   apply(draft, { replacesId, voidReason, happenedAt, ...input }) {
     draft.requireBranch(input.branchId);
@@ -99,7 +101,11 @@ export const recordBatch = defineRule({
 
 export const voidBatch = defineRule({
   schema: z.object({ id: fields.id, reason: fields.reason }),
+  needs: 'handleStock',
   changes: 'batches',
-  apply: (draft, { id, reason }) =>
-    undoRecord(draft, { collection: 'batches', row: draft.require('batches', id) }, reason),
+  apply(draft, { id, reason }) {
+    const row = draft.require('batches', id);
+    draft.demandOwn(row);
+    undoRecord(draft, { collection: 'batches', row }, reason);
+  },
 });

@@ -16,6 +16,7 @@ export const convertStock = defineRule({
     outputs: goodsSchema,
     happenedAt: fields.time.nullish(),
   }),
+  needs: 'handleStock',
   creates: 'conversions',
   apply(draft, { id, branchId, inputs, outputs, happenedAt }) {
     draft.requireBranch(branchId);

@@ -23,7 +23,7 @@ function enterAdjustment(draft: Draft, input: AdjustmentInput, stamp: Stamp): vo
 
 export const wasteStock = defineRule({
   schema: datedSchema.extend({ photoFileId: fields.id.nullish() }),
-  cashierMay: true,
+  needs: 'sell',
   creates: 'adjustments',
   apply(draft, { happenedAt, photoFileId = null, ...waste }) {
     enterAdjustment(draft, { ...waste, kind: 'waste', photoFileId }, draft.stampFor(happenedAt));
@@ -49,6 +49,7 @@ export const countStock = defineRule({
       path: ['countedQty'],
       message: 'Give either countedQty or qty',
     }),
+  needs: 'handleStock',
   creates: 'adjustments',
   apply(draft, { qty = 0, unitCostMinor = null, ...count }) {
     const countedQty = count.countedQty ?? countedByDifference(draft, count.branchId, count.productId, qty);
@@ -58,10 +59,11 @@ export const countStock = defineRule({
 
 export const transferStock = defineRule({
   schema: datedSchema.extend({ toBranchId: fields.id }),
+  needs: 'handleStock',
   creates: 'adjustments',
   apply(draft, { happenedAt, ...transfer }) {
     if (transfer.toBranchId === transfer.branchId) refuseField('toBranchId', 'sameBranch');
-    draft.requireBranch(transfer.toBranchId);
+    draft.require('branches', transfer.toBranchId);
     enterAdjustment(draft, { ...transfer, kind: 'transfer' }, draft.stampFor(happenedAt));
   },
 });

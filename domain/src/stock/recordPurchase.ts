@@ -14,6 +14,7 @@ export const recordPurchase = defineRule({
     lines: linesOf(z.object({ productId: fields.id, qty: fields.qty, costMinor: fields.money })),
     happenedAt: fields.time.nullish(),
   }),
+  needs: 'handleStock',
   creates: 'purchases',
   apply(draft, { id, branchId, supplierId = null, lines, happenedAt }) {
     draft.requireBranch(branchId);

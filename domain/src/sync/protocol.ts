@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import type { Rows } from '../books/collections';
 import { fields } from '../books/fields';
-import type { Problem, Role } from '../models';
+import type { Actor, ApprovalKey, Problem, Role } from '../models';
 import type { SyncedCollection } from './localCopy';
 
 export const pushItemSchema = z.object({
@@ -30,10 +30,11 @@ export interface PullPage {
   /** The first page of a reset: pages gathered before it, even of an earlier reset, no longer count. */
   resetBegins: boolean;
   serverTime: string;
-  /** A cashier's rows lack the hidden fields. */
+  /** Rows lack the fields that the caller may not see. */
   changes: Changes;
   removed: Partial<Record<SyncedCollection, string[]>>;
-  /** The caller's branches now, which may have changed since sign-in. */
+  /** The caller's role and branches now, which may have changed since sign-in. */
+  role: Role;
   branchIds: string[];
 }
 
@@ -50,3 +51,6 @@ export interface ListPage<Row> {
   data: Row[];
   next: string | null;
 }
+
+/** A new approval key, with whose it is and where they may approve. */
+export type Approver = Pick<ApprovalKey, 'id' | 'secret'> & Actor & { name: string };

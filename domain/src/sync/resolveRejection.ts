@@ -12,6 +12,7 @@ export const resolveRejection = defineRule({
     /** Decides alike on every open item of the same author, or on those of them in the same shift. */
     scope: z.enum(['shift', 'queue']).optional(),
   }),
+  needs: 'review',
   connectedOnly: true,
   apply(draft, { rejectedClientId, action, note }) {
     const { status } = draft.require('rejections', rejectedClientId);

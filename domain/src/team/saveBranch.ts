@@ -5,6 +5,7 @@ import { defineRule } from '../books/rule';
 
 export const saveBranch = defineRule({
   schema: z.object({ id: fields.id, name: fields.name.optional(), archived: z.boolean().optional() }),
+  needs: 'manageBusiness',
   saves: 'branches',
   apply(draft, { id, name, archived }) {
     const before = draft.get('branches', id);

@@ -54,6 +54,7 @@ export const SALE_TERM_SETTINGS = ['maxDiscountPct', 'cashStepMinor'] as const;
 
 export const updateSettings = defineRule({
   schema: settingsSchema.partial(),
+  needs: 'manageBusiness',
   connectedOnly: true,
   apply(draft, changes) {
     const settings = { ...draft.settings, ...changes };

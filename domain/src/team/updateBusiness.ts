@@ -8,6 +8,7 @@ const AMENDMENTS_KEPT = 20;
 
 export const updateBusiness = defineRule({
   schema: businessSetupSchema.pick({ name: true, timeZone: true }).partial().extend({ reason: fields.reason }),
+  needs: 'manageBusiness',
   connectedOnly: true,
   apply(draft, { reason, ...changes }) {
     const { business: before, settings } = draft;

@@ -19,6 +19,7 @@ export class TestShop {
   readonly branchId = testId();
   readonly owner: Actor = { businessId: testId(), userId: testId(), role: 'owner', branchIds: [] };
   readonly cashier: Actor = { ...this.owner, userId: testId(), role: 'cashier', branchIds: [this.branchId] };
+  readonly manager: Actor = { ...this.cashier, userId: testId(), role: 'manager' };
   now = '2027-01-06T08:00:00.000Z';
   private arrivals = 0;
 
@@ -38,7 +39,9 @@ export class TestShop {
       arrivedAt: this.now,
       arrival: ++this.arrivals,
       newId: testId,
-      ...(by.role === 'cashier' && { tenure: { joinedAt: null, formerBranches: [], syncedAt: null } }),
+      ...(by.role !== 'owner' && {
+        tenure: { joinedAt: null, managerUntil: null, formerBranches: [], syncedAt: null },
+      }),
     });
     if (outcome.ok) this.books.apply(outcome.writes);
     if (outcome.ok && outcome.writes.some(({ row }) => 'stale' in row && row.stale)) costWholeHistory(this.books);

@@ -1,5 +1,7 @@
+import { can } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { DeclineRow } from '@/components/auth/DeclineRow';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { MenuRow } from '@/components/buttons/MenuRow';
@@ -8,12 +10,15 @@ import { Section } from '@/components/layout/Section';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useBooks, useRows } from '@/hooks/core/useBooks';
 import { useBranchChoice } from '@/hooks/core/useStage';
-import { t } from '@/locales';
 
 export default function BranchPicker(): ReactElement {
+  const { t } = useTranslation();
   const { branches, chosen, choose } = useBranchChoice();
   const [business] = useRows('business');
-  const isCashier = useBooks((books) => books?.actor.role === 'cashier');
+  const actor = useBooks((books) => books?.actor);
+  // Someone who joined by the owner's code was not invited unasked.
+  const wasMailed = useRows('members').some(({ userId, email }) => userId === actor?.userId && email);
+  const mayDecline = wasMailed && !!actor && !can(actor, 'manageBusiness');
   const enter = (id: string): void => {
     choose(id);
     router.dismissTo('/');
@@ -25,7 +30,7 @@ export default function BranchPicker(): ReactElement {
       footer={
         !chosen && (
           <>
-            {isCashier && business && <DeclineRow business={business} />}
+            {mayDecline && business && <DeclineRow business={business} />}
             <SignOutRow />
           </>
         )

@@ -1,5 +1,6 @@
 import type { BusinessSetup as Setup, Standing } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { StandingNotes } from '@/components/auth/StandingNotes';
 import { ActionButton } from '@/components/buttons/ActionButton';
@@ -10,10 +11,10 @@ import { announce, Notice } from '@/components/ui/Notice';
 import { useBusinessSetup } from '@/hooks/auth/useBusinessSetup';
 import { useStanding } from '@/hooks/auth/useStanding';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
-import { t } from '@/locales';
 import { signOut } from '@/services/core/session';
 
-function SetupForm({ form }: { form: SavingForm<Setup> }): ReactElement {
+function SetupForm({ form }: { form: SavingForm<Required<Setup>> }): ReactElement {
+  const { t } = useTranslation();
   const { control } = form;
   return (
     <Screen
@@ -24,6 +25,7 @@ function SetupForm({ form }: { form: SavingForm<Setup> }): ReactElement {
       }
     >
       <TextField control={control} name="name" label={t('auth.businessName')} required />
+      <TextField control={control} name="ownerName" label={t('auth.yourName')} hint={t('team.nameHint')} />
       <TextField control={control} name="branchName" label={t('auth.branchName')} required />
       <TextField
         control={control}
@@ -48,6 +50,7 @@ function SetupForm({ form }: { form: SavingForm<Setup> }): ReactElement {
 }
 
 export default function BusinessSetup(): ReactElement {
+  const { t } = useTranslation();
   const { standing, loading, refresh } = useStanding();
   /** The invitations that the person had seen when they chose to found a business after all. */
   const [passedOver, setPassedOver] = useState<string[] | null>(null);

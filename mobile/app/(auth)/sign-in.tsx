@@ -1,18 +1,21 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { LanguageChips } from '@/components/auth/LanguageChips';
-import { CodeStep, EmailStep } from '@/components/auth/SignInSteps';
+import { SignInSteps } from '@/components/auth/SignInSteps';
+import { ActionButton } from '@/components/buttons/ActionButton';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
 import { Icon } from '@/components/ui/Icon';
 import { Notice } from '@/components/ui/Notice';
-import { useHasNetwork, useSignInStep } from '@/hooks/auth/useSignIn';
-import { t } from '@/locales';
-import { useSessionStore } from '@/stores/sessionStore';
+import { useHasNetwork } from '@/hooks/auth/useSignIn';
+import { admit } from '@/services/core/session';
+import { isSignedIn, useSessionStore } from '@/stores/sessionStore';
 import { size, space } from '@/styles/tokens';
 
 export default function SignIn(): ReactElement {
-  const { email, codeSent, noteSent, startOver } = useSignInStep();
+  const { t } = useTranslation();
+  const adding = useSessionStore(({ people }) => people.some(isSignedIn));
   const ending = useSessionStore((state) => state.ending);
   const hasNetwork = useHasNetwork();
   return (
@@ -28,7 +31,15 @@ export default function SignIn(): ReactElement {
         <LanguageChips />
       </View>
       <Notice tone="warning" message={!hasNetwork ? t('auth.connectToSignIn') : ending && t(`failures.${ending}`)} />
-      {codeSent ? <CodeStep email={email} onBack={startOver} /> : <EmailStep lastEmail={email} onSent={noteSent} />}
+      <Notice tone="info" message={adding && t('people.addingHint')} />
+      <SignInSteps onSignedIn={admit} />
+      {adding && (
+        <ActionButton
+          kind="quiet"
+          label={t('common.goBack')}
+          onPress={() => useSessionStore.setState({ adding: false })}
+        />
+      )}
     </Screen>
   );
 }

@@ -1,17 +1,18 @@
 import { Tabs } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
 import { Icon, type IconName } from '@/components/ui/Icon';
 import { useIsSideways } from '@/hooks/core/useIsSideways';
-import { t } from '@/locales';
 import { color, font, fontSize, size } from '@/styles/tokens';
 
 // Taller than the default, since Cairo's line would be clipped.
 const BAR_HEIGHT = { upright: 60, sideways: size.target + StyleSheet.hairlineWidth };
 
 export default function TabsLayout(): ReactElement {
+  const { t } = useTranslation();
   const { bottom } = useSafeAreaInsets();
   const sideways = useIsSideways();
   const tabs: [route: string, title: string, icon: IconName][] = [

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { MenuRow } from '@/components/buttons/MenuRow';
 import { Headline } from '@/components/data/Headline';
@@ -11,7 +12,6 @@ import { Section } from '@/components/layout/Section';
 import type { PillProps } from '@/components/ui/Pill';
 import { useOpenShift, useShop } from '@/hooks/core/useShop';
 import { useHomeFigures } from '@/hooks/home/useHomeFigures';
-import { t } from '@/locales';
 
 const countPill = (count: number, tone: PillProps['tone']): PillProps => ({
   label: String(count),
@@ -19,7 +19,8 @@ const countPill = (count: number, tone: PillProps['tone']): PillProps => ({
 });
 
 export default function Home(): ReactElement {
-  const { branch, isOwner, formats } = useShop();
+  const { t } = useTranslation();
+  const { branch, can, formats } = useShop();
   const shift = useOpenShift();
   const figures = useHomeFigures();
   const shiftPill: PillProps = shift
@@ -34,7 +35,7 @@ export default function Home(): ReactElement {
       ]}
     >
       <Headline
-        label={t(isOwner ? 'home.branchSales' : 'home.ownSales')}
+        label={t(can('seeReports') ? 'home.branchSales' : 'home.ownSales')}
         value={figures.revenueMinor === null ? t('shifts.hidden') : formats.money(figures.revenueMinor)}
         tone={figures.revenueMinor === null ? 'neutral' : 'brand'}
         pills={[
@@ -55,7 +56,7 @@ export default function Home(): ReactElement {
       />
       <ActionButton icon="cart-plus" label={t('home.newSale')} onPress={() => router.navigate('/sale')} />
       <Section>
-        {isOwner && figures.productCount === 0 && (
+        {can('manageProducts') && figures.productCount === 0 && (
           <MenuRow
             icon="tag-plus-outline"
             label={t('home.firstProduct')}
@@ -68,7 +69,7 @@ export default function Home(): ReactElement {
           pill={countPill(figures.lowStockCount, 'warning')}
           onPress={() => router.navigate('/inventory?show=low')}
         />
-        {isOwner && (
+        {can('review') && (
           <MenuRow
             icon="bell-outline"
             label={t('home.openAlerts')}
@@ -78,12 +79,12 @@ export default function Home(): ReactElement {
         )}
       </Section>
       <Row wrap>
-        {isOwner && (
+        {can('handleStock') && (
           <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.navigate('/batches/create')} />
         )}
         <ShortcutTile icon="fridge-outline" label={t('menu.inventory')} onPress={() => router.navigate('/inventory')} />
         <ShortcutTile icon="cash-register" label={t('menu.shift')} onPress={() => router.navigate('/shift')} />
-        {isOwner && (
+        {can('seeReports') && (
           <ShortcutTile icon="chart-line" label={t('menu.reports')} onPress={() => router.navigate('/reports')} />
         )}
       </Row>

@@ -1,12 +1,12 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { MenuRow } from '@/components/buttons/MenuRow';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
-import { cashierMayOpen } from '@/utils/routeAccess';
+import { mayOpen } from '@/utils/routeAccess';
 
 const GROUPS = [
   [
@@ -41,20 +41,22 @@ const GROUPS = [
     'account',
     [
       ['queue', '/queue', 'cloud-sync-outline'],
+      ['phone', '/settings/phone', 'account-switch-outline'],
       ['settings', '/settings', 'cog-outline'],
     ],
   ],
 ] as const;
 
 export default function More(): ReactElement {
-  const { isOwner } = useShop();
+  const { t } = useTranslation();
+  const { actor } = useShop();
   return (
     <Screen title={t('menu.more')}>
       {GROUPS.map(([group, entries]) => (
         <Section key={group} title={t(`menu.${group}`)}>
           {entries.map(
             ([name, href, icon]) =>
-              (isOwner || cashierMayOpen(href.slice(1))) && (
+              mayOpen(actor, href.slice(1)) && (
                 <MenuRow key={name} icon={icon} label={t(`menu.${name}`)} onPress={() => router.navigate(href)} />
               ),
           )}

@@ -1,5 +1,6 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
@@ -12,12 +13,12 @@ import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { signed } from '@/utils/format';
 
 export default function AdjustmentPage(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
-  const { formats, isOwner, branch: activeBranch } = useShop();
+  const { formats, can, branch: activeBranch } = useShop();
   const personName = usePersonName();
   const found = useRecord('adjustments', id);
   const adjustment = found.record;
@@ -48,7 +49,7 @@ export default function AdjustmentPage(): ReactElement {
           label={t('inventory.counted')}
           value={kind === 'count' && countedQty !== null ? inUnits(countedQty) : null}
         />
-        <Fact label={t('margins.cost')} value={isOwner ? formats.money(costMinor) : null} />
+        <Fact label={t('margins.cost')} value={can('seeCosts') ? formats.money(costMinor) : null} />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('inventory.toBranch')} value={toBranch?.name} />
         <Fact label={t('common.date')} value={formats.dateTime(adjustment.createdAt)} />
@@ -59,7 +60,7 @@ export default function AdjustmentPage(): ReactElement {
         <AppText>{adjustment.reason}</AppText>
       </Section>
       {photoFileId && <StoredPhoto fileId={photoFileId} />}
-      {isOwner && <ReverseButton record={adjustment} lookedUp={found.lookedUp} />}
+      <ReverseButton record={adjustment} lookedUp={found.lookedUp} />
     </Screen>
   );
 }

@@ -1,12 +1,13 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { BatchCorrection } from '@/components/slaughter/BatchCorrection';
 import { BatchDetails } from '@/components/slaughter/BatchDetails';
 import { useRecord } from '@/hooks/core/useHistory';
-import { t } from '@/locales';
 
 export default function BatchPage(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const found = useRecord('batches', id);
   const { record: batch } = found;

@@ -1,11 +1,12 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Screen } from '@/components/layout/Screen';
 import { BatchEntry } from '@/components/slaughter/BatchEntry';
 import { useRecord } from '@/hooks/core/useHistory';
-import { t } from '@/locales';
 
 function Reentry({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
   const found = useRecord('batches', id);
   return found.record ? <BatchEntry replacing={found.record} /> : <Screen title={t('batches.one')} source={found} />;
 }

@@ -1,6 +1,7 @@
 import { pooledDressing } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
@@ -12,10 +13,10 @@ import { usePendingIds } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
 import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
-import { t } from '@/locales';
 
 export default function BatchList(): ReactElement {
-  const { branch, formats } = useShop();
+  const { t } = useTranslation();
+  const { branch, formats, can } = useShop();
   const pendingIds = usePendingIds();
   const dates = useOptionalPeriod();
   const [filtering, setFiltering] = useState(false);
@@ -30,13 +31,15 @@ export default function BatchList(): ReactElement {
   const header = (
     <>
       <SideBySide>
-        <ActionButton
-          kind="secondary"
-          grow={1}
-          icon="truck-outline"
-          label={t('supplierYields.open')}
-          onPress={() => router.navigate('/batches/suppliers')}
-        />
+        {can('seeReports') && (
+          <ActionButton
+            kind="secondary"
+            grow={1}
+            icon="truck-outline"
+            label={t('supplierYields.open')}
+            onPress={() => router.navigate('/batches/suppliers')}
+          />
+        )}
         <ActionButton
           kind="secondary"
           grow={1}
@@ -69,7 +72,15 @@ export default function BatchList(): ReactElement {
       title={t('menu.batches')}
       actions={[
         ...(filtering ? [] : [filter]),
-        { icon: 'bell-cog-outline', label: t('yieldLimits.title'), onPress: () => router.navigate('/settings/yields') },
+        ...(can('manageBusiness')
+          ? [
+              {
+                icon: 'bell-cog-outline' as const,
+                label: t('yieldLimits.title'),
+                onPress: () => router.navigate('/settings/yields'),
+              },
+            ]
+          : []),
       ]}
     >
       <CardList

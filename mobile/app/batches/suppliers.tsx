@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/data/CardList';
 import { Screen } from '@/components/layout/Screen';
 import { DatesFilter } from '@/components/slaughter/BatchFilterBoxes';
@@ -6,9 +7,9 @@ import { SupplierYieldCard } from '@/components/slaughter/SupplierYieldCard';
 import { AppText } from '@/components/ui/AppText';
 import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 import { useSupplierYields } from '@/hooks/slaughter/useSupplierYields';
-import { t } from '@/locales';
 
 export default function SupplierYields(): ReactElement {
+  const { t } = useTranslation();
   const dates = useOptionalPeriod();
   const yields = useSupplierYields(dates.range);
   return (

@@ -1,6 +1,7 @@
 import { conversionLossG } from '@butcher/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
@@ -14,9 +15,9 @@ import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
 import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
-import { t } from '@/locales';
 
 export default function ConversionPage(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { formats } = useShop();
   const found = useRecord('conversions', id);

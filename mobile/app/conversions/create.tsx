@@ -1,10 +1,11 @@
 import { stockLevelId, type Product } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DraftScreen, SaveFault } from '@/components/form/DraftScreen';
 import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CutEditor } from '@/components/slaughter/CutEditor';
 import { DayAndBranch } from '@/components/slaughter/DayAndBranch';
-import { DraftScreen, SaveFault } from '@/components/form/DraftScreen';
 import { LiveMargin, MarginsContext } from '@/components/slaughter/Margins';
 import { AppText } from '@/components/ui/AppText';
 import { announce } from '@/components/ui/Notice';
@@ -12,9 +13,9 @@ import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useConversionForm } from '@/hooks/slaughter/useConversionForm';
 import { useLiveConversion } from '@/hooks/slaughter/useLiveFigures';
-import { t } from '@/locales';
 
 function OnHand({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const level = useRow('stockLevels', stockLevelId(branch.id, product.id));
   return (
@@ -25,6 +26,7 @@ function OnHand({ product }: { product: Product }): ReactElement {
 }
 
 export default function NewConversion(): ReactElement {
+  const { t } = useTranslation();
   const form = useConversionForm((id) => {
     announce(t('common.saved'));
     router.replace(`/conversions/${id}`);

@@ -1,6 +1,7 @@
 import { sumBy, type CostedQty } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
@@ -9,9 +10,9 @@ import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useTable } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 
 export default function ConversionList(): ReactElement {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const products = useTable('products');
   const pendingIds = usePendingIds();

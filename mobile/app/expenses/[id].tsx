@@ -1,19 +1,20 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
-import { reversedPill, ReverseButton, UndoneFacts } from '@/components/records/Reversal';
+import { ReverseButton, reversedPill, UndoneFacts } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
 
 export default function ExpensePage(): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const personName = usePersonName();
   const found = useRecord('expenses', useLocalSearchParams<{ id: string }>().id);
   const branch = useRow('branches', found.record?.branchId);
@@ -41,7 +42,7 @@ export default function ExpensePage(): ReactElement {
         <Fact label={t('common.note')} value={note} />
         <UndoneFacts record={found.record} />
       </Section>
-      {isOwner && <ReverseButton record={found.record} lookedUp={found.lookedUp} />}
+      {can('correctAnything') && <ReverseButton record={found.record} lookedUp={found.lookedUp} />}
     </Screen>
   );
 }

@@ -1,6 +1,7 @@
 import { sumBy } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
@@ -12,11 +13,11 @@ import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
 import { useAllRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
 import { onceKnown } from '@/utils/unknownFigure';
 
 export default function ExpenseList(): ReactElement {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const period = usePeriod('thisMonth');
   const expenses = useAllRecords('expenses', { ...period.range, branchId: branch.id });

@@ -1,6 +1,7 @@
 import { searchIn } from '@butcher/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/data/CardList';
 import { SearchBox } from '@/components/form/TextBox';
 import { StockCard } from '@/components/inventory/StockCard';
@@ -10,18 +11,19 @@ import { Chips } from '@/components/ui/Chips';
 import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { useShop } from '@/hooks/core/useShop';
 import { useStockedProducts } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 
-function noProducts(isOwner: boolean): EmptyStateProps {
+function noProducts(mayAdd: boolean): EmptyStateProps {
   return {
     icon: 'fridge-outline',
-    message: t(isOwner ? 'inventory.empty' : 'inventory.emptyForCashier'),
-    action: isOwner ? { label: t('products.add'), onPress: () => router.navigate('/products/create') } : undefined,
+    message: i18n.t(mayAdd ? 'inventory.empty' : 'inventory.emptyForCashier'),
+    action: mayAdd ? { label: i18n.t('products.add'), onPress: () => router.navigate('/products/create') } : undefined,
   };
 }
 
 export default function StockList(): ReactElement {
-  const { isOwner } = useShop();
+  const { t } = useTranslation();
+  const { can } = useShop();
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [shown, setShown] = useState(show === 'low' ? 'low' : 'all');
   const [query, setQuery] = useState('');
@@ -52,7 +54,7 @@ export default function StockList(): ReactElement {
         renderCard={(stocked) => <StockCard stocked={stocked} />}
         empty={
           stock.length === 0
-            ? noProducts(isOwner)
+            ? noProducts(can('manageProducts'))
             : { icon: 'fridge-outline', message: t(query ? 'common.noMatches' : 'inventory.noneLow') }
         }
       />

@@ -1,6 +1,7 @@
 import { searchIn } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { SearchBox } from '@/components/form/TextBox';
@@ -8,9 +9,9 @@ import { Screen } from '@/components/layout/Screen';
 import { Chips } from '@/components/ui/Chips';
 import { useShop } from '@/hooks/core/useShop';
 import { useProducts } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
 
 export default function ProductList(): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const [query, setQuery] = useState('');
   const [shown, setShown] = useState<'active' | 'archived'>('active');

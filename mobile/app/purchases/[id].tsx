@@ -1,18 +1,19 @@
 import { perUnit, type CostedQty } from '@butcher/domain';
-import { router, useLocalSearchParams } from 'expo-router';
+import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/data/Fact';
 import { Headline } from '@/components/data/Headline';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { SupplierFact } from '@/components/parties/SupplierFact';
 import { CorrectionEffect } from '@/components/records/CorrectionEffect';
-import { reversedPill, ReverseButton, UndoneFacts } from '@/components/records/Reversal';
+import { ReverseButton, reversedPill, UndoneFacts } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 
 function BoughtLine({ productId, qty, costMinor }: CostedQty): ReactElement {
   const { formats } = useShop();
@@ -30,11 +31,11 @@ function BoughtLine({ productId, qty, costMinor }: CostedQty): ReactElement {
 }
 
 export default function PurchasePage(): ReactElement {
+  const { t } = useTranslation();
   const { id } = useLocalSearchParams<{ id: string }>();
   const { formats } = useShop();
   const found = useRecord('purchases', id);
   const purchase = found.record;
-  const supplier = useRow('suppliers', purchase?.supplierId);
   const branch = useRow('branches', purchase?.branchId);
   const pending = usePendingIds().has(id);
 
@@ -42,7 +43,7 @@ export default function PurchasePage(): ReactElement {
 
   const { voidReason } = purchase;
   return (
-    <Screen title={t(supplier ? 'purchases.one' : 'purchases.opening')}>
+    <Screen title={t(purchase.supplierId ? 'purchases.one' : 'purchases.opening')}>
       <Headline
         value={formats.money(purchase.totalMinor)}
         tone={voidReason ? 'neutral' : 'brand'}
@@ -50,11 +51,7 @@ export default function PurchasePage(): ReactElement {
       />
       <CorrectionEffect recordId={id} />
       <Section card>
-        <Fact
-          label={t('purchases.supplier')}
-          value={supplier?.name}
-          onPress={() => router.navigate(`/suppliers/${supplier?.id}`)}
-        />
+        <SupplierFact supplierId={purchase.supplierId} />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('common.date')} value={formats.dateTime(purchase.createdAt)} />
         <UndoneFacts record={purchase} />

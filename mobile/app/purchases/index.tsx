@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
@@ -8,9 +9,9 @@ import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useTable } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 
 export default function PurchaseList(): ReactElement {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const suppliers = useTable('suppliers');
   const products = useTable('products');

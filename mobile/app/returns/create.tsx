@@ -1,6 +1,7 @@
 import { tenderedBy, type Sale, type Shift, type Tender } from '@butcher/domain';
 import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { goBack, Screen } from '@/components/layout/Screen';
 import { FindSale } from '@/components/sales/FindSale';
 import { ReturnForm } from '@/components/sales/ReturnForm';
@@ -8,11 +9,11 @@ import { OpenShiftPrompt } from '@/components/shifts/OpenShiftPrompt';
 import { announce } from '@/components/ui/Notice';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useOpenShift, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 
 type FormProps = { shift: Shift; onSaved(refunds: Tender[]): void };
 
 function ReturnOfLinkedSale({ saleId, ...form }: FormProps & { saleId: string }): ReactElement {
+  const { t } = useTranslation();
   const found = useRecord('sales', saleId);
   return found.record ? (
     <ReturnForm sale={found.record} {...form} />
@@ -22,6 +23,7 @@ function ReturnOfLinkedSale({ saleId, ...form }: FormProps & { saleId: string })
 }
 
 export default function TakeReturn(): ReactElement {
+  const { t } = useTranslation();
   const { saleId } = useLocalSearchParams<{ saleId?: string }>();
   const { formats } = useShop();
   const shift = useOpenShift();

@@ -1,14 +1,15 @@
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { goBack, Screen } from '@/components/layout/Screen';
 import { SaleCorrections } from '@/components/sales/SaleCorrections';
 import { SaleDetails } from '@/components/sales/SaleDetails';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useRecord } from '@/hooks/core/useHistory';
 import { saleTitle } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
 
 export default function SalePage(): ReactElement {
+  const { t } = useTranslation();
   const found = useRecord('sales', useLocalSearchParams<{ id: string }>().id);
   const sale = found.record;
   // A cashier's own return leads here, and may be of anyone's sale.

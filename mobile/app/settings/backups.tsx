@@ -1,5 +1,6 @@
 import { BACKUPS_KEPT, type Backup } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
 import { Screen } from '@/components/layout/Screen';
@@ -10,10 +11,10 @@ import { AppText } from '@/components/ui/AppText';
 import { announce, Notice } from '@/components/ui/Notice';
 import { useHistory } from '@/hooks/core/useHistory';
 import { useSave } from '@/hooks/core/useSave';
-import { t } from '@/locales';
 import { backUpNow } from '@/services/entities/safety';
 
 export default function Backups(): ReactElement {
+  const { t } = useTranslation();
   const backups = useHistory<Backup>('/backups', {});
   const { run, busy, error } = useSave();
   const [chosen, setChosen] = useState<Backup | null>(null);

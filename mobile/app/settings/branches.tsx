@@ -1,14 +1,15 @@
 import { compareText, type Branch } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { Screen } from '@/components/layout/Screen';
 import { BranchDialog } from '@/components/settings/BranchDialog';
 import { useRows } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 
 export default function BranchList(): ReactElement {
+  const { t } = useTranslation();
   const activeId = useShop().branch.id;
   const branches = [...useRows('branches')].sort(
     (a, b) => Number(a.archived) - Number(b.archived) || compareText(a.name, b.name),

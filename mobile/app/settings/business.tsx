@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { TextField } from '@/components/form/fields';
 import { FormScreen, leaveSaved } from '@/components/form/FormScreen';
 import { AmendmentCard } from '@/components/records/AmendmentCard';
 import { useShop } from '@/hooks/core/useShop';
 import { useBusinessForm } from '@/hooks/settings/useBusinessForm';
-import { t } from '@/locales';
 
 export default function BusinessDetails(): ReactElement {
+  const { t } = useTranslation();
   const { amendments } = useShop().business;
   const form = useBusinessForm(leaveSaved);
   const { control } = form;

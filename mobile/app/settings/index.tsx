@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { LanguageChips } from '@/components/auth/LanguageChips';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { MenuRow } from '@/components/buttons/MenuRow';
@@ -7,7 +8,6 @@ import { Fact } from '@/components/data/Fact';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 
 const OWNERS_PAGES = [
   ['settings.business', '/settings/business', 'pencil'],
@@ -20,11 +20,12 @@ const OWNERS_PAGES = [
 ] as const;
 
 export default function SettingsMenu(): ReactElement {
-  const { actor, business, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { actor, business, can } = useShop();
   const personName = usePersonName();
   return (
     <Screen title={t('menu.settings')}>
-      {isOwner && (
+      {can('manageBusiness') && (
         <Section title={business.name}>
           {OWNERS_PAGES.map(([label, href, icon]) => (
             <MenuRow key={href} icon={icon} label={t(label)} onPress={() => router.navigate(href)} />

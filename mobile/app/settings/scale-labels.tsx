@@ -1,5 +1,6 @@
 import { valueDigits } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { RecordCard } from '@/components/data/RecordCard';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
@@ -8,9 +9,9 @@ import { LabelTrial, NewLayoutDialog } from '@/components/sales/ScaleLayouts';
 import { AppText } from '@/components/ui/AppText';
 import { useShop } from '@/hooks/core/useShop';
 import { saveLayout } from '@/hooks/sales/useScaleLayouts';
-import { t } from '@/locales';
 
 export default function ScaleLabelSettings(): ReactElement {
+  const { t } = useTranslation();
   const { settings } = useShop();
   const layouts = settings.scaleLabels;
   const [adding, setAdding] = useState(false);

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CheckField, NumberField } from '@/components/form/fields';
 import { FormScreen, leaveSaved } from '@/components/form/FormScreen';
 import { Section } from '@/components/layout/Section';
 import { useShop } from '@/hooks/core/useShop';
 import { useThresholdsForm, type NumericSetting } from '@/hooks/settings/useThresholdsForm';
-import { t } from '@/locales';
 
 export default function Thresholds(): ReactElement {
+  const { t } = useTranslation();
   const { currency } = useShop().formats;
   const form = useThresholdsForm(leaveSaved);
   const field = (name: NumericSetting, suffix?: string): ReactElement => (

@@ -1,21 +1,23 @@
 import { ANIMAL_TYPES, USUAL_YIELD_PCT, type AnimalType } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { NumberField } from '@/components/form/fields';
 import { FormScreen, leaveSaved } from '@/components/form/FormScreen';
 import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
 import { useYieldLimitsForm } from '@/hooks/slaughter/useYieldLimitsForm';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { leftToRight } from '@/utils/format';
 
 function usualYield(animal: AnimalType): string {
   const [from, to] = USUAL_YIELD_PCT[animal];
   return from === to
-    ? t('yieldLimits.about', { percent: leftToRight(`${from}%`) })
-    : t('yieldLimits.usual', { range: leftToRight(`${from}–${to}%`) });
+    ? i18n.t('yieldLimits.about', { percent: leftToRight(`${from}%`) })
+    : i18n.t('yieldLimits.usual', { range: leftToRight(`${from}–${to}%`) });
 }
 
 export default function YieldLimits(): ReactElement {
+  const { t } = useTranslation();
   const form = useYieldLimitsForm(leaveSaved);
   const percent = { control: form.control, suffix: '%' };
   return (

@@ -1,4 +1,5 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { CardList } from '@/components/data/CardList';
 import { BranchFilter } from '@/components/form/FilterBox';
@@ -6,9 +7,9 @@ import { Screen } from '@/components/layout/Screen';
 import { CashierCard } from '@/components/shifts/CashierCard';
 import { usePeriod } from '@/hooks/core/usePeriod';
 import { useCashierFigures } from '@/hooks/shifts/useCashierFigures';
-import { t } from '@/locales';
 
 export default function CashierList(): ReactElement {
+  const { t } = useTranslation();
   const period = usePeriod('thisMonth');
   const [branchId, setBranchId] = useState<string>();
   const cashiers = useCashierFigures(period.range, branchId);

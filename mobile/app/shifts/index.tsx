@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { MenuRow } from '@/components/buttons/MenuRow';
 import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
@@ -12,10 +13,10 @@ import { useRows } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useShiftList } from '@/hooks/shifts/useShiftList';
-import { t } from '@/locales';
 
 export default function ShiftList(): ReactElement {
-  const { isOwner } = useShop();
+  const { t } = useTranslation();
+  const { can } = useShop();
   const personName = usePersonName();
   const period = usePeriod('thisMonth');
   const [filtering, setFiltering] = useState(false);
@@ -44,7 +45,7 @@ export default function ShiftList(): ReactElement {
           </SideBySide>
         </>
       )}
-      {isOwner && (
+      {can('seeReports') && (
         <MenuRow icon="chart-line" label={t('cashiers.title')} onPress={() => router.navigate('/shifts/cashiers')} />
       )}
     </>

@@ -1,9 +1,10 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { PartyList } from '@/components/parties/PartyList';
-import { t } from '@/locales';
 
 export default function Suppliers(): ReactElement {
+  const { t } = useTranslation();
   return (
     <PartyList
       kind="supplier"

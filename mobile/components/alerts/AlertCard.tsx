@@ -1,11 +1,11 @@
 import { closedByItself, type Alert } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRow, useRows } from '@/hooks/core/useBooks';
 import { useSave } from '@/hooks/core/useSave';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { space } from '@/styles/tokens';
 import { alertLink, alertSentence } from '@/utils/alertWording';
@@ -17,6 +17,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { rule, facts, severity, status } = alert;
   const personName = usePersonName();
@@ -38,7 +39,7 @@ export function AlertCard({ alert, onResolve }: { alert: Alert; onResolve(): voi
       ]}
       pills={[{ label: t(`alerts.severity.${severity}`), tone: severity === 'high' ? 'danger' : 'warning' }]}
     >
-      <AppText>{alertSentence(alert, formats, product)}</AppText>
+      <AppText>{alertSentence(alert, formats, product, personName)}</AppText>
       <Fact label={t('common.note')} value={closedByItself(alert) ? t('alerts.putRight') : alert.note} />
       <Notice message={reopening.error} />
       <View style={styles.actions}>

@@ -1,9 +1,9 @@
 import { fields, type Alert } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, TextField } from '../form/fields';
@@ -11,6 +11,7 @@ import { ChoiceField, TextField } from '../form/fields';
 const OUTCOMES = ['reviewed', 'dismissed'] as const;
 
 export function ResolveAlertDialog({ alert, onClose }: { alert: Alert; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const form = useSavingForm({
     schema: z
       .object({ status: z.enum(OUTCOMES), note: fields.note })

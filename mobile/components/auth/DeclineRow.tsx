@@ -1,12 +1,13 @@
 import type { Business } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { answerInvitation } from '@/services/core/session';
 import { isolate } from '@/utils/format';
 import { MenuRow } from '../buttons/MenuRow';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 
 export function DeclineRow({ business }: { business: Business }): ReactElement {
+  const { t } = useTranslation();
   const [asking, setAsking] = useState(false);
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { currentLanguage, LANGUAGES, type Language } from '@/locales';
-import { switchLanguage } from '@/services/core/language';
+import { chooseLanguage } from '@/services/core/session';
 import { Chips } from '../ui/Chips';
 
 /** Each in its own words, so that it can be found from the other. */
@@ -11,7 +11,7 @@ export function LanguageChips(): ReactElement {
     <Chips
       choices={LANGUAGES.map((value) => ({ value, label: NAMES[value] }))}
       selected={currentLanguage()}
-      onPress={(language) => language !== currentLanguage() && void switchLanguage(language)}
+      onPress={(language) => void chooseLanguage(language)}
     />
   );
 }

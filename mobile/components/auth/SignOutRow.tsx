@@ -1,11 +1,12 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useBooks } from '@/hooks/core/useBooks';
-import { t } from '@/locales';
 import { signOut } from '@/services/core/session';
 import { MenuRow } from '../buttons/MenuRow';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 
 export function SignOutRow(): ReactElement {
+  const { t } = useTranslation();
   const count = useBooks((books) => books?.pendingCount ?? 0);
   const offline = useBooks((books) => books?.reachable === false);
   const [warning, setWarning] = useState(false);

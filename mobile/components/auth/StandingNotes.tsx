@@ -1,7 +1,7 @@
 import type { NamedBusiness, Standing } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSave } from '@/hooks/core/useSave';
-import { t } from '@/locales';
 import { answerInvitation } from '@/services/core/session';
 import { useSessionStore } from '@/stores/sessionStore';
 import { isolate } from '@/utils/format';
@@ -12,6 +12,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 function InvitationCard({ businessId, businessName }: NamedBusiness): ReactElement {
+  const { t } = useTranslation();
   const { run, busy, error } = useSave();
   const answer = (accept: boolean) => () => void run(() => answerInvitation(businessId, accept));
   return (
@@ -27,6 +28,7 @@ function InvitationCard({ businessId, businessName }: NamedBusiness): ReactEleme
 
 /** Why someone is in no business, and which ones ask for them. */
 export function StandingNotes({ standing: { invitations, former } }: { standing: Standing }): ReactElement {
+  const { t } = useTranslation();
   const handedInTo = useSessionStore((state) => state.handedInTo);
   return (
     <>

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Period } from '@/hooks/core/usePeriod';
-import { t } from '@/locales';
 import { DayBox } from '../form/DayBox';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
@@ -10,6 +10,7 @@ import { Notice } from '../ui/Notice';
 const PRESETS = ['today', 'thisWeek', 'thisMonth'] as const;
 
 export function PeriodPicker({ period: { preset, typed, error, choose } }: { period: Period }): ReactElement {
+  const { t } = useTranslation();
   return (
     <Section>
       <Chips

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { PagedRows } from '@/hooks/core/useHistory';
-import { t } from '@/locales';
 import { space } from '@/styles/tokens';
 import type { Action } from '../buttons/ActionButton';
 import { ADD_BUTTON_SIZE, AddButton } from '../buttons/AddButton';
@@ -24,6 +24,7 @@ export const byId = ({ id }: { id: string }): string => id;
 
 /** The one list of cards. It goes in a `fixed` screen. */
 export function CardList<Item>({ items, renderCard, keyOf, header, empty, add }: CardListProps<Item>): ReactElement {
+  const { t } = useTranslation();
   const paged = Array.isArray(items) ? null : items;
   const rows = Array.isArray(items) ? items : items.rows;
   const whenEmpty = paged?.error

@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDismissal } from '@/hooks/core/useDismissal';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { ConfirmDialog } from './ConfirmDialog';
 
 interface DiscardDialogProps {
@@ -11,11 +12,12 @@ interface DiscardDialogProps {
 }
 
 export function DiscardDialog({
-  message = t('common.discardQuestion'),
-  confirmLabel = t('common.discard'),
+  message = i18n.t('common.discardQuestion'),
+  confirmLabel = i18n.t('common.discard'),
   onDiscard,
   onClose,
 }: DiscardDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { dismissal, dismiss } = useDismissal();
   return (
     <ConfirmDialog

@@ -1,8 +1,8 @@
 import { searchIn } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDismissal } from '@/hooks/core/useDismissal';
-import { t } from '@/locales';
 import { color } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { ListRow } from '../data/ListRow';
@@ -24,6 +24,7 @@ export interface PickDialogProps {
 }
 
 export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClose }: PickDialogProps): ReactElement {
+  const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const name = query.trim();
   const { dismissal, dismiss } = useDismissal();

@@ -2,10 +2,11 @@ import type { ReactElement, ReactNode } from 'react';
 import { Pressable, ScrollView, StyleSheet, TextInput, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import type { Dismissal } from '@/hooks/core/useDismissal';
+import { noteUse } from '@/services/core/idleLock';
 import { color, radius, size, space } from '@/styles/tokens';
 import { InputKind } from '../form/TextBox';
 import { AboveKeyboard } from '../layout/AboveKeyboard';
-import { AppText, DIRECTION } from '../ui/AppText';
+import { AppText, direction } from '../ui/AppText';
 import { Overlay } from './Overlay';
 
 export interface PopupProps {
@@ -35,7 +36,7 @@ export function Popup({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay {...dismissal} aria-label={title} onRequestClose={onClose}>
-      <AboveKeyboard style={styles.scrim} {...DIRECTION}>
+      <AboveKeyboard style={styles.scrim} onStartShouldSetResponderCapture={noteUse} {...direction()}>
         <Pressable aria-hidden tabIndex={-1} onPress={keepOpen ? undefined : onClose} style={StyleSheet.absoluteFill} />
         <View style={[styles.card, { marginTop: top + space.lg, marginBottom: bottom + space.lg }]}>
           {!hideTitle && (

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { useDismissal } from '@/hooks/core/useDismissal';
 import type { OpenQuestion } from '@/hooks/core/useQuestion';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { CentredMessage } from './CentredMessage';
 import { Popup } from './Popup';
@@ -11,7 +11,7 @@ export function QuestionDialog({
   message,
   answers,
   settle,
-  leaveLabel = t('common.keepEditing'),
+  leaveLabel = i18n.t('common.keepEditing'),
 }: OpenQuestion & { leaveLabel?: string }): ReactElement {
   const { dismissal, dismiss } = useDismissal();
   const answerWith = (answer: { value: unknown } | null) => () => void dismiss().then(() => settle(answer));

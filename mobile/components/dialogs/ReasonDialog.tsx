@@ -1,8 +1,8 @@
 import { fields } from '@butcher/domain';
 import type { ReactElement, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
-import { t } from '@/locales';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { TextField } from '../form/fields';
 import { AppText } from '../ui/AppText';
@@ -20,6 +20,7 @@ interface ReasonDialogProps {
 
 /** Asks why, before a void, a reversal or a dismissal. It has no Cancel, which in Arabic is also the word for void. */
 export function ReasonDialog({ title, message, save, onClose, children }: ReasonDialogProps): ReactElement {
+  const { t } = useTranslation();
   const form = useSavingForm({
     schema: z.object({ reason: fields.reason }),
     defaults: { reason: '' },

@@ -1,7 +1,7 @@
 import type { Write } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useNewId } from '@/hooks/core/useSave';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { ReasonDialog } from './ReasonDialog';
 
@@ -15,6 +15,7 @@ interface ReverseDialogProps {
 }
 
 export function ReverseDialog({ refId, lookedUp, subject, onClose }: ReverseDialogProps): ReactElement {
+  const { t } = useTranslation();
   const id = useNewId();
   return (
     <ReasonDialog

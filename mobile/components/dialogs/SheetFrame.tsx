@@ -3,9 +3,10 @@ import type { ComponentProps, ReactElement } from 'react';
 import { Pressable, StyleSheet, TextInput, View, type ViewProps } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { noteUse } from '@/services/core/idleLock';
 import { color, radius, size, space } from '@/styles/tokens';
 import { InputKind } from '../form/TextBox';
-import { AppText, DIRECTION } from '../ui/AppText';
+import { AppText, direction } from '../ui/AppText';
 import { Overlay } from './Overlay';
 import type { PopupProps } from './Popup';
 
@@ -28,7 +29,7 @@ export default function SheetFrame({ title, onClose, keepOpen, footer, children 
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay aria-label={title} onRequestClose={onClose}>
-      <View style={styles.scrim} {...DIRECTION}>
+      <View style={styles.scrim} onStartShouldSetResponderCapture={noteUse} {...direction()}>
         <GestureHandlerRootView>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
           <BottomSheet

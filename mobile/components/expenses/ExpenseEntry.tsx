@@ -1,10 +1,10 @@
 import type { Shift } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useRows } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { OTHER_CATEGORY, useExpenseForm } from '@/hooks/expenses/useExpenseForm';
-import { t } from '@/locales';
 import { categoryName, EXPENSE_CATEGORIES } from '@/utils/expenseCategories';
 import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
@@ -14,6 +14,7 @@ import { Notice } from '../ui/Notice';
 
 /** With a `shift` it is paid from that drawer. Without one the owner chooses. */
 export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
+  const { t } = useTranslation();
   const { formats, branch } = useShop();
   const personName = usePersonName();
   const open = useRows('shifts').filter(({ status, branchId }) => status === 'open' && branchId === branch.id);

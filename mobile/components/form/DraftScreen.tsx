@@ -1,11 +1,11 @@
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type Control, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { DraftForm } from '@/hooks/core/useDraftForm';
-import { t } from '@/locales';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
-import { FormActions } from './FormActions';
 import { goBack, Screen } from '../layout/Screen';
 import { Notice } from '../ui/Notice';
+import { FormActions } from './FormActions';
 
 interface DraftScreenProps<Typed extends FieldValues> {
   title: string;
@@ -22,6 +22,7 @@ export function DraftScreen<Typed extends FieldValues>({
   status,
   children,
 }: DraftScreenProps<Typed>): ReactElement {
+  const { t } = useTranslation();
   const [cancelling, setCancelling] = useState(false);
   const footer = (
     <>
@@ -55,6 +56,7 @@ export function SaveFault<Typed extends FieldValues>({
   /** What the form as a whole still lacks. */
   missing?: string | false;
 }): ReactElement {
+  const { t } = useTranslation();
   const { errors, isSubmitted } = useFormState({ control });
   const inFields = Object.keys(errors).some((name) => name !== 'whole');
   return <Notice message={inFields ? t('fieldErrors.checkFields') : isSubmitted && missing} />;

@@ -1,6 +1,8 @@
+import { worksIn } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRows } from '@/hooks/core/useBooks';
-import { t } from '@/locales';
+import { useShop } from '@/hooks/core/useShop';
 import type { Choice } from '../ui/Chips';
 import { SelectBox } from './SelectBox';
 
@@ -18,6 +20,7 @@ export function FilterBox({
   onChange,
   ...labelled
 }: Narrowing & { label: string; options: Choice<string>[] }): ReactElement | null {
+  const { t } = useTranslation();
   if (options.length < 2) return null;
   return (
     <SelectBox
@@ -30,6 +33,10 @@ export function FilterBox({
 }
 
 export function BranchFilter(props: Narrowing): ReactElement {
-  const options = useRows('branches').map(({ id, name }) => ({ value: id, label: name }));
+  const { t } = useTranslation();
+  const { actor } = useShop();
+  const options = useRows('branches')
+    .filter(({ id }) => worksIn(actor, id))
+    .map(({ id, name }) => ({ value: id, label: name }));
   return <FilterBox label={t('common.branch')} options={options} {...props} />;
 }

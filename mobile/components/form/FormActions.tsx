@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
 import type { FormProgress } from '@/hooks/core/useSavingForm';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { ActionButton, type ActionButtonProps } from '../buttons/ActionButton';
 import { QuestionDialog } from '../dialogs/QuestionDialog';
 import { Row } from '../layout/Row';
@@ -22,8 +22,8 @@ const STACKED_FROM = 1.5;
 export function FormActions({
   form,
   onCancel,
-  saveLabel = t('common.save'),
-  cancelLabel = t('common.cancel'),
+  saveLabel = i18n.t('common.save'),
+  cancelLabel = i18n.t('common.cancel'),
   kind,
 }: FormActionsProps): ReactElement {
   const stacked = useWindowDimensions().fontScale >= STACKED_FROM;

@@ -1,8 +1,9 @@
 import { useNavigation, usePreventRemove, type NavigationAction } from '@react-navigation/native';
 import { useState, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { goBack, Screen, type ScreenProps } from '../layout/Screen';
 import { announce } from '../ui/Notice';
@@ -10,7 +11,7 @@ import { FormActions } from './FormActions';
 
 /** What most forms do once saved. */
 export function leaveSaved(): void {
-  announce(t('common.saved'));
+  announce(i18n.t('common.saved'));
   goBack();
 }
 
@@ -21,6 +22,7 @@ export function FormScreen<Typed extends FieldValues>({
   children,
   ...screen
 }: ScreenProps & { form: SavingForm<Typed>; saveLabel?: string }): ReactElement {
+  const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
   usePreventRemove(form.isDirty, ({ data }) =>

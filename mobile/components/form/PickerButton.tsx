@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { t } from '@/locales';
 import { color } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
@@ -17,6 +17,7 @@ interface PickerButtonProps extends Pick<LabelledProps, 'label' | 'error'> {
 
 /** Looks like an input, and opens a picker. */
 export function PickerButton({ label, error, chosen, icon, numberOfLines, onPress }: PickerButtonProps): ReactElement {
+  const { t } = useTranslation();
   const shown = chosen ?? t('common.choose');
   return (
     <Touchable aria-label={`${label}: ${shown}`} onPress={onPress} style={[inputBox.box, !!error && inputBox.faulty]}>

@@ -1,18 +1,13 @@
 import { getLocales } from 'expo-localization';
 import { createContext, memo, useContext, type ComponentType, type ReactElement, type Ref } from 'react';
-import {
-  I18nManager,
-  StyleSheet,
-  TextInput,
-  type TextInputProps,
-  type TextInputSubmitEditingEvent,
-} from 'react-native';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, TextInput, type TextInputProps, type TextInputSubmitEditingEvent } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
-import { t } from '@/locales';
+import { noteUse } from '@/services/core/idleLock';
 import { color, fontSize, size, space } from '@/styles/tokens';
 import { Row } from '../layout/Row';
-import { AppText, TEXT_GROWTH } from '../ui/AppText';
+import { AppText, direction, TEXT_GROWTH } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Labelled, type LabelledProps } from './Labelled';
 
@@ -53,7 +48,7 @@ const Box = memo(function Box({
         maxFontSizeMultiplier={TEXT_GROWTH}
         {...input}
         style={styles.box}
-        contentStyle={[styles.input, input.multiline && styles.multiline]}
+        contentStyle={[styles.input, styles[direction().dir], input.multiline && styles.multiline]}
         // Paper's own affix hides while the field is empty, which is when the unit matters most.
         render={({ onLayout: _forFloatingLabel, ...props }) => (
           <Row style={styles.parts}>
@@ -76,15 +71,17 @@ export function TextBox({ onChangeText, onSubmitEditing, ...box }: TextBoxProps)
   return (
     <Box
       {...box}
-      onChangeText={useLatestCallback((text: string) =>
-        onChangeText?.(box.inputMode === 'decimal' ? withPoint(text) : text),
-      )}
+      onChangeText={useLatestCallback((text: string) => {
+        noteUse();
+        onChangeText?.(box.inputMode === 'decimal' ? withPoint(text) : text);
+      })}
       onSubmitEditing={useLatestCallback((event: TextInputSubmitEditingEvent) => onSubmitEditing?.(event))}
     />
   );
 }
 
 export function SearchBox(props: Pick<TextBoxProps, 'value' | 'onChangeText'> & Partial<TextBoxProps>): ReactElement {
+  const { t } = useTranslation();
   return (
     <TextBox
       label={t('common.search')}
@@ -109,9 +106,9 @@ const styles = StyleSheet.create({
     paddingHorizontal: 0,
     paddingTop: 0,
     paddingBottom: 0,
-    // Unlike text, an input's alignment is not mirrored on phones.
-    textAlign: process.env.EXPO_OS !== 'web' && I18nManager.isRTL ? 'right' : 'left',
-    writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr',
   },
+  // Unlike text, an input's alignment is not mirrored on phones.
+  rtl: { textAlign: process.env.EXPO_OS === 'web' ? 'left' : 'right', writingDirection: 'rtl' },
+  ltr: { textAlign: 'left', writingDirection: 'ltr' },
   multiline: { minHeight: size.target + space.xxl, paddingTop: space.sm, paddingBottom: space.sm },
 });

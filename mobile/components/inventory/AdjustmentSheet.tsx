@@ -1,9 +1,9 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useAdjustmentForm, useOtherBranches, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
 import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import type { StockedProduct } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { FormSheet } from '../dialogs/FormSheet';
 import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
@@ -22,7 +22,8 @@ export function AdjustmentSheet({
   stocked: { product, level, qty },
   onClose,
 }: AdjustmentSheetProps): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const branches = useOtherBranches();
   const form = useAdjustmentForm(kind, product, () => {
     announce(t('common.saved'));
@@ -73,7 +74,9 @@ export function AdjustmentSheet({
         label={t('common.reason')}
         placeholder={t(`inventory.${kind}.example`)}
       />
-      {kind !== 'count' && isOwner && <DayField control={control} name="day" label={t('common.date')} required />}
+      {kind !== 'count' && can('backdate') && (
+        <DayField control={control} name="day" label={t('common.date')} required />
+      )}
       {kind === 'waste' && <PhotoField photo={photo} label={t('inventory.photo')} />}
     </FormSheet>
   );

@@ -1,17 +1,18 @@
 import type { StockMovement, Unit } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
 import { reversedPill } from '../records/Reversal';
 
 export function MovementCard({ movement, unit }: { movement: StockMovement; unit: Unit }): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const { kind, qty, refId, reason, voidReason } = movement;
   const undone = kind !== 'void' && kind !== 'reversal' && voidReason;
-  const guessed = isOwner && !voidReason && movement.guessedMinor !== null;
+  const guessed = can('seeCosts') && !voidReason && movement.guessedMinor !== null;
   return (
     <RecordCard
       title={t(`inventory.moves.${kind}`)}
@@ -20,7 +21,7 @@ export function MovementCard({ movement, unit }: { movement: StockMovement; unit
       pills={[reversedPill(undone || null), guessed && { label: t('inventory.guessed'), tone: 'warning' }]}
       facts={[
         { icon: 'clock-outline', text: formats.dateTime(movement.createdAt) },
-        isOwner && { icon: 'cash', text: formats.amount(movement.costMinor) },
+        can('seeCosts') && { icon: 'cash', text: formats.amount(movement.costMinor) },
         !!reason && { icon: 'text', text: reason },
         !!movement.photoFileId && { icon: 'camera-outline', text: t('inventory.photo') },
       ]}

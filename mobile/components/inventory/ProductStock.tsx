@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useAdjustmentKinds, type AdjustmentKind } from '@/hooks/inventory/useAdjustmentForm';
 import { useMovements } from '@/hooks/inventory/useMovements';
 import type { StockedProduct } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { byId, CardList } from '../data/CardList';
 import { Fact } from '../data/Fact';
@@ -16,13 +16,14 @@ import { MovementCard } from './MovementCard';
 import { stockPill } from './stockPill';
 
 export function ProductStock({ stocked }: { stocked: StockedProduct }): ReactElement {
-  const { branch, formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { branch, formats, can } = useShop();
   const { product, level, qty } = stocked;
   const { unit } = product;
   const movements = useMovements(stocked);
   const kinds = useAdjustmentKinds();
   const [adjusting, setAdjusting] = useState<AdjustmentKind | null>(null);
-  const costed = isOwner ? level : undefined;
+  const costed = can('seeCosts') ? level : undefined;
 
   return (
     <Screen fixed title={product.name}>
@@ -53,13 +54,13 @@ export function ProductStock({ stocked }: { stocked: StockedProduct }): ReactEle
                 />
               ))}
             </SideBySide>
-            <Section title={t(isOwner ? 'inventory.movements' : 'parties.ownEntries')} />
+            <Section title={t(can('seeCosts') ? 'inventory.movements' : 'parties.ownEntries')} />
           </>
         }
         renderCard={(movement) => <MovementCard movement={movement} unit={unit} />}
         empty={{
           icon: 'swap-vertical',
-          message: t(isOwner ? 'inventory.noMovements' : 'inventory.noOwnMovements'),
+          message: t(can('seeCosts') ? 'inventory.noMovements' : 'inventory.noOwnMovements'),
         }}
       />
       {adjusting && <AdjustmentSheet kind={adjusting} stocked={stocked} onClose={() => setAdjusting(null)} />}

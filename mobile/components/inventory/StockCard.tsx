@@ -1,15 +1,16 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { StockedProduct } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { stockPill } from './stockPill';
 
 export function StockCard({ stocked }: { stocked: StockedProduct }): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const { product, level, qty } = stocked;
-  const cost = isOwner && level && formats.price(level.avgCostMinor, product.unit);
+  const cost = can('seeCosts') && level && formats.price(level.avgCostMinor, product.unit);
   return (
     <RecordCard
       title={product.name}

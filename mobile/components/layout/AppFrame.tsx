@@ -2,16 +2,19 @@ import { parseCommand } from '@butcher/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
 import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import Toast, { type ToastConfig } from 'react-native-toast-message';
+import { useTakingTurns } from '@/hooks/auth/useTakingTurns';
 import { StageContext } from '@/hooks/core/useShop';
 import { useStage } from '@/hooks/core/useStage';
 import { historyCache } from '@/services/core/historyCache';
+import { noteUse } from '@/services/core/idleLock';
 import { paperTheme } from '@/styles/paperTheme';
 import { color } from '@/styles/tokens';
-import { DIRECTION } from '../ui/AppText';
+import { direction } from '../ui/AppText';
 import { Icon, type IconName } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { BannerForVoiceOver } from './SyncBanner';
@@ -42,11 +45,14 @@ function useRulesLoadedSoon(inShop: boolean): void {
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const stage = useStage();
   useRulesLoadedSoon(stage.name === 'ready');
+  useTakingTurns(stage);
+  // The frame turns with the language.
+  useTranslation();
   const { bottom } = useSafeAreaInsets();
   return (
     <StageContext value={stage}>
       <QueryClientProvider client={historyCache}>
-        <View style={styles.root} {...DIRECTION}>
+        <View style={styles.root} onStartShouldSetResponderCapture={noteUse} {...direction()}>
           <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
             {children}
           </PaperProvider>

@@ -1,6 +1,6 @@
 import { Component, type ReactNode } from 'react';
 import { RescueContext, type Rescue } from '@/hooks/core/useCrashRescue';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { EmptyState } from '../ui/EmptyState';
 import { Screen } from './Screen';
 
@@ -15,10 +15,10 @@ export class CrashBoundary extends Component<{ children: ReactNode }, { crashed:
 
   override render(): ReactNode {
     if (!this.state.crashed) return <RescueContext value={this.rescue}>{this.props.children}</RescueContext>;
-    const retry = { label: t('common.retry'), onPress: () => this.setState({ crashed: false }) };
+    const retry = { label: i18n.t('common.retry'), onPress: () => this.setState({ crashed: false }) };
     return (
-      <Screen title={t('common.appName')}>
-        <EmptyState icon="alert-circle-outline" message={t('common.crashed')} action={retry} />
+      <Screen title={i18n.t('common.appName')}>
+        <EmptyState icon="alert-circle-outline" message={i18n.t('common.crashed')} action={retry} />
       </Screen>
     );
   }

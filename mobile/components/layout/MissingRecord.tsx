@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { EmptyState } from '../ui/EmptyState';
 import { goBack, Screen } from './Screen';
 
 export function MissingRecord(): ReactElement {
+  const { t } = useTranslation();
   return (
     <Screen title={t('common.appName')}>
       <EmptyState

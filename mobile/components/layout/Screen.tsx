@@ -1,11 +1,12 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { router } from 'expo-router';
 import { useContext, type ReactElement, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Loadable } from '@/hooks/core/useHistory';
-import { t } from '@/locales';
 import { color, size, space } from '@/styles/tokens';
+import { PersonInFront } from '../auth/PersonInFront';
 import { IconAction, type Action } from '../buttons/ActionButton';
 import { AppText } from '../ui/AppText';
 import { EmptyState } from '../ui/EmptyState';
@@ -36,10 +37,12 @@ export function goBack(): void {
 }
 
 export function Spinner(): ReactElement {
+  const { t } = useTranslation();
   return <ActivityIndicator aria-label={t('common.loading')} size="large" color={color.brand} style={styles.spinner} />;
 }
 
 function Body({ source, fixed, children }: ScreenProps): ReactNode {
+  const { t } = useTranslation();
   if (source?.error)
     return (
       <EmptyState
@@ -59,6 +62,7 @@ function Body({ source, fixed, children }: ScreenProps): ReactNode {
 
 /** The frame of every screen: safe areas, header, offline banner, loading and error. */
 export function Screen(props: ScreenProps): ReactElement {
+  const { t } = useTranslation();
   const { title, actions = [], wide, footer, root } = props;
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
@@ -73,6 +77,7 @@ export function Screen(props: ScreenProps): ReactElement {
         {actions.map((action) => (
           <IconAction key={action.label} {...action} />
         ))}
+        {inTabs && <PersonInFront />}
       </Row>
       <SyncBanner />
       <AboveKeyboard style={[styles.body, !wide && styles.narrow]}>

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { PartyEntry } from '@/hooks/parties/useParties';
-import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
 import { reversedPill } from '../records/Reversal';
@@ -11,14 +11,15 @@ import { PaymentCorrection } from './PaymentCorrection';
 
 /** One line of an account. It opens the record behind it; a payment has none, and offers the owner a way to put it right. */
 export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: boolean }): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const [correcting, setCorrecting] = useState(false);
   const { kind, method, refId, note, voidReason } = entry;
   const title = t(`parties.kinds.${kind}`);
   const day = formats.day(entry.date);
-  const correctable = isOwner && !voidReason && method !== null;
+  const correctable = can('correctAnything') && !voidReason && method !== null;
   // A cashier's refund may be of a colleague's sale, which is not theirs to open.
-  const linked = kind === 'purchase' || kind === 'credit' || (kind === 'refund' && isOwner);
+  const linked = kind === 'purchase' || kind === 'credit' || (kind === 'refund' && can('seeEverything'));
   const open = linked ? () => router.navigate(`/records/${refId}`) : undefined;
 
   return (

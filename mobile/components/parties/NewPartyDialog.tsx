@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
 import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { usePartyForm, type PartyKind, type TypedParty } from '@/hooks/parties/usePartyForm';
-import { t } from '@/locales';
 import { FormDialog } from '../dialogs/FormDialog';
 import { TextField } from '../form/fields';
 
 export function ContactFields({ control }: { control: Control<TypedParty> }): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <TextField control={control} name="name" label={t('common.name')} required />
@@ -23,6 +24,7 @@ interface NewPartyDialogProps {
 
 /** Adds a supplier or customer without leaving the form that needs one. */
 export function NewPartyDialog({ kind, name, onAdded, onClose }: NewPartyDialogProps): ReactElement {
+  const { t } = useTranslation();
   const form = usePartyForm(kind, { name }, (id) => {
     onClose();
     onAdded(id);

@@ -1,11 +1,11 @@
 import type { Party } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { usePartyEntries } from '@/hooks/parties/useParties';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
-import { t } from '@/locales';
 import { leftToRight } from '@/utils/format';
 import { ActionButton, type Action } from '../buttons/ActionButton';
 import { byId, CardList } from '../data/CardList';
@@ -20,7 +20,8 @@ import { PayBackButton } from './PayBackButton';
 import { PaymentSheet } from './PaymentSheet';
 
 export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party }): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const { id, name, phone } = party;
   const entries = usePartyEntries(kind, id);
   const pendingIds = usePendingIds();
@@ -33,7 +34,7 @@ export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party })
   };
 
   return (
-    <Screen fixed title={name} actions={isOwner ? [edit] : []}>
+    <Screen fixed title={name} actions={can('manageAccounts') ? [edit] : []}>
       <CardList
         items={entries}
         keyOf={byId}
@@ -54,8 +55,8 @@ export function PartyAccount({ kind, party }: { kind: PartyKind; party: Party })
                 onPress={() => router.navigate(`/purchases/create?supplierId=${id}`)}
               />
             )}
-            <Section title={t(isOwner ? 'parties.entries' : 'parties.ownEntries')}>
-              {isOwner && entries.rows.length > 0 && (
+            <Section title={t(can('seeEverything') ? 'parties.entries' : 'parties.ownEntries')}>
+              {can('correctAnything') && entries.rows.length > 0 && (
                 <AppText size="caption" tone="neutral">
                   {t('parties.entriesHint')}
                 </AppText>

@@ -1,8 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useShop } from '@/hooks/core/useShop';
 import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
-import { t } from '@/locales';
 import type { Bound } from '../form/fields';
 import { SelectBox } from '../form/SelectBox';
 import { NewPartyDialog } from './NewPartyDialog';
@@ -12,8 +13,10 @@ export function PartyField<Typed extends FieldValues>({
   kind,
   ...bound
 }: Bound<Typed> & { kind: PartyKind }): ReactElement {
+  const { t } = useTranslation();
   const { field, fieldState } = useController(bound);
   const parties = usePartyChoices(kind, ({ id }) => id === field.value);
+  const mayAdd = useShop().can(kind === 'supplier' ? 'manageAccounts' : 'sell');
   const [newName, setNewName] = useState<string | null>(null);
   return (
     <>
@@ -21,11 +24,13 @@ export function PartyField<Typed extends FieldValues>({
         required
         label={t(kind === 'supplier' ? 'purchases.supplier' : 'sales.customer')}
         options={parties}
-        emptyMessage={t(kind === 'supplier' ? 'purchases.noSuppliers' : 'payment.noCustomers')}
+        emptyMessage={t(
+          !mayAdd ? 'common.askOwnerToAdd' : kind === 'supplier' ? 'purchases.noSuppliers' : 'payment.noCustomers',
+        )}
         value={field.value}
         error={fieldState.error?.message}
         onChange={field.onChange}
-        onAdd={setNewName}
+        onAdd={mayAdd ? setNewName : undefined}
       />
       {newName !== null && (
         <NewPartyDialog kind={kind} name={newName} onAdded={field.onChange} onClose={() => setNewName(null)} />

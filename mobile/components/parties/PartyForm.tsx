@@ -1,22 +1,23 @@
 import type { Party } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { usePartyForm, type PartyKind } from '@/hooks/parties/usePartyForm';
-import { t } from '@/locales';
 import { CheckField, NumberField, TextField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
 import { ContactFields } from './NewPartyDialog';
 
 export function PartyForm({ kind, party }: { kind: PartyKind; party?: Party }): ReactElement {
-  const { isOwner, formats } = useShop();
+  const { t } = useTranslation();
+  const { can, formats } = useShop();
   const form = usePartyForm(kind, party ?? {}, leaveSaved);
   const { control } = form;
   const { dirtyFields } = useFormState({ control });
   return (
     <FormScreen form={form} title={t(`parties.${kind}.${party ? 'edit' : 'add'}`)}>
       <ContactFields control={control} />
-      {isOwner && (
+      {can('manageAccounts') && (
         <>
           <NumberField
             control={control}

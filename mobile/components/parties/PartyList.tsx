@@ -1,10 +1,10 @@
 import { searchIn, totalBalances } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useParties } from '@/hooks/parties/useParties';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
-import { t } from '@/locales';
 import { leftToRight } from '@/utils/format';
 import { byId, CardList } from '../data/CardList';
 import { RecordCard } from '../data/RecordCard';
@@ -14,6 +14,7 @@ import { Screen, type ScreenProps } from '../layout/Screen';
 import { balanceWords } from './balanceWords';
 
 export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenProps, 'actions'>): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const [query, setQuery] = useState('');
   const parties = useParties(kind);

@@ -1,12 +1,13 @@
 import type { Party } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { PaymentSheet } from './PaymentSheet';
 
 /** Shows while the customer has an advance. The sheet outlasts the button, to show a refusal. */
 export function PayBackButton({ customer }: { customer: Party }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const [paying, setPaying] = useState(false);
   return (

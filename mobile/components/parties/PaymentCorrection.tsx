@@ -1,10 +1,10 @@
 import type { Write } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
 import type { PartyEntry } from '@/hooks/parties/useParties';
 import { entryAsWrite, usePaymentCorrection } from '@/hooks/parties/usePaymentCorrection';
-import { t } from '@/locales';
 import { FormDialog } from '../dialogs/FormDialog';
 import { QuestionDialog } from '../dialogs/QuestionDialog';
 import { ReverseDialog } from '../dialogs/ReverseDialog';
@@ -25,6 +25,7 @@ function CorrectDialog({
   lookedUp,
   onClose,
 }: PaymentCorrectionProps & { lookedUp: Write[] }): ReactElement {
+  const { t } = useTranslation();
   const { currency } = useShop().formats;
   const form = usePaymentCorrection(entry, lookedUp, onClose);
   const { control } = form;
@@ -40,6 +41,7 @@ function CorrectDialog({
 
 /** A payment that went to the wrong account did leave the drawer, so it is moved. Only one that never happened is reversed. */
 export function PaymentCorrection(props: PaymentCorrectionProps): ReactElement {
+  const { t } = useTranslation();
   const { entry, subject, onClose } = props;
   const [way, setWay] = useState<unknown>(entry.kind === 'payback' ? 'reverse' : null);
   const shift = useRecord('shifts', entry.shiftId);

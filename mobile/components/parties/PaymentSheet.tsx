@@ -1,9 +1,9 @@
 import { PAYMENT_METHODS, type Party, type Shift } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useTable } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { usePaymentForm, type PaymentKind } from '@/hooks/parties/usePaymentForm';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
 import { FormSheet } from '../dialogs/FormSheet';
@@ -23,7 +23,8 @@ interface PaymentSheetProps {
 }
 
 export function PaymentSheet({ kind, party, shift, onClose }: PaymentSheetProps): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const branches = useTable('branches');
   const personName = usePersonName();
   const { form, balanceAfterMinor, drawers, needsShift } = usePaymentForm(kind, party, shift, () => {
@@ -59,7 +60,7 @@ export function PaymentSheet({ kind, party, shift, onClose }: PaymentSheetProps)
         }
         required
       />
-      {isOwner && <DayField control={control} name="date" label={t('common.date')} required />}
+      {can('useAnyDrawer') && <DayField control={control} name="date" label={t('common.date')} required />}
       <ChoiceField
         control={control}
         name="method"

@@ -1,6 +1,6 @@
 import { standingOf } from '@butcher/domain';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import type { Tone } from '@/styles/tokens';
 import type { Formats } from '@/utils/format';
 
@@ -17,7 +17,7 @@ interface BalanceWords {
 
 export function balanceWords(kind: PartyKind, balanceMinor: number, formats: Formats): BalanceWords {
   const { standing, amountMinor } = standingOf(balanceMinor);
-  const label = t(`parties.${kind}.${standing}`);
+  const label = i18n.t(`parties.${kind}.${standing}`);
   const sentence = amountMinor ? `${label} ${formats.money(amountMinor)}` : label;
   return { label, tone: TONES[standing], amountMinor, sentence };
 }

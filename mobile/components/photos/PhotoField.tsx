@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { PhotoCapture } from '@/hooks/photos/usePhotoCapture';
-import { t } from '@/locales';
 import { chooseFromLibrary } from '@/services/device/pictures';
 import { ActionButton } from '../buttons/ActionButton';
 import { Labelled } from '../form/Labelled';
@@ -9,6 +9,7 @@ import { StoredPhoto } from './StoredPhoto';
 import { useCamera } from './useCamera';
 
 export function PhotoField({ photo, label }: { photo: PhotoCapture; label: string }): ReactElement {
+  const { t } = useTranslation();
   const camera = useCamera(photo);
   const source = { kind: 'secondary', grow: 1, disabled: photo.busy } as const;
   return (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { discardPhoto, sendPhotoAgain } from '@/services/photos/userPhotos';
 import { usePhotoStore } from '@/stores/photoStore';
 import { ActionButton } from '../buttons/ActionButton';
@@ -10,6 +10,7 @@ import { StoredPhoto } from './StoredPhoto';
 
 /** The photos that the server will not take, each with the choice to try again or let it go. */
 export function RefusedPhotos(): ReactElement {
+  const { t } = useTranslation();
   const refused = usePhotoStore((photos) => photos.refused);
   const [discarding, setDiscarding] = useState<string | null>(null);
   return (

@@ -1,8 +1,8 @@
 import { useQuery } from '@tanstack/react-query';
 import { Image } from 'expo-image';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { t } from '@/locales';
 import { photoSource } from '@/services/photos/userPhotos';
 import { usePhotoStore } from '@/stores/photoStore';
 import { radius, tones } from '@/styles/tokens';
@@ -11,6 +11,7 @@ import { Notice } from '../ui/Notice';
 
 /** A record's photo: from this phone while it waits to be sent, and from the server after that. */
 export function StoredPhoto({ fileId }: { fileId: string }): ReactElement {
+  const { t } = useTranslation();
   const [failed, setFailed] = useState(false);
   const { data: source, refetch } = useQuery({
     queryKey: ['photo', fileId],

@@ -1,15 +1,16 @@
 import { Camera, CameraView } from 'expo-camera';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { Modal, StyleSheet } from 'react-native';
 import { SafeAreaProvider, SafeAreaView } from 'react-native-safe-area-context';
 import type { PhotoCapture } from '@/hooks/photos/usePhotoCapture';
-import { t } from '@/locales';
 import { color, space } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { Row } from '../layout/Row';
 
 /** Asks for the camera, then shows it. A refusal closes it and leaves the form as it was. */
 export function Viewfinder({ photo, onClose }: { photo: PhotoCapture; onClose(): void }): ReactElement | null {
+  const { t } = useTranslation();
   const camera = useRef<CameraView>(null);
   const [stage, setStage] = useState<'asking' | 'unavailable' | 'starting' | 'ready' | 'shooting'>('asking');
 

@@ -1,8 +1,8 @@
 import { LIMITS } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useProducts } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { PickDialog } from '../dialogs/PickDialog';
 import { Notice } from '../ui/Notice';
@@ -19,7 +19,8 @@ type Step = { name: 'picking'; listed: Set<string> } | { name: 'adding'; product
 
 /** The button that gives a record another line: a product on sale, or one added in place. */
 export function ProductChooser({ label, listedIds, onChoose }: ProductChooserProps): ReactElement {
-  const { formats } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const products = useProducts();
   const [step, setStep] = useState<Step | null>(null);
   const close = (): void => setStep(null);
@@ -43,9 +44,9 @@ export function ProductChooser({ label, listedIds, onChoose }: ProductChooserPro
               label: name,
               detail: formats.price(priceMinor, unit),
             }))}
-          emptyMessage={t('products.noneToChoose')}
+          emptyMessage={t(can('manageProducts') ? 'products.noneToChoose' : 'common.askOwnerToAdd')}
           onPick={onChoose}
-          onAdd={(productName) => setStep({ name: 'adding', productName })}
+          onAdd={can('manageProducts') ? (productName) => setStep({ name: 'adding', productName }) : undefined}
           onClose={close}
         />
       )}

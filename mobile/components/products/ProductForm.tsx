@@ -1,14 +1,15 @@
 import { UNITS, type Product } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useProductForm, type TypedProduct } from '@/hooks/products/useProductForm';
-import { t } from '@/locales';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, NumberField, TextField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
 
 function MainFields({ control, used }: { control: Control<TypedProduct>; used?: boolean }): ReactElement {
+  const { t } = useTranslation();
   const { currency } = useShop().formats;
   const unit = useWatch({ control, name: 'unit' });
   const units = UNITS.map((value) => ({ value, label: t(`products.units.${value}`) }));
@@ -29,6 +30,7 @@ function MainFields({ control, used }: { control: Control<TypedProduct>; used?: 
 }
 
 export function ProductForm({ product }: { product?: Product }): ReactElement {
+  const { t } = useTranslation();
   const form = useProductForm(product ?? {}, leaveSaved);
   const { control } = form;
   const unit = useWatch({ control, name: 'unit' });
@@ -63,6 +65,7 @@ export function NewProductDialog({
   onAdded(id: string): void;
   onClose(): void;
 }): ReactElement {
+  const { t } = useTranslation();
   const form = useProductForm({ name }, (id) => {
     onClose();
     onAdded(id);

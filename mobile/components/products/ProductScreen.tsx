@@ -1,10 +1,10 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import { useClashOnSale } from '@/hooks/products/useProductForm';
 import { useStockedProduct, type StockedProduct } from '@/hooks/products/useProducts';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
@@ -17,6 +17,7 @@ import { Section } from '../layout/Section';
 import { Notice } from '../ui/Notice';
 
 function ProductDetails({ product, qty, onDelete }: StockedProduct & { onDelete(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { id, unit, archived } = product;
   const archiving = useSave();
@@ -57,6 +58,7 @@ function ProductDetails({ product, qty, onDelete }: StockedProduct & { onDelete(
 }
 
 export function ProductScreen({ id }: { id: string }): ReactElement {
+  const { t } = useTranslation();
   // The books drop the product before the server answers, and its refusal must still find the dialog.
   const [deleting, setDeleting] = useState<StockedProduct | null>(null);
   const stocked = useStockedProduct(id) ?? deleting;

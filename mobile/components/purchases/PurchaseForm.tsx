@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { usePurchaseForm } from '@/hooks/purchases/usePurchaseForm';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { Fact } from '../data/Fact';
 import { DraftScreen, SaveFault } from '../form/DraftScreen';
@@ -18,6 +18,7 @@ export function PurchaseForm({
   opening?: boolean;
   supplierId?: string;
 }): ReactElement {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const { form, unitCostsMinor, totalMinor } = usePurchaseForm(opening, supplierId ?? null, leaveSaved);
 

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, useFormState, type Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useTable } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import type { TypedPurchase } from '@/hooks/purchases/usePurchaseForm';
-import { t } from '@/locales';
 import { useBooksStore } from '@/stores/booksStore';
 import { color } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
@@ -22,6 +22,7 @@ interface PurchaseLinesProps {
 }
 
 export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const products = useTable('products');
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
 import { AppText } from '../ui/AppText';
@@ -17,6 +17,7 @@ interface AmendmentCardProps {
 
 /** Both versions of something that was put right. */
 export function AmendmentCard({ title, from, to, reason, by, at }: AmendmentCardProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const personName = usePersonName();
   return (

@@ -1,8 +1,8 @@
 import { sumBy } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
@@ -14,10 +14,11 @@ const FIRST_DAYS = 5;
 
 /** What entering, correcting or undoing this record did to the books. Nothing shows for one that was simply added. */
 export function CorrectionEffect({ recordId }: { recordId: string }): ReactElement | null {
-  const { formats } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const correction = useRow('corrections', recordId);
   const [shown, setShown] = useState(FIRST_DAYS);
-  if (!correction) return null;
+  if (!correction || !can('seeReports')) return null;
   if (correction.status === 'open') return <Notice tone="info" message={t('effect.waiting')} />;
 
   const { stockValueMinor, days, adjustmentsMinor } = correction;

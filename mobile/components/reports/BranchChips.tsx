@@ -1,7 +1,7 @@
 import { compareText } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRows } from '@/hooks/core/useBooks';
-import { t } from '@/locales';
 import { Chips } from '../ui/Chips';
 
 interface BranchChipsProps {
@@ -12,6 +12,7 @@ interface BranchChipsProps {
 
 /** Archived branches stay, since their past is still part of the books. */
 export function BranchChips({ branchId, onChange }: BranchChipsProps): ReactElement | null {
+  const { t } = useTranslation();
   const branches = [...useRows('branches')].sort((a, b) => compareText(a.name, b.name));
   if (branches.length < 2) return null;
   return (

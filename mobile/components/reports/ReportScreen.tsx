@@ -1,19 +1,20 @@
 import { useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
-import { PeriodPicker } from '../dashboard/PeriodPicker';
-import { Screen, Spinner } from '../layout/Screen';
-import { BranchChips } from './BranchChips';
-import { ReportSheet } from './ReportSheet';
-import { ShareReport } from './ShareReport';
-import { EmptyState } from '../ui/EmptyState';
-import { Notice } from '../ui/Notice';
 import { usePeriod } from '@/hooks/core/usePeriod';
 import { useShop } from '@/hooks/core/useShop';
 import { useReport } from '@/hooks/reports/useReport';
 import { useReportWording } from '@/hooks/reports/useReportWording';
-import { t } from '@/locales';
+import { PeriodPicker } from '../dashboard/PeriodPicker';
+import { Screen, Spinner } from '../layout/Screen';
+import { EmptyState } from '../ui/EmptyState';
+import { Notice } from '../ui/Notice';
+import { BranchChips } from './BranchChips';
+import { ReportSheet } from './ReportSheet';
+import { ShareReport } from './ShareReport';
 
 export default function ReportScreen(): ReactElement {
+  const { t } = useTranslation();
   const [branchId, setBranchId] = useState<string | null>(useShop().branch.id);
   const period = usePeriod('thisMonth');
   const { shown, stale, unsent, error, reload } = useReport({ ...period.range, branchId });

@@ -1,8 +1,9 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode, type Ref } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { color, space } from '@/styles/tokens';
 import type { StatementLine, WordedBatch, WordedReport } from '@/utils/reportWording';
 import { ActionButton } from '../buttons/ActionButton';
@@ -36,6 +37,7 @@ interface BarCardProps {
 }
 
 function BarCard({ title, count, firstBars, whole, children }: BarCardProps): ReactElement | null {
+  const { t } = useTranslation();
   const [shown, setShown] = useState(FIRST_BARS);
   if (count === 0) return null;
   return (
@@ -58,7 +60,7 @@ const productBar = ({ id, name, qty, revenue, profit, revenueMinor }: WordedRepo
   label: name,
   value: revenueMinor,
   text: revenue,
-  detail: t('reports.productDetail', { qty, profit }),
+  detail: i18n.t('reports.productDetail', { qty, profit }),
 });
 
 const batchBar = (batch: WordedBatch): Bar => ({
@@ -66,13 +68,14 @@ const batchBar = (batch: WordedBatch): Bar => ({
   label: batch.name,
   value: batch.yieldPct,
   text: batch.yield,
-  detail: t('reports.batchDetail', { live: batch.live, carcass: batch.carcass }),
+  detail: i18n.t('reports.batchDetail', { live: batch.live, carcass: batch.carcass }),
   tone: batch.low ? 'warning' : 'brand',
   onPress: () => router.navigate(`/batches/${batch.id}`),
 });
 
 /** What is shared as an image, so it says by itself whose report it is and of when. */
 export function ReportSheet({ report, ref }: { report: WordedReport; ref: Ref<View> }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { net, trend } = report;
   return (

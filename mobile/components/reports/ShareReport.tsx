@@ -1,7 +1,7 @@
 import type { ReactElement, RefObject } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { View } from 'react-native';
 import { useSave } from '@/hooks/core/useSave';
-import { t } from '@/locales';
 import { shareDocument } from '@/services/device/documents';
 import { sharePicture } from '@/services/device/viewPicture';
 import { reportDocument } from '@/utils/reportDocument';
@@ -11,6 +11,7 @@ import { SideBySide } from '../layout/SideBySide';
 import { Notice } from '../ui/Notice';
 
 export function ShareReport({ report, sheet }: { report: WordedReport; sheet: RefObject<View | null> }): ReactElement {
+  const { t } = useTranslation();
   const [image, pdf] = [useSave(), useSave()];
   return (
     <>

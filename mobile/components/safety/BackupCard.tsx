@@ -1,8 +1,9 @@
 import type { Backup } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { saveBackupFile } from '@/services/entities/safety';
 import { ActionButton } from '../buttons/ActionButton';
 import { RecordCard } from '../data/RecordCard';
@@ -14,11 +15,12 @@ const KB = 1024;
 
 function sizeText(bytes: number): string {
   return bytes < KB * KB
-    ? t('safety.kilobytes', { size: Math.ceil(bytes / KB) })
-    : t('safety.megabytes', { size: (bytes / KB / KB).toFixed(1) });
+    ? i18n.t('safety.kilobytes', { size: Math.ceil(bytes / KB) })
+    : i18n.t('safety.megabytes', { size: (bytes / KB / KB).toFixed(1) });
 }
 
 export function BackupCard({ backup, onRestore }: { backup: Backup; onRestore(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const download = useSave();
   return (

@@ -1,12 +1,13 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useBackupProgress } from '@/hooks/safety/useBackups';
-import { t } from '@/locales';
 import { color, radius, space } from '@/styles/tokens';
 
 /** Asks the server for as long as it shows. */
 export function BackupProgress(): ReactElement {
+  const { t } = useTranslation();
   const fraction = useBackupProgress();
   return (
     // On the web, Paper's bar fills its parent's height.

@@ -1,9 +1,9 @@
 import { ROLLBACK_COUNTS, type Backup } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useNewId, useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import { useRollback } from '@/hooks/safety/useBackups';
-import { t } from '@/locales';
 import { restoreBackup } from '@/services/entities/safety';
 import { Fact } from '../data/Fact';
 import { Popup } from '../dialogs/Popup';
@@ -21,6 +21,7 @@ interface RestoreDialogProps {
 
 /** Restore is offered only once the owner can see what it rolls back. */
 export function RestoreDialog({ backup, onRestored, onClose }: RestoreDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const clientId = useNewId();
   const rollback = useRollback(backup.id);

@@ -1,8 +1,8 @@
 import { readLine, sumBy } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
@@ -18,6 +18,7 @@ export interface TillDialogProps {
 }
 
 export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const [emptying, setEmptying] = useState(false);
   const footer = (
@@ -50,6 +51,7 @@ export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
 }
 
 export function ParkedDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   return (
     <Popup

@@ -1,11 +1,11 @@
 import { router } from 'expo-router';
 import { useRef, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useSpoken } from '@/hooks/core/useSpoken';
 import type { LastSale, Till } from '@/hooks/sales/useTill';
-import { t } from '@/locales';
 import { radius, size, space, tones } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
@@ -15,6 +15,7 @@ import { BasketRow } from './BasketRow';
 import { PrintButton } from './ReceiptActions';
 
 function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const sale = useRow('sales', lastSale?.id);
   const sold = sale?.status === 'completed' && t('till.sold', { amount: formats.amount(sale.totalMinor) });

@@ -1,9 +1,9 @@
 import { removeLine, selectLine, type ReadLine } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
-import { t } from '@/locales';
 import { color, radius, space } from '@/styles/tokens';
 import { isolate, leftToRight } from '@/utils/format';
 import { IconAction } from '../buttons/ActionButton';
@@ -19,6 +19,7 @@ interface BasketRowProps {
 
 /** One line of the basket. The selected one doubles as the keypad's display. */
 export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { id, name, unit, by } = line;
   const selected = id === till.selected?.id;

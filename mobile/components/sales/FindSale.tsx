@@ -1,7 +1,7 @@
 import type { Sale } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSaleLookup } from '@/hooks/sales/useSaleLookup';
-import { t } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { byId, CardList } from '../data/CardList';
 import { TextBox } from '../form/TextBox';
@@ -9,6 +9,7 @@ import { Screen } from '../layout/Screen';
 import { SaleCard } from './SaleCard';
 
 export function FindSale({ onFound }: { onFound(sale: Sale): void }): ReactElement {
+  const { t } = useTranslation();
   const { typed, setTyped, find, busy, error, candidates } = useSaleLookup(onFound);
   return (
     <Screen fixed title={t('menu.returns')}>

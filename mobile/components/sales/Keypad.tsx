@@ -1,9 +1,9 @@
 import { addWeight, chooseField, pressKey, type EntryField, type Unit } from '@butcher/domain';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
-import { t } from '@/locales';
 import { color, radius, space, tones } from '@/styles/tokens';
 import { Touchable, type TouchableProps } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
@@ -45,10 +45,11 @@ interface KeysProps {
 
 /** It knows nothing of what is typed, so a key press draws no key. */
 const Keys = memo(function Keys({ unit, active, edit, keyHeight, onOtherPayment }: KeysProps): ReactElement {
+  const { t } = useTranslation();
   const { decimals } = useShop().formats;
   const weighed = unit === 'kg';
   const press = (key: string) => () => edit((current) => pressKey(current, key, decimals));
-  const row = [styles.row, { height: keyHeight }];
+  const row = [styles.row, I18nManager.isRTL && styles.fromLeft, { height: keyHeight }];
 
   return (
     <>
@@ -105,8 +106,9 @@ export function Keypad({ till: { basket, selected, edit }, ...keys }: KeypadProp
 const styles = StyleSheet.create({
   pad: { gap: space.xs },
   off: { opacity: 0.6, pointerEvents: 'none' },
+  row: { flexDirection: 'row', gap: space.xs },
   // Digits run 1 2 3 from the left in Arabic too.
-  row: { flexDirection: I18nManager.isRTL ? 'row-reverse' : 'row', gap: space.xs },
+  fromLeft: { flexDirection: 'row-reverse' },
   key: { flex: 1, alignItems: 'center', borderRadius: radius.card, backgroundColor: tones.neutral.tint },
   command: { backgroundColor: color.brandTint },
   commandLabel: { color: color.brandDark },

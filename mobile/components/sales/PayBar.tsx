@@ -1,9 +1,9 @@
 import { roundToCashStep } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
-import { t } from '@/locales';
 import { fontSize, space } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
@@ -17,6 +17,7 @@ interface PayBarProps {
 }
 
 export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElement {
+  const { t } = useTranslation();
   const { settings, formats } = useShop();
   const { basket, lines, totalMinor } = till;
   const label = basket ? t('till.totalOf', { count: lines.length }) : t('common.total');

@@ -1,8 +1,8 @@
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import { useTenderEntry, type TenderEntry } from '@/hooks/sales/useTenderEntry';
-import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 import { Popup } from '../dialogs/Popup';
 import { useLeaving } from '../dialogs/useLeaving';
@@ -16,6 +16,7 @@ import { Chips } from '../ui/Chips';
 import type { TillDialogProps } from './BasketDialogs';
 
 function CustomerChoice({ form: { customerId, setCustomerId, addedDebtMinor } }: { form: TenderEntry }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const customers = usePartyChoices('customer', ({ id }) => id === customerId);
   const [newName, setNewName] = useState<string | null>(null);
@@ -44,6 +45,7 @@ function CustomerChoice({ form: { customerId, setCustomerId, addedDebtMinor } }:
 }
 
 export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const form = useTenderEntry(till, onClose);
   const { settlement, handed } = form;

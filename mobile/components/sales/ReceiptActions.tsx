@@ -1,7 +1,7 @@
 import type { Sale } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useReceipt } from '@/hooks/sales/useReceipt';
-import { t } from '@/locales';
 import { PAPER_WIDTHS } from '@/utils/receipt';
 import { ActionButton, IconAction } from '../buttons/ActionButton';
 import { Row } from '../layout/Row';
@@ -11,6 +11,7 @@ import { Chips } from '../ui/Chips';
 import { Notice } from '../ui/Notice';
 
 export function PrintButton({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
   const { print, error } = useReceipt(sale);
   return (
     <>
@@ -25,6 +26,7 @@ export function PrintButton({ sale }: { sale: Sale }): ReactElement {
 }
 
 export function ReceiptActions({ sale }: { sale: Sale }): ReactElement {
+  const { t } = useTranslation();
   const { paperMm, choosePaper, print, share, error } = useReceipt(sale);
   return (
     <Section card title={t('receipt.title')}>

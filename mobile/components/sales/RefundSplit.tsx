@@ -1,12 +1,13 @@
 import { onAccount, tenderedBy, type Party, type Sale, type Tender } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { tenderWords } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 
 /** Who bought it, and how they paid. */
 export function PaidFacts({ sale, customer }: { sale: Sale; customer: Party | undefined }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   return (
     <>
@@ -18,6 +19,7 @@ export function PaidFacts({ sale, customer }: { sale: Sale; customer: Party | un
 
 /** Where money that goes back comes from. The cash line always shows, since that is what the cashier must do. */
 export function RefundSplit({ refunds, owedMinor }: { refunds: Tender[]; owedMinor: number }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { debtMinor, advanceMinor } = onAccount(tenderedBy(refunds, 'credit'), owedMinor);
   const ifAny = (minor: number): string | null => (minor > 0 ? formats.amount(minor) : null);

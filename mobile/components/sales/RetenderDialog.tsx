@@ -1,15 +1,16 @@
 import type { Sale } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useRetenderForm } from '@/hooks/sales/useRetenderForm';
 import { tenderWords } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, TextField } from '../form/fields';
 import { PartyField } from '../parties/PartyField';
 
 export function RetenderDialog({ sale: found, onClose }: { sale: Sale; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { form, sale, methods, tender } = useRetenderForm(found, onClose);
   const { control } = form;

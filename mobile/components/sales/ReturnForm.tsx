@@ -1,9 +1,9 @@
 import { sumBy, type Sale, type Shift, type Tender } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useReturnForm } from '@/hooks/sales/useReturnForm';
 import { saleTitle } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
 import { isolate, qtyText } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
 import { Headline } from '../data/Headline';
@@ -23,6 +23,7 @@ interface ReturnFormProps {
 }
 
 export function ReturnForm({ sale, shift, onSaved }: ReturnFormProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { form, lines, customer, ways, refunds, nothingChosen } = useReturnForm(sale, shift, onSaved);
   const { control } = form;

@@ -1,15 +1,16 @@
 import type { Sale } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { useShop, useToday } from '@/hooks/core/useShop';
 import { saleTitle, useNamedLines } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { RecordCard } from '../data/RecordCard';
 import { pendingPill, type PillProps } from '../ui/Pill';
 
 export function useSalePills(sale: Sale): (PillProps | false)[] {
+  const { t } = useTranslation();
   return [
     usePendingIds().has(sale.id) && pendingPill(),
     sale.status === 'voided' && { label: t('common.voided'), tone: 'danger' },
@@ -21,6 +22,7 @@ export function useSalePills(sale: Sale): (PillProps | false)[] {
 
 /** It opens the sale's page, unless given something else to do. */
 export function SaleCard({ sale, onPress }: { sale: Sale; onPress?(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const names = new Set(useNamedLines(sale).map((line) => isolate(line.name)));
   const when = sale.day === useToday() ? formats.time(sale.createdAt) : formats.dateTime(sale.createdAt);

@@ -1,9 +1,9 @@
 import type { Party, Sale, Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { ActionButton } from '../buttons/ActionButton';
 import { ReasonDialog } from '../dialogs/ReasonDialog';
@@ -18,6 +18,7 @@ interface SaleProps {
 }
 
 function VoidDialog({ sale, lookedUp, onClose }: SaleProps & { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   // As it was on opening, since the books show the void before the server answers.
   const [customer] = useState<Party | undefined>(useRow('customers', sale.customerId));
@@ -36,6 +37,7 @@ function VoidDialog({ sale, lookedUp, onClose }: SaleProps & { onClose(): void }
 
 /** It stays mounted while a void is on its way, so that a refusal still has its dialog. */
 export function SaleCorrections({ sale, lookedUp }: SaleProps): ReactElement {
+  const { t } = useTranslation();
   const shiftOpen = useRow('shifts', sale.shiftId)?.status === 'open';
   const [dialog, setDialog] = useState<'void' | 'retender' | null>(null);
   const close = (): void => setDialog(null);

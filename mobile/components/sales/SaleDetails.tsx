@@ -1,12 +1,12 @@
 import type { Sale } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { tenderWords, useNamedLines, type NamedLine } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
@@ -20,6 +20,7 @@ import { ReceiptActions } from './ReceiptActions';
 import { useSalePills } from './SaleCard';
 
 function SoldLine({ line }: { line: NamedLine }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { unit, unitPriceMinor, listPriceMinor, returnedQty } = line;
   const details = [
@@ -38,7 +39,8 @@ function SoldLine({ line }: { line: NamedLine }): ReactElement {
 }
 
 function Returns({ sale, lines }: { sale: Sale; lines: NamedLine[] }): ReactElement | null {
-  const { isOwner, formats } = useShop();
+  const { t } = useTranslation();
+  const { can, formats } = useShop();
   const personName = usePersonName();
   const { rows } = useRecords('returns', { saleId: sale.id });
   if (rows.length === 0) return null;
@@ -54,7 +56,7 @@ function Returns({ sale, lines }: { sale: Sale; lines: NamedLine[] }): ReactElem
           facts={[
             { icon: 'clock-outline', text: formats.dateTime(row.createdAt) },
             { icon: 'wallet-outline', text: tenderWords(row.refunds, formats) },
-            isOwner && { icon: 'account-outline', text: personName(row.createdBy) },
+            can('seeEverything') && { icon: 'account-outline', text: personName(row.createdBy) },
           ]}
         >
           {row.lines.map(({ saleLineId, qty, restock }, index) => {
@@ -63,7 +65,7 @@ function Returns({ sale, lines }: { sale: Sale; lines: NamedLine[] }): ReactElem
             return <Fact key={index} label={label} value={t(restock ? 'returns.restock' : 'returns.waste')} />;
           })}
           <UndoneFacts record={row} />
-          {isOwner && (
+          {can('correctAnything') && (
             <ReverseButton
               kind="quiet"
               record={row}
@@ -80,6 +82,7 @@ function Returns({ sale, lines }: { sale: Sale; lines: NamedLine[] }): ReactElem
 }
 
 function EarlierPayments({ sale: { earlierPayments, tenders } }: { sale: Sale }): ReactElement[] {
+  const { t } = useTranslation();
   const { formats } = useShop();
   return earlierPayments.map((earlier, index) => (
     <AmendmentCard
@@ -95,7 +98,8 @@ function EarlierPayments({ sale: { earlierPayments, tenders } }: { sale: Sale })
 }
 
 export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
-  const { isOwner, formats } = useShop();
+  const { t } = useTranslation();
+  const { can, formats } = useShop();
   const personName = usePersonName();
   const lines = useNamedLines(sale);
   const customer = useRow('customers', sale.customerId);
@@ -127,9 +131,10 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
         />
         <Fact label={t('common.date')} value={formats.dateTime(sale.createdAt)} />
         <Fact label={t('sales.code')} value={sale.code.toUpperCase()} />
-        {isOwner && <Fact label={t('sales.soldBy')} value={personName(sale.createdBy)} />}
+        <Fact label={t('sales.soldBy')} value={personName(sale.createdBy)} />
+        <Fact label={t('approval.by')} value={sale.approvedBy && personName(sale.approvedBy)} />
         <Fact label={t('sales.voidReason')} value={sale.voidReason} tone="danger" />
-        {isOwner && <UndoneFacts record={{ ...sale, voidReason: null }} />}
+        {can('seeEverything') && <UndoneFacts record={{ ...sale, voidReason: null }} />}
       </Section>
       <EarlierPayments sale={sale} />
       <Returns sale={sale} lines={lines} />

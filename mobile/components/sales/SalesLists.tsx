@@ -1,10 +1,11 @@
 import { addDays, fields } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useOpenShift, useShop, useToday } from '@/hooks/core/useShop';
 import { useShiftSales } from '@/hooks/sales/useSalesList';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { IconAction } from '../buttons/ActionButton';
 import { byId, CardList } from '../data/CardList';
 import { TotalsStrip } from '../data/TotalsStrip';
@@ -16,11 +17,12 @@ import { SaleCard } from './SaleCard';
 type ListProps = { tabs: ReactElement | false };
 
 function noSalesYet(message: string): EmptyStateProps {
-  const action = { label: t('home.newSale'), onPress: () => router.dismissTo('/sale') };
+  const action = { label: i18n.t('home.newSale'), onPress: () => router.dismissTo('/sale') };
   return { icon: 'receipt-text-outline', message, action };
 }
 
 export function ShiftSales({ tabs }: ListProps): ReactElement {
+  const { t } = useTranslation();
   const shift = useOpenShift();
   const { sales, totals } = useShiftSales(shift);
   return (
@@ -40,6 +42,7 @@ export function ShiftSales({ tabs }: ListProps): ReactElement {
 }
 
 export function DaySales({ tabs }: ListProps): ReactElement {
+  const { t } = useTranslation();
   const today = useToday();
   const [{ typed, day }, setChoice] = useState({ typed: today, day: today });
   const sales = useRecords('sales', { branchId: useShop().branch.id, from: day, to: day });

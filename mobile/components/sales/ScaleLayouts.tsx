@@ -1,9 +1,9 @@
 import { lineFromLabel, looksLikeLabel, readScaleLabel } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useProducts } from '@/hooks/products/useProducts';
 import { useNewLayoutForm } from '@/hooks/sales/useScaleLayouts';
-import { t } from '@/locales';
 import { isolate } from '@/utils/format';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, NumberField } from '../form/fields';
@@ -12,6 +12,7 @@ import { Section } from '../layout/Section';
 import { Notice } from '../ui/Notice';
 
 export function NewLayoutDialog({ onClose }: { onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const form = useNewLayoutForm(onClose);
   const digits = { control: form.control, inputMode: 'numeric', required: true } as const;
   return (
@@ -30,6 +31,7 @@ export function NewLayoutDialog({ onClose }: { onClose(): void }): ReactElement 
 }
 
 function Reading({ code }: { code: string }): ReactElement {
+  const { t } = useTranslation();
   const { settings, formats } = useShop();
   const products = useProducts();
   const label = readScaleLabel(code, settings.scaleLabels);
@@ -45,6 +47,7 @@ function Reading({ code }: { code: string }): ReactElement {
 
 /** Lets the owner check a layout against a real label before a customer is waiting. */
 export function LabelTrial(): ReactElement {
+  const { t } = useTranslation();
   const [code, setCode] = useState('');
   return (
     <Section>

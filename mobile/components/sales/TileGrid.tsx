@@ -1,11 +1,11 @@
 import { isLowStock, looksLikeLabel, stockLevelId, type Product } from '@butcher/domain';
 import { router } from 'expo-router';
 import { memo, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useTiles } from '@/hooks/sales/useTiles';
-import { t } from '@/locales';
 import { color, radius, space } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
@@ -19,6 +19,7 @@ interface TileProps {
 
 /** It reads its own stock, so a sale draws only the tiles that it sold from. */
 const Tile = memo(function Tile({ product, columns, onPick }: TileProps): ReactElement {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const qty = useRow('stockLevels', stockLevelId(branch.id, product.id))?.qty ?? 0;
   const low = isLowStock(product, qty);
@@ -42,15 +43,16 @@ const Tile = memo(function Tile({ product, columns, onPick }: TileProps): ReactE
 });
 
 function NoTiles({ query }: { query: string }): ReactElement | null {
-  const { isOwner } = useShop();
+  const { t } = useTranslation();
+  const { can } = useShop();
   if (looksLikeLabel(query)) return null;
   if (query) return <EmptyState icon="magnify" message={t('common.noMatches')} />;
   const add = { label: t('products.add'), onPress: () => router.navigate('/products/create') };
   return (
     <EmptyState
       icon="tag-outline"
-      message={t(isOwner ? 'products.empty' : 'till.noProducts')}
-      action={isOwner ? add : undefined}
+      message={t(can('manageProducts') ? 'products.empty' : 'till.noProducts')}
+      action={can('manageProducts') ? add : undefined}
     />
   );
 }

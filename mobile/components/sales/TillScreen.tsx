@@ -2,12 +2,13 @@ import { looksLikeLabel, type Product } from '@butcher/domain';
 import { useIsFocused } from '@react-navigation/native';
 import { router } from 'expo-router';
 import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
 import useLatestCallback from 'use-latest-callback';
 import { useIsSideways } from '@/hooks/core/useIsSideways';
 import { useShop } from '@/hooks/core/useShop';
 import { useTill, type Till } from '@/hooks/sales/useTill';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { color, size, space } from '@/styles/tokens';
 import { ActionButton, type Action } from '../buttons/ActionButton';
 import { SearchBox } from '../form/TextBox';
@@ -15,6 +16,7 @@ import { Screen } from '../layout/Screen';
 import type { IconName } from '../ui/Icon';
 import { announce } from '../ui/Notice';
 import { AdviceBar } from './AdviceBar';
+import { ApprovalDialog } from './ApprovalDialog';
 import { BasketDialog, ParkedDialog } from './BasketDialogs';
 import { BasketLines } from './BasketLines';
 import { Keypad } from './Keypad';
@@ -23,7 +25,7 @@ import { PaymentDialog } from './PaymentDialog';
 import { ScannerInput, type ScannerInputProps } from './ScannerInput';
 import { TileGrid } from './TileGrid';
 
-const DIALOGS = { basket: BasketDialog, parked: ParkedDialog, payment: PaymentDialog };
+const DIALOGS = { basket: BasketDialog, parked: ParkedDialog, payment: PaymentDialog, approval: ApprovalDialog };
 type DialogName = keyof typeof DIALOGS;
 
 const PANEL_WIDTH = { wide: 380, sideways: 300 };
@@ -39,14 +41,14 @@ const PARKED_ICONS: IconName[] = [
 
 function parkingActions({ basket, parked, swap }: Till, onOpenParked: () => void): Required<Action>[] {
   const park = (): void => {
-    if (swap()) announce(t('till.parkedNotice'));
+    if (swap()) announce(i18n.t('till.parkedNotice'));
   };
   const icon = PARKED_ICONS[parked.length - 1] ?? 'plus-box-multiple';
   return [
     ...(parked.length > 0
-      ? [{ icon, label: t('till.parkedCount', { baskets: parked.length }), onPress: onOpenParked }]
+      ? [{ icon, label: i18n.t('till.parkedCount', { baskets: parked.length }), onPress: onOpenParked }]
       : []),
-    ...(basket ? [{ icon: 'pause-circle-outline' as const, label: t('till.park'), onPress: park }] : []),
+    ...(basket ? [{ icon: 'pause-circle-outline' as const, label: i18n.t('till.park'), onPress: park }] : []),
   ];
 }
 
@@ -56,9 +58,10 @@ function ScannerInFront(props: ScannerInputProps): ReactElement | null {
 
 /** The panel is anchored to the bottom and the tiles take what is left, so no message or banner moves a key. */
 export const TillScreen = memo(function TillScreen({ shiftId }: { shiftId: string }): ReactElement {
-  const till = useTill(shiftId);
+  const { t } = useTranslation();
   const usesLabels = useShop().settings.scaleLabels.length > 0;
   const [dialog, setDialog] = useState<DialogName | null>(null);
+  const till = useTill(shiftId, () => setDialog('approval'));
   const [query, setQuery] = useState<string | null>(null);
   const { width, height, fontScale } = useWindowDimensions();
 

@@ -1,13 +1,14 @@
 import type { Branch } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useBranchForm } from '@/hooks/settings/useBranchForm';
 import { useOpenShiftWords } from '@/hooks/settings/useOpenShiftWords';
-import { t } from '@/locales';
 import { FormDialog } from '../dialogs/FormDialog';
 import { CheckField, TextField } from '../form/fields';
 import { Notice } from '../ui/Notice';
 
 export function BranchDialog({ branch, onClose }: { branch?: Branch; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const { form, keptOpenBy } = useBranchForm(branch, onClose);
   const openShifts = useOpenShiftWords(({ branchId }) => keptOpenBy === 'openShift' && branchId === branch?.id);
   return (

@@ -1,31 +1,38 @@
-import type { Member } from '@butcher/domain';
+import { STAFF_ROLES, type Member } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useDismissal } from '@/hooks/core/useDismissal';
-import { useMemberForm } from '@/hooks/settings/useMemberForm';
+import { useMemberForm, useOwnNameForm } from '@/hooks/settings/useMemberForm';
 import { useOpenShiftWords } from '@/hooks/settings/useOpenShiftWords';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
+import { Fact } from '../data/Fact';
 import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, TextField } from '../form/fields';
-import { AppText } from '../ui/AppText';
+import { JoiningCodeDialog } from './JoiningCodeDialog';
 
 export function MemberDialog({ member, onClose }: { member?: Member; onClose(): void }): ReactElement {
-  const { form, branches } = useMemberForm(member, onClose);
+  const { t } = useTranslation();
   const [removing, setRemoving] = useState(false);
   const { dismissal, dismiss } = useDismissal();
+  const [codeForId, setCodeForId] = useState<string | null>(null);
+  const showCode = (id: string): void => void dismiss().then(() => setCodeForId(id));
+  const { form, branches } = useMemberForm(member, (needsCodeId) => (needsCodeId ? showCode(needsCodeId) : onClose()));
+  const role = useWatch({ control: form.control, name: 'role' });
   const openShifts = useOpenShiftWords(({ cashierId }) => cashierId === member?.userId);
   const purpose = !member ? 'invite' : member.status === 'removed' ? 'bringBack' : 'change';
 
+  if (codeForId) return <JoiningCodeDialog memberId={codeForId} onClose={onClose} />;
   if (member && removing)
     return (
       <ConfirmDialog
         danger
         icon="account-remove-outline"
         message={[
-          t('team.removeQuestion', { email: isolate(member.email) }),
+          t('team.removeQuestion', { name: isolate(member.name) }),
           openShifts && `${t('team.leftOpen')}\n${openShifts}`,
         ]
           .filter(Boolean)
@@ -44,11 +51,11 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
       saveLabel={purpose === 'change' ? undefined : t(`team.${purpose}`)}
       onClose={onClose}
     >
+      <TextField required control={form.control} name="name" label={t('common.name')} hint={t('team.nameHint')} />
       {member?.userId ? (
-        <AppText>{member.email}</AppText>
+        <Fact label={t('auth.email')} value={member.email} />
       ) : (
         <TextField
-          required
           control={form.control}
           name="email"
           label={t('auth.email')}
@@ -59,12 +66,22 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
         />
       )}
       <ChoiceField
+        control={form.control}
+        name="role"
+        label={t('team.role')}
+        hint={t(`team.roleHints.${role}`)}
+        choices={STAFF_ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
+      />
+      <ChoiceField
         required
         control={form.control}
         name="branchIds"
         label={t('branches.title')}
         choices={branches.map(({ id, name }) => ({ value: id, label: name }))}
       />
+      {purpose === 'change' && member && !member.email && (
+        <ActionButton kind="secondary" icon="numeric" label={t('team.showCode')} onPress={() => showCode(member.id)} />
+      )}
       {purpose === 'change' && (
         <ActionButton
           kind="danger"
@@ -73,6 +90,23 @@ export function MemberDialog({ member, onClose }: { member?: Member; onClose(): 
           onPress={() => dismiss().then(() => setRemoving(true))}
         />
       )}
+    </FormDialog>
+  );
+}
+
+export function OwnNameDialog({ member, onClose }: { member: Member; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
+  const form = useOwnNameForm(member, onClose);
+  return (
+    <FormDialog form={form} title={t('auth.yourName')} onClose={onClose}>
+      <TextField
+        required
+        autoFocus
+        control={form.control}
+        name="name"
+        label={t('common.name')}
+        hint={t('team.nameHint')}
+      />
     </FormDialog>
   );
 }

@@ -1,7 +1,7 @@
 import type { CashierFigures } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { varianceVerdict } from '@/utils/shiftWording';
 import { TrendChart } from '../dashboard/TrendChart';
 import { Fact } from '../data/Fact';
@@ -11,6 +11,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 export function CashierCard({ figures }: { figures: CashierFigures }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const name = usePersonName()(figures.cashierId);
   const verdict = varianceVerdict(figures.varianceMinor, formats);

@@ -1,27 +1,28 @@
 import { expectedCash, isCounted, type Shift, type Write } from '@butcher/domain';
 import { router } from 'expo-router';
-import { memo, useRef, useState, type ComponentProps, type ReactElement } from 'react';
+import { memo, useRef, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
-import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
 import { useShiftClose, type ShiftClose } from '@/hooks/shifts/useShiftClose';
-import { t } from '@/locales';
+import { useSuccessors } from '@/hooks/shifts/useSuccessors';
 import { signed } from '@/utils/format';
 import { drawerSection, varianceVerdict } from '@/utils/shiftWording';
 import { UNKNOWN } from '@/utils/unknownFigure';
 import { ActionButton } from '../buttons/ActionButton';
 import { TotalsStrip, type Total } from '../data/TotalsStrip';
-import { ConfirmDialog } from '../dialogs/ConfirmDialog';
 import { TextBox } from '../form/TextBox';
 import { Screen } from '../layout/Screen';
-import { useIsCramped } from '../layout/SideBySide';
+import { SideBySide, useIsCramped } from '../layout/SideBySide';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
+import { CloseQuestion, HandOverQuestion } from './CloseQuestions';
 import { CountInput } from './CountInput';
 import { LikelyCauses } from './LikelyCauses';
 import { ShiftLines } from './ShiftLines';
 
 function CountStrip({ shift, closing }: { shift: Shift; closing: ShiftClose }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { count, concealed, varianceMinor } = closing;
   const counted: Total = {
@@ -37,31 +38,15 @@ function CountStrip({ shift, closing }: { shift: Shift; closing: ShiftClose }): 
 }
 
 const DrawerSum = memo(function DrawerSum({ shift }: { shift: Shift }): ReactElement {
-  return <ShiftLines shiftId={shift.id} section={drawerSection(shift, useShop().formats)} />;
+  return <ShiftLines shift={shift} section={drawerSection(shift, useShop().formats)} />;
 });
 
-interface CloseQuestionProps extends Omit<ComponentProps<typeof ConfirmDialog>, 'message'> {
-  shift: Shift;
-  closing: ShiftClose;
-}
-
-function CloseQuestion({ shift, closing, ...dialog }: CloseQuestionProps): ReactElement {
-  const { formats } = useShop();
-  // As they were when it was asked: saving clears the count.
-  const [{ count, varianceMinor }] = useState(closing);
-  // Under a long list of notes and coins the causes may never have been on the screen.
-  const causes = useLikelyCauses(shift, varianceMinor ?? 0).map(({ label }) => label);
-  const amount = formats.money(count.countedCashMinor ?? 0);
-  const question =
-    varianceMinor === null
-      ? t('closing.sealQuestion', { amount })
-      : t('closing.closeQuestion', { amount, verdict: varianceVerdict(varianceMinor, formats).label });
-  return <ConfirmDialog icon="lock-outline" message={[question, ...causes].join('\n\n')} {...dialog} />;
-}
-
 export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
+  const { t } = useTranslation();
   const closing = useShiftClose(shift, lookedUp);
-  const [asking, setAsking] = useState(false);
+  const [asking, setAsking] = useState<'close' | 'handOver' | null>(null);
+  const { formats } = useShop();
+  const successors = useSuccessors(shift);
   const { draft, count, concealed, varianceMinor, noteReason, noteError } = closing;
 
   // The figures stay in view under a long list of notes and coins, unless large text makes them fill the screen.
@@ -82,24 +67,55 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
       </Screen>
     );
 
-  function ask(): void {
-    if (closing.validate()) setAsking(true);
+  function ask(question: typeof asking): void {
+    if (closing.validate()) setAsking(question);
     else if (!count.error) noteBox.current?.focus();
   }
   const action = t(concealed ? 'closing.seal' : 'closing.close');
+  const mayHandOver = successors.length > 0 && !concealed;
   const strip = <CountStrip shift={shift} closing={closing} />;
   const footer = (
     <>
       <Notice message={draft.mode === 'pieces' && closing.countError} />
       {pinned && strip}
-      <ActionButton icon={concealed ? 'check' : 'lock-outline'} label={action} onPress={ask} />
+      <SideBySide>
+        <ActionButton
+          grow={1}
+          kind={mayHandOver ? 'secondary' : 'primary'}
+          icon={concealed ? 'check' : 'lock-outline'}
+          label={action}
+          onPress={() => ask('close')}
+        />
+        {mayHandOver && (
+          <ActionButton
+            grow={1}
+            icon="account-switch-outline"
+            label={t('handOver.start')}
+            onPress={() => ask('handOver')}
+          />
+        )}
+      </SideBySide>
     </>
   );
 
   return (
     <Screen title={title} footer={footer}>
       <Notice tone="info" message={concealed && t('shifts.blindWhy')} />
-      <CountInput closing={closing} />
+      <CountInput closing={closing} autoFocus={successors.length > 0} />
+      {(successors.length > 0 || !!draft.toSafe) && (
+        <TextBox
+          label={t('handOver.toSafe')}
+          hint={
+            closing.leftMinor === null ? undefined : t('handOver.left', { amount: formats.amount(closing.leftMinor) })
+          }
+          suffix={formats.currency}
+          inputMode="decimal"
+          autoComplete="off"
+          value={draft.toSafe ?? ''}
+          error={closing.toSafeError}
+          onChangeText={(toSafe) => closing.change({ toSafe })}
+        />
+      )}
       {!pinned && strip}
       {!concealed && (
         <>
@@ -117,7 +133,10 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
           <DrawerSum shift={shift} />
         </>
       )}
-      {asking && (
+      {asking === 'handOver' && (
+        <HandOverQuestion shift={shift} closing={closing} successors={successors} onClose={() => setAsking(null)} />
+      )}
+      {asking === 'close' && (
         <CloseQuestion
           shift={shift}
           closing={closing}
@@ -125,7 +144,7 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
           onConfirm={async () =>
             concealed ? closing.seal() : closing.save().then((result) => (result.ok ? showShift() : result))
           }
-          onClose={() => setAsking(false)}
+          onClose={() => setAsking(null)}
         />
       )}
     </Screen>

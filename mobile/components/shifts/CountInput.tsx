@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { ShiftClose } from '@/hooks/shifts/useShiftClose';
-import { t } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { TextBox } from '../form/TextBox';
 import { Section } from '../layout/Section';
@@ -11,7 +11,8 @@ import { PieceCounter } from './PieceCounter';
 
 const MODES = ['total', 'pieces'] as const;
 
-export function CountInput({ closing }: { closing: ShiftClose }): ReactElement {
+export function CountInput({ closing, autoFocus }: { closing: ShiftClose; autoFocus: boolean }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { draft, change, countError } = closing;
   if (draft.sealed)
@@ -36,6 +37,7 @@ export function CountInput({ closing }: { closing: ShiftClose }): ReactElement {
       ) : (
         <TextBox
           required
+          autoFocus={autoFocus}
           label={t('shifts.counted')}
           hint={t('closing.countHint')}
           suffix={formats.currency}

@@ -1,10 +1,10 @@
 import type { Party, Shift, Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
-import { t } from '@/locales';
 import { color, radius, space } from '@/styles/tokens';
 import type { Action } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
@@ -30,7 +30,8 @@ function DrawerButton({ icon, label, onPress }: Required<Action>): ReactElement 
 
 /** The ways in which cash enters or leaves a drawer, other than at the till. */
 export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
-  const { isOwner, formats } = useShop();
+  const { t } = useTranslation();
+  const { can, formats } = useShop();
   const suppliers = usePartyChoices('supplier');
   const [dialog, setDialog] = useState<'in' | 'out' | 'suppliers' | null>(null);
   const [payee, setPayee] = useState<Party>();
@@ -46,7 +47,7 @@ export function DrawerActions({ shift, lookedUp }: { shift: Shift; lookedUp?: Wr
         />
         <DrawerButton icon="cash-plus" label={t('shifts.moves.payIn')} onPress={() => setDialog('in')} />
         <DrawerButton icon="cash-minus" label={t('shifts.moves.payOut')} onPress={() => setDialog('out')} />
-        {isOwner && (
+        {can('manageAccounts') && (
           <DrawerButton icon="truck-outline" label={t('shifts.paySupplier')} onPress={() => setDialog('suppliers')} />
         )}
       </Row>

@@ -1,10 +1,10 @@
 import { fields, type Write } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { useNewId } from '@/hooks/core/useSave';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { typedNumber } from '@/utils/formFields';
 import { FormDialog } from '../dialogs/FormDialog';
@@ -20,6 +20,7 @@ interface DrawerMoveDialogProps {
 }
 
 export function DrawerMoveDialog({ shiftId, direction, lookedUp, onClose }: DrawerMoveDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const id = useNewId();
   const kind = direction === 'in' ? 'payIn' : 'payOut';

@@ -1,7 +1,7 @@
 import type { Shift } from '@butcher/domain';
 import { memo, useDeferredValue, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
-import { t } from '@/locales';
 import { MenuRow } from '../buttons/MenuRow';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
@@ -12,6 +12,7 @@ interface LikelyCausesProps {
 }
 
 const Causes = memo(function Causes({ shift, varianceMinor }: LikelyCausesProps): ReactElement | null {
+  const { t } = useTranslation();
   const causes = useLikelyCauses(shift, varianceMinor);
   if (varianceMinor === 0) return null;
   return (

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useDismissal } from '@/hooks/core/useDismissal';
-import { t } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { Popup } from '../dialogs/Popup';
 import { OpenShiftPrompt } from './OpenShiftPrompt';
@@ -13,6 +13,7 @@ interface OpenShiftDialogProps {
 }
 
 export function OpenShiftDialog({ title, onOpened, onClose }: OpenShiftDialogProps): ReactElement {
+  const { t } = useTranslation();
   const { dismissal, dismiss } = useDismissal();
   return (
     <Popup

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { useOpenShiftForm } from '@/hooks/shifts/useOpenShiftForm';
-import { t } from '@/locales';
 import { color, size, space } from '@/styles/tokens';
+import { isolate } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
 import { NumberField } from '../form/fields';
 import { AppText } from '../ui/AppText';
@@ -12,17 +13,20 @@ import { Notice } from '../ui/Notice';
 
 /** The body of any screen that needs an open shift. It opens one in place. */
 export function OpenShiftPrompt({ onOpened }: { onOpened?(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
-  const { form, lastCountMinor } = useOpenShiftForm(onOpened);
+  const { form, lastCountMinor, handOver } = useOpenShiftForm(onOpened);
   return (
     <View style={styles.prompt}>
       <View style={styles.intro}>
         <Icon name="cash-register" size={size.largeIcon} color={color.brandLight} />
         <AppText role="heading" aria-level={2} size="section" bold centred>
-          {t('shifts.noneOpen')}
+          {t(handOver ? 'handOver.takeOver' : 'shifts.noneOpen')}
         </AppText>
         <AppText tone="neutral" centred>
-          {t('shifts.openIntro')}
+          {handOver
+            ? t('handOver.intro', { name: isolate(handOver.fromName), amount: formats.money(handOver.leftMinor) })
+            : t('shifts.openIntro')}
         </AppText>
       </View>
       <NumberField

@@ -1,12 +1,12 @@
 import { denominationValues, fields, LIMITS } from '@butcher/domain';
 import { memo, useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { useDraft } from '@/hooks/core/useDraft';
 import { useSavingForm } from '@/hooks/core/useSavingForm';
 import { useShop } from '@/hooks/core/useShop';
 import type { ShiftClose } from '@/hooks/shifts/useShiftClose';
-import { t } from '@/locales';
 import { typedNumber } from '@/utils/formFields';
 import { ActionButton } from '../buttons/ActionButton';
 import { FormDialog } from '../dialogs/FormDialog';
@@ -18,6 +18,7 @@ import { useIsCramped } from '../layout/SideBySide';
 import { AppText } from '../ui/AppText';
 
 function AddValueDialog({ onAdd, onClose }: { onAdd(valueMinor: number): void; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const form = useSavingForm({
     schema: z.object({ valueMinor: typedNumber(formats.decimals, fields.positiveMoney) }),
@@ -49,6 +50,7 @@ interface PieceRowProps {
 }
 
 const PieceRow = memo(function PieceRow({ valueMinor, typed, pieces, error, onType }: PieceRowProps): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const showSum = !useIsCramped(3);
   return (
@@ -78,6 +80,7 @@ const PieceRow = memo(function PieceRow({ valueMinor, typed, pieces, error, onTy
 
 /** A row for each note and coin. Values that were added stay for the next count. */
 export function PieceCounter({ closing: { draft, typePieces, count } }: { closing: ShiftClose }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const [added, setAdded] = useDraft<number[]>('addedDenominations');
   const [adding, setAdding] = useState(false);

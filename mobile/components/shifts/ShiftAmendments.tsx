@@ -1,8 +1,9 @@
 import { isCounted, type Shift } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useShiftCorrection } from '@/hooks/shifts/useShiftCorrection';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { FormDialog } from '../dialogs/FormDialog';
 import { NumberField, TextField } from '../form/fields';
@@ -10,10 +11,11 @@ import { AmendmentCard } from '../records/AmendmentCard';
 import { AppText } from '../ui/AppText';
 
 const labelOf = (field: 'openingFloatMinor' | 'countedCashMinor'): string =>
-  t(field === 'openingFloatMinor' ? 'shifts.float' : 'shifts.counted');
-const titleOf = (shift: Shift): string => t(isCounted(shift) ? 'shifts.correctFigures' : 'shifts.correctFloat');
+  i18n.t(field === 'openingFloatMinor' ? 'shifts.float' : 'shifts.counted');
+const titleOf = (shift: Shift): string => i18n.t(isCounted(shift) ? 'shifts.correctFigures' : 'shifts.correctFloat');
 
 function CorrectionDialog({ shift, onClose }: { shift: Shift; onClose(): void }): ReactElement {
+  const { t } = useTranslation();
   const { currency } = useShop().formats;
   const form = useShiftCorrection(shift, onClose);
   const money = { control: form.control, suffix: currency, required: true };
@@ -29,7 +31,7 @@ function CorrectionDialog({ shift, onClose }: { shift: Shift; onClose(): void })
 
 /** The owner's corrections of a mistyped float or count, and the way to make one. */
 export function ShiftAmendments({ shift }: { shift: Shift }): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { formats, can } = useShop();
   const [correcting, setCorrecting] = useState(false);
   return (
     <>
@@ -44,7 +46,7 @@ export function ShiftAmendments({ shift }: { shift: Shift }): ReactElement {
           at={createdAt}
         />
       ))}
-      {isOwner && (
+      {can('correctAnything') && (
         <ActionButton kind="quiet" icon="pencil" label={titleOf(shift)} onPress={() => setCorrecting(true)} />
       )}
       {correcting && <CorrectionDialog shift={shift} onClose={() => setCorrecting(false)} />}

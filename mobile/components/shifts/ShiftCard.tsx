@@ -1,16 +1,17 @@
 import { settledTotals, shiftTakings, type Shift } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRow } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useBlindCount } from '@/hooks/shifts/useBlindCount';
-import { t } from '@/locales';
 import { leftToRight, signed } from '@/utils/format';
 import { shiftVerdict } from '@/utils/shiftWording';
 import { RecordCard } from '../data/RecordCard';
 
 export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
-  const { formats, isOwner, branch: current } = useShop();
+  const { t } = useTranslation();
+  const { formats, can, branch: current } = useShop();
   const personName = usePersonName();
   const branch = useRow('branches', shift.branchId);
   const blind = useBlindCount()(shift);
@@ -21,8 +22,9 @@ export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
       title={`${formats.day(shift.day)} · ${hours}`}
       figure={blind ? undefined : formats.amount(shiftTakings(settledTotals(shift)))}
       facts={[
-        isOwner && { icon: 'account-outline', text: personName(shift.cashierId) },
-        branch && (!isOwner || branch.id !== current.id) && { icon: 'storefront-outline', text: branch.name },
+        can('closeAnyShift') && { icon: 'account-outline', text: personName(shift.cashierId) },
+        branch &&
+          (!can('closeAnyShift') || branch.id !== current.id) && { icon: 'storefront-outline', text: branch.name },
         shift.firstVarianceMinor !== null && { icon: 'refresh', text: t('shifts.recounted') },
         lateCashMinor !== 0 && {
           icon: 'clock-alert-outline',

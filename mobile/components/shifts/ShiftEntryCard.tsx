@@ -1,10 +1,11 @@
 import type { ShiftEntry } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { saleTitle } from '@/hooks/sales/useSaleWording';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { categoryName } from '@/utils/expenseCategories';
 import { RecordCard } from '../data/RecordCard';
 import { ReverseButton } from '../records/Reversal';
@@ -13,13 +14,14 @@ import { pendingPill } from '../ui/Pill';
 function describe(entry: ShiftEntry): { title: string; detail?: string; saleId?: string } {
   if (entry.type === 'sale') return { title: saleTitle(entry.record), saleId: entry.record.id };
   if (entry.type === 'return')
-    return { title: t('shifts.return'), detail: entry.record.reason, saleId: entry.record.saleId };
+    return { title: i18n.t('shifts.return'), detail: entry.record.reason, saleId: entry.record.saleId };
   const { kind, reason } = entry.record;
-  return { title: t(`shifts.moves.${kind}`), detail: kind === 'expense' ? categoryName(reason) : reason };
+  return { title: i18n.t(`shifts.moves.${kind}`), detail: kind === 'expense' ? categoryName(reason) : reason };
 }
 
 export function ShiftEntryCard({ entry }: { entry: ShiftEntry }): ReactElement {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const personName = usePersonName();
   const { record } = entry;
   const pending = usePendingIds().has(record.id);
@@ -34,7 +36,8 @@ export function ShiftEntryCard({ entry }: { entry: ShiftEntry }): ReactElement {
         { icon: 'clock-outline', text: formats.time(record.createdAt) },
         !!detail && { icon: 'text', text: detail },
         !!voidReason && { icon: 'undo', text: voidReason },
-        isOwner && entry.type === 'move' && { icon: 'account-outline', text: personName(record.createdBy) },
+        can('seeEverything') &&
+          entry.type === 'move' && { icon: 'account-outline', text: personName(record.createdBy) },
       ]}
       pills={[
         !!voidReason && { label: t(entry.type === 'sale' ? 'common.voided' : 'reversal.reversed'), tone: 'danger' },
@@ -43,7 +46,7 @@ export function ShiftEntryCard({ entry }: { entry: ShiftEntry }): ReactElement {
       ]}
       onPress={saleId ? () => router.navigate(`/sales/${saleId}`) : undefined}
     >
-      {isOwner && entry.type === 'move' && (
+      {can('correctAnything') && entry.type === 'move' && (
         <ReverseButton
           kind="quiet"
           record={entry.record}

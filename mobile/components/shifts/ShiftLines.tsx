@@ -1,22 +1,27 @@
+import type { Shift } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useShop } from '@/hooks/core/useShop';
 import { size, space } from '@/styles/tokens';
 import type { ShiftSection } from '@/utils/shiftWording';
 import { Fact } from '../data/Fact';
 import { Section } from '../layout/Section';
 
-export function ShiftLines({ shiftId, section }: { shiftId: string; section: ShiftSection }): ReactElement {
-  const hasLinks = section.lines.some(({ term }) => term);
+export function ShiftLines({ shift, section }: { shift: Shift; section: ShiftSection }): ReactElement {
+  const { actor, can } = useShop();
+  // A manager sees a colleague's totals, and not the sales behind them.
+  const seesRecords = shift.cashierId === actor.userId || can('seeEverything');
+  const hasLinks = seesRecords && section.lines.some(({ term }) => term);
   return (
     <Section card title={section.title}>
       <View>
         {section.lines.map(({ term, ...line }) =>
-          term ? (
+          term && hasLinks ? (
             <Fact
               key={line.label}
               {...line}
-              onPress={() => router.navigate(`/shifts/entries/${shiftId}?term=${term}`)}
+              onPress={() => router.navigate(`/shifts/entries/${shift.id}?term=${term}`)}
             />
           ) : (
             <View key={line.label} style={[styles.plain, hasLinks && styles.besideLinks]}>

@@ -1,28 +1,29 @@
 import { expectedCash, isCounted, settledVariance, type Shift, type Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import { useShiftSections } from '@/hooks/shifts/useShiftSections';
-import { t } from '@/locales';
 import { printDocument, shareDocument } from '@/services/device/documents';
-import { shiftReport } from '@/utils/shiftReport';
 import { signed } from '@/utils/format';
+import { shiftReport } from '@/utils/shiftReport';
 import { shiftVerdict } from '@/utils/shiftWording';
 import { ActionButton } from '../buttons/ActionButton';
 import { MenuRow } from '../buttons/MenuRow';
 import { Headline } from '../data/Headline';
 import { Screen } from '../layout/Screen';
 import { Section } from '../layout/Section';
-import { pendingPill } from '../ui/Pill';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
+import { pendingPill } from '../ui/Pill';
 import { DrawerActions } from './DrawerActions';
 import { ShiftAmendments } from './ShiftAmendments';
 import { ShiftLines } from './ShiftLines';
 
 function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const verdict = shiftVerdict(shift, formats);
   const pending = usePendingIds().has(shift.id);
@@ -46,7 +47,8 @@ function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): Reac
 
 /** One shift, open or closed, with whatever this user can still do to it. */
 export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Write[] }): ReactElement {
-  const { business, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { actor, business, can } = useShop();
   const { details, figures, blind } = useShiftSections(shift);
   const output = useSave();
   const open = shift.status === 'open';
@@ -82,7 +84,7 @@ export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Writ
         message={isCounted(shift) && settledVariance(shift) !== shift.varianceMinor && t('shifts.lateCashWhy')}
       />
       <Notice tone="info" message={blind && t('shifts.blindWhy')} />
-      {open && drawerActions}
+      {open && (shift.cashierId === actor.userId || can('useAnyDrawer')) && drawerActions}
       {open && blind && (
         <MenuRow icon="receipt-text-outline" label={t('menu.sales')} onPress={() => router.navigate('/sales')} />
       )}
@@ -92,10 +94,10 @@ export function ShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?: Writ
         </Section>
       )}
       {[...figures, details].map((section) => (
-        <ShiftLines key={section.title} shiftId={shift.id} section={section} />
+        <ShiftLines key={section.title} shift={shift} section={section} />
       ))}
       <ShiftAmendments shift={shift} />
-      {!open && isOwner && (
+      {!open && can('useAnyDrawer') && (
         <Section title={t('shifts.forgotten')}>
           <AppText size="small" tone="neutral">
             {t('shifts.forgottenHint')}

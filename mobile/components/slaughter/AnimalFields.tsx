@@ -1,9 +1,9 @@
 import { ANIMAL_TYPES } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { BatchForm } from '@/hooks/slaughter/useBatchForm';
-import { t } from '@/locales';
 import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
 import { SideBySide } from '../layout/SideBySide';
@@ -13,6 +13,7 @@ import { LiveDressing, WeightFault } from './LiveBatch';
 
 /** What was bought, from whom, and what it weighed before and after slaughter. */
 export function AnimalFields({ form }: { form: BatchForm }): ReactElement {
+  const { t } = useTranslation();
   const { control } = form;
   const { currency } = useShop().formats;
 

@@ -3,21 +3,21 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { pendingPill, type PillProps } from '../ui/Pill';
 
 export function batchTitle({ animalType, headCount }: SlaughterBatch): string {
-  return t('batches.heads', { animal: t(`common.animals.${animalType}`), count: headCount });
+  return i18n.t('batches.heads', { animal: i18n.t(`common.animals.${animalType}`), count: headCount });
 }
 
 export function batchPills(batch: SlaughterBatch, figures: BatchFigures, pending: boolean): (PillProps | false)[] {
   const standing = batch.status === 'completed';
   return [
-    !standing && { label: t(batch.replacedById ? 'batches.corrected' : 'common.voided'), tone: 'neutral' },
+    !standing && { label: i18n.t(batch.replacedById ? 'batches.corrected' : 'common.voided'), tone: 'neutral' },
     pending && pendingPill(),
-    standing && figures.lowYield && { label: t('batches.lowYield'), tone: 'danger' },
-    standing && figures.lowCutYield && { label: t('batches.lowCutYield'), tone: 'warning' },
+    standing && figures.lowYield && { label: i18n.t('batches.lowYield'), tone: 'danger' },
+    standing && figures.lowCutYield && { label: i18n.t('batches.lowCutYield'), tone: 'warning' },
   ];
 }
 

@@ -1,16 +1,25 @@
 import type { SlaughterBatch, Write } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
+import { useMayUndo } from '@/hooks/core/useShop';
 import { saveCommand } from '@/services/core/openBooks';
 import { ActionButton } from '../buttons/ActionButton';
 import { ReasonDialog } from '../dialogs/ReasonDialog';
 import { Section } from '../layout/Section';
 
 /** A batch is never edited: it is voided, or replaced by what it should have been. */
-export function BatchCorrection({ batch, lookedUp }: { batch: SlaughterBatch; lookedUp?: Write[] }): ReactElement {
+export function BatchCorrection({
+  batch,
+  lookedUp,
+}: {
+  batch: SlaughterBatch;
+  lookedUp?: Write[];
+}): ReactElement | null {
+  const { t } = useTranslation();
   const { id, replacedById } = batch;
   const standing = batch.status === 'completed';
+  const mayUndo = useMayUndo(batch);
   const [voiding, setVoiding] = useState(false);
 
   if (replacedById)
@@ -23,6 +32,7 @@ export function BatchCorrection({ batch, lookedUp }: { batch: SlaughterBatch; lo
       />
     );
 
+  if (!mayUndo) return null;
   return (
     <Section>
       <ActionButton

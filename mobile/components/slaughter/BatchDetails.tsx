@@ -1,14 +1,14 @@
 import { batchFigures, stockedQty, type BatchFigures, type SlaughterBatch } from '@butcher/domain';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
-import { t } from '@/locales';
 import { ShareBars, type Bar } from '../dashboard/ShareBars';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
 import { Section } from '../layout/Section';
+import { SupplierFact } from '../parties/SupplierFact';
 import { StoredPhoto } from '../photos/StoredPhoto';
 import { CorrectionEffect } from '../records/CorrectionEffect';
 import { UndoneFacts } from '../records/Reversal';
@@ -20,6 +20,7 @@ import { EarlierYields } from './EarlierYields';
 import { ProfitFacts } from './Margins';
 
 function WeightFlow({ batch, figures }: { batch: SlaughterBatch; figures: BatchFigures }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const bar = (label: string, value: number, tone?: Bar['tone']): Bar => ({
     ...{ key: label, label, value, tone },
@@ -45,8 +46,8 @@ function WeightFlow({ batch, figures }: { batch: SlaughterBatch; figures: BatchF
 }
 
 export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement {
+  const { t } = useTranslation();
   const { formats, settings } = useShop();
-  const supplier = useRow('suppliers', batch.supplierId);
   const branch = useRow('branches', batch.branchId);
   const pending = usePendingIds().has(batch.id);
   const figures = batchFigures(batch, settings);
@@ -65,11 +66,7 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
       <CorrectionEffect recordId={batch.id} />
       <WeightFlow batch={batch} figures={figures} />
       <Section card title={t('batches.purchase')}>
-        <Fact
-          label={t('batches.supplier')}
-          value={supplier?.name}
-          onPress={() => router.navigate(`/suppliers/${batch.supplierId}`)}
-        />
+        <SupplierFact supplierId={batch.supplierId} />
         <Fact label={t('common.date')} value={formats.dateTime(batch.createdAt)} />
         <Fact label={t('common.branch')} value={branch?.name} />
         <UndoneFacts record={{ ...batch, voidReason: null }} />

@@ -1,21 +1,22 @@
 import type { SlaughterBatch } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import { useBatchForm } from '@/hooks/slaughter/useBatchForm';
-import { t } from '@/locales';
+import { DraftScreen } from '../form/DraftScreen';
 import { TextField } from '../form/fields';
 import { PhotoField } from '../photos/PhotoField';
 import { announce, Notice } from '../ui/Notice';
 import { AnimalFields } from './AnimalFields';
 import { CutEditor } from './CutEditor';
 import { DayAndBranch } from './DayAndBranch';
-import { DraftScreen } from '../form/DraftScreen';
 import { LiveBatchProvider, LiveOutcome, LiveStatus, WeightFault } from './LiveBatch';
 import { LiveMargin } from './Margins';
 
 /** A new batch, or the one that takes the place of `replacing`. */
 export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): ReactElement {
+  const { t } = useTranslation();
   // The books show it as voided from the moment of saving, which must not change the form under a refusal.
   const [replaced] = useState(replacing);
   const correcting = replaced?.status === 'completed';

@@ -1,15 +1,16 @@
 import { ANIMAL_TYPES } from '@butcher/domain';
 import type { ComponentProps, ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { RecordFilters } from '@/hooks/core/useRecords';
 import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import type { OptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
-import { t } from '@/locales';
 import { PeriodPicker } from '../dashboard/PeriodPicker';
 import { FilterBox } from '../form/FilterBox';
 import { SideBySide } from '../layout/SideBySide';
 import { Chips } from '../ui/Chips';
 
 export function DatesFilter({ dated, setDated, period }: OptionalPeriod): ReactElement {
+  const { t } = useTranslation();
   return (
     <>
       <Chips
@@ -33,6 +34,7 @@ interface BatchFilterBoxesProps {
 }
 
 export function BatchFilterBoxes({ chosen, onChange }: BatchFilterBoxesProps): ReactElement {
+  const { t } = useTranslation();
   const suppliers = usePartyChoices('supplier', () => true);
   const bound = (name: keyof BatchFilters): Pick<ComponentProps<typeof FilterBox>, 'value' | 'onChange'> => ({
     value: chosen[name],

@@ -1,13 +1,14 @@
 import type { Margin } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 import { Section } from '../layout/Section';
 import { Notice } from '../ui/Notice';
 import { ProfitFacts } from './Margins';
 
 export function ConversionOutcome({ total, lossG }: { total: Margin; lossG: number | null }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const weight = formats.weight(Math.abs(lossG ?? 0));
   return (

@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { CostedGoods } from '@/hooks/slaughter/useCostedGoods';
-import { t } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { marginText } from './Margins';
 
 export function CostedCard({ product, qty, margin, weightG }: CostedGoods & { weightG?: number }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { name, unit } = product;
   return (

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 import { useFieldArray, type FieldValues } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
 import { typedLine, type LineLists, type ListName } from '@/hooks/slaughter/cutLines';
-import { t } from '@/locales';
 import { Section } from '../layout/Section';
 import { ProductChooser } from '../products/ProductChooser';
 import { AppText } from '../ui/AppText';
@@ -24,6 +24,7 @@ export function CutEditor<Typed extends FieldValues>({
   children,
   ...row
 }: CutEditorProps<Typed>): ReactElement {
+  const { t } = useTranslation();
   const { control, getValues, setFocus } = form as unknown as SavingForm<LineLists>;
   const name: ListName = list;
 

@@ -1,8 +1,8 @@
 import type { Product } from '@butcher/domain';
 import { memo, type ComponentType, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
-import { t } from '@/locales';
 import { color, space } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
 import { NumberField } from '../form/fields';
@@ -21,6 +21,7 @@ export interface CutRowProps extends LinePlace {
 }
 
 export const CutRow = memo(function CutRow(props: CutRowProps): ReactElement | null {
+  const { t } = useTranslation();
   const { control, list, index, productId, weighPieces, Note, remove } = props;
   const product = useRow('products', productId);
   if (!product) return null;

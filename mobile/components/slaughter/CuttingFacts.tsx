@@ -1,12 +1,13 @@
 import type { BatchFigures } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { Fact } from '../data/Fact';
 import { Notice } from '../ui/Notice';
 
 /** How much of the carcass became cuts. */
 export function CuttingFacts({ figures }: { figures: BatchFigures }): ReactElement | null {
+  const { t } = useTranslation();
   const { formats, settings } = useShop();
   const { cutYieldPct, lowCutYield, unallocatedG } = figures;
   if (cutYieldPct === null) return null;

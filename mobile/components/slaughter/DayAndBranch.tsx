@@ -1,8 +1,10 @@
+import { worksIn } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type Control, type FieldPath } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRows } from '@/hooks/core/useBooks';
-import { t } from '@/locales';
+import { useShop } from '@/hooks/core/useShop';
 import { size } from '@/styles/tokens';
 import { DayField, SelectField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
@@ -17,9 +19,13 @@ export function DayAndBranch<Typed extends { day: string; branchId: string }>({
   control: Control<Typed>;
   movable?: boolean;
 }): ReactElement {
+  const { t } = useTranslation();
   const [day, branchId] = ['day', 'branchId'] as [FieldPath<Typed>, FieldPath<Typed>];
   const chosenId: string = useWatch({ control, name: branchId });
-  const branches = useRows('branches').filter(({ id, archived }) => !archived || id === chosenId);
+  const { actor } = useShop();
+  const branches = useRows('branches').filter(
+    ({ id, archived }) => (!archived && worksIn(actor, id)) || id === chosenId,
+  );
   return (
     <SideBySide>
       <DayField control={control} name={day} label={t('common.date')} grow required />

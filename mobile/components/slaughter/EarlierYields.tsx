@@ -1,8 +1,8 @@
 import { dressingFigures, pooledDressing, type Dressing, type SlaughterBatch } from '@butcher/domain';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { ShareBars, type Bar } from '../dashboard/ShareBars';
 import { Fact } from '../data/Fact';
 import { Spinner } from '../layout/Screen';
@@ -15,6 +15,7 @@ const yieldOf = (dressing: Dressing): number => dressingFigures(dressing).yieldP
 
 /** This batch's yield beside the same animal's batches before it, in any branch. */
 export function EarlierYields({ batch }: { batch: SlaughterBatch }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { rows, loading, error } = useRecords('batches', {
     animalType: batch.animalType,

@@ -1,20 +1,20 @@
 import type { Refusal, SlaughterBatch } from '@butcher/domain';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFailureText } from '@/hooks/core/useFailureText';
 import { useShop } from '@/hooks/core/useShop';
 import type { TypedBatch } from '@/hooks/slaughter/batchSchema';
 import { useLiveBatch, type LiveBatch } from '@/hooks/slaughter/useLiveFigures';
-import { t } from '@/locales';
 import { UNKNOWN } from '@/utils/unknownFigure';
 import { TotalsStrip } from '../data/TotalsStrip';
+import { SaveFault } from '../form/DraftScreen';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 import { CuttingFacts } from './CuttingFacts';
-import { SaveFault } from '../form/DraftScreen';
 import { MarginsContext, ProfitFacts } from './Margins';
 
 const LiveBatchContext = createContext<LiveBatch | null>(null);
@@ -46,6 +46,7 @@ export function WeightFault({ code }: { code: Refusal['code'] }): ReactElement {
 }
 
 export function LiveDressing(): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { figures, hasCost } = useLive();
   const { yieldPct, minYieldPct, lowYield } = figures;
@@ -70,6 +71,7 @@ export function LiveDressing(): ReactElement {
 }
 
 export function LiveOutcome(): ReactElement | null {
+  const { t } = useTranslation();
   const { figures, total, hasCuts } = useLive();
   if (!hasCuts) return null;
   return (
@@ -82,6 +84,7 @@ export function LiveOutcome(): ReactElement | null {
 
 /** What the owner watches while weighing, wherever the list is scrolled to. */
 export function LiveStatus({ control }: { control: Control<TypedBatch> }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const failureText = useFailureText();
   const { figures, total, faults, hasCuts } = useLive();

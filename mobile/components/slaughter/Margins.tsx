@@ -1,8 +1,9 @@
 import type { CutMargin, Margin, Product } from '@butcher/domain';
 import { createContext, useContext, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { LiveMargins } from '@/hooks/slaughter/useLiveFigures';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import type { Formats } from '@/utils/format';
 import { Fact } from '../data/Fact';
 import { AppText } from '../ui/AppText';
@@ -10,12 +11,15 @@ import { AppText } from '../ui/AppText';
 export const MarginsContext = createContext<LiveMargins['margins']>(new Map());
 
 export function marginText({ profitMinor, marginPct }: CutMargin, formats: Formats): string {
-  if (profitMinor < 0) return t('margins.loss', { amount: formats.amount(Math.abs(profitMinor)) });
-  return marginPct === null ? t('margins.noPrice') : t('margins.margin', { percent: formats.percent(marginPct) });
+  if (profitMinor < 0) return i18n.t('margins.loss', { amount: formats.amount(Math.abs(profitMinor)) });
+  return marginPct === null
+    ? i18n.t('margins.noPrice')
+    : i18n.t('margins.margin', { percent: formats.percent(marginPct) });
 }
 
 /** A row's share of the cost as it is typed, and its price until there is one. */
 export function LiveMargin({ product }: { product: Product }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const margin = useContext(MarginsContext).get(product.id);
   return (
@@ -33,6 +37,7 @@ export function LiveMargin({ product }: { product: Product }): ReactElement {
 
 /** What it all fetches at today's prices, against what it cost. */
 export function ProfitFacts({ total }: { total: Margin | null }): ReactElement | null {
+  const { t } = useTranslation();
   const { formats } = useShop();
   if (!total) return null;
   return (

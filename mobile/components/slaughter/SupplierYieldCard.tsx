@@ -1,14 +1,15 @@
 import type { SupplierYield } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
-import { t } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { Section } from '../layout/Section';
 
 /** `rivals` are all the suppliers of the same animal, cheapest first. The first one carries the animal's heading. */
 export function SupplierYieldCard({ row, rivals }: { row: SupplierYield; rivals: SupplierYield[] }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const supplier = useRow('suppliers', row.supplierId);
   const cheapest = rivals.length > 1 && row.costPerCarcassKgMinor === rivals[0]?.costPerCarcassKgMinor;

@@ -1,9 +1,9 @@
 import { useState, type ReactElement } from 'react';
 import { useController, type Control, type UseFormSetFocus } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { gramsSoFar, lineWeightG, weighingFault, type LineLists, type ListName } from '@/hooks/slaughter/cutLines';
-import { t } from '@/locales';
 import { color, radius, size, space } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
@@ -21,6 +21,7 @@ export interface LinePlace {
 
 /** A scale holds one tray at a time. The plus button keeps what is typed and clears the field for the next. */
 export function Weighings({ control, setFocus, list, index, name }: LinePlace & { name: string }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { field: earlier } = useController({ control, name: `${list}.${index}.weighings` });
   const {

@@ -1,8 +1,8 @@
 import type { Payload } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { useSave } from '@/hooks/core/useSave';
 import { useRejectionText } from '@/hooks/sync/useCommandWords';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import type { Failure } from '@/services/sync/syncEngine';
 import { ActionButton } from '../buttons/ActionButton';
@@ -14,6 +14,7 @@ type Chosen = Pick<Payload<'rejection.resolve'>, 'rejectedClientId' | 'scope'>;
 
 /** Retry or discard one rejected item, or with a scope `count` of them. */
 export function OwnersChoice({ count, ...chosen }: Chosen & { count?: number }): ReactElement {
+  const { t } = useTranslation();
   const { run, busy } = useSave();
   const [failure, setFailure] = useState<Failure | null>(null);
   const reasonFor = useRejectionText();

@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useCommandWords, useRejectionText } from '@/hooks/sync/useCommandWords';
 import type { QueueEntry } from '@/hooks/sync/useQueue';
-import { t } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -11,8 +11,9 @@ import { OwnersChoice } from './OwnersChoice';
 const TONES = { pending: 'warning', sent: 'success', rejected: 'danger' } as const;
 
 export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
+  const { t } = useTranslation();
   const { clientId, at, state, error, kept, createdBy } = entry;
-  const { actor, isOwner, formats } = useShop();
+  const { actor, can, formats } = useShop();
   const { title, figure, subject } = useCommandWords(entry);
   const personName = usePersonName();
   const reasonFor = useRejectionText();
@@ -29,7 +30,7 @@ export function QueueCard({ entry }: { entry: QueueEntry }): ReactElement {
     >
       <Notice message={error && reasonFor(error)} />
       {error &&
-        (kept && isOwner ? (
+        (kept && can('review') ? (
           <OwnersChoice rejectedClientId={clientId} />
         ) : (
           <AppText size="small" tone="neutral">

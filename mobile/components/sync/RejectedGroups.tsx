@@ -1,11 +1,12 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useRejectedGroups } from '@/hooks/sync/useRejectedGroups';
-import { t } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { OwnersChoice } from './OwnersChoice';
 
 export function RejectedGroups(): ReactElement[] {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const personName = usePersonName();
   return useRejectedGroups().map(({ scope, first, count, salesMinor }) => (

@@ -1,5 +1,5 @@
 import { useState, type ReactElement } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { resumeSession, startAfresh } from '@/services/core/session';
 import { useSessionStore } from '@/stores/sessionStore';
 import { ActionButton } from '../buttons/ActionButton';
@@ -9,6 +9,7 @@ import { EmptyState } from '../ui/EmptyState';
 
 /** What shows until the books on this device are open. */
 export function Starting(): ReactElement {
+  const { t } = useTranslation();
   const obstacle = useSessionStore((state) => state.obstacle);
   const [givingUp, setGivingUp] = useState(false);
   if (!obstacle) return <Spinner />;

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from 'react-native-paper';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import type { QueueOverview } from '@/hooks/sync/useQueue';
-import { t } from '@/locales';
 import { giveUpDamaged } from '@/services/core/openBooks';
 import { color, radius, space } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
@@ -14,6 +14,7 @@ import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
 
 export function SyncStatus({ queue }: { queue: QueueOverview }): ReactElement {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const { run, busy } = useSave();
   const { pendingCount, rejectedCount, syncedAt, backlog, reachable, storageFailing, damagedCount } = queue;

@@ -35,6 +35,7 @@ export function AppText({ size = 'body', bold, tone, centred, typed, style, ...p
       {...props}
       style={[
         styles.text,
+        styles[direction().dir],
         sizes[size],
         bold && styles.bold,
         tone && inks[tone],
@@ -42,13 +43,13 @@ export function AppText({ size = 'body', bold, tone, centred, typed, style, ...p
         typed && styles.ownDirection,
         style,
       ]}
-      {...DIRECTION}
+      {...direction()}
     />
   );
 }
 
 /** On the web each text would otherwise guess its own direction, and a Latin name would jump to the wrong side. */
-export const DIRECTION = { dir: I18nManager.isRTL ? 'rtl' : 'ltr' };
+export const direction = (): { dir: 'rtl' | 'ltr' } => ({ dir: I18nManager.isRTL ? 'rtl' : 'ltr' });
 
 const styles = StyleSheet.create({
   // React Native reads `left` as the side where lines start.
@@ -56,8 +57,9 @@ const styles = StyleSheet.create({
     color: color.text,
     fontFamily: font.regular,
     textAlign: 'left',
-    writingDirection: I18nManager.isRTL ? 'rtl' : 'ltr',
   },
+  rtl: { writingDirection: 'rtl' },
+  ltr: { writingDirection: 'ltr' },
   bold: { fontFamily: font.bold },
   centred: { textAlign: 'center' },
   ownDirection: process.env.EXPO_OS === 'web' ? ({ unicodeBidi: 'plaintext' } as TextStyle) : {},

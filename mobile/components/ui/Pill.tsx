@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { radius, space, tones, type Tone } from '@/styles/tokens';
 import { AppText } from './AppText';
 
@@ -10,7 +10,7 @@ export interface PillProps {
 }
 
 /** Marks a record that has not reached the server, in the offline banner's colour. */
-export const pendingPill = (): PillProps => ({ label: t('common.pending'), tone: 'warning' });
+export const pendingPill = (): PillProps => ({ label: i18n.t('common.pending'), tone: 'warning' });
 
 export function Pill({ label, tone }: PillProps): ReactElement {
   return (

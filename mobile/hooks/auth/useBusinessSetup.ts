@@ -1,22 +1,28 @@
-import { businessSetupSchema, isCurrency, type BusinessSetup } from '@butcher/domain';
+import { businessSetupSchema, fields, isCurrency, type BusinessSetup } from '@butcher/domain';
 import { getCalendars, getLocales } from 'expo-localization';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { setUpBusiness } from '@/services/core/session';
 import { useSessionStore } from '@/stores/sessionStore';
-import { typedTimeZone } from '@/utils/formFields';
+import { blankOr, typedTimeZone } from '@/utils/formFields';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 
 /** `hasNews` finds an invitation that the person has not seen, and then nothing is founded. */
-export function useBusinessSetup(hasNews: () => Promise<boolean>, onExisting: () => void): SavingForm<BusinessSetup> {
+export function useBusinessSetup(
+  hasNews: () => Promise<boolean>,
+  onExisting: () => void,
+): SavingForm<Required<BusinessSetup>> {
+  const { t } = useTranslation();
   const session = useSessionStore((state) => state.session);
   return useSavingForm({
     schema: businessSetupSchema.extend({
       currency: z.string().trim().toUpperCase().refine(isCurrency, t('auth.currencyInvalid')),
       timeZone: typedTimeZone(),
+      ownerName: blankOr(fields.name).transform((name) => name ?? undefined),
     }),
     defaults: {
       name: '',
+      ownerName: '',
       branchName: '',
       currency: getLocales()[0].currencyCode ?? '',
       timeZone: getCalendars()[0].timeZone ?? '',

@@ -1,6 +1,6 @@
 import { clockOf, dayAt, stockLevelId, timeAmongCounts, timeOnDay, type Happening } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
-import { t } from '@/locales';
 import { shopTime } from '@/services/core/openBooks';
 import { countsSince, deliveryTimes } from '@/services/entities/pastStock';
 import { useBooksStore } from '@/stores/booksStore';
@@ -30,7 +30,8 @@ type Count = { createdAt: string; day: string; productId: string };
 
 /** Turns the day on a form into a time, and asks where that is on the wrong side of a count. */
 export function useDating(): Dating {
-  const { business, settings, formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { business, settings, formats, can } = useShop();
   const today = useToday();
   const clock = clockOf(business, settings);
 
@@ -62,7 +63,7 @@ export function useDating(): Dating {
 
   async function timeOf(record: Dated, ask: Ask): Promise<string | undefined> {
     const { happening, day, branchIds: [branchId = ''] = [] } = record;
-    if (!isOwner) return undefined;
+    if (!can('backdate')) return undefined;
     const now = shopTime();
     const deliveries = happening === 'move' && day < today ? await deliveryTimes(branchId, day) : [];
     const usual = record.at ?? (day < today ? timeOnDay(happening, day, clock, deliveries) : now);

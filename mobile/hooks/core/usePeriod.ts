@@ -1,6 +1,6 @@
 import { addDays, fields } from '@butcher/domain';
 import { useState } from 'react';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { useToday } from './useShop';
 
 export interface DayRange {
@@ -30,8 +30,8 @@ function presetRange(preset: Preset, today: string): DayRange {
 }
 
 function faultOf({ from, to }: DayRange): string | undefined {
-  if (![from, to].every((day) => fields.day.safeParse(day).success)) return t('common.impossibleDay');
-  return from > to ? t('common.reversedRange') : undefined;
+  if (![from, to].every((day) => fields.day.safeParse(day).success)) return i18n.t('common.impossibleDay');
+  return from > to ? i18n.t('common.reversedRange') : undefined;
 }
 
 /** The state of a `PeriodPicker`. A week starts on Saturday. */

@@ -1,13 +1,23 @@
-import { clockOf, dayAt, type Actor, type Branch, type Business, type Settings, type Shift } from '@butcher/domain';
+import {
+  clockOf,
+  dayAt,
+  type Actor,
+  type Branch,
+  type Business,
+  type Permission,
+  type Settings,
+  type Shift,
+} from '@butcher/domain';
 import { createContext, useContext } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { shopTime } from '@/services/core/openBooks';
+import { useSessionStore } from '@/stores/sessionStore';
 import type { Formats } from '@/utils/format';
 import { useBooks, useRows } from './useBooks';
 
 export interface Shop {
   actor: Actor;
-  isOwner: boolean;
+  can(permission: Permission): boolean;
   business: Business;
   /** A cashier's holds only what selling and closing need. */
   settings: Settings;
@@ -18,7 +28,10 @@ export interface Shop {
 
 /** How far the user has come on the way into the shop. */
 export type Stage =
-  | { name: 'starting' | 'signedOut' | 'needsBusiness' | 'needsCopy' | 'needsBranch'; shop?: never }
+  | {
+      name: 'starting' | 'signedOut' | 'locked' | 'needsPin' | 'needsBusiness' | 'needsCopy' | 'needsBranch';
+      shop?: never;
+    }
   | { name: 'ready'; shop: Shop };
 
 export const StageContext = createContext<Stage>({ name: 'starting' });
@@ -44,8 +57,17 @@ export function useOpenShift(): Shift | undefined {
   );
 }
 
-/** Names a user by their address, which is all that the books know of them. */
+/** Someone who is not in this user's books may still be known to the phone, as an approver is. */
 export function usePersonName(): (userId: string | null | undefined) => string {
+  const { t } = useTranslation();
   const members = useRows('members');
-  return (userId) => members.find((member) => userId && member.userId === userId)?.email || t('common.formerMember');
+  const people = useSessionStore((state) => state.people);
+  return (userId) =>
+    [...members, ...people].find((person) => userId && person.userId === userId)?.name || t('common.formerMember');
+}
+
+/** The owner may put any record right, and a manager their own. */
+export function useMayUndo({ createdBy }: { createdBy: string }): boolean {
+  const { actor, can } = useShop();
+  return can('correctAnything') || (can('handleStock') && createdBy === actor.userId);
 }

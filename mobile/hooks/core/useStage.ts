@@ -1,7 +1,7 @@
-import { compareText, type Branch } from '@butcher/domain';
+import { can, compareText, worksIn, type Branch } from '@butcher/domain';
 import { useEffect, useMemo } from 'react';
 import { useBooksStore } from '@/stores/booksStore';
-import { useSessionStore } from '@/stores/sessionStore';
+import { isSignedIn, useSessionStore } from '@/stores/sessionStore';
 import { Formats } from '@/utils/format';
 import { useRow, useRows } from './useBooks';
 import { useDraft } from './useDraft';
@@ -9,17 +9,22 @@ import type { Stage } from './useShop';
 
 export function useBranchChoice(): { branches: Branch[]; chosen: Branch | undefined; choose: (id: string) => void } {
   const [chosenId, choose] = useDraft<string>('branchId');
-  const isOwner = useSessionStore(({ session }) => session?.role === 'owner');
-  const all = useRows('branches');
+  const actor = useBooksStore(({ books }) => books?.actor);
+  const worksInAll = !!actor && can(actor, 'workInAllBranches');
+  const all = useRows('branches').filter(({ id }) => actor && worksIn(actor, id));
   const open = all.filter((branch) => !branch.archived);
   // An owner who archived every branch still needs a way in.
-  const branches = [...(isOwner && open.length === 0 ? all : open)].sort((a, b) => compareText(a.name, b.name));
-  const onlyBranch = isOwner && branches.length === 1 ? branches[0] : undefined;
+  const branches = [...(worksInAll && open.length === 0 ? all : open)].sort((a, b) => compareText(a.name, b.name));
+  const onlyBranch = worksInAll && branches.length === 1 ? branches[0] : undefined;
   return { branches, chosen: branches.find(({ id }) => id === chosenId) ?? onlyBranch, choose };
 }
 
 export function useStage(): Stage {
-  const { started, session } = useSessionStore();
+  const started = useSessionStore((state) => state.started);
+  const session = useSessionStore((state) => state.session);
+  const gate = useSessionStore(({ newcomer, adding, people }) =>
+    newcomer ? 'needsPin' : !adding && people.some(isSignedIn) ? 'locked' : 'signedOut',
+  );
   const actor = useBooksStore(({ books }) => books?.actor);
   const business = useRow('business', actor?.businessId);
   const settings = useRow('settings', actor?.businessId);
@@ -32,14 +37,21 @@ export function useStage(): Stage {
 
   return useMemo((): Stage => {
     if (!started) return { name: 'starting' };
-    if (!session) return { name: 'signedOut' };
+    if (!session) return { name: gate };
     if (!session.businessId) return { name: 'needsBusiness' };
     if (!actor) return { name: 'starting' };
     if (!business || !settings) return { name: 'needsCopy' };
     if (!branch) return { name: 'needsBranch' };
     return {
       name: 'ready',
-      shop: { actor, isOwner: actor.role === 'owner', business, settings, branch, formats: new Formats(business) },
+      shop: {
+        actor,
+        can: (permission) => can(actor, permission),
+        business,
+        settings,
+        branch,
+        formats: new Formats(business),
+      },
     };
-  }, [started, session, actor, business, settings, branch]);
+  }, [started, session, gate, actor, business, settings, branch]);
 }

@@ -1,6 +1,6 @@
 import { fields, type Shift } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { NO_DRAWER, typedNumber } from '@/utils/formFields';
 import { useDating } from '../core/useDating';
@@ -18,6 +18,7 @@ export function useExpenseForm(
   chosen: Shift | undefined,
   onSaved: () => void,
 ): SavingForm<TypedExpense> {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const { today, daySchema, timeOf } = useDating();
   const id = useNewId();

@@ -18,18 +18,19 @@ interface HomeFigures {
 
 /** An owner's totals are the branch's, and a cashier's are their own. */
 export function useHomeFigures(): HomeFigures {
-  const { actor, isOwner, branch } = useShop();
+  const { actor, can, branch } = useShop();
   const place = { branchId: branch.id, day: useToday() };
   const takings = useRow(
-    isOwner ? 'dayTotals' : 'sellerDays',
-    isOwner ? dayTotalsId(place) : sellerDayId(place, actor.userId),
+    can('seeReports') ? 'dayTotals' : 'sellerDays',
+    can('seeReports') ? dayTotalsId(place) : sellerDayId(place, actor.userId),
   );
   const { revenueMinor = 0, refundsMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
   const stocked = useStockedProducts();
   const openAlertCount = useRows('alerts').filter((alert) => alert.status === 'open').length;
   const isBlind = useBlindCount();
   const hidden = useRows('shifts').some(
-    (shift) => isBlind(shift) && (shift.status === 'open' || shift.day === place.day),
+    (shift) =>
+      shift.cashierId === actor.userId && isBlind(shift) && (shift.status === 'open' || shift.day === place.day),
   );
   return {
     revenueMinor: hidden ? null : revenueMinor,

@@ -1,12 +1,12 @@
-import { fields, type Adjustment, type Branch, type Product } from '@butcher/domain';
+import { compareText, fields, type Adjustment, type Branch, type Product } from '@butcher/domain';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
 import { blankOr, typedNumber, typedQty } from '@/utils/formFields';
+import { useRows } from '../core/useBooks';
 import { useDating } from '../core/useDating';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
-import { useBranchChoice } from '../core/useStage';
 
 export type AdjustmentKind = Adjustment['kind'];
 type TypedAdjustment = Record<'qty' | 'reason' | 'toBranchId' | 'day' | 'unitCostMinor', string> & {
@@ -15,13 +15,15 @@ type TypedAdjustment = Record<'qty' | 'reason' | 'toBranchId' | 'day' | 'unitCos
 
 export function useOtherBranches(): Branch[] {
   const { branch } = useShop();
-  return useBranchChoice().branches.filter(({ id }) => id !== branch.id);
+  return useRows('branches')
+    .filter(({ id, archived }) => id !== branch.id && !archived)
+    .sort((a, b) => compareText(a.name, b.name));
 }
 
 export function useAdjustmentKinds(): AdjustmentKind[] {
-  const { isOwner } = useShop();
+  const { can } = useShop();
   const hasOtherBranch = useOtherBranches().length > 0;
-  if (!isOwner) return ['waste'];
+  if (!can('handleStock')) return ['waste'];
   return hasOtherBranch ? ['waste', 'count', 'transfer'] : ['waste', 'count'];
 }
 

@@ -1,7 +1,7 @@
 import { fields, searchKey, westernDigits, type Party } from '@butcher/domain';
 import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate, leftToRight } from '@/utils/format';
 import { blankOr, typedNumber } from '@/utils/formFields';
@@ -24,6 +24,7 @@ export function usePartyForm(
   start: Partial<Party>,
   onSaved: (id: string) => void,
 ): SavingForm<TypedParty> {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const newId = useNewId();
   const [{ id = newId, name = '', phone, archived = false, openingBalanceMinor: openedWithMinor = 0 }] =

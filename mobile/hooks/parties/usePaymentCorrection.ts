@@ -1,6 +1,6 @@
 import { fields, type Write } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { typedNumber } from '@/utils/formFields';
 import { useNewId } from '../core/useSave';
@@ -18,6 +18,7 @@ export function usePaymentCorrection(
   lookedUp: Write[],
   onSaved: () => void,
 ): SavingForm<Record<'partyId' | 'amountMinor' | 'voidReason', string>> {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const id = useNewId();
   const { id: replacesId, date, createdAt: happenedAt, shiftId, method } = entry;

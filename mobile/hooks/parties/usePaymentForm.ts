@@ -8,8 +8,8 @@ import {
   type Write,
 } from '@butcher/domain';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { NO_DRAWER, typedNumber } from '@/utils/formFields';
 import { useRows } from '../core/useBooks';
@@ -40,12 +40,13 @@ export function usePaymentForm(
   from: Shift | undefined,
   onSaved: () => void,
 ): PaymentEntry {
-  const { formats, isOwner } = useShop();
+  const { t } = useTranslation();
+  const { formats, can } = useShop();
   const id = useNewId();
   const { today, daySchema, timeOf } = useDating();
   const ownShift = useOpenShift();
   const open = useRows('shifts').filter(({ status }) => status === 'open');
-  const drawers = !isOwner ? [] : from?.status === 'closed' ? [from] : open;
+  const drawers = !can('useAnyDrawer') ? [] : from?.status === 'closed' ? [from] : open;
   const amount = typedNumber(formats.decimals, fields.positiveMoney);
   // A customer stands at the owner's own till. Otherwise a wrong guess would show as a variance, so the owner must say.
   const likely = from ?? (kind === 'supplier' ? undefined : ownShift);
@@ -67,7 +68,7 @@ export function usePaymentForm(
       const chosen = drawer === NO_DRAWER ? undefined : drawers.find((shift) => shift.id === drawer);
       // A repayment by card or transfer moves no cash, but still shows on the shift that took it.
       const taking = kind === 'customer' && date === today ? ownShift : undefined;
-      const shift = !isOwner ? ownShift : method === 'cash' ? chosen : taking;
+      const shift = !can('useAnyDrawer') ? ownShift : method === 'cash' ? chosen : taking;
       const lookedUp: Write[] | undefined = shift && [{ collection: 'shifts', row: shift }];
       const payment = { id, amountMinor, method, shiftId: shift?.id };
       if (kind === 'supplier') return saveCommand('supplier.pay', { ...payment, supplierId: party.id, date }, lookedUp);
@@ -89,6 +90,6 @@ export function usePaymentForm(
     balanceAfterMinor:
       paidMinor && !form.busy ? balanceAfterPaying(party, kind === 'payback' ? -paidMinor : paidMinor) : null,
     drawers: method === 'cash' ? drawers : [],
-    needsShift: !isOwner && !ownShift,
+    needsShift: !can('useAnyDrawer') && !ownShift,
   };
 }

@@ -1,6 +1,6 @@
 import { useRef, useState } from 'react';
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { holdPhoto } from '@/services/photos/userPhotos';
 
 export interface PhotoCapture {
@@ -20,6 +20,7 @@ export function usePhotoCapture<Typed extends FieldValues>(
   control: Control<Typed>,
   name: FieldPath<Typed>,
 ): PhotoCapture {
+  const { t } = useTranslation();
   const { field } = useController({ control, name });
   const [busy, setBusy] = useState(false);
   const [fault, setFault] = useState<string>();

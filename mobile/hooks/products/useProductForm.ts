@@ -1,6 +1,6 @@
 import { fields, pluSchema, searchKey, UNITS, westernDigits, type Product, type Unit } from '@butcher/domain';
 import { z } from 'zod';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import type { Formats } from '@/utils/format';
 import { blankOr, qtyOrBlank, typedNumber, typedQty } from '@/utils/formFields';
@@ -18,15 +18,15 @@ function productSchema(decimals: number, others: Product[]): z.ZodType<ProductVa
     .transform(westernDigits)
     .superRefine((typed, context) => {
       const holder = others.find((other) => other.plu === String(Number(typed)));
-      if (!pluSchema.safeParse(typed).success) context.addIssue(t('products.pluInvalid'));
-      else if (holder) context.addIssue(t('products.pluTaken', { name: holder.name }));
+      if (!pluSchema.safeParse(typed).success) context.addIssue(i18n.t('products.pluInvalid'));
+      else if (holder) context.addIssue(i18n.t('products.pluTaken', { name: holder.name }));
     });
   const [byWeight, byPiece] = UNITS.map((unit) =>
     z.object({
       unit: z.literal(unit),
       name: fields.name.refine(
         (name) => !others.some((other) => searchKey(other.name) === searchKey(name)),
-        t('products.nameTaken'),
+        i18n.t('products.nameTaken'),
       ),
       priceMinor: typedNumber(decimals, fields.money),
       lowStockQty: blankOr(typedQty(unit, fields.qtyOrZero)).transform((qty) => qty ?? 0),

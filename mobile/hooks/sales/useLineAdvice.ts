@@ -11,13 +11,14 @@ import {
   type LineFault,
   type ReadLine,
 } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/buttons/ActionButton';
-import { t } from '@/locales';
 import type { Tone } from '@/styles/tokens';
 import { isolate } from '@/utils/format';
 import { useBooks, useTable } from '../core/useBooks';
 import { useFailureText } from '../core/useFailureText';
-import { useShop } from '../core/useShop';
+import { usePersonName, useShop } from '../core/useShop';
+import type { Approving } from './useApproval';
 import type { OpenBasket } from './useBasket';
 
 export interface Advice {
@@ -36,9 +37,15 @@ interface LineAdvice {
   remark(): Advice | null;
 }
 
-export function useLineAdvice({ basket, selected, edit }: OpenBasket): LineAdvice {
-  const { isOwner, branch, settings, formats } = useShop();
+export function useLineAdvice(
+  { basket, selected, edit }: OpenBasket,
+  { approvers, approval }: Approving,
+  onAskApproval: () => void,
+): LineAdvice {
+  const { t } = useTranslation();
+  const { can, branch, settings, formats } = useShop();
   const failureText = useFailureText();
+  const personName = usePersonName();
   const products = useTable('products').rows;
   const levelId = stockLevelId(branch.id, selected?.productId ?? '');
   const costMinor = useBooks((books) => books?.tables.stockLevels.rows.get(levelId)?.avgCostMinor ?? 0);
@@ -82,22 +89,26 @@ export function useLineAdvice({ basket, selected, edit }: OpenBasket): LineAdvic
         action: change(t('till.useNewPrice'), line, (quoted) => requote(quoted, product)),
       };
     if (line.fault) return wordFault(line, line.fault);
-    const refusal = isOwner ? null : priceRefusal(line, settings.maxDiscountPct);
-    return (
-      refusal && { tone: 'danger', message: failureText(refusal), mayBeHalfTyped: refusal.code === 'DISCOUNT_TOO_HIGH' }
-    );
+    const limitPct = approval || can('approve') ? 100 : settings.maxDiscountPct;
+    const refusal = can('priceFreely') ? null : priceRefusal(line, limitPct);
+    if (!refusal) return null;
+    const tooLow = refusal.code === 'DISCOUNT_TOO_HIGH';
+    const action = tooLow && approvers.length > 0 ? { label: t('approval.ask'), onPress: onAskApproval } : undefined;
+    return { tone: 'danger', message: failureText(refusal), mayBeHalfTyped: tooLow, action };
   }
 
   function remark(): Advice | null {
     if (!selected) return null;
     const { name, unitPriceMinor, listPriceMinor } = selected;
-    if (isOwner && unitPriceMinor < costMinor)
+    if (can('seeCosts') && unitPriceMinor < costMinor)
       return {
         tone: 'warning',
         message: t('till.belowCost', { product: isolate(name), cost: formats.amount(costMinor) }),
       };
+    if (approval)
+      return { tone: 'success', message: t('approval.given', { name: isolate(personName(approval.userId)) }) };
     if (!basket?.editingPrice) return null;
-    const message = isOwner
+    const message = can('approve')
       ? t('till.listPrice', { price: formats.amount(listPriceMinor) })
       : t('till.lowestPrice', { price: formats.amount(lowestAllowedPrice(listPriceMinor, settings.maxDiscountPct)) });
     return { tone: 'info', message };

@@ -5,7 +5,7 @@ import { receiptDocument, type PaperWidth } from '@/utils/receipt';
 import { useRow } from '../core/useBooks';
 import { useDraft } from '../core/useDraft';
 import { useSave } from '../core/useSave';
-import { useShop } from '../core/useShop';
+import { usePersonName, useShop } from '../core/useShop';
 import { saleTitle, useNamedLines } from './useSaleWording';
 
 interface Receipt {
@@ -19,6 +19,7 @@ interface Receipt {
 /** Made from what is on the phone, so it needs no connection. The paper width is remembered. */
 export function useReceipt(sale: Sale): Receipt {
   const { business, formats } = useShop();
+  const seller = usePersonName()(sale.createdBy);
   const lines = useNamedLines(sale);
   const branch = useRow('branches', sale.branchId)?.name;
   const customer = useRow('customers', sale.customerId)?.name;
@@ -30,7 +31,7 @@ export function useReceipt(sale: Sale): Receipt {
     void run(() =>
       to(
         receiptDocument(
-          { sale, lines, title: saleTitle(sale), shop: business.name, branch, customer },
+          { sale, lines, title: saleTitle(sale), shop: business.name, branch, seller, customer },
           formats,
           paperMm,
         ),

@@ -1,8 +1,8 @@
 import { fields, roundToCashStep, TENDER_METHODS, type Sale, type Tender, type TenderMethod } from '@butcher/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -20,6 +20,7 @@ interface RetenderForm {
 
 /** The whole sale, paid by one other method. */
 export function useRetenderForm(found: Sale, onSaved: () => void): RetenderForm {
+  const { t } = useTranslation();
   const { cashStepMinor } = useShop().settings;
   const id = useNewId();
   const [sale] = useState(found);

@@ -10,8 +10,8 @@ import {
 } from '@butcher/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate } from '@/utils/format';
 import { blankOr, typedQty } from '@/utils/formFields';
@@ -43,6 +43,7 @@ interface ReturnForm {
 }
 
 export function useReturnForm(found: Sale, shift: Shift, onSaved: (refunds: Tender[]) => void): ReturnForm {
+  const { t } = useTranslation();
   const { formats, settings } = useShop();
   const id = useNewId();
   // The books show this very return while it is being saved, and the form must not change under it.

@@ -1,6 +1,6 @@
 import { westernDigits, type Sale } from '@butcher/domain';
 import { useState } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { fetchPage } from '@/services/entities/history';
 import { useSave } from '../core/useSave';
 import { useShop } from '../core/useShop';
@@ -18,6 +18,7 @@ export interface SaleLookup {
 
 /** Finds a sale of the branch by the number or the code on its receipt: on this phone first, which also works offline. */
 export function useSaleLookup(onFound: (sale: Sale) => void): SaleLookup {
+  const { t } = useTranslation();
   const branchId = useShop().branch.id;
   const recent = useRecentSales();
   const [{ typed, error, fetched }, setState] = useState<{ typed: string; error?: string; fetched?: Sale[] }>({

@@ -1,22 +1,24 @@
 import type { Sale, SaleLine, Tender, Unit } from '@butcher/domain';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
+import { i18n } from '@/locales';
 import { leftToRight, type Formats } from '@/utils/format';
 import { useTable } from '../core/useBooks';
 
 /** The server numbers a sale, so until it has arrived there its code names it. */
 export function saleTitle({ number, code }: Sale): string {
-  return t('sales.named', { name: leftToRight(number > 0 ? `#${number}` : code.toUpperCase()) });
+  return i18n.t('sales.named', { name: leftToRight(number > 0 ? `#${number}` : code.toUpperCase()) });
 }
 
 export function tenderWords(tenders: Tender[], formats: Formats): string {
   return tenders
-    .map(({ method, amountMinor }) => `${t(`common.methods.${method}`)} ${formats.amount(amountMinor)}`)
+    .map(({ method, amountMinor }) => `${i18n.t(`common.methods.${method}`)} ${formats.amount(amountMinor)}`)
     .join(' + ');
 }
 
 export type NamedLine = SaleLine & { name: string; unit: Unit };
 
 export function useNamedLines(sale: Sale): NamedLine[] {
+  const { t } = useTranslation();
   const products = useTable('products').rows;
   return sale.lines.map((line) => {
     const { name, unit } = products.get(line.productId) ?? { name: t('sales.unknownProduct'), unit: 'kg' };

@@ -1,7 +1,7 @@
 import { sumBy, type Sale, type Shift } from '@butcher/domain';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
 import type { Total } from '@/components/data/TotalsStrip';
-import { t } from '@/locales';
 import { useRows } from '../core/useBooks';
 import { newestFirst } from '../core/useHistory';
 import { useShop } from '../core/useShop';
@@ -16,6 +16,7 @@ export function useRecentSales(): Sale[] {
 
 /** An open shift's sales are all on the phone. There are no totals for a cashier who counts blind. */
 export function useShiftSales(shift: Shift | undefined): { sales: Sale[]; totals: Total[] | null } {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const isBlind = useBlindCount();
   const sales = useRecentSales().filter((sale) => shift && sale.shiftId === shift.id);

@@ -1,6 +1,6 @@
 import { scaleLabelLayoutSchema, westernDigits, type ScaleLabelLayout, type Settings } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { freshRow } from '@/services/entities/freshRow';
 import type { SaveResult } from '@/services/sync/syncEngine';
@@ -17,6 +17,7 @@ export async function saveLayout(settings: Settings, prefix: string, layout?: Sc
 }
 
 export function useNewLayoutForm(onSaved: () => void): SavingForm<TypedLayout> {
+  const { t } = useTranslation();
   const { settings } = useShop();
   const layouts = settings.scaleLabels;
   const rules = scaleLabelLayoutSchema.shape;

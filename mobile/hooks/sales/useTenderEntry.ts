@@ -1,6 +1,6 @@
 import { fields, likelyHanded, roundToCashStep, settle, tenderedBy, type Settlement } from '@butcher/domain';
 import { useState } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { blankOr, typedNumber } from '@/utils/formFields';
 import { useRow } from '../core/useBooks';
 import { useShop } from '../core/useShop';
@@ -31,6 +31,7 @@ export interface TenderEntry {
 
 /** Cash with change, card and credit, in any mix. The outcome is worked out as the cashier types. */
 export function useTenderEntry(till: Till, onDone: () => void): TenderEntry {
+  const { t } = useTranslation();
   const { settings, formats } = useShop();
   const [typed, setTyped] = useState({ handed: '', card: '' });
   const [customerId, setCustomerId] = useState<string | null>(null);

@@ -11,11 +11,12 @@ import {
   type Settlement,
 } from '@butcher/domain';
 import { useState } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { shopTime } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
 import { useShop } from '../core/useShop';
 import { useProducts } from '../products/useProducts';
+import { useApproval, type Approving } from './useApproval';
 import { useBasket, type OpenBasket } from './useBasket';
 import { useLineAdvice, type Advice } from './useLineAdvice';
 import { useParkedBaskets, type ParkedBasket } from './useParkedBaskets';
@@ -25,7 +26,7 @@ export interface LastSale {
   changeMinor: number;
 }
 
-export interface Till extends OpenBasket {
+export interface Till extends OpenBasket, Approving {
   /** The one thing that the cashier most needs to know about the basket. */
   advice: Advice | null;
   lastSale: LastSale | null;
@@ -41,13 +42,15 @@ export interface Till extends OpenBasket {
   swap(resumed?: ParkedBasket): boolean;
 }
 
-export function useTill(shiftId: string): Till {
+export function useTill(shiftId: string, onAskApproval: () => void): Till {
+  const { t } = useTranslation();
   const { branch, settings, formats } = useShop();
   const products = useProducts();
   const open = useBasket();
   const { basket, lines, selected, totalMinor, edit } = open;
   const { parked, setParked } = useParkedBaskets();
-  const { obstacle, remark } = useLineAdvice(open);
+  const approving = useApproval(open);
+  const { obstacle, remark } = useLineAdvice(open, approving, onAskApproval);
   const [lastSale, setLastSale] = useState<LastSale | null>(null);
   const [labelFault, setLabelFault] = useState<{ message: string; basket: Basket | null } | null>(null);
   const [reviewedLines, setReviewedLines] = useState<Basket['lines'] | null>(null);
@@ -83,7 +86,16 @@ export function useTill(shiftId: string): Till {
   ): Promise<boolean> {
     if (!basket) return false;
     const { id } = basket;
-    const sale = { id, branchId: branch.id, shiftId, lines, tenders, roundingMinor, customerId };
+    const sale = {
+      id,
+      branchId: branch.id,
+      shiftId,
+      lines,
+      tenders,
+      roundingMinor,
+      customerId,
+      approval: approving.approval,
+    };
     return open.record(sale, () => setLastSale({ id, changeMinor }));
   }
 
@@ -113,5 +125,5 @@ export function useTill(shiftId: string): Till {
     return other ?? (open.error ? { tone: 'danger', message: open.error } : remark());
   }
 
-  return { ...open, advice: advise(), lastSale, parked, pick, scan, review, pay, payInFull, swap };
+  return { ...open, ...approving, advice: advise(), lastSale, parked, pick, scan, review, pay, payInFull, swap };
 }

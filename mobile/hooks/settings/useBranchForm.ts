@@ -1,6 +1,6 @@
 import { fields, searchKey, type Branch } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
@@ -13,6 +13,7 @@ interface BranchEntry {
 }
 
 export function useBranchForm(branch: Branch | undefined, onSaved: () => void): BranchEntry {
+  const { t } = useTranslation();
   const newId = useNewId();
   const { id = newId, name = '', archived = false } = branch ?? {};
   const others = useRows('branches').filter((other) => other.id !== id);

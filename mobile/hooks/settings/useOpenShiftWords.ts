@@ -1,11 +1,12 @@
 import type { Shift } from '@butcher/domain';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { isolate } from '@/utils/format';
 import { useRows, useTable } from '../core/useBooks';
 import { usePersonName, useShop } from '../core/useShop';
 
 /** Names the open shifts that a change would affect, one on a line. It is empty if there are none. */
 export function useOpenShiftWords(isAffected: (shift: Shift) => boolean): string {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const personName = usePersonName();
   const branches = useTable('branches');

@@ -1,6 +1,6 @@
 import { billSwampedBy, roundToCashStep, settingsSchema } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { leftToRight } from '@/utils/format';
 import { typedNumber, typedPercent } from '@/utils/formFields';
@@ -21,6 +21,7 @@ export type NumericSetting =
 export function useThresholdsForm(
   onSaved: () => void,
 ): SavingForm<Record<NumericSetting, string> & { blindCount: boolean }> {
+  const { t } = useTranslation();
   const { settings, formats } = useShop();
   const products = useProducts();
   const rules = settingsSchema.shape;

@@ -1,7 +1,7 @@
 import { concernsShift, salesMatchingVariance, type Shift } from '@butcher/domain';
 import { router } from 'expo-router';
+import { useTranslation } from 'react-i18next';
 import type { Action } from '@/components/buttons/ActionButton';
-import { t } from '@/locales';
 import { useBooks, useRows } from '../core/useBooks';
 import { useAllRecords } from '../core/useRecords';
 import { useShop } from '../core/useShop';
@@ -9,6 +9,7 @@ import { useParkedBaskets } from '../sales/useParkedBaskets';
 
 /** What in this shift could explain a variance, each with the way to it. */
 export function useLikelyCauses(shift: Shift, varianceMinor: number): Required<Action>[] {
+  const { t } = useTranslation();
   const { actor, branch, formats } = useShop();
   const sales = useAllRecords('sales', { shiftId: shift.id }).rows;
   const queue = useBooks((books) => books?.queue) ?? [];

@@ -1,16 +1,20 @@
 import { countVariance, exceedsVarianceLimit, fields, type Shift, type Write } from '@butcher/domain';
 import { useCallback, useState } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
+import { saveWithHandOver } from '@/services/core/handOver';
 import { saveCommand } from '@/services/core/openBooks';
+import { lockPhone } from '@/services/core/session';
+import { newId } from '@/services/device/newId';
 import type { SaveResult } from '@/services/sync/syncEngine';
 import { readCount, type ReadCount, type TypedCount } from '@/utils/cashCount';
-import { describeIssue } from '@/utils/formFields';
+import { blankOr, describeIssue, typedNumber } from '@/utils/formFields';
 import { useDraft } from '../core/useDraft';
-import { useShop } from '../core/useShop';
+import { usePersonName, useShop } from '../core/useShop';
 import { useBlindCount } from './useBlindCount';
 
 export interface CountDraft extends TypedCount {
   note: string;
+  toSafe?: string;
   /** A blind count has been handed in, and cannot be typed over. */
   sealed: boolean;
   /** Kept through any recount, for the owner to see. */
@@ -40,15 +44,22 @@ export interface ShiftClose {
   /** Why a note is needed, if it is. */
   noteReason: string | undefined;
   noteError: string | undefined;
+  /** Null while the count or what goes to the safe cannot be read. */
+  leftMinor: number | null;
+  toSafeError: string | undefined;
   /** Shows what is wrong, or returns true. */
   validate(): boolean;
   seal(): void;
   save(): Promise<SaveResult>;
+  /** Closes the shift, and asks the next person for their PIN. */
+  handOverTo(userId: string): Promise<SaveResult>;
 }
 
 /** A count in progress. It survives a restart. */
 export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): ShiftClose {
+  const { t } = useTranslation();
   const { formats, settings } = useShop();
+  const personName = usePersonName();
   const isBlind = useBlindCount();
   const [stored, setDraft] = useDraft<CountDraft>(`count/${shift.id}`);
   const [tried, setTried] = useState(false);
@@ -67,6 +78,33 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
   const { countedCashMinor, denominations } = count;
   const concealed = isBlind(shift) && !draft.sealed;
   const varianceMinor = countedCashMinor === null ? null : countVariance(shift, countedCashMinor);
+
+  const toSafe = blankOr(typedNumber(formats.decimals, fields.money))
+    .refine((minor) => !minor || countedCashMinor === null || minor <= countedCashMinor, t('handOver.moreThanCounted'))
+    .safeParse(draft.toSafe ?? '');
+  const toSafeMinor = toSafe.data ?? 0;
+  const leftMinor = countedCashMinor !== null && toSafe.success ? countedCashMinor - toSafeMinor : null;
+
+  async function save(nextShiftId?: string): Promise<SaveResult> {
+    if (countedCashMinor === null) return { ok: false, failure: { code: 'INVALID' } };
+    const counted = { id: shift.id, countedCashMinor, denominations, closeNote: note, firstVarianceMinor };
+    const result = await saveCommand('shift.close', { ...counted, toSafeMinor, nextShiftId }, lookedUp);
+    if (result.ok) setDraft(null);
+    return result;
+  }
+
+  async function handOverTo(userId: string): Promise<SaveResult> {
+    const { id: previousShiftId, branchId, cashierId } = shift;
+    const handOver = {
+      previousShiftId,
+      nextShiftId: newId(),
+      leftMinor: leftMinor ?? 0,
+      fromName: personName(cashierId),
+    };
+    const result = await saveWithHandOver(branchId, handOver, () => save(handOver.nextShiftId));
+    if (result.ok) await lockPhone({ successor: { userId, branchId } });
+    return result;
+  }
 
   function reasonForNote(): string | undefined {
     if (concealed || varianceMinor === null) return undefined;
@@ -92,18 +130,15 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
     noteError: tried ? noteFault : undefined,
     validate() {
       setTried(true);
-      return !count.error && (concealed || !noteFault);
+      return !count.error && toSafe.success && (concealed || !noteFault);
     },
     seal() {
       setTried(false);
       change({ sealed: true, firstVarianceMinor: firstVarianceMinor ?? varianceMinor });
     },
-    async save() {
-      if (countedCashMinor === null) return { ok: false, failure: { code: 'INVALID' } };
-      const close = { id: shift.id, countedCashMinor, denominations, closeNote: note, firstVarianceMinor };
-      const result = await saveCommand('shift.close', close, lookedUp);
-      if (result.ok) setDraft(null);
-      return result;
-    },
+    leftMinor,
+    toSafeError: toSafe.error?.issues[0]?.message,
+    save: () => save(),
+    handOverTo,
   };
 }

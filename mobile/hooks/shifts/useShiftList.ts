@@ -1,6 +1,6 @@
 import { isCounted, settledVariance, sumBy, type Shift } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import type { Total } from '@/components/data/TotalsStrip';
-import { t } from '@/locales';
 import { signed } from '@/utils/format';
 import { varianceVerdict } from '@/utils/shiftWording';
 import { onceKnown } from '@/utils/unknownFigure';
@@ -14,6 +14,7 @@ type ShiftFilters = DayRange & { branchId?: string; cashierId?: string };
 
 /** Until the user starts `filtering`, the filters are this month's days. */
 export function useShiftList(filters: ShiftFilters, filtering: boolean): { shifts: PagedRows<Shift>; totals: Total[] } {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const matching = useAllRecords('shifts', filters);
   // A forgotten shift must not drop out of sight when the month turns.

@@ -1,5 +1,5 @@
 import type { Shift } from '@butcher/domain';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { figureSections, type ShiftSection } from '@/utils/shiftWording';
 import { useRow } from '../core/useBooks';
 import { usePersonName, useShop } from '../core/useShop';
@@ -7,6 +7,7 @@ import { useBlindCount } from './useBlindCount';
 
 /** What this user may see of a shift: who and when, and its figures unless a blind count hides them. */
 export function useShiftSections(shift: Shift): { details: ShiftSection; figures: ShiftSection[]; blind: boolean } {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const personName = usePersonName();
   const branch = useRow('branches', shift.branchId);

@@ -1,6 +1,6 @@
 import { fields, QTY_DECIMALS, readTypedNumber, sumBy, type Product } from '@butcher/domain';
 import { z } from 'zod';
-import { t } from '@/locales';
+import { i18n } from '@/locales';
 import { blankOr, qtyOrBlank, typedQty } from '@/utils/formFields';
 
 export type Catalogue = ReadonlyMap<string, Product>;
@@ -66,7 +66,7 @@ export function linesSchema(catalogue: Catalogue, weighPieces: boolean): z.ZodTy
     };
     if (unit === 'piece') report('pieces', typedQty(unit).safeParse(line.pieces).error?.issues[0]?.message);
     if (unit === 'kg' || weighPieces) {
-      const missing = lineWeightG(line) === 0 ? t('fieldErrors.empty') : undefined;
+      const missing = lineWeightG(line) === 0 ? i18n.t('fieldErrors.empty') : undefined;
       report('weightG', weighingFault(line.weightG) ?? missing);
     }
   });

@@ -6,18 +6,18 @@ import {
   type Write,
 } from '@butcher/domain';
 import { useMemo } from 'react';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
 import { saveCommand, shopTime } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
 import { qtyText, type Formats } from '@/utils/format';
 import { useRows, useTable } from '../core/useBooks';
 import { useDating } from '../core/useDating';
+import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 import { newestFirst } from '../core/useHistory';
 import { doubt } from '../core/useQuestion';
 import { useShop } from '../core/useShop';
 import { batchSchema, type TypedBatch } from './batchSchema';
 import { isBlankLine, typedLine } from './cutLines';
-import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 
 type CutLists = Pick<TypedBatch, 'cuts' | 'byProducts'>;
 
@@ -43,6 +43,7 @@ export type BatchForm = DraftForm<TypedBatch> & { chooseAnimal(animalType: Anima
 
 /** A new batch, or one filled in from the batch that it replaces. */
 export function useBatchForm(replaced: SlaughterBatch | undefined, onSaved: (id: string) => void): BatchForm {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const products = useTable('products');
   const cutLists = useTable('cutLists');

@@ -1,15 +1,15 @@
 import { fields, implausibleConversion } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { t } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
 import { useTable } from '../core/useBooks';
 import { useDating } from '../core/useDating';
+import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 import { doubt } from '../core/useQuestion';
 import { useShop } from '../core/useShop';
 import { WHOLE_FORM } from './batchSchema';
 import { linesSchema, type TypedLine, type WeighedLine } from './cutLines';
-import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 
 export type TypedConversion = { id: string; branchId: string; day: string; inputs: TypedLine[]; outputs: TypedLine[] };
 
@@ -17,6 +17,7 @@ const moved = (lines: WeighedLine[]): { productId: string; qty: number }[] =>
   lines.map(({ product, qty }) => ({ productId: product.id, qty }));
 
 export function useConversionForm(onSaved: (id: string) => void): DraftForm<TypedConversion> {
+  const { t } = useTranslation();
   const { branch, formats } = useShop();
   const branchId = branch.id;
   const { today, daySchema, timeOf } = useDating();

@@ -1,5 +1,6 @@
 import { parseCommand, saleCode, sumBy, type Command } from '@butcher/domain';
-import { t } from '@/locales';
+import { useTranslation } from 'react-i18next';
+import { i18n } from '@/locales';
 import type { Tables } from '@/services/sync/liveView';
 import type { Failure } from '@/services/sync/syncEngine';
 import { categoryName } from '@/utils/expenseCategories';
@@ -34,11 +35,11 @@ function goodsOf(payload: AnyPayload): { productId: string; qty: number }[] {
 function subjectOf({ type, payload }: Command, tables: Tables, formats: Formats): string {
   const saleId = 'saleId' in payload ? payload.saleId : type === 'sale.void' && payload.id;
   const parts = [
-    saleId && t('queue.receipt', { code: isolate(saleCode(saleId)) }),
+    saleId && i18n.t('queue.receipt', { code: isolate(saleCode(saleId)) }),
     'name' in payload && payload.name,
     'category' in payload && categoryName(payload.category),
-    'animalType' in payload && t(`common.animals.${payload.animalType}`),
-    'direction' in payload && t(`queue.directions.${payload.direction}`),
+    'animalType' in payload && i18n.t(`common.animals.${payload.animalType}`),
+    'direction' in payload && i18n.t(`queue.directions.${payload.direction}`),
     ...goodsOf(payload).map(({ productId, qty }) => {
       const product = tables.products.rows.get(productId);
       return product && `${isolate(product.name)} ${formats.qty(qty, product.unit)}`;
@@ -56,6 +57,7 @@ export function useCommandWords({ type, payload }: { type: string; payload: unkn
   figure?: string;
   subject?: string;
 } {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const tables = useBooks((books) => books?.tables);
   const parsed = parseCommand(type, payload);
@@ -71,6 +73,7 @@ export function useCommandWords({ type, payload }: { type: string; payload: unkn
 
 /** The usual sentence for FORBIDDEN speaks to the author, but here the reader may be the owner. */
 export function useRejectionText(): (failure: Failure) => string {
+  const { t } = useTranslation();
   const failureText = useFailureText();
   return (failure) => (failure.code === 'FORBIDDEN' ? t('queue.forbidden') : failureText(failure));
 }

@@ -1,5 +1,5 @@
+import { useTranslation } from 'react-i18next';
 import { useShallow } from 'zustand/react/shallow';
-import { t } from '@/locales';
 import { usePhotoStore } from '@/stores/photoStore';
 import type { Tone } from '@/styles/tokens';
 import { useBooks } from '../core/useBooks';
@@ -12,6 +12,7 @@ interface SyncSummary {
 
 /** What the banner says, or null when all is well. */
 export function useSyncSummary(): SyncSummary | null {
+  const { t } = useTranslation();
   const refusedPhotos = usePhotoStore(({ refused }) => refused.size);
   return useBooks(
     useShallow((books): SyncSummary | null => {

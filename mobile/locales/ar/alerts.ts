@@ -77,6 +77,10 @@ export const alerts = {
       beforeLastSync:
         'وصلت عمليات دون اتصال بتاريخ {{stampedAt}} مع أن الهاتف تزامن بعده. سُجّلت بذلك التاريخ، فتأكد من صحته.',
     },
+    floatMismatch: {
+      title: 'فرق في تسليم الدرج',
+      text: 'ترك {{fromPerson}} في الدرج {{leftMinor}}، وبدأ {{person}} بمبلغ {{floatMinor}}.',
+    },
   },
   putRight: 'أُغلق تلقائيًا بعد تصحيح الأرقام.',
   reopen: 'إعادة فتح',

@@ -50,8 +50,9 @@ export const common = {
   reversedRange: 'تاريخ البداية بعد تاريخ النهاية.',
   methods: { cash: 'نقدًا', card: 'بطاقة', credit: 'آجل', transfer: 'تحويل بنكي' },
   animals: { cattle: 'بقر', sheep: 'غنم', goat: 'ماعز', camel: 'إبل', poultry: 'دواجن' },
-  roles: { owner: 'المالك', cashier: 'كاشير' },
+  roles: { owner: 'المالك', cashier: 'كاشير', manager: 'مدير فرع' },
   saveAnyway: 'حفظ كما هو',
+  askOwnerToAdd: 'لا يوجد ما تختاره. اطلب من المالك إضافته.',
 };
 
 export const units = {

@@ -41,6 +41,7 @@ export const queue = {
     alert: { resolve: 'معالجة تنبيه' },
     rejection: { resolve: 'مراجعة عملية مرفوضة' },
     business: { update: 'تعديل بيانات المنشأة' },
+    'member.rename': 'تغيير الاسم',
   },
   retryAll: 'إعادة الكل ({{items}})',
   discardAll: 'استبعاد الكل ({{items}})',

@@ -175,3 +175,11 @@ export const retender = {
   reallyPaid: 'دُفعت فعلًا',
   changed: 'تغيّرت طريقة الدفع',
 };
+
+export const approval = {
+  ask: 'طلب اعتماد',
+  title: 'اعتماد هذا البيع',
+  instead: '{{price}} بدل {{listed}}',
+  given: 'اعتمده {{name}}.',
+  by: 'اعتمده',
+};

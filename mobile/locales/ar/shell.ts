@@ -35,7 +35,7 @@ export const auth = {
   signOutPending_few: '{{count}} عمليات لم تصل إلى الخادم. ستبقى على هذا الهاتف وتُرسل عند دخولك من جديد.',
   signOutPending_many: '{{count}} عمليةً لم تصل إلى الخادم. ستبقى على هذا الهاتف وتُرسل عند دخولك من جديد.',
   signOutPending_other: '{{count}} عملية لم تصل إلى الخادم. ستبقى على هذا الهاتف وتُرسل عند دخولك من جديد.',
-  invitesYou: 'تدعوك للعمل كاشيرًا',
+  invitesYou: 'تدعوك للانضمام إلى فريقها',
   chooseInvitation: 'لا تنضم إلا إلى منشأة تعرفها. يمكنك العمل في منشأة واحدة فقط.',
   join: 'انضمام',
   decline: 'رفض الدعوة',
@@ -45,6 +45,12 @@ export const auth = {
   former: { removed: 'تمت إزالتك من فريق {{name}}.', deleted: 'حذف المالك منشأة {{name}}.' },
   handedIn: 'ما لم يُرسل من هذا الهاتف وصل الآن إلى مالك {{name}}.',
   signOutOffline: 'تسجيل الخروج يزيل المنشأة من هذا الهاتف، ولن تتمكن من الدخول أو البيع حتى يعود الاتصال.',
+  yourName: 'اسمك',
+  joiningCode: 'رمز الانضمام',
+  joiningHint: 'الأرقام الستة عشر التي يعرضها لك المالك من صفحة الفريق.',
+  useJoiningCode: 'لديّ رمز انضمام',
+  useEmail: 'الدخول بالبريد الإلكتروني',
+  wrongJoiningCode: 'الرمز خاطئ أو مستخدَم أو منتهٍ. اطلب من المالك رمزًا جديدًا.',
 };
 
 export const home = {
@@ -87,6 +93,7 @@ export const menu = {
   queue: 'قائمة المزامنة',
   settings: 'الإعدادات',
   switchBranch: 'تغيير الفرع',
+  phone: 'مستخدمو هذا الهاتف',
 };
 
 export const banner = {

@@ -156,3 +156,14 @@ export const expenses = {
     Electricity: 'كهرباء',
   },
 };
+
+export const handOver = {
+  start: 'تسليم الدرج',
+  who: 'من يستلم الدرج؟',
+  toSafe: 'إلى الخزنة',
+  left: 'يبقى في الدرج {{amount}}.',
+  leftInDrawer: 'المتبقي في الدرج',
+  moreThanCounted: 'هذا أكثر مما عددته.',
+  takeOver: 'استلام الدرج',
+  intro: 'ترك {{name}} في الدرج {{amount}}. إن عددت مبلغًا آخر فاكتبه، وسيُبلَّغ المالك.',
+};

@@ -82,6 +82,10 @@ export const alerts = {
       beforeLastSync:
         'Offline work came dated {{stampedAt}}, although that phone had synced since. It was booked at that date: check that it is true.',
     },
+    floatMismatch: {
+      title: 'Hand-over differs',
+      text: '{{fromPerson}} left {{leftMinor}} in the drawer, and {{person}} started with {{floatMinor}}.',
+    },
   },
   putRight: 'Closed by itself: the figures were put right.',
   reopen: 'Reopen',

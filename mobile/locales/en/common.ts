@@ -50,8 +50,9 @@ export const common = {
   reversedRange: 'The first day is after the last day.',
   methods: { cash: 'Cash', card: 'Card', credit: 'Credit', transfer: 'Bank transfer' },
   animals: { cattle: 'Cattle', sheep: 'Sheep', goat: 'Goat', camel: 'Camel', poultry: 'Poultry' },
-  roles: { owner: 'Owner', cashier: 'Cashier' },
+  roles: { owner: 'Owner', cashier: 'Cashier', manager: 'Manager' },
   saveAnyway: 'Save anyway',
+  askOwnerToAdd: 'There is none to choose. Ask the owner to add it.',
 };
 
 export const units = {

@@ -59,4 +59,7 @@ export const failures = {
   PLU_IN_USE: '{{product}} already has the scale item number {{plu}}.',
   SIGN_UP_CLOSED:
     'This server takes no new business. Ask an owner to invite you, or ask whoever runs the server to list your address.',
+  APPROVAL_INVALID:
+    'The approval is no longer valid. Whoever gave it must set this phone up again, or the owner can retry the sale.',
+  NOT_AN_APPROVER: 'Only the owner or a manager of this shop can approve sales.',
 };

@@ -1,6 +1,7 @@
 import * as alerts from './alerts';
 import * as common from './common';
 import * as failures from './failures';
+import * as firstDay from './firstDay';
 import * as inventory from './inventory';
 import * as parties from './parties';
 import * as photos from './photos';
@@ -17,6 +18,7 @@ export const en = {
   ...alerts,
   ...common,
   ...failures,
+  ...firstDay,
   ...inventory,
   ...parties,
   ...photos,

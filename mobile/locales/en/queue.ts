@@ -42,6 +42,7 @@ export const queue = {
     alert: { resolve: 'Alert resolved' },
     rejection: { resolve: 'Rejected item reviewed' },
     business: { update: 'Business details changed' },
+    'member.rename': 'Change of name',
   },
   retryAll: 'Retry all {{items}}',
   discardAll: 'Discard all {{items}}',

@@ -171,3 +171,11 @@ export const retender = {
   reallyPaid: 'Really paid by',
   changed: 'Payment changed',
 };
+
+export const approval = {
+  ask: 'Get approval',
+  title: 'Approve this sale',
+  instead: '{{price}}, not {{listed}}',
+  given: 'Approved by {{name}}.',
+  by: 'Approved by',
+};

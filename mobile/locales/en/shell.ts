@@ -34,7 +34,7 @@ export const auth = {
     '{{count}} item has not reached the server. It stays on this phone and is sent when you sign in again.',
   signOutPending_other:
     '{{count}} items have not reached the server. They stay on this phone and are sent when you sign in again.',
-  invitesYou: 'Invites you to work as a cashier',
+  invitesYou: 'Invites you to join its team',
   chooseInvitation: 'Join only a shop that you know. You can work for one at a time.',
   join: 'Join',
   decline: 'Decline',
@@ -45,6 +45,12 @@ export const auth = {
   handedIn: 'What this phone had not sent is now with the owner of {{name}}.',
   signOutOffline:
     'Signing out removes the shop from this phone. You cannot sign in or sell again until you are connected.',
+  yourName: 'Your name',
+  joiningCode: 'Joining code',
+  joiningHint: 'The 16 digits that the owner shows you, under Team.',
+  useJoiningCode: 'I have a joining code',
+  useEmail: 'Sign in by e-mail',
+  wrongJoiningCode: 'That code is wrong, used or expired. Ask the owner for a new one.',
 };
 
 export const home = {
@@ -87,6 +93,7 @@ export const menu = {
   queue: 'Sync queue',
   settings: 'Settings',
   switchBranch: 'Switch branch',
+  phone: 'People on this phone',
 };
 
 export const banner = {

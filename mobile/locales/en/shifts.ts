@@ -156,3 +156,14 @@ export const expenses = {
     Electricity: 'Electricity',
   },
 };
+
+export const handOver = {
+  start: 'Hand over',
+  who: 'Who takes over?',
+  toSafe: 'To the safe',
+  left: '{{amount}} stays in the drawer.',
+  leftInDrawer: 'Left in the drawer',
+  moreThanCounted: 'That is more than you counted.',
+  takeOver: 'Take over the drawer',
+  intro: '{{name}} left {{amount}} in the drawer. If you count something else, type that, and the owner is told.',
+};

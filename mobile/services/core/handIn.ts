@@ -6,7 +6,7 @@ import { request, type Connection } from './http';
 import { phoneSurroundings } from './openBooks';
 import { storedBusinessIds, userStorage } from './userStorage';
 
-const running: Promise<SyncEngine>[] = [];
+let running: { userId: string; opening: Promise<SyncEngine> }[] = [];
 
 /** The engine finds that its user was removed, hands the queue to the owner and wipes what it held, as it always does. */
 async function handIn(connection: Connection, { businessId, businessName }: Standing['former'][number]): Promise<void> {
@@ -29,7 +29,7 @@ async function handIn(connection: Connection, { businessId, businessName }: Stan
     onEnded: (ending: string) => void onEnded(ending).catch(() => undefined),
   };
   const opening = SyncEngine.open(phoneSurroundings(store, { serverUrl, token }), actor, listener);
-  running.push(opening);
+  running.push({ userId, opening });
   await opening;
 }
 
@@ -42,7 +42,9 @@ export async function handInLeftovers(serverUrl: string, { token, userId, busine
   for (const business of former) if (stored.has(business.businessId)) await handIn({ serverUrl, token }, business);
 }
 
-/** Before any books are opened, since two engines must never share a store. */
-export async function stopHandingIn(): Promise<void> {
-  await Promise.allSettled(running.splice(0).map(async (opening) => (await opening).stop()));
+/** Before the user's books are opened, since two engines must never share a store. */
+export async function stopHandingIn(userId: string): Promise<void> {
+  const theirs = running.filter((other) => other.userId === userId);
+  running = running.filter((other) => other.userId !== userId);
+  await Promise.allSettled(theirs.map(async ({ opening }) => (await opening).stop()));
 }

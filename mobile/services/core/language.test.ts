@@ -1,9 +1,9 @@
-import { reloadAppAsync } from 'expo';
 import * as Localization from 'expo-localization';
+import { reloadAppAsync } from 'expo';
 import { I18nManager } from 'react-native';
 import { currentLanguage } from '@/locales';
 import { secureStorage } from '../device/secureStorage';
-import { startLanguage, switchLanguage } from './language';
+import { speak, startLanguage } from './language';
 
 jest.mock('expo', () => ({ reloadAppAsync: jest.fn(async () => {}) }));
 
@@ -23,7 +23,7 @@ beforeEach(async () => {
 
 test('a switch to Arabic turns the layout and restarts once', async () => {
   start('en', 'ltr');
-  await switchLanguage('ar');
+  await speak('ar');
   expect(forceRTL).toHaveBeenLastCalledWith(true);
   start('en', 'rtl');
   expect(currentLanguage()).toBe('ar');
@@ -32,7 +32,7 @@ test('a switch to Arabic turns the layout and restarts once', async () => {
 
 test('English chosen on an Arabic phone stays left to right', async () => {
   start('ar', 'rtl');
-  await switchLanguage('en');
+  await speak('en');
   start('ar', 'ltr');
   expect(currentLanguage()).toBe('en');
   expect(allowRTL).toHaveBeenLastCalledWith(false);

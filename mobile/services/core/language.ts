@@ -1,6 +1,6 @@
 import { getLocales } from 'expo-localization';
 import { I18nManager } from 'react-native';
-import { startTranslations, type Language } from '@/locales';
+import { currentLanguage, i18n, startTranslations, type Language } from '@/locales';
 import { restartApp, setLayoutDirection } from '../device/layoutDirection';
 import { secureStorage } from '../device/secureStorage';
 import { draftsSaved } from './drafts';
@@ -29,9 +29,14 @@ export function startLanguage(): void {
   restartIfMisdirected(language);
 }
 
-export async function switchLanguage(language: Language): Promise<void> {
+/** A browser turns at once. A phone must restart to face the other way, and calls `beforeRestart` first. */
+export async function speak(language: Language, beforeRestart?: () => void): Promise<void> {
+  if (language === currentLanguage()) return;
   secureStorage.set(KEY, language);
   setLayoutDirection(language);
+  await i18n.changeLanguage(language);
+  if (I18nManager.isRTL === (language === 'ar')) return;
   await draftsSaved();
+  beforeRestart?.();
   await restartApp();
 }

@@ -1,22 +1,31 @@
 import type { Actor, CommandType, Payload, PullPage, PushResult, SignedIn, Write } from '@butcher/domain';
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
+import { useDraftStore } from '@/stores/draftStore';
 import { newId } from '../device/newId';
 import { isDueMark } from '../photos/photoUploads';
-import { keepPhotos } from '../photos/userPhotos';
+import { keepPhotos, type RunningPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
-import { SyncEngine, type SaveResult } from '../sync/syncEngine';
-import type { Ending } from '../sync/syncLoop';
+import { SyncEngine, type SaveResult, type SyncListener, type SyncState } from '../sync/syncEngine';
 import { Turns } from '../sync/turns';
 import { isDraftKey, keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';
 import { userStorage } from './userStorage';
 
-let engine: SyncEngine | null = null;
-const cleanUps: (() => void)[] = [];
+/** One person's books. They stay in step with the server whoever is in front. */
+interface OpenBooks {
+  engine: SyncEngine;
+  store: KeyValueStore;
+  photos: RunningPhotos;
+  latest(): SyncState | null;
+  stopWatching(): void;
+}
+
+const opened = new Map<string, OpenBooks>();
+let front: (OpenBooks & { userId: string; stopDrafts(): void }) | null = null;
 /** Two engines on one store would tear its copy, so each makes its last write before the next opens. */
-const handovers = new Turns();
+const turns = new Turns();
 
 export function phoneSurroundings(store: KeyValueStore, connection: Connection): Surroundings {
   return {
@@ -38,47 +47,81 @@ export function phoneSurroundings(store: KeyValueStore, connection: Connection):
 }
 
 /** Loads a user's books from the device and keeps them in step with the server until `closeBooks`. */
-export function openBooks(
-  serverUrl: string,
-  session: SignedIn,
-  actor: Actor,
-  onEnded: (ending: Ending) => void,
-): Promise<void> {
-  return handovers.take(async () => {
-    await letGo();
+export function openBooks(serverUrl: string, session: SignedIn, actor: Actor, listener: SyncListener): Promise<void> {
+  const { userId, token } = session;
+  return turns.take(async () => {
+    await letGo(userId);
     const store = userStorage(serverUrl, session);
-    const connection = { serverUrl, token: session.token };
-    cleanUps.push(await keepDrafts(store));
-    const photos = await keepPhotos(store, session, connection);
-    cleanUps.push(photos.stop);
-    const opened = await SyncEngine.open(phoneSurroundings(store, connection), actor, {
-      onChange: (books) => useBooksStore.setState({ books }),
-      onEnded: (ending) => void photos.followWipe().finally(() => onEnded(ending)),
+    const photos = await keepPhotos(store, session, { serverUrl, token });
+    let latest: SyncState | null = null;
+    const engine = await SyncEngine.open(phoneSurroundings(store, { serverUrl, token }), actor, {
+      onChange(books) {
+        latest = books;
+        photos.follow(books);
+        if (front?.userId === userId) useBooksStore.setState({ books });
+        listener.onChange(books);
+      },
+      onEnded: (ending) => void photos.followWipe().finally(() => listener.onEnded(ending)),
     });
-    engine = opened;
-    const appState = AppState.addEventListener('change', (state) => opened.setInFront(state === 'active'));
-    cleanUps.push(
-      () => appState.remove(),
-      watchNetwork((connected) => (connected ? void opened.sync() : opened.noteDisconnected())),
-    );
+    const appState = AppState.addEventListener('change', (state) => engine.setInFront(state === 'active'));
+    const stopNetwork = watchNetwork((connected) => (connected ? void engine.sync() : engine.noteDisconnected()));
+    function stopWatching(): void {
+      appState.remove();
+      stopNetwork();
+    }
+    opened.set(userId, { engine, store, photos, latest: () => latest, stopWatching });
+  });
+}
+
+async function clearFront(): Promise<void> {
+  // A sale that is being saved must still clear its own basket, and not the next person's.
+  await front?.engine.savesEnded();
+  await new Promise((resume) => setTimeout(resume));
+  front?.stopDrafts();
+  front?.photos.setInFront(false);
+  front = null;
+  useBooksStore.setState({ books: null });
+  useDraftStore.setState({}, true);
+}
+
+/** Gives the screens this person's books, drafts and photos. With null they have nobody's. */
+export function showBooks(userId: string | null, branchId: string | null = null): Promise<void> {
+  return turns.take(async () => {
+    if (front) await clearFront();
+    const books = userId && opened.get(userId);
+    if (!books) return;
+    front = { ...books, userId, stopDrafts: await keepDrafts(books.store) };
+    if (branchId) useDraftStore.setState({ branchId });
+    books.photos.setInFront(true);
+    useBooksStore.setState({ books: books.latest() });
   });
 }
 
 /** Removes the books from the device, all but unsent work. Half-typed forms stay for someone who did not choose to go. */
-export function closeBooks({ keepingDrafts }: { keepingDrafts: boolean }): Promise<void> {
-  return handovers.take(async () => {
-    const closing = engine;
-    await letGo();
+export function closeBooks(userId: string, { keepingDrafts }: { keepingDrafts: boolean }): Promise<void> {
+  return turns.take(async () => {
+    const closing = opened.get(userId)?.engine;
+    await letGo(userId);
     await closing?.keepOnlyUnsent((key) => isDueMark(key) || (keepingDrafts && isDraftKey(key)));
   });
 }
 
-async function letGo(): Promise<void> {
-  const stopping = engine?.stop();
-  engine = null;
-  for (const cleanUp of cleanUps.splice(0)) cleanUp();
-  useBooksStore.setState({ books: null });
+async function letGo(userId: string): Promise<void> {
+  const books = opened.get(userId);
+  opened.delete(userId);
+  books?.stopWatching();
+  books?.photos.stop();
+  const stopping = books?.engine.stop();
+  if (front?.userId === userId) await clearFront();
   await stopping;
+}
+
+/** Whether someone on this phone has a drawer of their own open in the branch. */
+export function hasOpenShift(userId: string, branchId: string): boolean {
+  const shifts = opened.get(userId)?.latest()?.tables.shifts.rows.values() ?? [];
+  return [...shifts].some(
+    (shift) => shift.status === 'open' && shift.cashierId === userId && shift.branchId === branchId,
+  );
 }
 
 /** The one way in which the app changes the books. `lookedUp` is any row it names that came from the history. */
@@ -87,18 +130,18 @@ export async function saveCommand<Type extends CommandType>(
   payload: Payload<Type>,
   lookedUp?: Write[],
 ): Promise<SaveResult> {
-  return engine ? engine.save(type, payload, lookedUp) : { ok: false, failure: { code: 'UNAUTHENTICATED' } };
+  return front ? front.engine.save(type, payload, lookedUp) : { ok: false, failure: { code: 'UNAUTHENTICATED' } };
 }
 
 export async function giveUpDamaged(): Promise<void> {
-  await engine?.giveUpDamaged();
+  await front?.engine.giveUpDamaged();
 }
 
 export async function syncNow(): Promise<boolean> {
-  return (await engine?.sync()) ?? false;
+  return (await front?.engine.sync()) ?? false;
 }
 
 /** The time by the server's clock. */
 export function shopTime(): string {
-  return engine?.now() ?? new Date().toISOString();
+  return front?.engine.now() ?? new Date().toISOString();
 }

@@ -1,6 +1,8 @@
 import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
+import { Directory, File, Paths } from 'expo-file-system';
 import type { PrintableDocument } from '@/utils/html';
+import { newId } from './newId';
 
 const POINTS_PER_MM = 72 / 25.4;
 /** A share sheet that fails to open says so well within this. */
@@ -20,11 +22,23 @@ export async function printDocument(document: PrintableDocument): Promise<void> 
 
 export async function shareDocument(document: PrintableDocument): Promise<void> {
   const { uri } = await Print.printToFileAsync(printOptions(document));
-  await shareFile(uri, document.title, 'application/pdf');
+  await shareFile(uri, `${document.title}.pdf`, 'application/pdf');
 }
+
+const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared');
 
 /** It does not wait for the sheet to close: on iOS no answer comes if the user picks an app and then backs out. */
 export async function shareFile(uri: string, name: string, mimeType: string): Promise<void> {
+  // A folder for each, so that the file can bear its own name.
+  const folder = new Directory(sharedFolder(), newId());
+  folder.create({ intermediates: true });
+  const shared = new File(folder, name.replace(/[\p{Cf}/\\:*?"<>|#%]/gu, ''));
+  new File(uri).move(shared);
   const opened = new Promise((resolve) => setTimeout(resolve, SHEET_OPENS_MS));
-  await Promise.race([Sharing.shareAsync(uri, { mimeType, dialogTitle: name }), opened]);
+  await Promise.race([Sharing.shareAsync(shared.uri, { mimeType, dialogTitle: name }), opened]);
+}
+
+/** Removes what was printed or shared, before someone else uses the phone. */
+export function forgetDocuments(): void {
+  if (sharedFolder().exists) sharedFolder().delete();
 }

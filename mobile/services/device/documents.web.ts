@@ -4,7 +4,7 @@ const FRAME_ID = 'print-frame';
 
 /** expo-print's web build would print the app's own page. */
 export async function printDocument({ html, title }: PrintableDocument): Promise<void> {
-  document.getElementById(FRAME_ID)?.remove();
+  forgetDocuments();
   const frame = Object.assign(document.createElement('iframe'), { id: FRAME_ID, title, hidden: true, srcdoc: html });
   frame.addEventListener('load', () => frame.contentWindow?.print());
   document.body.append(frame);
@@ -15,4 +15,8 @@ export const shareDocument = printDocument;
 
 export async function shareFile(uri: string, name: string): Promise<void> {
   Object.assign(document.createElement('a'), { href: uri, download: name }).click();
+}
+
+export function forgetDocuments(): void {
+  document.getElementById(FRAME_ID)?.remove();
 }

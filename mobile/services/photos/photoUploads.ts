@@ -57,6 +57,10 @@ export class PhotoUploads {
     await Promise.all(named.map((id) => this.store.set(DUE_PREFIX + id, 'due')));
   }
 
+  holdsUnsaved(): boolean {
+    return this.heldIds(false).length > 0;
+  }
+
   /** Drops the photos of forms that were never saved. */
   async dropUnused(isWanted: (id: string) => boolean): Promise<void> {
     for (const id of this.heldIds(false)) if (!isWanted(id)) await this.release(id);

@@ -1,5 +1,3 @@
-import { useBooksStore } from '@/stores/booksStore';
-import { useDraftStore } from '@/stores/draftStore';
 import { usePhotoStore } from '@/stores/photoStore';
 import { request } from '../core/http';
 import { userStorage } from '../core/userStorage';
@@ -26,14 +24,14 @@ let syncs = 0;
 /** The engine publishes a finished sync, with commands that name these photos still in its queue. */
 async function sync(...photoIds) {
   const queue = photoIds.map((photoFileId) => ({ command: { payload: { photoFileId } } }));
-  useBooksStore.setState({ books: { queue, syncedAt: String(++syncs) } });
+  photos.follow({ queue, syncedAt: String(++syncs) });
   await new Promise((resolve) => setTimeout(resolve));
 }
 
 async function restart() {
   photos?.stop();
-  useBooksStore.setState({ books: null });
   photos = await keepPhotos(store, session, { serverUrl: 'server' });
+  photos.setInFront(true);
   await sync();
 }
 
@@ -56,7 +54,7 @@ test('a saved photo waits through an outage and a restart, is sent, and leaves t
 
 test('an unsaved photo is never sent, and outlives a restart only in a draft', async () => {
   const [drafted] = [await holdPhoto('drafted'), await holdPhoto('abandoned')];
-  useDraftStore.setState({ batch: { photoFileId: drafted } });
+  await store.set('draft/batch', JSON.stringify({ photoFileId: drafted }));
   await sync();
   await restart();
   expect([...mockFiles.keys()]).toEqual([drafted]);

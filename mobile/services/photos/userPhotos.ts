@@ -1,13 +1,13 @@
 import type { SignedIn } from '@butcher/domain';
-import { useBooksStore } from '@/stores/booksStore';
-import { useDraftStore } from '@/stores/draftStore';
 import { usePhotoStore } from '@/stores/photoStore';
 import { useSessionStore } from '@/stores/sessionStore';
+import { isDraftKey } from '../core/drafts';
 import { request, type Connection } from '../core/http';
 import { newId } from '../device/newId';
 import { photoShelf } from '../device/photoShelf';
 import { shrinkPicture } from '../device/pictures';
 import type { KeyValueStore } from '../sync/surroundings';
+import type { SyncState } from '../sync/syncEngine';
 import { PhotoUploads } from './photoUploads';
 
 /** Longer than other requests: this is a few hundred kilobytes over a bad connection. */
@@ -24,12 +24,13 @@ function postFile(id: string, file: Blob, connection: Connection): Promise<unkno
   return request({ method: 'POST', url: '/files', data, headers, timeout: UPLOAD_TIMEOUT_MS }, connection);
 }
 
-function isQueued(id: string): boolean {
-  const queue = useBooksStore.getState().books?.queue ?? [];
-  return queue.some(({ command: { payload } }) => 'photoFileId' in payload && payload.photoFileId === id);
-}
+const isQueued = ({ queue }: SyncState, id: string): boolean =>
+  queue.some(({ command: { payload } }) => 'photoFileId' in payload && payload.photoFileId === id);
 
 export interface RunningPhotos {
+  /** Call it with everything that the user's engine publishes. */
+  follow(books: SyncState): void;
+  setInFront(inFront: boolean): void;
   stop(): void;
   /** Call it when the engine ends: the photos go if it has emptied the user's store. */
   followWipe(): Promise<void>;
@@ -41,28 +42,34 @@ export async function keepPhotos(
   { businessId, userId }: SignedIn,
   connection: Connection,
 ): Promise<RunningPhotos> {
-  const uploads = await PhotoUploads.open(photoShelf(`${businessId}-${userId}`), store, {
+  let refused: ReadonlyMap<string, string> = new Map();
+  const uploads: PhotoUploads = await PhotoUploads.open(photoShelf(`${businessId}-${userId}`), store, {
     upload: (id, file) => postFile(id, file, connection),
-    onRefusals: (refused) => usePhotoStore.setState({ refused }),
-  });
-  current = uploads;
-
-  const unsubscribe = useBooksStore.subscribe(({ books }, { books: before }) => {
-    if (!books) return;
-    const work = [uploads.markDue(isQueued)];
-    if (!before) work.push(uploads.dropUnused((id) => JSON.stringify(useDraftStore.getState()).includes(id)));
-    else if (books.syncedAt !== before.syncedAt) work.push(uploads.sendDue());
-    // A failing disk is reported by the save that it stops.
-    void Promise.allSettled(work);
-  });
-
-  return {
-    stop() {
-      unsubscribe();
-      uploads.stop();
-      usePhotoStore.setState({ refused: new Map() });
-      if (current === uploads) current = null;
+    onRefusals(latest) {
+      refused = latest;
+      if (current === uploads) usePhotoStore.setState({ refused });
     },
+  });
+  async function dropUnsaved(): Promise<void> {
+    if (!uploads.holdsUnsaved()) return;
+    const drafts = (await store.getMany((await store.keys()).filter(isDraftKey))).join();
+    await uploads.dropUnused((id) => drafts.includes(id));
+  }
+  let before: SyncState | undefined;
+  return {
+    follow(books) {
+      const work = [uploads.markDue((id) => isQueued(books, id))];
+      if (!before) work.push(dropUnsaved());
+      else if (books.syncedAt !== before.syncedAt) work.push(uploads.sendDue());
+      before = books;
+      // A failing disk is reported by the save that it stops.
+      void Promise.allSettled(work);
+    },
+    setInFront(inFront) {
+      current = inFront ? uploads : null;
+      usePhotoStore.setState({ refused: inFront ? refused : new Map() });
+    },
+    stop: () => uploads.stop(),
     async followWipe() {
       if ((await store.keys()).length === 0) await uploads.wipe();
     },

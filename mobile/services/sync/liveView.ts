@@ -4,7 +4,7 @@ import {
   MemoryBooks,
   SYNCED_COLLECTIONS,
   tenderedBy,
-  withBlankCosts,
+  withHiddenAsBlank,
   type Actor,
   type BooksView,
   type Circumstances,
@@ -92,7 +92,14 @@ export class LiveView {
   ): Outcome {
     let issued = 0;
     const newId = (): string => `${clientId}:${++issued}`;
-    return decide(this.rulesView(lookedUp), this.actor, command, { clientId, at, arrivedAt: at, newId, ...mode });
+    return decide(this.rulesView(lookedUp), this.actor, command, {
+      clientId,
+      at,
+      arrivedAt: at,
+      newId,
+      onPhone: true,
+      ...mode,
+    });
   }
 
   private rulesView(lookedUp: Write[]): BooksView {
@@ -103,7 +110,7 @@ export class LiveView {
           books.get(collection, id) ??
           (lookedUp.find((found) => found.collection === collection && found.row.id === id)?.row as
             Rows[C] | undefined);
-        return row && actor.role === 'cashier' ? withBlankCosts(collection, row) : row;
+        return row && withHiddenAsBlank(actor, collection, row);
       },
       willRead: () => undefined,
       openShifts: () => books.openShifts(),

@@ -1,4 +1,11 @@
-import { MemoryBooks, SYNCED_COLLECTIONS, type Changes, type PullPage, type SyncedCollection } from '@butcher/domain';
+import {
+  MemoryBooks,
+  SYNCED_COLLECTIONS,
+  type Changes,
+  type PullPage,
+  type Role,
+  type SyncedCollection,
+} from '@butcher/domain';
 import { withNewerFields } from './olderRows';
 import { outdatedRows, type RowKey } from './pruning';
 import { readStored } from './storedJson';
@@ -19,6 +26,7 @@ export interface CopyPointer {
   cursor: string | null;
   /** Queued commands up to this one are in the copy, unless rejected. */
   settledSeq: number;
+  role?: Role;
   branchIds: string[] | null;
   clockOffsetMs: number;
   syncedAt: string | null;

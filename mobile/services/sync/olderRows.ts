@@ -1,13 +1,14 @@
-import { EMPTY_SHIFT_TOTALS, STANDING, type Collection, type Rows } from '@butcher/domain';
+import { EMPTY_SHIFT_TOTALS, nameFromEmail, STANDING, type Collection, type Rows } from '@butcher/domain';
 
 const PARTY = { openingBalanceMinor: 0, openingDay: null, archived: false };
 
 const FILLS: { [C in Collection]?: (row: Rows[C]) => Partial<Rows[C]> } = {
   business: () => ({ amendments: [] }),
   settings: () => ({ earlierClock: null }),
+  members: ({ email }) => ({ name: nameFromEmail(email) }),
   suppliers: () => PARTY,
   customers: () => PARTY,
-  sales: () => ({ refunds: [], earlierPayments: [] }),
+  sales: () => ({ refunds: [], earlierPayments: [], approvedBy: null }),
   shifts: ({ totals, lateCashMinor }) => ({
     totals: { ...EMPTY_SHIFT_TOTALS, ...totals },
     // Only the cash of late records was kept, and not what it was for.
@@ -17,6 +18,9 @@ const FILLS: { [C in Collection]?: (row: Rows[C]) => Partial<Rows[C]> } = {
       paidOutMinor: Math.max(-lateCashMinor, 0),
     },
     amendments: [],
+    previousShiftId: null,
+    nextShiftId: null,
+    toSafeMinor: 0,
   }),
   sellerDays: () => ({ refundsMinor: 0 }),
   stockLevels: (row) => ({ hasAverage: row.avgCostMinor > 0, lastPosition: null }),

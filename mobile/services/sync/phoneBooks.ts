@@ -47,7 +47,7 @@ export class PhoneBooks {
   /** Takes a finished pull, begun when every command up to `answeredSeq` had its answer. */
   async adopt(
     pages: PullPage[],
-    { cursor, branchIds, serverTime: syncedAt }: PullPage,
+    { cursor, role, branchIds, serverTime: syncedAt }: PullPage,
     answeredSeq: number,
   ): Promise<void> {
     const before = this.copy;
@@ -60,7 +60,7 @@ export class PhoneBooks {
     if (changed || minuteOf(syncedAt) !== minuteOf(pointer.syncedAt)) {
       this.copy = await before.withPages(
         pages,
-        { cursor, settledSeq, branchIds, clockOffsetMs, syncedAt },
+        { cursor, settledSeq, role, branchIds, clockOffsetMs, syncedAt },
         syncedAt.slice(0, 10),
       );
     }
@@ -84,9 +84,10 @@ export class PhoneBooks {
   }
 
   private freshView(earlier?: Tables): LiveView {
-    const { branchIds } = this.copy.pointer;
+    const { role = this.actor.role, branchIds } = this.copy.pointer;
     // The same object while nothing about the user changes, or every screen would draw again after each pull.
-    if (branchIds && branchIds.join() !== this.actor.branchIds.join()) this.actor = { ...this.actor, branchIds };
+    if (branchIds && (role !== this.actor.role || branchIds.join() !== this.actor.branchIds.join()))
+      this.actor = { ...this.actor, role, branchIds };
     return new LiveView(this.copy.books, this.actor, this.queue.items, earlier);
   }
 }

@@ -98,6 +98,11 @@ export class SyncEngine {
     return this.loop.run();
   }
 
+  /** Resolves once every save under way has its result. */
+  savesEnded(): Promise<void> {
+    return this.saves.take(async () => undefined);
+  }
+
   setInFront(inFront: boolean): void {
     this.loop.setInFront(inFront);
   }

@@ -42,7 +42,7 @@ test('an owner’s request disables the business at once, and 14 days later noth
   await cashier.post('/files', photoForm(testId()));
   await owner.post('/backups');
   await owner.push(owner.item('product.delete', { id: testId() }, { once: true }));
-  const people = (await owner.pull()).changes.members.flatMap(({ email, userId }) => [email, userId]);
+  const people = (await owner.pull()).changes.members.flatMap(({ email, userId }) => [email, userId]).filter(Boolean);
   const traces = [businessId, ...people, 'Hill Farm', 'Corner Grill', ids.sale];
   const tracesLeft = async () => {
     const stored = await allThatIsStored();

@@ -1,4 +1,4 @@
-import { confirmsName, fields, type Actor } from '@butcher/domain';
+import { can, confirmsName, fields, type Actor } from '@butcher/domain';
 import { z } from 'zod';
 import { requireMember } from '../auth/caller';
 import type { ServerContext } from '../context';
@@ -17,24 +17,29 @@ function deleteBusiness({ files, now }: ServerContext, tx: Queries, { businessId
   });
 }
 
-async function forgetCashier({ files, now }: ServerContext, tx: Queries, { userId }: Actor): Promise<void> {
+async function forgetEmployee(
+  { files, now }: ServerContext,
+  tx: Queries,
+  { businessId, userId }: Actor,
+): Promise<void> {
   const user = await tx.deleteFrom('users').where('id', '=', userId).returning('email').executeTakeFirst();
-  if (!user) return;
-  await tx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
-
-  // Earlier employers on this server hold the address as well.
-  const employers = await tx
-    .selectFrom('members')
-    .select('businessId')
-    .distinct()
-    .where('email', '=', user.email)
-    .orderBy('businessId')
-    .execute();
-  for (const { businessId } of employers) {
-    await LockedBooks.change(tx, businessId, async (books) => {
-      const members = await books.loadWhere('members', (query) => query.where('email', '=', user.email));
+  if (user) await tx.deleteFrom('signInCodes').where('email', '=', user.email).execute();
+  // Earlier employers on this server hold the address as well. Someone without one is known to this business alone.
+  const [column, value] = user ? (['email', user.email] as const) : (['userId', userId] as const);
+  const employers = user
+    ? await tx
+        .selectFrom('members')
+        .select('businessId')
+        .distinct()
+        .where(column, '=', value)
+        .orderBy('businessId')
+        .execute()
+    : [{ businessId }];
+  for (const employer of employers) {
+    await LockedBooks.change(tx, employer.businessId, async (books) => {
+      const members = await books.loadWhere('members', (query) => query.where(column, '=', value));
       await forgetMembers(books, members, now().toISOString());
-      for (const { id } of members) await files.noteErasure(`${businessId}.${id}`);
+      for (const { id } of members) await files.noteErasure(`${employer.businessId}.${id}`);
     });
   }
 }
@@ -47,7 +52,7 @@ export function deletionRoutes(api: Api, context: ServerContext): void {
     if (!business || !confirmsName(request.body.confirm, business.name))
       throw new HttpProblem('INVALID', "confirm: Type the business's name", { field: 'confirm' });
 
-    const remove = actor.role === 'owner' ? deleteBusiness : forgetCashier;
+    const remove = can(actor, 'manageBusiness') ? deleteBusiness : forgetEmployee;
     await database.write((tx) => remove(context, tx, actor));
     return reply.status(202).send({});
   });

@@ -17,6 +17,7 @@ const FIRST: BusinessTable[] = [
   'photos',
   'backups',
   'sentInvitations',
+  'joiningCodes',
 ];
 
 async function forgetTeam(tx: Queries, businessId: string): Promise<void> {

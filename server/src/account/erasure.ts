@@ -20,7 +20,7 @@ export async function disableBusiness(books: LockedBooks, now: string): Promise<
 /** Their sales stay, under an id that leads to nobody. Their tokens stay too, so that each phone hands in its queue. */
 export async function forgetMembers(books: LockedBooks, members: Member[], now: string): Promise<void> {
   for (const member of members) {
-    books.commit([{ collection: 'members', row: { ...removed(member, now), email: '' } }]);
+    books.commit([{ collection: 'members', row: { ...removed(member, now), name: '', email: '' } }]);
     if (member.userId) await books.tx.deleteFrom('users').where('id', '=', member.userId).execute();
   }
 }

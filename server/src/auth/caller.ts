@@ -1,4 +1,4 @@
-import { DAY_MS, type Actor, type Member, type Tenure } from '@butcher/domain';
+import { can, DAY_MS, type Actor, type Member, type Permission, type Tenure } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import type { ServerContext } from '../context';
 import { findRowsBy } from '../db/bookRows';
@@ -82,7 +82,7 @@ export async function noteSynced(
 ): Promise<void> {
   const { syncedAt } = caller.tenure;
   const isDue = !syncedAt || now().getTime() - Date.parse(syncedAt) > TOUCH_EVERY_MS;
-  if (caller.role === 'owner' || !isDue || database.writesMayWait) return;
+  if (can(caller, 'review') || !isDue || database.writesMayWait) return;
   const noting = database.write((tx) =>
     tx
       .updateTable('tokens')
@@ -111,11 +111,11 @@ export async function requirePusher(context: ServerContext, request: FastifyRequ
   const member = currentMembership(members, userId);
   if (member?.status === 'invited') throw signInAgain();
   if (!member) throw memberRemoved();
-  const { role, branchIds, status, removedAt, joinedAt, formerBranches } = member;
+  const { role, branchIds, status, removedAt, joinedAt, formerBranches, managerUntil } = member;
   // A phone that was lost is shut out in time. Its owner can always sign in again to hand in.
   const isLongAgo = (time: string | null): boolean => !time || context.now().getTime() - Date.parse(time) > HAND_IN_MS;
   if (removedAt && isLongAgo(removedAt) && isLongAgo(issuedAt)) throw memberRemoved();
-  const tenure = { joinedAt, formerBranches, syncedAt };
+  const tenure = { joinedAt, formerBranches, managerUntil, syncedAt };
   return { businessId, userId, role, branchIds, tenure, removed: status === 'removed' };
 }
 
@@ -125,8 +125,12 @@ export async function requireMember(context: ServerContext, request: FastifyRequ
   return caller;
 }
 
-export async function requireOwner(context: ServerContext, request: FastifyRequest): Promise<Actor> {
+export async function requirePermission(
+  context: ServerContext,
+  request: FastifyRequest,
+  permission: Permission,
+): Promise<Actor> {
   const actor = await requireMember(context, request);
-  if (actor.role !== 'owner') throw new HttpProblem('FORBIDDEN', 'Only the owner may do that');
+  if (!can(actor, permission)) throw new HttpProblem('FORBIDDEN', `A ${actor.role} may not do that`);
   return actor;
 }

@@ -1,4 +1,4 @@
-import type { Member, SignedIn } from '@butcher/domain';
+import { can, type Member, type SignedIn } from '@butcher/domain';
 import { randomBytes, randomUUID } from 'node:crypto';
 import type { ServerContext } from '../context';
 import { findRows } from '../db/bookRows';
@@ -49,7 +49,7 @@ export function acceptInvitation(
 }
 
 async function workplaces(tx: Queries, member: Membership): Promise<string[]> {
-  if (member.role === 'cashier') return member.branchIds;
+  if (!can(member, 'workInAllBranches')) return member.branchIds;
   return (await findRows(tx, member.businessId, 'branches', (query) => query.orderBy('seq'))).map(
     (branch) => branch.id,
   );

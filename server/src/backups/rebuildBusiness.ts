@@ -48,7 +48,8 @@ export function rebuildBusiness(
       await upgradeBooks(tx, businessId, schema);
       await carryOnFromCopy(storage, tx, businessId, createdAt);
       for (const member of await findRows(tx, businessId, 'members')) {
-        if (member.userId && member.status === 'active') await bringBackUser(tx, businessId, member.userId, member);
+        if (member.userId && member.email && member.status === 'active')
+          await bringBackUser(tx, businessId, member.userId, member);
       }
       return { business: (await findRows(tx, businessId, 'business'))[0], asOf: createdAt };
     }),

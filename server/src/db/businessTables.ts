@@ -6,7 +6,7 @@ import { insertRows } from './writeRows';
 
 /** A table whose key is the business's id and one more column. */
 export type BusinessTable =
-  Collection | 'appliedCommands' | 'refusedAttempts' | 'photos' | 'backups' | 'sentInvitations';
+  Collection | 'appliedCommands' | 'refusedAttempts' | 'photos' | 'backups' | 'sentInvitations' | 'joiningCodes';
 
 /** Keys above `after`, up to and including `upTo`. Null is the table's end. */
 export interface KeyRange {

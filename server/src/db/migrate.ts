@@ -5,6 +5,7 @@ import { firstRelease } from './migrations/001-first-release';
 import { corrections } from './migrations/002-corrections';
 import { timelines } from './migrations/003-timelines';
 import { recovery } from './migrations/004-recovery';
+import { team } from './migrations/005-team';
 import type { Queries } from './schema';
 
 const MIGRATIONS = {
@@ -12,10 +13,11 @@ const MIGRATIONS = {
   '002-corrections': corrections,
   '003-timelines': timelines,
   '004-recovery': recovery,
+  '005-team': team,
 };
 
 /** The last migration's name. A backup carries it too. */
-export const SCHEMA: keyof typeof MIGRATIONS = '004-recovery';
+export const SCHEMA: keyof typeof MIGRATIONS = '005-team';
 
 export function isKnownSchema(schema: string): boolean {
   return Object.hasOwn(MIGRATIONS, schema);

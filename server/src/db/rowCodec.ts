@@ -40,6 +40,7 @@ const ENCODINGS: { [C in Collection]: Encodings<Rows[C]> } = {
   productDays: {},
   sellerDays: {},
   setAside: { record: 'json' },
+  approvalKeys: { withdrawn: 'flag' },
 };
 
 export const COLLECTIONS = Object.keys(ENCODINGS) as Collection[];

@@ -49,6 +49,8 @@ export interface Tables extends BookTables {
   /** `version` is the business's when it was taken. `clientId` names the request, or the night, that took it. */
   backups: Omit<Backup, 'fileId'> & { clientId: string; version: number; seq: number };
   sentInvitations: { businessId: string; id: string; sentAt: string };
+  /** One for each member who has been given one. `id` is the member's. */
+  joiningCodes: { businessId: string; id: string; codeHash: string; createdAt: string };
   users: { id: string; email: string; createdAt: string };
   signInCodes: {
     id: string;

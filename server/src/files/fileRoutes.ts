@@ -1,10 +1,11 @@
-import { fields, type Actor } from '@butcher/domain';
+import { can, fields, seesOthers, visibleRow, type Actor } from '@butcher/domain';
 import { createReadStream, existsSync } from 'node:fs';
 import { z } from 'zod';
 import { changeStandingBooks } from '../account/standingBooks';
 import { requireMember } from '../auth/caller';
 import { backupPath, findBackup } from '../backups/backupList';
 import type { ServerContext } from '../context';
+import { findRowsBy } from '../db/bookRows';
 import type { Queries } from '../db/schema';
 import type { Api } from '../http/api';
 import { HttpProblem } from '../http/errors';
@@ -48,22 +49,33 @@ function keepPhoto(context: ServerContext, actor: Actor, photo: ReceivedPhoto, d
   );
 }
 
-/** The owner sees every photo and backup, and a cashier their own photos. */
+async function isOnVisibleRecord(tx: Queries, actor: Actor, photoFileId: string): Promise<boolean> {
+  for (const collection of ['batches', 'adjustments'] as const) {
+    if (!seesOthers(actor, collection)) continue;
+    const rows = await findRowsBy(tx, actor.businessId, collection, 'photoFileId', [photoFileId]);
+    if (rows.some((row) => visibleRow(actor, collection, row))) return true;
+  }
+  return false;
+}
+
+/** A photo is for whoever took it or may see its record, and a backup for the owner. */
 async function findFile(
   { database, files }: ServerContext,
-  { businessId, userId, role }: Actor,
+  actor: Actor,
   id: string,
 ): Promise<{ path: string; mediaType: string; sizeBytes: number } | undefined> {
+  const { businessId, userId } = actor;
   const photo = await database.queries
     .selectFrom('photos')
     .selectAll()
     .where('businessId', '=', businessId)
     .where('id', '=', id)
     .executeTakeFirst();
-  if (photo && role !== 'owner' && photo.createdBy !== userId)
+  const isOthers = photo && photo.createdBy !== userId && !can(actor, 'seeEverything');
+  if (isOthers && !(await isOnVisibleRecord(database.queries, actor, id)))
     throw new HttpProblem('FORBIDDEN', "That is someone else's file");
   if (photo) return { ...photo, path: files.pathOf(businessId, 'photos', id) };
-  const backup = role === 'owner' ? await findBackup(database.queries, businessId, 'id', id) : undefined;
+  const backup = can(actor, 'manageBusiness') ? await findBackup(database.queries, businessId, 'id', id) : undefined;
   return backup && { ...backup, path: backupPath(files, backup), mediaType: 'application/octet-stream' };
 }
 

@@ -1,4 +1,13 @@
-import { fields, maySeeCollection, visibleRow, type Actor, type Collection, type Rows } from '@butcher/domain';
+import {
+  fields,
+  maySeeCollection,
+  seesOthers,
+  visibleRow,
+  worksIn,
+  type Actor,
+  type Collection,
+  type Rows,
+} from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
 import { requireMember } from '../auth/caller';
@@ -46,7 +55,7 @@ export function historyRoutes(api: Api, context: ServerContext): void {
     api.get(path, { schema: { querystring } }, async (request) => {
       const actor = await requireReader(request, collection);
       const { limit, after, from, to, ...asked } = request.query;
-      if (actor.role !== 'owner' && asked.branchId && !actor.branchIds.includes(asked.branchId)) throw forbidden();
+      if (asked.branchId && !worksIn(actor, asked.branchId)) throw forbidden();
       return readBooks(context.database, actor.businessId, (tx) =>
         listHistory(tx, actor, history, asked, { limit, after, from, to }),
       );
@@ -77,7 +86,7 @@ export function historyRoutes(api: Api, context: ServerContext): void {
         const { queries } = context.database;
         const party = await requireRow(queries, actor, parties, request.params.id);
         const entries = selectBook(queries, actor.businessId, collection).where(column, '=', party.id);
-        const readable = actor.role === 'owner' ? entries : entries.where('createdBy', '=', actor.userId);
+        const readable = seesOthers(actor, collection) ? entries : entries.where('createdBy', '=', actor.userId);
         return visiblePage(actor, collection, await listPage(collection, readable, request.query));
       },
     );

@@ -1,4 +1,13 @@
-import { saleAsOnReceipt, visibleRow, type Actor, type Collection, type ListPage, type Rows } from '@butcher/domain';
+import {
+  can,
+  saleAsOnReceipt,
+  seesOthers,
+  visibleRow,
+  type Actor,
+  type Collection,
+  type ListPage,
+  type Rows,
+} from '@butcher/domain';
 import { selectBook, unindexed, type BookQuery } from '../db/bookRows';
 import type { Queries } from '../db/schema';
 import { HttpProblem } from '../http/errors';
@@ -45,7 +54,7 @@ function selectMatching(tx: Queries, actor: Actor, collection: Collection, filte
     else query = query.where(mayUseIndex(column, filters) ? column : unindexed(column), '=', value);
   }
 
-  if (actor.role === 'owner') return query;
+  if (can(actor, 'workInAllBranches')) return query;
   return actor.branchIds.length > 0
     ? query.where(unindexed('branchId'), 'in', actor.branchIds)
     : query.where((row) => row.or([]));
@@ -61,12 +70,12 @@ export async function listHistory(
 ): Promise<ListPage<object>> {
   if (asked.number && !asked.branchId)
     throw new HttpProblem('INVALID', "branchId: A sale's number is its branch's", { field: 'branchId' });
-  if (actor.role !== 'owner' && (asked.code || asked.number)) {
+  if (!seesOthers(actor, 'sales') && (asked.code || asked.number)) {
     const page = await listPage('sales', selectMatching(tx, actor, 'sales', asked), paging);
     return { ...page, data: page.data.map((sale) => visibleRow(actor, 'sales', sale) ?? saleAsOnReceipt(sale)) };
   }
 
-  const filters = actor.role === 'owner' ? asked : { ...asked, [ownBy ?? 'createdBy']: actor.userId };
+  const filters = seesOthers(actor, collection) ? asked : { ...asked, [ownBy ?? 'createdBy']: actor.userId };
   let matching = selectMatching(tx, actor, collection, filters);
   if (ownBy && asked[ownBy]) matching = matching.where(unindexed(ownBy), '=', asked[ownBy]);
   if (collection === 'movements') matching = await withinMovementDays(tx, actor.businessId, matching, filters, paging);

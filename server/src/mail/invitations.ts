@@ -36,7 +36,7 @@ async function mailInvitation(
   const member = await findRow(context.database.queries, businessId, 'members', memberId);
   const business = await findRow(context.database.queries, businessId, 'business', businessId);
   // The same command changes an active member's branches.
-  if (member?.status !== 'invited' || !business) return;
+  if (member?.status !== 'invited' || !member.email || !business) return;
   await countInvitation(context, businessId);
   const appUrl = `${request.protocol}://${request.host}/app/`;
   await context.mailer.sendInvitation(

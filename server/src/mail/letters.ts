@@ -27,9 +27,9 @@ export const LETTERS: Record<Language, { code(code: string): Letter; invitation(
       ],
     }),
     invitation: ({ email, businessName, appUrl }) => ({
-      subject: `Join ${businessName} as a cashier`,
+      subject: `Join ${businessName}`,
       paragraphs: [
-        `${businessName} has invited you to work as a cashier.`,
+        `${businessName} has invited you to join its team.`,
         `Open the Butcher Shop app, or the address below, and sign in with ${email}.`,
         appUrl,
       ],
@@ -41,9 +41,9 @@ export const LETTERS: Record<Language, { code(code: string): Letter; invitation(
       paragraphs: ['رمز الدخول:', code, 'يصلح مرة واحدة ولمدة 10 دقائق. إن لم تطلبه فتجاهل هذه الرسالة.'],
     }),
     invitation: ({ email, businessName, appUrl }) => ({
-      subject: `دعوة للعمل كاشيرًا في ${businessName}`,
+      subject: `دعوة للعمل في ${businessName}`,
       paragraphs: [
-        `وصلتك دعوة للعمل كاشيرًا في ${isolated(businessName)}.`,
+        `وصلتك دعوة للعمل في ${isolated(businessName)}.`,
         `افتح التطبيق أو العنوان التالي، وسجّل الدخول بالبريد ${isolated(email)}.`,
         appUrl,
       ],

@@ -1,7 +1,7 @@
 import { ANIMAL_TYPES, cashierFigures, fields } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
-import { requireOwner } from '../auth/caller';
+import { requirePermission } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { readBooks } from '../costing/settledBooks';
 import { findRow, findRows } from '../db/bookRows';
@@ -19,7 +19,7 @@ export function reportRoutes(api: Api, context: ServerContext): void {
 
   /** Resolves to the business whose report may be read. */
   async function requireScope(request: FastifyRequest, scope: Partial<z.output<typeof scopeSchema>>): Promise<string> {
-    const { businessId } = await requireOwner(context, request);
+    const { businessId } = await requirePermission(context, request, 'seeReports');
     requireDayOrder(scope);
     if (scope.branchId && !(await findRow(database.queries, businessId, 'branches', scope.branchId)))
       throw new HttpProblem('NOT_FOUND', 'This business has no such branch');

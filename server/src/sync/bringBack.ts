@@ -1,4 +1,5 @@
 import {
+  can,
   decide,
   recreation,
   rowMadeBy,
@@ -14,9 +15,9 @@ import { v7 as uuidv7 } from 'uuid';
 import type { LockedBooks } from '../db/lockedBooks';
 
 /** An owner's save may be an edit of a few fields. A cashier's only ever adds. */
-export function rowsNeededBy(command: Command, { role }: Actor): RowKey[] {
+export function rowsNeededBy(command: Command, actor: Actor): RowKey[] {
   const { saves }: Rule = RULES[command.type];
-  const edited = saves && role === 'owner' && rowMadeBy(command);
+  const edited = saves && can(actor, 'correctAnything') && rowMadeBy(command);
   return edited ? [edited, ...rowsNamedBy(command)] : rowsNamedBy(command);
 }
 

@@ -6,6 +6,7 @@ import {
   maySeeCollection,
   oldestHeldDay,
   OPEN_COLLECTIONS,
+  seesOthers,
   SHIFT_COLLECTIONS,
   STATE_COLLECTIONS,
   SYNCED_COLLECTIONS,
@@ -42,7 +43,7 @@ function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, t
     ? [all.where('id', 'in', newestIds(tx, actor.businessId, collection))]
     : [];
   if (isOneOf(SHIFT_COLLECTIONS, collection)) {
-    const cashierId = actor.role === 'owner' ? undefined : actor.userId;
+    const cashierId = seesOthers(actor, collection) ? undefined : actor.userId;
     return [all.where('shiftId', 'in', openShiftIds(tx, actor.businessId, cashierId)), ...newest];
   }
   const open = isOneOf(OPEN_COLLECTIONS, collection) ? [all.where('status', '=', 'open')] : newest;
@@ -154,6 +155,7 @@ export function pull(context: ServerContext, actor: Actor, since: string | undef
       reset: from.resetFloor !== null,
       resetBegins,
       serverTime,
+      role: actor.role,
       branchIds: actor.branchIds,
       ...sortIntoPage(actor, found, upTo, serverTime),
     };

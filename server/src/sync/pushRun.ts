@@ -1,4 +1,5 @@
 import {
+  can,
   decide,
   type Outcome,
   type ParsedCommand,
@@ -103,13 +104,14 @@ export class PushRun {
     const { clientId, at, offline } = item;
     if (offline && !this.allThere) await bringBackNamed(books, parsed.command, author, this.now);
     const arrivedAt = books.get('rejections', clientId)?.createdAt ?? this.now;
-    const tenure = author.role === 'owner' ? undefined : author.tenure;
+    const tenure = can(author, 'review') ? undefined : author.tenure;
     const circumstances = {
       clientId,
       at,
       offline,
       arrivedAt,
       tenure,
+      retriedBy: author === this.caller ? undefined : this.caller.userId,
       arrival: books.nextVersion,
       newId: () => uuidv7(),
     };

@@ -76,7 +76,7 @@ export class RejectionShelf {
   }
 }
 
-/** The kept item as its author's. The owner's word stands for their right to any branch that they ever had. */
+/** The kept item as its author's. The owner's word stands for their right to any branch or role that they ever had. */
 export function retryOf(rejection: Rejection, businessId: string, members: Member[]): Required<Submission> {
   const { clientId, type, at, payload, createdBy: userId } = rejection;
   const {
@@ -84,9 +84,15 @@ export function retryOf(rejection: Rejection, businessId: string, members: Membe
     branchIds = [],
     joinedAt = null,
     formerBranches = [],
+    managerUntil,
   } = currentMembership(members, userId) ?? {};
   const everyBranch = formerBranches.map(({ branchId }) => ({ branchId, until: END_OF_TIME }));
-  const tenure = { joinedAt, formerBranches: everyBranch, syncedAt: null };
+  const tenure = {
+    joinedAt,
+    formerBranches: everyBranch,
+    managerUntil: managerUntil ? END_OF_TIME : null,
+    syncedAt: null,
+  };
   return {
     item: { clientId, type, at, payload, offline: true },
     parsed: parseCommand(type, payload),

@@ -3,7 +3,16 @@ import { productPayload, salePayload, testId, type NewProduct } from '@butcher/d
 import type { ApiUser } from './apiUser';
 import type { TestServer } from './testServer';
 
-export const CALLERS = ['owner', 'cashier', 'otherBranchCashier', 'removedMember', 'otherBusiness', 'nobody'] as const;
+export const CALLERS = [
+  'owner',
+  'manager',
+  'cashier',
+  'otherBranchManager',
+  'otherBranchCashier',
+  'removedMember',
+  'otherBusiness',
+  'nobody',
+] as const;
 export type CallerKind = (typeof CALLERS)[number];
 
 /** A shop with one record of each kind, by id, and every kind of person who might ask for them. */
@@ -22,6 +31,8 @@ export interface StaffedShop {
     | 'purchase'
     | 'conversion'
     | 'correction'
+    | 'codeMember'
+    | 'managerShift'
     | 'ownerShift'
     | 'shift'
     | 'sale'
@@ -42,6 +53,7 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
   server.time += 16 * 60_000;
   const { owner, cashier, businessId, branchId, memberId } = await server.openShop();
   const { id: otherBranchId } = await owner.run('branch.save', { id: testId(), name: 'Harbour' });
+  const { cashier: manager } = await server.hire(owner, [branchId], 'manager');
   const leaver = await server.hire(owner, [branchId]);
   await owner.run('member.remove', { id: leaver.memberId });
   const otherBusiness = await server.signIn(`${testId()}@example.com`);
@@ -80,6 +92,8 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
       happenedAt: '2027-01-01T08:00:00Z',
     }),
     ownerShift: await make(owner, 'shift.open', { openingFloatMinor: 0 }),
+    managerShift: await make(manager, 'shift.open', { openingFloatMinor: 0 }),
+    codeMember: await make(owner, 'member.invite', { name: 'Sami', branchIds: [branchId] }),
     shift,
     sale: sale.id,
     saleLine: sale.lines[0]?.id ?? '',
@@ -92,7 +106,9 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
   };
   const callers = {
     owner,
+    manager,
     cashier,
+    otherBranchManager: (await server.hire(owner, [otherBranchId], 'manager')).cashier,
     otherBranchCashier: (await server.hire(owner, [otherBranchId])).cashier,
     removedMember: leaver.cashier,
     otherBusiness,

@@ -54,11 +54,12 @@ export class TestServer {
     return this.client().signIn(email, () => this.codes.get(email) ?? '');
   }
 
-  async hire(owner: ApiUser, branchIds: string[]): Promise<{ cashier: ApiUser; memberId: string }> {
+  async hire(owner: ApiUser, branchIds: string[], role?: 'manager'): Promise<{ cashier: ApiUser; memberId: string }> {
     const { id, email } = await owner.run('member.invite', {
       id: randomUUID(),
       email: `${randomUUID()}@example.com`,
       branchIds,
+      role,
     });
     return { cashier: await this.signIn(email), memberId: id };
   }

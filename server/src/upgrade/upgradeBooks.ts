@@ -4,24 +4,28 @@ import { SCHEMA } from '../db/migrate';
 import { DROPPED_BY_TIMELINES } from '../db/migrations/003-timelines';
 import type { Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
+import { nameMembers } from './nameMembers';
 import { toTimelines } from './toTimelines';
 
 /** What a migration does to one business's rows. It runs on today's tables, for a database and a backup alike. */
 interface Upgrade {
   to: string;
-  dropped: { tables: string[]; columns: Record<string, string[]> };
+  dropped?: { tables: string[]; columns: Record<string, string[]> };
   rebuild(tx: Queries, businessId: string): Promise<void>;
 }
 
-const UPGRADES: Upgrade[] = [{ to: '003-timelines', dropped: DROPPED_BY_TIMELINES, rebuild: toTimelines }];
+const UPGRADES: Upgrade[] = [
+  { to: '003-timelines', dropped: DROPPED_BY_TIMELINES, rebuild: toTimelines },
+  { to: '005-team', rebuild: nameMembers },
+];
 
 const upgradesAfter = (format: string): Upgrade[] => UPGRADES.filter(({ to }) => to > format);
 
 /** An older backup's rows as today's table takes them, or null if it is gone. New columns fill themselves. */
 export function fitRows(format: string, table: string, rows: Columns[]): Columns[] | null {
   for (const { dropped } of upgradesAfter(format)) {
-    if (dropped.tables.includes(table)) return null;
-    for (const column of dropped.columns[table] ?? []) for (const row of rows) delete row[column];
+    if (dropped?.tables.includes(table)) return null;
+    for (const column of dropped?.columns[table] ?? []) for (const row of rows) delete row[column];
   }
   return rows;
 }

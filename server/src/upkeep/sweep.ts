@@ -23,6 +23,7 @@ export function sweep({ database, now }: ServerContext): Promise<void> {
       .where('createdAt', '<', ago(DISCARDED_KEPT_MS))
       .where('payload', '!=', 'null')
       .execute();
+    await tx.deleteFrom('joiningCodes').where('createdAt', '<', ago(DAY_MS)).execute();
     await tx.deleteFrom('sentInvitations').where('sentAt', '<', ago(DAY_MS)).execute();
     await tx
       .deleteFrom('tokens')

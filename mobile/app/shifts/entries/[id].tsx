@@ -1,14 +1,16 @@
 import type { ShiftTerm } from '@butcher/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
+import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/data/CardList';
 import { MissingRecord } from '@/components/layout/MissingRecord';
 import { Screen } from '@/components/layout/Screen';
 import { ShiftEntryCard } from '@/components/shifts/ShiftEntryCard';
 import { useShiftEntries } from '@/hooks/shifts/useShiftEntries';
-import { hasText, t } from '@/locales';
+import { hasText } from '@/locales';
 
 function TermEntries({ shiftId, term }: { shiftId: string; term: ShiftTerm }): ReactElement {
+  const { t } = useTranslation();
   const entries = useShiftEntries(shiftId, term);
   return (
     <Screen fixed title={t(`shifts.terms.${term}`)}>
