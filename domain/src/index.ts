@@ -1,6 +1,8 @@
 // Named one by one, so that the app runs a module when it first needs it. `export *` would run them all at start-up.
 export * from './models';
 export { balanceAfterPaying, standingOf, totalBalances } from './accounts/balances';
+export { owingSince } from './accounts/debtAge';
+export { ACCOUNT_RECORDS, detailOf, statementOf, type EntryDetail, type Statement } from './accounts/statement';
 export { closedByItself } from './alerts/raiseAlert';
 export { type BooksView, type Collection, type RowKey, type Rows, type Write } from './books/collections';
 export { RULES, type Command, type CommandType, type Payload } from './books/commands';
@@ -17,9 +19,11 @@ export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
 export { Worksheet } from './books/worksheet';
 export { withRetiredValue } from './catalog/pastTerms';
+export { PRODUCT_DEFAULTS } from './catalog/productKinds';
 export { pluSchema } from './catalog/productRules';
 export { confirmsName, searchIn, searchKey } from './catalog/searchKey';
 export { compareText } from './catalog/textOrder';
+export { reportClosedChange } from './ledger/closedPeriod';
 export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
 export { postingsOf } from './ledger/postings';
@@ -28,7 +32,7 @@ export { addFigures, sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
-export { dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
+export { blankDayTotals, dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
 export {
   profitLoss,
   REPORTED_BATCH_FIELDS,
@@ -98,20 +102,23 @@ export {
 } from './slaughter/batchFigures';
 export { conversionLossG, implausibleConversion, inputsCostMinor } from './slaughter/conversionFigures';
 export { sharingPrice, withCostShares, worthOf } from './slaughter/costShares';
+export { sampleOf, SAMPLES_KEPT } from './slaughter/cutLists';
 export { cutMargin, previewMargins, totalMargin, type CutMargin, type Margin } from './slaughter/margins';
 export { isLowYield, stockedQty, weightFaults } from './slaughter/weights';
 export { bookCosts, settleLevel, type TimelineEnd } from './stock/bookCosts';
 export { costTimelines, CostWalk, type PlacedMove } from './stock/costWalk';
-export { holdingAfter, isSettled, NOTHING_HELD, unwalked, type Holding } from './stock/holding';
+export { holdingAfter, isSettled, NOTHING_HELD, passesCostOn, unwalked, type Holding } from './stock/holding';
 export { isLowStock, stockLevelId } from './stock/levels';
 export { collectionBehind, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
 export { undoingOf } from './stock/moveStock';
 export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';
+export { stockFlows, type MovedSum, type StockFlow } from './stock/stockFlow';
 export { saleAsOnReceipt } from './sync/cashierSees';
 export {
   COSTED_COLLECTIONS,
   DAY_COLLECTIONS,
   isOneOf,
+  oldestAccountDay,
   oldestHeldDay,
   OPEN_COLLECTIONS,
   RECENT_COLLECTIONS,

@@ -24,6 +24,19 @@ export const tones = {
 } as const;
 export type Tone = keyof typeof tones;
 
+/** Far apart, in the order of the listed product categories. Each ink reads at 4.5:1 or more on its tint. */
+export const categoryColors = [
+  { tint: '#E3F4E4', ink: '#1F6B24' },
+  { tint: '#F1E9E0', ink: '#6B4A2B' },
+  { tint: '#FDE7E5', ink: '#A8231B' },
+  { tint: '#FFE9D2', ink: '#8F4300' },
+  { tint: '#FFF6C7', ink: '#6B5600' },
+  { tint: '#F3E5F7', ink: '#7B2C91' },
+  { tint: '#FCE4F0', ink: '#A11B5C' },
+  { tint: '#E3EEFD', ink: '#0B53A8' },
+  { tint: '#E9EDEF', ink: '#3F4F58' },
+] as const;
+
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 20, xxl: 24, xxxl: 32 } as const;
 export const radius = { card: 8, full: 999 } as const;
 export const fontSize = { caption: 12, small: 14, body: 16, large: 18, section: 20, title: 24, display: 32 } as const;

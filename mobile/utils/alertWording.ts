@@ -10,6 +10,8 @@ function sentenceName({ rule, refType, facts }: Alert): string {
   if (rule === 'outsideShift') return facts.event === 'late' ? refType : String(facts.event);
   if (rule === 'manyVoids' && facts.cashChangeCount) return 'withChanges';
   if (rule === 'cashierPayOut' && refType === 'payback') return 'payback';
+  if (rule === 'depositUsedTwice' && !facts.amountMinor) return 'noDeposit';
+  if (rule === 'stockShortage' && Number(facts.productCount) > 1) return 'several';
   if (rule === 'wrongClock') return String(facts.event);
   if (rule === 'staleTerms') return String(facts.term);
   if (rule === 'highWaste' && facts.receivedG === 0) return 'nothingIn';
@@ -51,6 +53,11 @@ export function alertLink({ rule, refType, refId, facts }: Alert): Href {
     expense: `/expenses/${refId}`,
     repayment: `/customers/${facts.customerId}`,
     payback: `/customers/${facts.customerId}`,
+    take: `/records/${refId}`,
+    vanLoad: `/records/${refId}`,
+    order: `/records/${refId}`,
+    deposit: `/records/${facts.orderId}`,
+    period: '/reports',
     user: '/settings/team',
     drawerMove: `/shifts/entries/${facts.shiftId}?term=${rule === 'cashierPayOut' ? 'paidOutMinor' : 'late'}`,
   };

@@ -12,6 +12,7 @@ import {
   type Shift,
   type ShiftAmendment,
   type ShiftTerm,
+  type TenderMethod,
 } from '@butcher/domain';
 import { t } from '@/locales';
 import type { Tone } from '@/styles/tokens';
@@ -75,7 +76,7 @@ export function drawerSection(shift: Shift, formats: Formats): ShiftSection {
 function salesSection(shift: Shift, formats: Formats): ShiftSection {
   const totals = settledTotals(shift);
   const { voidCount, cashChangeCount, returnCount } = totals;
-  const byMethod = (method: 'card' | 'credit'): ShiftLine => {
+  const byMethod = (method: Exclude<TenderMethod, 'cash'>): ShiftLine => {
     const term = `${method}SalesMinor` as const;
     return {
       label: t(`common.methods.${method}`),
@@ -88,7 +89,9 @@ function salesSection(shift: Shift, formats: Formats): ShiftSection {
     lines: [
       { label: t('common.methods.cash'), value: formats.amount(cashTakings(totals)) },
       byMethod('card'),
+      ...(totals.transferSalesMinor ? [byMethod('transfer')] : []),
       byMethod('credit'),
+      ...(totals.depositSalesMinor ? [byMethod('deposit')] : []),
       { label: t('common.total'), value: formats.amount(shiftTakings(totals)), bold: true },
       { label: t('shifts.salesRung'), value: String(totals.saleCount) },
       { label: t('home.weightSold'), value: formats.weight(totals.soldG) },
@@ -130,21 +133,22 @@ function countSection(shift: Shift, formats: Formats): ShiftSection {
   return { title: t('shifts.theCount'), lines };
 }
 
-function repaymentsSection(shift: Shift, formats: Formats): ShiftSection {
+function takenSection(shift: Shift, formats: Formats, kind: 'Repayments' | 'Deposits'): ShiftSection {
   const totals = settledTotals(shift);
   const lines = PAYMENT_METHODS.map((method) => ({
     label: t(`common.methods.${method}`),
-    value: formats.amount(totals[`${method}RepaymentsMinor`]),
+    value: formats.amount(totals[`${method}${kind}Minor`]),
   }));
   // Cash alone already has its line in the drawer.
   return {
-    title: t('shifts.repayments'),
-    lines: totals.cardRepaymentsMinor || totals.transferRepaymentsMinor ? lines : [],
+    title: t(kind === 'Deposits' ? 'shifts.deposits' : 'shifts.repayments'),
+    lines: totals[`card${kind}Minor`] || totals[`transfer${kind}Minor`] ? lines : [],
   };
 }
 
 const LATE_WITHOUT_CASH = [
   'cardSalesMinor',
+  'transferSalesMinor',
   'creditSalesMinor',
   'cardRepaymentsMinor',
   'transferRepaymentsMinor',
@@ -176,6 +180,7 @@ export function figureSections(shift: Shift, formats: Formats): ShiftSection[] {
     drawerSection(shift, formats),
     ...counted,
     salesSection(shift, formats),
-    repaymentsSection(shift, formats),
+    takenSection(shift, formats, 'Repayments'),
+    takenSection(shift, formats, 'Deposits'),
   ].filter(({ lines }) => lines.length > 0);
 }

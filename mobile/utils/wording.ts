@@ -5,6 +5,7 @@ import { isolate, type Formats } from './format';
 /** Turns a refusal's or an alert's figures into text, each by the unit that its name ends in. */
 export function wordFacts(facts: Facts, formats: Formats, product?: Product): Record<string, string> {
   const word = (name: string, value: Facts[string]): string => {
+    if (name.endsWith('Day')) return formats.day(String(value));
     if (typeof value !== 'number') return isolate(String(value));
     if (name.endsWith('Minor')) return formats.amount(value);
     if (name.endsWith('Pct')) return formats.percent(value);

@@ -1,5 +1,6 @@
-import type { Party } from '../models';
+import type { Party, Tender } from '../models';
 import { sumBy } from '../money/arithmetic';
+import { tenderedBy } from '../sales/pricing';
 
 type BalanceKind = 'debt' | 'advance' | 'settled';
 
@@ -19,4 +20,10 @@ export function totalBalances(parties: Party[]): { debtMinor: number; advanceMin
     debtMinor: sumBy(parties, (party) => Math.max(party.balanceMinor, 0)),
     advanceMinor: sumBy(parties, (party) => Math.max(-party.balanceMinor, 0)),
   };
+}
+
+/** What the customer owes once these are booked, or null if none of them is credit. */
+export function balanceWith(customer: Party | undefined, tenders: Tender[]): number | null {
+  const creditMinor = tenderedBy(tenders, 'credit');
+  return customer && creditMinor > 0 ? customer.balanceMinor + creditMinor : null;
 }

@@ -6,7 +6,7 @@ import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { ledgerEntry } from '../ledger/accountEntries';
 import { enterRecord } from '../ledger/records';
-import { PAYMENT_METHODS, type Stamp } from '../models';
+import { PAYMENT_METHODS, type Lot, type Stamp } from '../models';
 import { postDrawerMove, stampIn } from '../shifts/drawer';
 import { enterDrawer, type Drawer } from '../shifts/shiftAccess';
 import { endOfDay } from '../time/shopClock';
@@ -110,3 +110,16 @@ export const payAdvanceBack = defineRule({
       raiseAlert(draft, 'cashierPayOut', subject, 'low', { customerId, amountMinor, reason: name });
   },
 });
+
+/** The payment that a delivery's "Paid now" makes in the same step. It is a record of its own from then on. */
+export const paidNowSchema = paymentSchema.omit({ amountMinor: true });
+
+export function payNow(
+  draft: Draft,
+  payment: z.output<typeof paidNowSchema>,
+  { supplierId, costMinor: amountMinor, day: date }: Pick<Lot, 'supplierId' | 'costMinor' | 'day'>,
+): void {
+  draft.demand(paySupplier.needs);
+  if (draft.get('supplierEntries', payment.id)) refuse('ALREADY_EXISTS');
+  if (amountMinor > 0) paySupplier.apply(draft, { ...payment, supplierId, amountMinor, date });
+}

@@ -3,6 +3,7 @@ import { fields } from '../books/fields';
 import { defineRule } from '../books/rule';
 import { enterRecord } from '../ledger/records';
 import { STANDING } from '../models';
+import { requireVatWithin } from '../money/vat';
 import { postDrawerMove, stampIn } from '../shifts/drawer';
 import { enterDrawer } from '../shifts/shiftAccess';
 
@@ -13,16 +14,18 @@ export const recordExpense = defineRule({
     shiftId: fields.id.nullish(),
     category: fields.name,
     amountMinor: fields.positiveMoney,
+    vatMinor: fields.money.optional(),
     note: fields.note.nullish(),
     happenedAt: fields.time.nullish(),
   }),
   needs: 'sell',
   creates: 'expenses',
-  apply(draft, { id, branchId, shiftId = null, category, amountMinor, note, happenedAt }) {
+  apply(draft, { id, branchId, shiftId = null, category, amountMinor, vatMinor = 0, note, happenedAt }) {
     draft.requireBranch(branchId);
+    requireVatWithin(amountMinor, vatMinor);
     const drawer = enterDrawer(draft, shiftId, { refType: 'expense', refId: id, branchId, facts: { amountMinor } });
     const stamp = happenedAt ? draft.stampFor(happenedAt) : stampIn(draft, drawer);
-    const row = { id, branchId, shiftId, category, amountMinor, note: note ?? '', ...STANDING, ...stamp };
+    const row = { id, branchId, shiftId, category, amountMinor, vatMinor, note: note ?? '', ...STANDING, ...stamp };
     enterRecord(draft, { collection: 'expenses', row });
     if (drawer) postDrawerMove(draft, drawer, { id, kind: 'expense', amountMinor, reason: category });
   },

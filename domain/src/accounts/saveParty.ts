@@ -1,10 +1,15 @@
 import { z } from 'zod';
+import type { RowKey } from '../books/collections';
 import type { Draft } from '../books/draft';
-import { fields } from '../books/fields';
-import { required } from '../books/refusal';
+import { fields, keptUnlessGiven } from '../books/fields';
+import { LIMITS } from '../books/limits';
+import { required, requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
+import { ownPriceTerm, retireTerm } from '../catalog/pastTerms';
+import { priceFor } from '../catalog/productKinds';
 import { ledgerEntry } from '../ledger/accountEntries';
 import { enterRecord } from '../ledger/records';
+import type { Customer, Party } from '../models';
 
 const partySchema = z.object({
   id: fields.id,
@@ -16,7 +21,51 @@ const partySchema = z.object({
   reason: fields.note.nullish(),
 });
 
-function saveParty(draft: Draft, collection: 'suppliers' | 'customers', given: z.output<typeof partySchema>): void {
+const customerSchema = partySchema.extend({
+  creditLimitMinor: fields.money.nullish(),
+  prices: z
+    .array(z.object({ productId: fields.id, priceMinor: fields.money }))
+    .max(LIMITS.products)
+    .optional(),
+});
+
+type CustomerTerms = Omit<Customer, keyof Party>;
+
+function termsOf(draft: Draft, { id, creditLimitMinor, prices }: z.output<typeof customerSchema>): CustomerTerms {
+  const before = draft.get('customers', id);
+  if (creditLimitMinor != null || prices?.length) draft.demand('manageAccounts');
+  const terms = {
+    creditLimitMinor: keptUnlessGiven(creditLimitMinor, before?.creditLimitMinor),
+    prices: prices ?? before?.prices ?? [],
+    owingSince: before?.owingSince ?? null,
+  };
+  if (!prices) return terms;
+
+  const productIds = prices.map(({ productId }) => productId);
+  requireDistinct('prices', productIds);
+  const touched = [...new Set([...productIds, ...(before?.prices.map(({ productId }) => productId) ?? [])])];
+  draft.books.willRead(
+    touched.flatMap((productId): RowKey[] => [
+      ['products', productId],
+      ['pastTerms', ownPriceTerm(id, productId)],
+    ]),
+  );
+  for (const productId of touched) {
+    const product = productIds.includes(productId)
+      ? draft.require('products', productId)
+      : draft.get('products', productId);
+    if (before && product && priceFor(product, before) !== priceFor(product, terms))
+      retireTerm(draft, ownPriceTerm(id, productId), priceFor(product, before));
+  }
+  return terms;
+}
+
+function saveParty(
+  draft: Draft,
+  collection: 'suppliers' | 'customers',
+  given: z.output<typeof partySchema>,
+  terms?: CustomerTerms,
+): void {
   const { id, name, phone, archived, reason } = given;
   const before = draft.get(collection, id);
   if (before || given.openingBalanceMinor) draft.demand('manageAccounts');
@@ -25,9 +74,10 @@ function saveParty(draft: Draft, collection: 'suppliers' | 'customers', given: z
   const { openingBalanceMinor = openedWithMinor } = given;
   const openingDay = before?.openingDay ?? draft.stamp.day;
   draft.put(collection, {
+    ...terms,
     id,
     name: required('name', name ?? before?.name),
-    phone: (phone === undefined ? before?.phone : phone) || null,
+    phone: keptUnlessGiven(phone, before?.phone) || null,
     balanceMinor: before?.balanceMinor ?? 0,
     openingBalanceMinor,
     openingDay,
@@ -52,8 +102,8 @@ export const saveSupplier = defineRule({
 });
 
 export const saveCustomer = defineRule({
-  schema: partySchema,
+  schema: customerSchema,
   needs: 'sell',
   saves: 'customers',
-  apply: (draft, customer) => saveParty(draft, 'customers', customer),
+  apply: (draft, customer) => saveParty(draft, 'customers', customer, termsOf(draft, customer)),
 });

@@ -15,6 +15,8 @@ const REF_TYPES = {
   batches: 'batch',
   conversions: 'conversion',
   adjustments: 'adjustment',
+  takes: 'take',
+  vanLoads: 'vanLoad',
 } satisfies Partial<Record<Collection, AlertRefType>>;
 
 export function subjectOf(record: { collection: Collection; row: { id: string; branchId: string } }): AlertSubject {
@@ -90,7 +92,14 @@ export function keepAlertTrue(
 }
 
 /** These say something about the record's own figures. The others are about someone's conduct, and outlast it. */
-const ABOUT_FIGURES: AlertRule[] = ['lowYield', 'lowCutYield', 'negativeStock', 'belowCost'];
+const ABOUT_FIGURES: AlertRule[] = [
+  'lowYield',
+  'lowCutYield',
+  'lowCutShare',
+  'stockShortage',
+  'negativeStock',
+  'belowCost',
+];
 
 /** A record that is undone leaves nothing to look into. */
 export function dismissAlerts(sheet: Worksheet, refId: string, note: string): void {

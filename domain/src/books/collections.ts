@@ -8,7 +8,12 @@ export interface Rows {
   members: models.Member;
   products: models.Product;
   suppliers: models.Party;
-  customers: models.Party;
+  customers: models.Customer;
+  lots: models.Lot;
+  orders: models.Order;
+  deposits: models.Deposit;
+  takes: models.StockTake;
+  vanLoads: models.VanLoad;
   stockLevels: models.StockLevel;
   cutLists: models.CutList;
   shifts: models.Shift;

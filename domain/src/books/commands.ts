@@ -5,6 +5,9 @@ import { reverseEntry } from '../accounts/reverseEntry';
 import { saveCustomer, saveSupplier } from '../accounts/saveParty';
 import { resolveAlert } from '../alerts/resolveAlert';
 import { deleteProduct, saveProduct } from '../catalog/productRules';
+import { closeBooks } from '../ledger/closedPeriod';
+import { releaseDeposit, takeDeposit } from '../orders/depositRules';
+import { cancelOrder, reopenOrder, saveOrder } from '../orders/orderRules';
 import { retenderSale, voidSale } from '../sales/amendSale';
 import { recordSale } from '../sales/recordSale';
 import { returnSale } from '../sales/returnSale';
@@ -14,8 +17,12 @@ import { moveDrawerCash } from '../shifts/moveDrawerCash';
 import { openShift } from '../shifts/openShift';
 import { recordBatch, voidBatch } from '../slaughter/batchRules';
 import { convertStock } from '../slaughter/convertStock';
+import { saveCutList } from '../slaughter/cutLists';
+import { buyLivestock, correctLot } from '../slaughter/lotRules';
 import { countStock, transferStock, wasteStock } from '../stock/adjustmentRules';
 import { recordPurchase } from '../stock/recordPurchase';
+import { sendVanLoad } from '../stock/sendVanLoad';
+import { takeStock } from '../stock/takeStock';
 import { resolveRejection } from '../sync/resolveRejection';
 import { inviteMember, removeMember, renameMember } from '../team/memberRules';
 import { saveBranch } from '../team/saveBranch';
@@ -29,6 +36,7 @@ export const RULES = {
   'member.rename': renameMember,
   'member.remove': removeMember,
   'settings.update': updateSettings,
+  'books.close': closeBooks,
   'product.save': saveProduct,
   'product.delete': deleteProduct,
   'supplier.save': saveSupplier,
@@ -37,12 +45,22 @@ export const RULES = {
   'supplier.pay': paySupplier,
   'customer.repay': takeRepayment,
   'customer.refund': payAdvanceBack,
+  'order.save': saveOrder,
+  'order.cancel': cancelOrder,
+  'order.reopen': reopenOrder,
+  'order.deposit': takeDeposit,
+  'order.release': releaseDeposit,
+  'livestock.buy': buyLivestock,
+  'livestock.correct': correctLot,
+  'cutList.save': saveCutList,
   'batch.record': recordBatch,
   'batch.void': voidBatch,
   'stock.convert': convertStock,
   'stock.waste': wasteStock,
   'stock.count': countStock,
   'stock.transfer': transferStock,
+  'stock.take': takeStock,
+  'stock.send': sendVanLoad,
   'shift.open': openShift,
   'shift.close': closeShift,
   'shift.correct': correctShift,

@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { reportWrongClock } from '../alerts/wrongClock';
+import { reportClosedChange } from '../ledger/closedPeriod';
 import { addToCorrection } from '../ledger/corrections';
 import type { Actor } from '../models';
 import { reviewHandOvers } from '../shifts/handOver';
@@ -40,6 +41,8 @@ export function decide(books: BooksView, actor: Actor, command: Command, circums
     reviewVariances(draft);
     reviewHandOvers(draft);
     reportWrongClock(draft);
+    if (draft.settings.closedThroughDay)
+      reportClosedChange(draft, actor.businessId, { createdAt: circumstances.arrivedAt, day: draft.today });
     for (const correction of draft.changedRows('corrections')) addToCorrection(draft, correction);
     return { ok: true, writes: draft.writes() };
   } catch (error) {

@@ -35,3 +35,11 @@ export const fields = {
 export function linesOf<Line extends z.ZodType>(line: Line): z.ZodArray<Line> {
   return z.array(line).min(1).max(LIMITS.lines);
 }
+
+/** For a field that an edit may leave out, or clear with null. */
+export function keptUnlessGiven<Value>(
+  given: Value | null | undefined,
+  before: Value | null | undefined,
+): Value | null {
+  return given === undefined ? (before ?? null) : given;
+}

@@ -11,6 +11,9 @@ const NAMED_BY_FIELD: Record<string, Collection | undefined> = {
   customerId: 'customers',
   supplierId: 'suppliers',
   saleId: 'sales',
+  takesFromId: 'products',
+  orderId: 'orders',
+  lotId: 'lots',
 };
 
 function visitIds(value: object, visit: (field: string, id: string) => void): void {

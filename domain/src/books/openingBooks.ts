@@ -32,7 +32,7 @@ export function openingBooks({ branchName, ownerName, ...business }: BusinessSet
       row: { id: businessId, ...business, ownerId: userId, createdAt: now, deletionRequestedAt: null, amendments: [] },
     },
     { collection: 'settings', row: defaultSettings(businessId, business.currency) },
-    { collection: 'branches', row: { id: branchId, name: branchName, archived: false } },
+    { collection: 'branches', row: { id: branchId, name: branchName, address: null, phone: null, archived: false } },
     { collection: 'saleCounters', row: { id: branchId, lastNumber: 0 } },
     {
       collection: 'members',

@@ -28,6 +28,15 @@ export const REFUSALS = {
   REFUND_CHANGED: 'The refund should be split another way',
   EXCEEDS_ADVANCE: "That is more than the customer's advance",
   PLU_IN_USE: 'Another product on sale has that scale item number',
+  BARCODE_IN_USE: 'Another product on sale has that barcode',
+  NOT_STOCKED: 'This product has no stock of its own',
+  CREDIT_LIMIT: "That would pass the customer's credit limit",
+  ORDER_CLOSED: 'The order was already collected or cancelled',
+  EXCEEDS_DEPOSIT: "That is more than is left of the order's deposits",
+  NOT_ENOUGH_HEAD: 'The lot has fewer animals left',
+  LOT_IN_USE: 'Animals have already left this lot',
+  VAT_CHANGED: 'The VAT rate has changed',
+  PERIOD_CLOSED: 'The books are closed for that day',
   EMAIL_IN_USE: 'That address already belongs to a business',
   MEMBER_REMOVED: 'This user was removed from the business',
   DISCARDED: 'The owner discarded this command',
@@ -60,6 +69,11 @@ export type InvalidReason =
   | 'repeated'
   | 'piecesNeeded'
   | 'piecesUnwanted'
+  | 'vatOverAmount'
+  | 'badSource'
+  | 'isSource'
+  | 'notWithLot'
+  | 'tooOld'
   | 'sameBranch'
   | 'otherBranch'
   | 'lastingOwner'

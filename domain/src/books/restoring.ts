@@ -17,6 +17,11 @@ const ON_RESTORE = {
   conversions: 'counted',
   purchases: 'counted',
   adjustments: 'counted',
+  lots: 'counted',
+  takes: 'counted',
+  vanLoads: 'counted',
+  orders: 'counted',
+  deposits: 'counted',
   supplierEntries: 'counted',
   customerEntries: 'counted',
   products: 'counted',
@@ -50,7 +55,7 @@ const whichAre = (fate: string): Collection[] =>
 
 export const ROLLBACK_COUNTS = whichAre('counted') as CountedCollection[];
 export const KEPT_BY_RESTORE = whichAre('kept');
-export const SET_ASIDE_BY_RESTORE = ['shifts', 'customers', 'suppliers', 'products', 'branches'] as const;
+export const SET_ASIDE_BY_RESTORE = ['shifts', 'customers', 'suppliers', 'products', 'branches', 'orders'] as const;
 
 export const setAsideId = ([collection, id]: RowKey): string => `${collection}:${id}`;
 
@@ -67,25 +72,30 @@ export function recreation(books: BooksView, { record, at }: SetAside): { comman
       };
     }
     case 'products': {
-      const { name, unit, priceMinor, lowStockQty, plu, archived, deleted } = record.row;
-      const free = books.products().every((other) => other.plu !== plu);
+      const { used: _used, isLot: _isLot, deleted, plu, barcode, ...product } = record.row;
+      const others = books.products();
       const payload = {
-        id,
-        name,
-        unit,
-        priceMinor,
-        lowStockQty,
-        plu: free ? plu : null,
-        archived: archived || deleted,
+        ...product,
+        plu: others.some((other) => other.plu === plu) ? null : plu,
+        barcode: others.some((other) => other.barcode === barcode) ? null : barcode,
+        archived: product.archived || deleted,
       };
       return { command: { type: 'product.save', payload }, at };
     }
+    case 'orders': {
+      const { branchId, customerId, dueDay, lines, note } = record.row;
+      return { command: { type: 'order.save', payload: { id, branchId, customerId, dueDay, lines, note } }, at };
+    }
+    case 'customers': {
+      const { name, phone, archived, openingBalanceMinor, creditLimitMinor, prices } = record.row;
+      const payload = { id, name, phone, archived, openingBalanceMinor, creditLimitMinor, prices };
+      return { command: { type: 'customer.save', payload }, at };
+    }
     case 'branches':
       return { command: { type: 'branch.save', payload: record.row }, at };
-    default: {
+    case 'suppliers': {
       const { name, phone, archived, openingBalanceMinor } = record.row;
-      const type = record.collection === 'customers' ? 'customer.save' : 'supplier.save';
-      return { command: { type, payload: { id, name, phone, archived, openingBalanceMinor } }, at };
+      return { command: { type: 'supplier.save', payload: { id, name, phone, archived, openingBalanceMinor } }, at };
     }
   }
 }

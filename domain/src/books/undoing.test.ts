@@ -5,6 +5,7 @@ import { RULES } from './commands';
 
 const reason = 'Mistyped';
 const DAY = '2027-01-06';
+const SHEEP = { animalType: 'sheep', headCount: 4, liveWeightG: 200_000, costMinor: 0 };
 const reversed = ({ id }) => ['entry.reverse', { id: testId(), refId: id, reason }];
 const voidedBy =
   (type) =>
@@ -14,9 +15,15 @@ const voidedBy =
 function busyShop() {
   const shop = new TestCounter();
   const make = (type, payload) => shop.run(type, { id: testId(), ...payload }).id;
+  const supplierId = make('supplier.save', { name: 'Hill Farm', openingBalanceMinor: 50_000 });
+  const { branchId, customerId } = shop;
+  const orderId = make('order.save', { branchId, customerId, dueDay: DAY, lines: [lamb(shop, 1000)] });
+  make('order.deposit', { orderId, amountMinor: 9000, method: 'card' });
   return Object.assign(shop, {
+    orderId,
+    lotId: make('livestock.buy', { ...SHEEP, branchId, supplierId }),
     otherBranchId: make('branch.save', { name: 'Harbour' }),
-    supplierId: make('supplier.save', { name: 'Hill Farm', openingBalanceMinor: 50_000 }),
+    supplierId,
     inCreditId: make('customer.save', { name: 'Huda', openingBalanceMinor: -5000 }),
     mince: shop.addProduct({ name: 'Mince' }),
     sold: shop.sell(2000),
@@ -58,6 +65,15 @@ const MISTAKES = {
   'stock.waste': [(shop) => lamb(shop, 15_000), reversed],
   'stock.count': [(shop) => ({ productId: shop.lamb.id, countedQty: 1800 }), reversed],
   'stock.transfer': [(shop) => ({ ...lamb(shop, 5000), toBranchId: shop.otherBranchId }), reversed],
+  'stock.take': [(shop) => ({ lines: [{ productId: shop.lamb.id, countedQty: 1800 }] }), reversed],
+  'stock.send': [(shop) => ({ lines: [lamb(shop, 5000)], toBranchId: shop.otherBranchId }), reversed],
+  'livestock.buy': [({ supplierId }) => ({ ...SHEEP, supplierId, costMinor: 9000 }), reversed],
+  'livestock.correct': [
+    ({ lotId }) => ({ lotId, costMinor: 9000 }),
+    again('livestock.correct', ({ lotId }) => ({ lotId, costMinor: 0 })),
+  ],
+  'order.deposit': [(shop) => ({ ...inDrawer(shop), orderId: shop.orderId }), reversed],
+  'order.release': [({ orderId }) => ({ orderId, amountMinor: 2500 }), reversed],
   'supplier.pay': [(shop) => ({ ...inDrawer(shop), supplierId: shop.supplierId, date: DAY }), reversed],
   'customer.repay': [(shop) => ({ ...inDrawer(shop), customerId: shop.customerId }), reversed],
   'customer.refund': [(shop) => ({ ...inDrawer(shop), customerId: shop.inCreditId }), reversed],
@@ -84,6 +100,11 @@ const PUT_RIGHT_BY = {
   'settings.update': 'settings.update',
   'product.save': 'product.save',
   'product.delete': 'product.save',
+  'books.close': 'books.close',
+  'cutList.save': 'cutList.save',
+  'order.save': 'order.cancel',
+  'order.cancel': 'order.reopen',
+  'order.reopen': 'order.cancel',
   'shift.open': 'shift.correct',
   'shift.close': 'shift.correct',
   'sale.void': 'sale.record',
@@ -105,6 +126,7 @@ function figuresOf(shop) {
     ...amounts('dayTotals', /(Minor|G)$/),
     ...amounts('suppliers', /Minor$/),
     ...amounts('customers', /Minor$/),
+    ...amounts('orders', /Minor$/),
     ['drawer', shop.drawerMinor()],
   ]);
 }

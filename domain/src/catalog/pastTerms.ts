@@ -31,3 +31,8 @@ export function termsOfItsTime(draft: Draft, id: string): number[] {
 
 /** The term under which a product's time on sale is kept. */
 export const onSaleTerm = (productId: string): string => `${productId}:onSale`;
+
+export const ownPriceTerm = (customerId: string, productId: string): string => `${productId}:${customerId}`;
+
+/** A product's own VAT rate. It is kept as −1 while the product follows the shop's. */
+export const vatTerm = (productId: string): string => `${productId}:vatPct`;

@@ -1,24 +1,46 @@
 import { z } from 'zod';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
-import { refuse, required } from '../books/refusal';
+import { refuse, refuseField, required } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import { UNITS, type Product } from '../models';
-import { onSaleTerm, retireTerm } from './pastTerms';
+import { CATEGORIES, UNITS, type Product } from '../models';
+import { barcodeSchema, productWithBarcode } from './barcodes';
+import { claimProduct } from './claimProduct';
+import { onSaleTerm, retireTerm, vatTerm } from './pastTerms';
+import { hasOwnStock, isOnSale, PRODUCT_DEFAULTS } from './productKinds';
 
 export const pluSchema = z
   .string()
   .trim()
   .regex(/^\d{1,10}$/, 'An item number has digits only');
 
-const numberOnSale = (product: Product | undefined): string | null =>
-  product && !product.archived && !product.deleted ? product.plu : null;
+const codeOnSale = (product: Product | undefined, field: 'plu' | 'barcode'): string | null =>
+  product && isOnSale(product) ? product[field] : null;
 
-function requireFreeNumber(draft: Draft, product: Product): void {
-  const plu = numberOnSale(product);
-  const holder = plu && draft.books.products().find((other) => other.id !== product.id && numberOnSale(other) === plu);
-  if (holder) refuse('PLU_IN_USE', { productId: holder.id, plu });
+function requireFreeCodes(draft: Draft, product: Product, before: Product | undefined): void {
+  const others = (): Product[] => draft.books.products().filter(({ id }) => id !== product.id);
+  const [plu, barcode] = (['plu', 'barcode'] as const).map(
+    (field) => codeOnSale(product, field) !== codeOnSale(before, field) && codeOnSale(product, field),
+  );
+  const numberHolder = plu && others().find((other) => codeOnSale(other, 'plu') === plu);
+  if (numberHolder) refuse('PLU_IN_USE', { productId: numberHolder.id, plu });
+  const codeHolder = barcode && productWithBarcode(others(), barcode);
+  if (codeHolder) refuse('BARCODE_IN_USE', { productId: codeHolder.id, barcode });
 }
+
+/** A source has stock of its own in the same unit, so that no chain or circle can form. */
+function requireSoundSource(draft: Draft, product: Product, before: Product | undefined): void {
+  const { id, unit, takesFromId } = product;
+  const source = takesFromId && claimProduct(draft, takesFromId);
+  if (source && (source.id === id || !hasOwnStock(source) || source.unit !== unit))
+    refuseField('takesFromId', 'badSource');
+  const losesStock = before && hasOwnStock(before) && !hasOwnStock(product);
+  if (losesStock && draft.books.products().some((other) => other.takesFromId === id && !other.deleted))
+    refuseField('stocked', 'isSource');
+}
+
+/** A listed category is the same one in any letter case. */
+const categorySchema = fields.name.transform((typed) => CATEGORIES.find((key) => key === typed.toLowerCase()) ?? typed);
 
 export const saveProduct = defineRule({
   schema: z.object({
@@ -32,27 +54,34 @@ export const saveProduct = defineRule({
       .union([pluSchema, fields.qtyOrZero])
       .transform((plu) => String(Number(plu)))
       .nullish(),
+    category: categorySchema.nullish(),
+    barcode: barcodeSchema.nullish(),
+    stocked: z.boolean().optional(),
+    takesFromId: fields.id.nullish(),
+    vatPct: fields.percent.nullish(),
     archived: z.boolean().optional(),
   }),
   needs: 'manageProducts',
   saves: 'products',
-  apply(draft, { id, name, unit, priceMinor, lowStockQty, plu, archived }) {
+  apply(draft, { id, name, unit, priceMinor, ...optional }) {
     const before = draft.get('products', id);
+    if (before?.isLot) refuse('NOT_FOUND', { collection: 'products', id });
     const product: Product = {
+      ...PRODUCT_DEFAULTS,
+      ...before,
+      ...Object.fromEntries(Object.entries(optional).filter(([, value]) => value !== undefined)),
       id,
       name: required('name', name ?? before?.name),
       unit: required('unit', unit ?? before?.unit),
       priceMinor: required('priceMinor', priceMinor ?? before?.priceMinor),
-      lowStockQty: lowStockQty ?? before?.lowStockQty ?? 0,
-      plu: plu === undefined ? (before?.plu ?? null) : plu,
-      archived: archived ?? before?.archived ?? false,
-      used: before?.used ?? false,
       deleted: false,
     };
     if (before?.used && before.unit !== product.unit) refuse('PRODUCT_IN_USE', { productId: id });
     if (before && before.priceMinor !== product.priceMinor) retireTerm(draft, id, before.priceMinor);
     if (before?.archived === false && product.archived) retireTerm(draft, onSaleTerm(id), 1);
-    if (numberOnSale(product) !== numberOnSale(before)) requireFreeNumber(draft, product);
+    if (before && before.vatPct !== product.vatPct) retireTerm(draft, vatTerm(id), before.vatPct ?? -1);
+    requireFreeCodes(draft, product, before);
+    requireSoundSource(draft, product, before);
     draft.put('products', product);
   },
 });

@@ -27,7 +27,7 @@ export function ledgerEntry(id: string, changeMinor: number, details: EntryDetai
 export function listInAccounts(
   draft: Draft,
   totals: Totals,
-  record: 'entered' | 'changed' | 'undone',
+  record: 'entered' | 'deposit' | 'changed' | 'undone',
   details: EntryDetails,
 ): void {
   const undone = record === 'undone';
@@ -35,7 +35,8 @@ export function listInAccounts(
   for (const [supplierId, { balanceMinor = 0 }] of totals.suppliers.changes())
     draft.put('supplierEntries', { ...entryOf(balanceMinor), supplierId, kind: undone ? 'reversal' : 'purchase' });
   for (const [customerId, { balanceMinor = 0 }] of totals.customers.changes()) {
-    const kind = balanceMinor > 0 && !undone ? 'credit' : record === 'entered' ? 'refund' : 'reversal';
+    const ofSale = balanceMinor > 0 && !undone ? 'credit' : record === 'entered' ? 'refund' : 'reversal';
+    const kind = record === 'deposit' ? record : ofSale;
     draft.put('customerEntries', { ...entryOf(balanceMinor), customerId, kind });
   }
 }

@@ -1,3 +1,4 @@
+import { noteDebtStart } from '../accounts/debtAge';
 import type { Collection, RowKey, Rows, Write } from '../books/collections';
 import { requireWithinLimit } from '../books/draft';
 import type { Worksheet } from '../books/worksheet';
@@ -34,7 +35,7 @@ function addToShift(sheet: Worksheet, shiftId: string, changes: Partial<ShiftTot
   sheet.put('shifts', { ...shift, totals });
 }
 
-function addToRows(sheet: Worksheet, totals: Totals): void {
+function addToRows(sheet: Worksheet, totals: Totals, day: string | null): void {
   const changes = KEPT_IN_ROWS.flatMap((collection) =>
     totals[collection].changes().map(([id, figures]) => ({ collection, id, figures })),
   );
@@ -42,6 +43,12 @@ function addToRows(sheet: Worksheet, totals: Totals): void {
   for (const { collection, id, figures } of changes) {
     const row = sheet.get(collection, id) ?? BLANKS[collection]?.(id) ?? sheet.require(collection, id);
     sheet.put(collection, addFigures(row, figures));
+  }
+  for (const [id] of totals.customers.changes()) noteDebtStart(sheet, id, day);
+  for (const [id, figures] of totals.orders.changes()) {
+    // A phone may void a sale whose order it has let go.
+    const order = sheet.get('orders', id);
+    if (order) sheet.put('orders', addFigures(order, figures));
   }
   for (const [shiftId, figures] of totals.shifts.changes()) addToShift(sheet, shiftId, figures);
 }
@@ -61,6 +68,7 @@ export function post(sheet: Worksheet, changes: RowChange[]): Totals {
     totals.add(postingsOf(change, sheet.unitOf));
     sheet.put(collection, row);
   }
-  addToRows(sheet, totals);
+  const record = changes[0]?.row;
+  addToRows(sheet, totals, record && 'day' in record ? record.day : null);
   return totals;
 }

@@ -1,7 +1,8 @@
-import type { Write } from '../books/collections';
 import type * as models from '../models';
+import type { Write } from '../books/collections';
 import { sumBy } from '../money/arithmetic';
 import { amountFor, gramsOf } from '../money/quantity';
+import { netCost, vatIn } from '../money/vat';
 import { tenderedBy } from '../sales/pricing';
 import { isCashIn, settledVariance } from '../shifts/shiftFigures';
 
@@ -12,6 +13,9 @@ export type Account =
   | 'customers'
   | 'suppliers'
   | 'stock'
+  | 'deposits'
+  | 'vatCollected'
+  | 'vatPaid'
   | 'opening'
   // Between the two sides of a delivery, transfer or conversion. It always comes back to zero.
   | 'goodsInTransit'
@@ -48,6 +52,7 @@ export interface Posting {
   account: Account;
   amountMinor: number;
   partyId?: string | null;
+  orderId?: string | null;
   productId?: string;
   /** Into the stock, or sold to a customer. */
   qty?: number;
@@ -68,8 +73,23 @@ function pair(occasion: Occasion, amountMinor: number, debit: Side, credit: Side
 
 const tally = (occasion: Occasion): Posting => ({ occasion, account: 'tally', amountMinor: 0 });
 
+function vatPosting(
+  occasion: Occasion,
+  account: 'vatCollected' | 'vatPaid',
+  lines: { vatMinor?: number }[],
+): Posting[] {
+  const amountMinor = sumBy(lines, ({ vatMinor = 0 }) => vatMinor);
+  return amountMinor ? [{ occasion, account, amountMinor }] : [];
+}
+
 /** Money that a customer hands over at the till, or gets back if the amount is negative. */
-function atTill(occasion: Occasion, { method, amountMinor }: models.Tender, customerId: string | null): Posting {
+function atTill(
+  occasion: Occasion,
+  { method, amountMinor }: models.Tender,
+  customerId: string | null,
+  orderId?: string | null,
+): Posting {
+  if (method === 'deposit') return { occasion, account: 'deposits', amountMinor, orderId };
   if (method === 'credit') return { occasion, account: 'customers', amountMinor, partyId: customerId };
   return { occasion, account: method === 'cash' ? 'drawer' : method, amountMinor };
 }
@@ -92,16 +112,22 @@ function ofSale(sale: models.Sale, unitOf: UnitOf): Posting[] {
     ];
   }
 
-  const postings = [tally(occasion), ...cashChanges, ...tenders.map((tender) => atTill(occasion, tender, customerId))];
+  const postings = [
+    tally(occasion),
+    ...cashChanges,
+    ...tenders.map((tender) => atTill(occasion, tender, customerId, sale.orderId)),
+  ];
   if (sale.roundingMinor) postings.push({ occasion, account: 'rounding', amountMinor: -sale.roundingMinor });
-  for (const { productId, qty, amountMinor, listPriceMinor, unitPriceMinor } of sale.lines) {
+  for (const { productId, qty, amountMinor, listPriceMinor, unitPriceMinor, vatPct } of sale.lines) {
+    const vatMinor = vatIn(amountMinor, vatPct);
+    if (vatMinor) postings.push({ occasion, account: 'vatCollected', amountMinor: -vatMinor });
     const unit = unitOf(productId);
     const discountMinor = unitPriceMinor < listPriceMinor ? amountFor(qty, listPriceMinor - unitPriceMinor, unit) : 0;
     const weightG = gramsOf(qty, unit);
     postings.push({
       occasion,
       account: 'sales',
-      amountMinor: 0 - amountMinor - discountMinor,
+      amountMinor: vatMinor - amountMinor - discountMinor,
       productId,
       qty,
       weightG,
@@ -118,9 +144,10 @@ function ofReturn(saleReturn: models.SaleReturn, unitOf: UnitOf): Posting[] {
     tally(occasion),
     ...refunds.map(({ method, amountMinor }) => atTill(occasion, { method, amountMinor: 0 - amountMinor }, customerId)),
     { occasion, account: 'rounding', amountMinor: saleReturn.refundMinor - sumBy(lines, (line) => line.refundMinor) },
-    ...lines.map(({ productId, qty, refundMinor }): Posting => {
+    ...vatPosting(occasion, 'vatCollected', lines),
+    ...lines.map(({ productId, qty, refundMinor, vatMinor = 0 }): Posting => {
       const weightG = gramsOf(-qty, unitOf(productId));
-      return { occasion, account: 'sales', amountMinor: refundMinor, productId, qty: -qty, weightG };
+      return { occasion, account: 'sales', amountMinor: refundMinor - vatMinor, productId, qty: -qty, weightG };
     }),
   ];
 }
@@ -137,19 +164,45 @@ function ofMovement(movement: models.StockMovement, unitOf: UnitOf): Posting[] {
   const occasion: Occasion = { cause: kind, day, branchId };
   const amountMinor = qty < 0 ? 0 - costMinor : costMinor;
   const weightG = gramsOf(qty, unitOf(productId));
+  const account = OTHER_SIDE_OF_STOCK[kind] ?? 'goodsInTransit';
   const postings: Posting[] = [
     { occasion, account: 'stock', amountMinor, productId, qty, weightG, guessedMinor },
-    { occasion, account: OTHER_SIDE_OF_STOCK[kind] ?? 'goodsInTransit', amountMinor: 0 - amountMinor, productId },
+    { occasion, account, amountMinor: 0 - amountMinor, productId: movement.soldAsId ?? productId },
   ];
   if (correctionMinor)
     postings.push(...pair(occasion, correctionMinor, { account: 'stock', productId }, { account: 'costCorrections' }));
   return postings;
 }
 
-function ofDelivery(cause: Cause, delivery: models.Purchase | models.SlaughterBatch, costMinor: number): Posting[] {
+/** The supplier is owed all of a bill, and what was bought carries none of its VAT. */
+function ofBill(
+  occasion: Occasion,
+  bought: Account,
+  payee: Side,
+  lines: { costMinor: number; vatMinor?: number }[],
+): Posting[] {
+  return [
+    { occasion, account: bought, amountMinor: sumBy(lines, netCost) },
+    ...vatPosting(occasion, 'vatPaid', lines),
+    { occasion, amountMinor: 0 - sumBy(lines, (line) => line.costMinor), ...payee },
+  ];
+}
+
+function ofDelivery(cause: Cause, delivery: models.Purchase | models.SlaughterBatch | models.Lot): Posting[] {
   const { day, branchId, supplierId } = delivery;
   const seller: Side = supplierId ? { account: 'suppliers', partyId: supplierId } : { account: 'opening' };
-  return pair({ cause, day, branchId }, costMinor, { account: 'goodsInTransit' }, seller);
+  return ofBill({ cause, day, branchId }, 'goodsInTransit', seller, 'lines' in delivery ? delivery.lines : [delivery]);
+}
+
+/** It is neither revenue nor a repayment: the shop holds it until the order is collected. */
+function ofDeposit(deposit: models.Deposit): Posting[] {
+  const { kind, method, day, branchId, shiftId, orderId, customerId: partyId, amountMinor, overpaidMinor } = deposit;
+  const occasion: Occasion = { cause: 'deposit', day, branchId, shiftId };
+  const held: Side = { account: 'deposits', orderId };
+  const customer: Side = { account: 'customers', partyId };
+  if (!method) return pair(occasion, amountMinor, held, customer);
+  if (kind === 'taken') return pair(occasion, amountMinor, { account: method }, held);
+  return [...pair(occasion, amountMinor, held, { account: method }), ...pair(occasion, overpaidMinor, customer, held)];
 }
 
 /** An entry that names a record only repeats what that record posts. */
@@ -186,12 +239,19 @@ export function postingsOf({ collection, row }: Write, unitOf: UnitOf): Posting[
     case 'returns':
       return ofReturn(row, unitOf);
     case 'batches':
-      return ofDelivery('batch', row, row.costMinor);
+      // A lot's animals were billed when they were bought.
+      return row.lotId ? [] : ofDelivery('batch', row);
+    case 'lots':
+      return ofDelivery('livestock', row);
+    case 'deposits':
+      return ofDeposit(row);
     case 'purchases':
-      return ofDelivery('purchase', row, row.totalMinor);
+      return ofDelivery('purchase', row);
     case 'expenses': {
       const occasion: Occasion = { cause: 'expense', day: row.day, branchId: row.branchId };
-      return pair(occasion, row.amountMinor, { account: 'expenses' }, { account: 'cash' });
+      return ofBill(occasion, 'expenses', { account: 'cash' }, [
+        { costMinor: row.amountMinor, vatMinor: row.vatMinor },
+      ]);
     }
     case 'supplierEntries':
       return ofEntry(row, 'supplierPayment', { account: 'suppliers', partyId: row.supplierId }, 0 - row.changeMinor);

@@ -5,9 +5,11 @@ import { refuse } from '../books/refusal';
 import type { StockMovement, Voidable } from '../models';
 import { isStockRecord, movesOf, withCosts } from '../stock/moves';
 import { addMovements, withdrawMovements } from '../stock/moveStock';
+import { reviewShortage } from '../stock/shortage';
 import { raiseStockAlerts } from '../stock/stockAlerts';
 import { reviewWasteRate } from '../stock/wasteAlert';
 import { listInAccounts } from './accountEntries';
+import { requireOpenDay } from './closedPeriod';
 import { openCorrection } from './corrections';
 import { post, type RowChange } from './post';
 
@@ -21,6 +23,9 @@ const isOfTheTill = ({ collection }: BookedRecord): boolean => collection === 's
 
 /** Books a new record with all that follows from it. `inPlaceOf` is a movement whose moment it takes over. */
 export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: StockMovement): void {
+  // What is booked at its own time has happened, closed books or not.
+  if (given.row.createdAt !== draft.stamp.createdAt || given.row.day !== draft.stamp.day)
+    requireOpenDay(draft, given.row.day);
   const movements = isStockRecord(given) ? addMovements(draft, movesOf(given), inPlaceOf) : [];
   const record = isStockRecord(given) ? withCosts(given, movements) : given;
   const totals = post(draft, [
@@ -31,11 +36,18 @@ export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: Stock
   const { collection, row } = record;
   if (collection !== 'supplierEntries' && collection !== 'customerEntries') {
     const { createdBy, createdAt, day } = row;
-    const refId = collection === 'returns' ? row.saleId : row.id;
-    listInAccounts(draft, totals, 'entered', { createdBy, createdAt, day, refId, shiftId: shiftIdOf(record) });
+    const refId = collection === 'returns' ? row.saleId : collection === 'deposits' ? row.orderId : row.id;
+    listInAccounts(draft, totals, collection === 'deposits' ? 'deposit' : 'entered', {
+      createdBy,
+      createdAt,
+      day,
+      refId,
+      shiftId: shiftIdOf(record),
+    });
   }
   if (!isStockRecord(record)) return;
   raiseStockAlerts(draft, record, movements);
+  if (movements.every(({ stale }) => !stale)) reviewShortage(draft, record);
   reviewWasteRate(draft, totals, record.collection === 'adjustments' && record.row.kind === 'waste' ? row.id : null);
   if (draft.can('backdate') && !isOfTheTill(record) && movements.some(({ stale }) => stale))
     openCorrection(draft, row.id);
@@ -45,6 +57,7 @@ export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: Stock
 export function undoRecord(draft: Draft, record: BookedRecord, voidReason: string): void {
   const { row } = record;
   if (row.voidReason) refuse('ALREADY_VOIDED');
+  if (!draft.offline || record.collection !== 'sales') requireOpenDay(draft, row.day);
   const { createdBy: voidedBy, createdAt: voidedAt } = draft.stamp;
   const undone = { ...row, voidReason, voidedBy, voidedAt, ...('status' in row && { status: 'voided' }) };
   const movements = isStockRecord(record) ? withdrawMovements(draft, movesOf(record), voidReason) : [];

@@ -1,4 +1,4 @@
-import type { DayTotals, Party, ProductDay, SellerDay, ShiftTotals } from '../models';
+import type { DayTotals, Order, Party, ProductDay, SellerDay, ShiftTotals } from '../models';
 import type { Figures } from '../money/arithmetic';
 import { totalIdsOf } from '../reports/dailyTotals';
 import type { Account, Cause, Posting } from './postings';
@@ -32,6 +32,10 @@ function dayFigures(posting: Posting): Figures<DayTotals> | null {
       return { wasteMinor: amountMinor };
     case 'expenses':
       return { expensesMinor: amountMinor };
+    case 'vatCollected':
+      return { vatCollectedMinor: -amountMinor };
+    case 'vatPaid':
+      return { vatPaidMinor: amountMinor };
     case 'countCorrections':
       return { countCorrectionMinor: -amountMinor };
     case 'costCorrections':
@@ -61,6 +65,9 @@ function drawerFigures({ occasion: { cause, byOther }, amountMinor }: Posting): 
       return { cashRepaymentsMinor: amountMinor, othersRepaymentsMinor: othersMinor };
     case 'expense':
       return { cashExpensesMinor: -amountMinor, othersExpensesMinor: -othersMinor };
+    case 'deposit':
+    case 'depositRefund':
+      return { cashDepositsMinor: amountMinor };
     case 'payIn':
       return { paidInMinor: amountMinor };
     default:
@@ -74,16 +81,22 @@ function shiftFigures(posting: Posting): Figures<ShiftTotals> | null {
   if (account === 'drawer') return drawerFigures(posting);
   if (cause === 'void') return { saleCount: 1, voidCount: 1 };
   if (cause === 'cashChange') return { cashChangeCount: 1 };
-  if (cause === 'repayment' && (account === 'card' || account === 'transfer'))
-    return { [`${account}RepaymentsMinor`]: amountMinor };
+  const isCashless = account === 'card' || account === 'transfer';
+  if (cause === 'repayment' && isCashless) return { [`${account}RepaymentsMinor`]: amountMinor };
+  if (cause === 'deposit' && isCashless) return { [`${account}DepositsMinor`]: amountMinor };
+  if (cause === 'return' && account === 'tally') return { returnCount: 1 };
   if (cause === 'return')
-    return account === 'tally' ? { returnCount: 1 } : isRevenue(account) ? { refundsMinor: amountMinor } : null;
+    return isRevenue(account) || account === 'vatCollected' ? { refundsMinor: amountMinor } : null;
   if (cause !== 'sale') return null;
   switch (account) {
     case 'tally':
       return { saleCount: 1 };
     case 'card':
       return { cardSalesMinor: amountMinor };
+    case 'transfer':
+      return { transferSalesMinor: amountMinor };
+    case 'deposits':
+      return { depositSalesMinor: amountMinor };
     case 'customers':
       return { creditSalesMinor: amountMinor };
     case 'discounts':
@@ -114,6 +127,7 @@ export class Totals {
   readonly shifts = new Sums<ShiftTotals>();
   readonly suppliers = new Sums<Party>();
   readonly customers = new Sums<Party>();
+  readonly orders = new Sums<Order>();
 
   add(postings: Posting[], sign: 1 | -1 = 1): this {
     for (const posting of postings) {
@@ -121,6 +135,7 @@ export class Totals {
       const { day, branchId, shiftId, sellerId } = posting.occasion;
       if (partyId && account === 'customers') this.customers.add(partyId, { balanceMinor: amountMinor }, sign);
       if (partyId && account === 'suppliers') this.suppliers.add(partyId, { balanceMinor: -amountMinor }, sign);
+      if (posting.orderId) this.orders.add(posting.orderId, { heldMinor: -amountMinor }, sign);
       const ofShift = shiftId && shiftFigures(posting);
       if (ofShift) this.shifts.add(shiftId, ofShift, sign);
       if (!branchId) continue;

@@ -13,6 +13,11 @@ export const ALERT_RULES = [
   'oddRefund',
   'wrongClock',
   'floatMismatch',
+  'overCreditLimit',
+  'depositUsedTwice',
+  'lowCutShare',
+  'stockShortage',
+  'closedPeriodChanged',
 ] as const;
 export type AlertRule = (typeof ALERT_RULES)[number];
 
@@ -27,6 +32,11 @@ export type AlertRefType =
   | 'repayment'
   | 'payback'
   | 'drawerMove'
+  | 'take'
+  | 'vanLoad'
+  | 'order'
+  | 'deposit'
+  | 'period'
   | 'user';
 
 /** Values for a sentence that the app words in the user's language. Names end in their unit, as in `limitMinor`. */

@@ -29,7 +29,7 @@ export interface BackupDetail extends Backup {
 export interface SetAside {
   /** `<collection>:<id>` */
   id: string;
-  record: Extract<Write, { collection: 'shifts' | 'customers' | 'suppliers' | 'products' | 'branches' }>;
+  record: Extract<Write, { collection: 'shifts' | 'customers' | 'suppliers' | 'products' | 'branches' | 'orders' }>;
   /** When the restore ran. */
   at: string;
 }

@@ -22,7 +22,14 @@ export interface SlaughterBatch extends Stamp, Voidable {
   headCount: number;
   liveWeightG: number;
   carcassWeightG: number;
+  /** The supplier's bill, or the share of the lot's cost that these animals bear. */
   costMinor: number;
+  /** Included in the bill. */
+  vatMinor: number;
+  lotId: string | null;
+  /** The thresholds when it was recorded. A later one does not mark it. */
+  minYieldPct: number;
+  minCutYieldPct: number | null;
   cuts: BatchCut[];
   photoFileId: string | null;
   notes: string;
@@ -36,6 +43,12 @@ export interface CutList {
   /** The animal type. */
   id: string;
   cuts: Pick<BatchCut, 'productId' | 'byProduct'>[];
+  /** The animal's latest standing batches, oldest first, which say what is usual in this shop. */
+  recent: BatchSample[];
+}
+
+export interface BatchSample extends Pick<SlaughterBatch, 'id' | 'liveWeightG' | 'carcassWeightG'> {
+  cuts: Pick<BatchCut, 'productId' | 'weightG'>[];
 }
 
 export interface Conversion extends Stamp, Voidable {

@@ -14,5 +14,8 @@ export interface Business {
 export interface Branch {
   id: string;
   name: string;
+  /** For its receipts. */
+  address: string | null;
+  phone: string | null;
   archived: boolean;
 }

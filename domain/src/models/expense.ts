@@ -6,5 +6,7 @@ export interface Expense extends Stamp, Voidable {
   shiftId: string | null;
   category: string;
   amountMinor: number;
+  /** Included in the amount. */
+  vatMinor: number;
   note: string;
 }

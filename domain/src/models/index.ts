@@ -14,3 +14,5 @@ export * from './settings';
 export * from './shift';
 export * from './stock';
 export * from './totals';
+export * from './lot';
+export * from './order';

@@ -16,6 +16,14 @@ export interface Party {
   archived: boolean;
 }
 
+export interface Customer extends Party {
+  creditLimitMinor: number | null;
+  /** What they pay in place of the list price. */
+  prices: { productId: string; priceMinor: number }[];
+  /** The day of the oldest sale that is not paid yet, with payments set against the oldest first. */
+  owingSince: string | null;
+}
+
 export interface LedgerEntry extends Stamp, Voidable {
   id: string;
   amountMinor: number;
@@ -36,8 +44,8 @@ export interface SupplierEntry extends LedgerEntry {
 
 export interface CustomerEntry extends LedgerEntry {
   customerId: string;
-  /** A `refund` is a return's part on account, and a `payback` is an advance handed back. */
-  kind: 'opening' | 'credit' | 'repayment' | 'refund' | 'payback' | 'reversal';
+  /** A `refund` is a return's part on account, a `payback` an advance handed back, and a `deposit` what an order left. */
+  kind: 'opening' | 'credit' | 'repayment' | 'refund' | 'payback' | 'deposit' | 'reversal';
 }
 
 export interface Reversal extends Stamp {

@@ -11,6 +11,7 @@ export interface Purchase extends Stamp, Voidable {
   branchId: string;
   /** Null for opening stock. */
   supplierId: string | null;
-  lines: CostedQty[];
+  /** A line's VAT is included in its cost. */
+  lines: (CostedQty & { vatMinor?: number })[];
   totalMinor: number;
 }

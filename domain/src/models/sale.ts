@@ -1,6 +1,10 @@
 import type { Stamp, Voidable } from './common';
 
-export const TENDER_METHODS = ['cash', 'card', 'credit'] as const;
+/** The ways to pay that are open for any sale, and by which money can go back. */
+export const TILL_METHODS = ['cash', 'card', 'transfer', 'credit'] as const;
+export type TillMethod = (typeof TILL_METHODS)[number];
+
+export const TENDER_METHODS = [...TILL_METHODS, 'deposit'] as const;
 export type TenderMethod = (typeof TENDER_METHODS)[number];
 
 export interface Tender {
@@ -15,9 +19,16 @@ export interface PricedLine {
   unitPriceMinor: number;
   listPriceMinor: number;
   amountMinor: number;
+  /** Included in the amount. Left out for none. */
+  vatPct?: number;
 }
 
-export interface SaleLine extends PricedLine {
+export interface FromStock {
+  /** Whose stock the line moved: null for a service, and left out for the product's own. */
+  stockId?: string | null;
+}
+
+export interface SaleLine extends PricedLine, FromStock {
   unitCostMinor: number;
   costMinor: number;
   returnedQty: number;
@@ -56,6 +67,11 @@ export interface Sale extends Stamp, Voidable {
   status: 'completed' | 'voided';
   /** It arrived after its shift had closed. */
   late: boolean;
+  orderId: string | null;
+  /** The cash that the customer gave, if they got change. */
+  handedMinor: number | null;
+  /** What the customer owed with this sale, if any of it was on credit. */
+  balanceAfterMinor: number | null;
   /** Who let it pass a cashier's limits. */
   approvedBy: string | null;
   clientId: string;
@@ -67,13 +83,15 @@ export interface SaleCounter {
   lastNumber: number;
 }
 
-export interface ReturnLine {
+export interface ReturnLine extends FromStock {
   saleLineId: string;
   productId: string;
   qty: number;
   restock: boolean;
   refundMinor: number;
   costMinor: number;
+  /** Included in the refund. */
+  vatMinor?: number;
   sold: SoldLine;
 }
 

@@ -5,6 +5,8 @@ export interface ScaleLabelLayout {
   itemDigits: number;
   skipDigits: number;
   value: 'weight' | 'price';
+  /** Of kilograms or of the currency. Without it the value is grams, or the currency's minor units. */
+  decimals?: number;
 }
 
 /** How days were told apart before the time zone or the day's starting hour last changed. */
@@ -31,11 +33,16 @@ export interface Settings {
   earlierClock: EarlierClock | null;
   blindCount: boolean;
   scaleLabels: ScaleLabelLayout[];
+  shortageAlertPct: number;
+  /** Null while the shop charges no VAT. */
+  vatPct: number | null;
+  taxNumber: string | null;
+  closedThroughDay: string | null;
 }
 
 /** What a price, the discount limit or the cash step used to be, so that offline sales made under it are honoured. */
 export interface PastTerms {
-  /** A product's id, `maxDiscountPct` or `cashStepMinor`. */
+  /** A product's id, a setting's name, or one of the terms in `catalog/pastTerms.ts`. */
   id: string;
   values: { value: number; until: string }[];
 }

@@ -1,11 +1,18 @@
 import type { Amendment, Stamp, Voidable } from './common';
 
-/** Running sums of a shift. Cash sales include the voided ones; card and credit sales do not. */
+/** Running sums of a shift. Cash sales include the voided ones; the others do not. */
 export interface ShiftTotals {
   cashSalesMinor: number;
   voidedCashMinor: number;
   cardSalesMinor: number;
+  transferSalesMinor: number;
   creditSalesMinor: number;
+  /** The part of sales that an order's deposit had paid earlier. */
+  depositSalesMinor: number;
+  /** Deposits that were taken, less those that were refunded. */
+  cashDepositsMinor: number;
+  cardDepositsMinor: number;
+  transferDepositsMinor: number;
   cashRepaymentsMinor: number;
   cardRepaymentsMinor: number;
   transferRepaymentsMinor: number;
@@ -84,7 +91,7 @@ export interface DrawerMove extends Stamp, Voidable {
   shiftId: string;
   /** Whose drawer it is. */
   cashierId: string;
-  kind: 'payIn' | 'payOut' | 'expense' | 'repayment' | 'supplierPayment' | 'payback';
+  kind: 'payIn' | 'payOut' | 'expense' | 'repayment' | 'supplierPayment' | 'payback' | 'deposit' | 'depositRefund';
   amountMinor: number;
   /** The typed reason, the expense's category or the party's name. */
   reason: string;

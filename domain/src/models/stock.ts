@@ -1,4 +1,5 @@
 import type { Stamp, Voidable } from './common';
+import type { CostedQty } from './purchase';
 import type { SoldLine } from './sale';
 
 /** Where the timeline of one product in one branch ends. */
@@ -22,6 +23,8 @@ export interface StockLevel {
 export type MovementKind =
   | 'batch'
   | 'purchase'
+  | 'livestock'
+  | 'slaughter'
   | 'transferIn'
   | 'convertIn'
   | 'sale'
@@ -53,6 +56,10 @@ export interface Move extends Stamp {
   costMinor: number;
   basis: CostBasis | null;
   refId: string;
+  /** Its record is a count sheet or a van's load, and not one product's adjustment. */
+  ofMany: boolean;
+  /** The product that was sold, if that is another than the one whose stock it took. */
+  soldAsId: string | null;
   reason: string | null;
   photoFileId: string | null;
 }
@@ -90,8 +97,35 @@ export interface Adjustment extends Stamp, Voidable {
   countedQty: number | null;
   /** The cost given with a count, for goods that had none. */
   unitCostMinor: number | null;
+  /** For a count, the threshold at the time. */
+  shortageAlertPct: number | null;
   reason: string;
   photoFileId: string | null;
+}
+
+/** `qty` is what the count found over or under the books. It and its cost change if the past does. */
+export interface CountedLine extends CostedQty {
+  countedQty: number;
+  /** Each product is fixed at the moment when it was weighed, since tills sell on while the rest is counted. */
+  countedAt: string;
+  day: string;
+}
+
+/** A count of many products. */
+export interface StockTake extends Stamp, Voidable {
+  id: string;
+  branchId: string;
+  lines: CountedLine[];
+  shortageAlertPct: number;
+}
+
+/** Many products that go to another branch together. */
+export interface VanLoad extends Stamp, Voidable {
+  id: string;
+  branchId: string;
+  toBranchId: string;
+  lines: CostedQty[];
+  reason: string;
 }
 
 /** What entering, correcting or undoing a record in the past did to the books. Gains are positive. */

@@ -8,6 +8,8 @@ export interface DayTotals {
   /** Already taken off the revenue. */
   refundsMinor: number;
   cogsMinor: number;
+  vatCollectedMinor: number;
+  vatPaidMinor: number;
   expensesMinor: number;
   wasteMinor: number;
   countCorrectionMinor: number;

@@ -45,3 +45,10 @@ export function shareOut(total: number, weights: bigint[]): number[] {
   for (const share of byFraction.slice(0, remainder)) share.amount += 1;
   return shares.map((share) => share.amount);
 }
+
+/** The same, unless rounding would carry it up to a limit that it is under: 54.96 is not 55. */
+export function percentBeside(part: number, whole: number, limitPct: number | null): number {
+  const pct = percentOf(part, whole);
+  const looksEnough = limitPct !== null && pct >= limitPct && comparePct(part, whole, limitPct) < 0;
+  return looksEnough ? Number((BigInt(part) * 10_000n) / BigInt(whole)) / 100 : pct;
+}

@@ -27,6 +27,8 @@ export function blankDayTotals(id: string): DayTotals {
     revenueMinor: 0,
     refundsMinor: 0,
     cogsMinor: 0,
+    vatCollectedMinor: 0,
+    vatPaidMinor: 0,
     expensesMinor: 0,
     wasteMinor: 0,
     countCorrectionMinor: 0,

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { creditRefusal, enforceCreditLimit } from '../accounts/creditLimit';
 import { raiseAlert } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
@@ -6,10 +7,12 @@ import { LIMITS } from '../books/limits';
 import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { listInAccounts } from '../ledger/accountEntries';
+import { requireOpenDay } from '../ledger/closedPeriod';
 import { post } from '../ledger/post';
 import { undoRecord } from '../ledger/records';
 import type { Sale } from '../models';
 import { sumBy } from '../money/arithmetic';
+import { reopenOrderOf } from '../orders/collecting';
 import { checkVoidCount } from '../shifts/shiftAlerts';
 import { largestMethod, tenderedBy } from './pricing';
 import { checkTenders, requireCustomer, tendersSchema } from './saleTerms';
@@ -36,7 +39,10 @@ export const voidSale = defineRule({
   needs: 'sell',
   changes: 'sales',
   apply: (draft, { id, reason }) =>
-    amend(draft, id, 'lateVoid', (row) => undoRecord(draft, { collection: 'sales', row }, reason)),
+    amend(draft, id, 'lateVoid', (row) => {
+      undoRecord(draft, { collection: 'sales', row }, reason);
+      reopenOrderOf(draft, row);
+    }),
 });
 
 export const retenderSale = defineRule({
@@ -58,6 +64,14 @@ export const retenderSale = defineRule({
       if (totalMinor !== sale.totalMinor) checkTenders(draft, tenders, totalMinor, roundingMinor);
       const customerId = given === undefined ? sale.customerId : given;
       requireCustomer(draft, tenders, customerId);
+      if (tenderedBy(tenders, 'deposit') !== tenderedBy(sale.tenders, 'deposit'))
+        refuse('AMOUNT_MISMATCH', { field: 'tenders' });
+      if (sale.orderId && customerId !== sale.customerId) refuseField('customerId', 'onlyWhenCreating');
+      if (!draft.offline) requireOpenDay(draft, sale.day);
+      const customer = customerId ? draft.require('customers', customerId) : undefined;
+      const alreadyOwedMinor = customerId === sale.customerId ? tenderedBy(sale.tenders, 'credit') : 0;
+      const overLimit = creditRefusal(customer, tenderedBy(tenders, 'credit') - alreadyOwedMinor);
+      enforceCreditLimit(draft, { branchId: sale.branchId, refType: 'sale', refId: saleId }, overLimit);
 
       const { createdBy: changedBy, createdAt: changedAt } = draft.stamp;
       const tookCash = tenderedBy(tenders, 'cash') < tenderedBy(sale.tenders, 'cash');
@@ -71,7 +85,14 @@ export const retenderSale = defineRule({
         changedAt,
       };
       const paid = { tenders, totalMinor, roundingMinor, customerId, method: largestMethod(tenders) };
-      const row = { ...sale, ...paid, earlierPayments: [...sale.earlierPayments, earlier] };
+      // The first receipt's change and balance no longer hold.
+      const row = {
+        ...sale,
+        ...paid,
+        handedMinor: null,
+        balanceAfterMinor: null,
+        earlierPayments: [...sale.earlierPayments, earlier],
+      };
       const details = { ...draft.stamp, day: sale.day, refId: saleId, shiftId: sale.shiftId };
       listInAccounts(draft, post(draft, [{ collection: 'sales', row }]), 'changed', details);
     }),

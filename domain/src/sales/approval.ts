@@ -8,28 +8,49 @@ import { refuse } from '../books/refusal';
 import type { ApprovalKey, PricedLine } from '../models';
 import { can, worksIn } from '../team/permissions';
 
-export const approvalSchema = z.object({ keyId: fields.id, userId: fields.id, proof: z.hex().length(64) });
+export const approvalSchema = z.object({
+  keyId: fields.id,
+  userId: fields.id,
+  proof: z.hex().length(64),
+  /** The credit that was approved too, even past the customer's limit. */
+  creditMinor: fields.money.default(0),
+});
 export type Approval = z.output<typeof approvalSchema>;
 
-/** What an approver agrees to. An approval fits no other sale, seller, quantity or price. */
+/** What an approver agrees to. An approval fits no other sale, seller, customer, quantity or price. */
 export interface ApprovedSale {
   id: string;
   sellerId: string;
+  customerId?: string | null;
   lines: Pick<PricedLine, 'productId' | 'qty' | 'unitPriceMinor'>[];
 }
 
-export function approvedTerms({ id, sellerId, lines }: ApprovedSale): string {
-  return JSON.stringify([id, sellerId, lines.map((line) => [line.productId, line.qty, line.unitPriceMinor])]);
+export function approvedTerms({ id, sellerId, customerId = null, lines }: ApprovedSale): string {
+  return JSON.stringify([
+    id,
+    sellerId,
+    customerId,
+    lines.map((line) => [line.productId, line.qty, line.unitPriceMinor]),
+  ]);
 }
 
-export function approve(key: Pick<ApprovalKey, 'id' | 'userId' | 'secret'>, sale: ApprovedSale): Approval {
-  const proof = bytesToHex(hmac(sha256, utf8ToBytes(key.secret), utf8ToBytes(approvedTerms(sale))));
-  return { keyId: key.id, userId: key.userId, proof };
+export function approve(
+  key: Pick<ApprovalKey, 'id' | 'userId' | 'secret'>,
+  sale: ApprovedSale,
+  creditMinor = 0,
+): Approval {
+  const proof = bytesToHex(hmac(sha256, utf8ToBytes(key.secret), utf8ToBytes(approvedTerms(sale) + creditMinor)));
+  return { keyId: key.id, userId: key.userId, proof, creditMinor };
 }
 
-function isGenuine(draft: Draft, { keyId, userId, proof }: Approval, sale: ApprovedSale, branchId: string): boolean {
+function isGenuine(
+  draft: Draft,
+  { keyId, userId, proof, creditMinor }: Approval,
+  sale: ApprovedSale,
+  branchId: string,
+): boolean {
   const key = draft.get('approvalKeys', keyId);
-  if (!key || key.withdrawn || key.userId !== userId || approve(key, sale).proof !== proof) return false;
+  if (!key || key.withdrawn || key.userId !== userId || approve(key, sale, creditMinor).proof !== proof) return false;
   // Removing someone ends their keys, also if they are invited again.
   const approver = draft.books.members().find((member) => member.userId === userId && member.status === 'active');
   return !!approver && approver.invitedAt <= key.createdAt && can(approver, 'approve') && worksIn(approver, branchId);

@@ -1,4 +1,12 @@
-import { TENDER_METHODS, type ReturnLine, type Sale, type Tender, type TenderMethod } from '../models';
+import {
+  PAYMENT_METHODS,
+  TENDER_METHODS,
+  type ReturnLine,
+  type Sale,
+  type Tender,
+  type TenderMethod,
+  type TillMethod,
+} from '../models';
 import { sumBy } from '../money/arithmetic';
 import { returnedShare } from '../stock/holding';
 import { roundToCashStep, tenderedBy } from './pricing';
@@ -30,12 +38,12 @@ export interface RefundTerms {
   owedMinor: number;
   cashStepMinor: number;
   /** How the part that was really paid goes back, if not as it came. */
-  method?: TenderMethod | null;
+  method?: TillMethod | null;
 }
 
 /**
  * A refund first comes off what the customer still owes, up to the sale's credit part. The rest goes back as it came,
- * cash first. Credit that was repaid meanwhile becomes an advance.
+ * cash first. A deposit, and credit that was repaid meanwhile, become an advance.
  */
 export function splitRefund(sale: Sale, wanted: Wanted[], { owedMinor, cashStepMinor, method }: RefundTerms): Tender[] {
   const unrefundedMinor = Math.max(sale.totalMinor - sale.refundedMinor, 0);
@@ -45,13 +53,21 @@ export function splitRefund(sale: Sale, wanted: Wanted[], { owedMinor, cashStepM
   const isLast = sale.lines.every((line) => line.returnedQty + qtyOf(wanted, line.id) >= line.qty);
   const dueMinor = isLast ? unrefundedMinor : worthOfReturn(sale, wanted);
 
-  const parts = { cash: 0, card: 0, credit: Math.min(dueMinor, Math.max(owedMinor, 0), leftBy('credit')) };
+  const parts = {
+    cash: 0,
+    card: 0,
+    transfer: 0,
+    deposit: 0,
+    credit: Math.min(dueMinor, Math.max(owedMinor, 0), leftBy('credit')),
+  };
   let restMinor = dueMinor - parts.credit;
-  for (const way of method ? [] : (['cash', 'card'] as const))
-    restMinor -= parts[way] = Math.min(restMinor, leftBy(way));
+  for (const way of method ? [] : PAYMENT_METHODS) restMinor -= parts[way] = Math.min(restMinor, leftBy(way));
   parts[method ?? 'credit'] += restMinor;
 
-  const mostCashMinor = Math.min(unrefundedMinor - parts.card - parts.credit, method ? Infinity : leftBy('cash'));
+  const mostCashMinor = Math.min(
+    unrefundedMinor - parts.card - parts.transfer - parts.credit,
+    method ? Infinity : leftBy('cash'),
+  );
   if (!isLast) parts.cash = Math.min(roundToCashStep(parts.cash, cashStepMinor), mostCashMinor);
   return byMethod((way) => parts[way]);
 }

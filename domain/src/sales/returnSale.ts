@@ -7,8 +7,17 @@ import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { earlierTerms } from '../catalog/pastTerms';
 import { enterRecord } from '../ledger/records';
-import { STANDING, TENDER_METHODS, type ReturnLine, type Sale, type SaleReturn, type Tender } from '../models';
+import {
+  PAYMENT_METHODS,
+  STANDING,
+  TILL_METHODS,
+  type ReturnLine,
+  type Sale,
+  type SaleReturn,
+  type Tender,
+} from '../models';
 import { sumBy } from '../money/arithmetic';
+import { vatIn } from '../money/vat';
 import { enterOwnShift, reportLateRecord } from '../shifts/shiftAccess';
 import { returnedShare } from '../stock/holding';
 import { largestMethod, tenderedBy } from './pricing';
@@ -20,8 +29,11 @@ const returnSchema = z.object({
   saleId: fields.id,
   shiftId: fields.id,
   lines: linesOf(z.object({ saleLineId: fields.id, qty: fields.qty, restock: z.boolean() })),
-  method: z.enum(TENDER_METHODS).nullish(),
-  refunds: z.array(tendersSchema.element).max(LIMITS.lines).nullish(),
+  method: z.enum(TILL_METHODS).nullish(),
+  refunds: z
+    .array(tendersSchema.element.refine(({ method }) => method !== 'deposit'))
+    .max(LIMITS.lines)
+    .nullish(),
   reason: fields.reason,
 });
 type Request = z.output<typeof returnSchema>;
@@ -41,7 +53,10 @@ function linesOfReturn(sale: Sale, wanted: Request['lines']): ReturnLine[] {
       returnedShare(line.amountMinor, sold, qty),
       returnedShare(line.costMinor, sold, qty),
     ];
-    return { saleLineId, productId, qty, restock, sold, refundMinor, costMinor };
+    const returned: ReturnLine = { saleLineId, productId, qty, restock, sold, refundMinor, costMinor };
+    if (line.stockId !== undefined) returned.stockId = line.stockId;
+    if (line.vatPct) returned.vatMinor = returnedShare(vatIn(line.amountMinor, line.vatPct), sold, qty);
+    return returned;
   });
 }
 
@@ -62,7 +77,7 @@ function splitOf(draft: Draft, sale: Sale, { lines, method, refunds: given }: Re
   const worthMinor = worthOfReturn(sale, lines);
   // A till that sends no split has paid it all by one method.
   const made = given ?? (draft.offline && method ? [{ method, amountMinor: worthMinor }] : splitBy(method));
-  const odd = ![usual, ...TENDER_METHODS.map(splitBy)].some((allowed) => isSameSplit(made, allowed));
+  const odd = ![usual, ...TILL_METHODS.map(splitBy)].some((allowed) => isSameSplit(made, allowed));
   if (odd && !draft.offline) refuse('REFUND_CHANGED');
 
   const totalOf = (tenders: Tender[]): number => sumBy(tenders, ({ amountMinor }) => amountMinor);
@@ -93,7 +108,7 @@ function raiseReturnAlerts(draft: Draft, subject: AlertSubject, saleReturn: Sale
   if (saleReturn.late) reportLateRecord(draft, subject, { shiftId, saleId, amountMinor: refundMinor });
   if (odd) {
     const paidOutMinor = refundMinor - tenderedBy(refunds, 'credit');
-    const dueMinor = tenderedBy(usual, 'cash') + tenderedBy(usual, 'card');
+    const dueMinor = sumBy(PAYMENT_METHODS, (way) => tenderedBy(usual, way));
     raiseAlert(draft, 'oddRefund', subject, paidOutMinor > dueMinor ? 'high' : 'low', {
       saleId,
       paidOutMinor,

@@ -2,21 +2,31 @@ import { z } from 'zod';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
 import { refuse } from '../books/refusal';
-import { earlierTerms, onSaleTerm, termsOfItsTime } from '../catalog/pastTerms';
-import { TENDER_METHODS, type Facts, type PricedLine, type Product, type Tender } from '../models';
+import { earlierTerms, onSaleTerm, ownPriceTerm, termsOfItsTime, vatTerm } from '../catalog/pastTerms';
+import { priceFor } from '../catalog/productKinds';
+import { TENDER_METHODS, type Customer, type Facts, type PricedLine, type Product, type Tender } from '../models';
 import { sumBy } from '../money/arithmetic';
+import { vatRateOf } from '../money/vat';
 import { amountFitsLine, priceRefusal, roundToCashStep, tenderedBy } from './pricing';
 
 /** The outdated term on which an offline sale rests, or null if it meets today's or those of its time. */
 export type StaleTerm = (Facts & { term: 'product' | 'price' | 'discount' | 'cashStep' }) | null;
 
-function checkListPrice(draft: Draft, { listPriceMinor }: PricedLine, product: Product): StaleTerm {
-  const { id: productId, priceMinor } = product;
-  if (product.archived && !draft.offline) refuse('PRODUCT_ARCHIVED', { productId });
+function checkListPrice(
+  draft: Draft,
+  { listPriceMinor }: PricedLine,
+  product: Product,
+  customer?: Customer,
+): StaleTerm {
+  const { id: productId } = product;
+  const priceMinor = priceFor(product, customer);
+  if (product.isLot || (product.archived && !draft.offline)) refuse('PRODUCT_ARCHIVED', { productId });
   if (listPriceMinor !== priceMinor) {
-    if (!earlierTerms(draft, productId).includes(listPriceMinor)) refuse('PRICE_CHANGED', { productId, priceMinor });
-    if (!termsOfItsTime(draft, productId).includes(listPriceMinor))
-      return { term: 'price', productId, listPriceMinor, priceMinor };
+    const terms = customer ? [productId, ownPriceTerm(customer.id, productId)] : [productId];
+    const isAmong = (valuesOf: typeof earlierTerms): boolean =>
+      terms.some((term) => valuesOf(draft, term).includes(listPriceMinor));
+    if (!isAmong(earlierTerms)) refuse('PRICE_CHANGED', { productId, priceMinor });
+    if (!isAmong(termsOfItsTime)) return { term: 'price', productId, listPriceMinor, priceMinor };
   }
   const wasOffSale = product.archived && termsOfItsTime(draft, onSaleTerm(productId)).length === 0;
   return wasOffSale ? { term: 'product', productId } : null;
@@ -32,8 +42,13 @@ function checkDiscount(draft: Draft, line: PricedLine, approved: boolean): Stale
   return { term: 'discount', productId: line.productId, unitPriceMinor: line.unitPriceMinor, limitPct };
 }
 
-export function checkLine(draft: Draft, line: PricedLine, product: Product, approved: boolean): StaleTerm {
-  const staleList = checkListPrice(draft, line, product);
+export function checkLine(
+  draft: Draft,
+  line: PricedLine,
+  product: Product,
+  { customer, approved }: { customer?: Customer; approved: boolean },
+): StaleTerm {
+  const staleList = checkListPrice(draft, line, product, customer);
   const staleDiscount = draft.can('priceFreely') ? null : checkDiscount(draft, line, approved);
   if (!amountFitsLine(line, product.unit)) refuse('AMOUNT_MISMATCH', { field: 'lines', productId: product.id });
   return staleList ?? staleDiscount;
@@ -59,4 +74,18 @@ export const tendersSchema = linesOf(z.object({ method: z.enum(TENDER_METHODS), 
 export function requireCustomer(draft: Draft, tenders: Tender[], customerId: string | null): void {
   if (customerId) draft.require('customers', customerId);
   else if (tenderedBy(tenders, 'credit') > 0) refuse('CUSTOMER_REQUIRED');
+}
+
+/** The rate that the till used, which offline may be an earlier one. */
+export function vatRateOfLine(draft: Draft, { vatPct }: PricedLine, product: Product): number {
+  const present = vatRateOf(product, draft.settings);
+  if (vatPct === undefined || vatPct === present) return present;
+  const shopRates = [draft.settings.vatPct, ...earlierTerms(draft, 'vatPct')];
+  const ownRates = [product.vatPct, ...earlierTerms(draft, vatTerm(product.id)).map((pct) => (pct < 0 ? null : pct))];
+  const wasInForce = shopRates.some((shop) =>
+    ownRates.some((own) => vatRateOf({ vatPct: own }, { vatPct: shop }) === vatPct),
+  );
+  // A phone holds no earlier rates, and its queued sale met those of its time.
+  if (!wasInForce && !(draft.offline && draft.circumstances.onPhone)) refuse('VAT_CHANGED', { productId: product.id });
+  return vatPct;
 }

@@ -3,6 +3,7 @@ import { fields } from '../books/fields';
 import { LIMITS } from '../books/limits';
 import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
+import { requireOpenDay } from '../ledger/closedPeriod';
 import { post } from '../ledger/post';
 import type { ShiftAmendment } from '../models';
 import { amendedFigure, isCounted } from './shiftFigures';
@@ -20,6 +21,7 @@ export const correctShift = defineRule({
     const shift = draft.require('shifts', shiftId);
     if (shift.amendments.some((earlier) => earlier.id === id)) refuse('ALREADY_EXISTS');
     if (shift.amendments.length >= LIMITS.lines) refuseField('shiftId', 'overLimit');
+    if (isCounted(shift)) requireOpenDay(draft, shift.day);
     const { createdBy, createdAt } = draft.stamp;
     const afterCount = isCounted(shift);
     const amendments = (['openingFloatMinor', 'countedCashMinor'] as const).flatMap((field): ShiftAmendment[] => {

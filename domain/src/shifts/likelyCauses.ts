@@ -1,10 +1,10 @@
-import type { Sale, TenderMethod } from '../models';
+import type { Sale, TillMethod } from '../models';
 import { tenderedBy } from '../sales/pricing';
 
 /** A sale of exactly the variance, by how it was rung up. */
 export interface MatchingSale {
   sale: Sale;
-  rungAs: TenderMethod | 'voided';
+  rungAs: TillMethod | 'voided';
 }
 
 const MOST_SHOWN = 3;
@@ -16,12 +16,13 @@ const MOST_SHOWN = 3;
  */
 export function salesMatchingVariance(sales: Sale[], varianceMinor: number): MatchingSale[] {
   if (varianceMinor === 0) return [];
-  const paidBy = (method: TenderMethod, status: Sale['status']): MatchingSale[] =>
+  const paidBy = (method: TillMethod, status: Sale['status']): MatchingSale[] =>
     sales
       .filter((sale) => sale.status === status && tenderedBy(sale.tenders, method) === Math.abs(varianceMinor))
       .map((sale) => ({ sale, rungAs: status === 'voided' ? status : method }));
   return [
     ...paidBy('card', 'completed'),
+    ...paidBy('transfer', 'completed'),
     ...paidBy('credit', 'completed'),
     ...paidBy('cash', varianceMinor < 0 ? 'completed' : 'voided'),
   ].slice(0, MOST_SHOWN);

@@ -17,7 +17,9 @@ export type ShiftEntry = { amountMinor: number } & (
 export type ShiftTerm =
   | (typeof CASH_TERMS)[number]['total']
   | 'cardSalesMinor'
+  | 'transferSalesMinor'
   | 'creditSalesMinor'
+  | 'depositSalesMinor'
   | 'voids'
   | 'paymentChanges'
   | 'returns'
@@ -57,6 +59,9 @@ export function shiftEntries({ sales, returns, moves }: ShiftRecords, term: Shif
     voidedCashMinor: () => saleEntries(sales.filter(isVoided), 'cash'),
     cardSalesMinor: () => saleEntries(standing, 'card'),
     creditSalesMinor: () => saleEntries(standing, 'credit'),
+    transferSalesMinor: () => saleEntries(standing, 'transfer'),
+    depositSalesMinor: () => saleEntries(standing, 'deposit'),
+    cashDepositsMinor: () => movesOf('deposit', 'depositRefund'),
     cashRepaymentsMinor: () => movesOf('repayment'),
     cashExpensesMinor: () => movesOf('expense'),
     cashRefundsMinor: () => returnEntries(returns, 'cash'),

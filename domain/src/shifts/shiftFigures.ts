@@ -5,7 +5,8 @@ import { expectedCash } from './expectedCash';
 
 /** What the shift's standing sales came to, by every method. */
 export function shiftTakings(totals: ShiftTotals): number {
-  return cashTakings(totals) + totals.cardSalesMinor + totals.creditSalesMinor;
+  const { cardSalesMinor, transferSalesMinor, creditSalesMinor, depositSalesMinor } = totals;
+  return cashTakings(totals) + cardSalesMinor + transferSalesMinor + creditSalesMinor + depositSalesMinor;
 }
 
 export function cashTakings(totals: ShiftTotals): number {
@@ -13,7 +14,7 @@ export function cashTakings(totals: ShiftTotals): number {
 }
 
 export function isCashIn(move: Pick<DrawerMove, 'kind'>): boolean {
-  return move.kind === 'payIn' || move.kind === 'repayment';
+  return move.kind === 'payIn' || move.kind === 'repayment' || move.kind === 'deposit';
 }
 
 export function isCounted(shift: Pick<Shift, 'countedCashMinor'>): boolean {

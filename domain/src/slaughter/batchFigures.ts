@@ -1,9 +1,10 @@
 import type { AnimalType, Settings, SlaughterBatch } from '../models';
-import { comparePct, percentOf, sumBy } from '../money/arithmetic';
+import { comparePct, percentBeside, percentOf, sumBy } from '../money/arithmetic';
 import { perUnit } from '../money/quantity';
-import { isLowYield, minYieldPctFor, yieldedWeights, type BatchWeights } from './weights';
+import { netCost } from '../money/vat';
+import { isLowYield, yieldedWeights, yieldLimitsOf, type BatchWeights, type Judged } from './weights';
 
-export type Dressing = Pick<SlaughterBatch, 'liveWeightG' | 'carcassWeightG' | 'costMinor'>;
+export type Dressing = Pick<SlaughterBatch, 'liveWeightG' | 'carcassWeightG' | 'costMinor'> & { vatMinor?: number };
 
 /** A figure is null until the weights that it needs are known. */
 export interface DressingFigures {
@@ -12,8 +13,9 @@ export interface DressingFigures {
   costPerCarcassKgMinor: number | null;
 }
 
-export function dressingFigures({ liveWeightG, carcassWeightG, costMinor }: Dressing): DressingFigures {
-  const perKg = (weightG: number): number | null => (weightG > 0 ? perUnit(costMinor, weightG, 'kg') : null);
+export function dressingFigures(dressing: Dressing): DressingFigures {
+  const { liveWeightG, carcassWeightG } = dressing;
+  const perKg = (weightG: number): number | null => (weightG > 0 ? perUnit(netCost(dressing), weightG, 'kg') : null);
   return {
     yieldPct: liveWeightG > 0 && carcassWeightG > 0 ? percentOf(carcassWeightG, liveWeightG) : null,
     costPerLiveKgMinor: perKg(liveWeightG),
@@ -26,7 +28,7 @@ export function pooledDressing(batches: Dressing[]): Dressing {
   return {
     liveWeightG: sumBy(batches, (batch) => batch.liveWeightG),
     carcassWeightG: sumBy(batches, (batch) => batch.carcassWeightG),
-    costMinor: sumBy(batches, (batch) => batch.costMinor),
+    costMinor: sumBy(batches, netCost),
   };
 }
 
@@ -42,21 +44,18 @@ export interface BatchFigures extends DressingFigures {
 }
 
 /** What a batch's weights say, for a saved batch or a half-typed one. */
-export function batchFigures(
-  batch: BatchWeights & Dressing & { animalType: AnimalType },
-  settings: Settings,
-): BatchFigures {
+export function batchFigures(batch: BatchWeights & Dressing & Judged, settings: Settings): BatchFigures {
   const { carcassWeightG } = batch;
   const { cutsG, byProductsG } = yieldedWeights(batch);
-  const { minCutYieldPct } = settings;
-  const minYieldPct = minYieldPctFor(settings, batch.animalType);
+  const { minYieldPct, minCutYieldPct } = yieldLimitsOf(batch, settings);
   const weighed = carcassWeightG > 0;
   return {
     ...dressingFigures(batch),
+    yieldPct: weighed && batch.liveWeightG > 0 ? percentBeside(carcassWeightG, batch.liveWeightG, minYieldPct) : null,
     cutsG,
     byProductsG,
     unallocatedG: carcassWeightG - cutsG,
-    cutYieldPct: weighed ? percentOf(cutsG, carcassWeightG) : null,
+    cutYieldPct: weighed ? percentBeside(cutsG, carcassWeightG, minCutYieldPct) : null,
     minYieldPct,
     lowYield: weighed && isLowYield(batch, settings),
     lowCutYield: minCutYieldPct !== null && comparePct(cutsG, carcassWeightG, minCutYieldPct) < 0,

@@ -1,15 +1,19 @@
 import { z } from 'zod';
+import { paidNowSchema, payNow } from '../accounts/payments';
 import type { Draft } from '../books/draft';
 import { fields, linesOf } from '../books/fields';
-import { refuse, refuseField, requireDistinct } from '../books/refusal';
+import { refuse, refuseField, required, requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import { claimProduct } from '../catalog/claimProduct';
+import { claimForStock } from '../catalog/claimProduct';
 import { openCorrection } from '../ledger/corrections';
 import { enterRecord, undoRecord } from '../ledger/records';
-import { ANIMAL_TYPES, STANDING, type BatchCut, type SlaughterBatch } from '../models';
+import { ANIMAL_TYPES, STANDING, type BatchCut, type SlaughterBatch, type Stamp } from '../models';
+import { netCost, requireVatWithin } from '../money/vat';
 import { movementId } from '../stock/moves';
 import { sharingPrice, withCostShares } from './costShares';
-import { weightFaults } from './weights';
+import { forgetBatch, rememberBatch } from './cutLists';
+import { takeFromLot } from './takeFromLot';
+import { weightFaults, yieldLimitsOf } from './weights';
 import { checkYields } from './yieldAlerts';
 
 const cutSchema = z.object({
@@ -25,7 +29,7 @@ function pricedCuts(
   replaced?: SlaughterBatch,
 ): Omit<BatchCut, 'allocatedCostMinor'>[] {
   return cuts.map(({ productId, weightG, pieces = null, byProduct = false }, index) => {
-    const { unit, priceMinor } = claimProduct(draft, productId);
+    const { unit, priceMinor } = claimForStock(draft, productId);
     if (unit === 'piece' && !pieces) refuseField(`cuts.${index}.pieces`, 'piecesNeeded');
     if (unit === 'kg' && pieces) refuseField(`cuts.${index}.pieces`, 'piecesUnwanted');
     return { productId, weightG, pieces, byProduct, priceMinor: sharingPrice(replaced, productId, priceMinor) };
@@ -39,19 +43,48 @@ function giveWay(draft: Draft, old: SlaughterBatch, replacedById: string, reason
   const row = { ...old, replacedById };
   if (old.voidReason) draft.put('batches', row);
   else undoRecord(draft, { collection: 'batches', row }, reason || refuse('NOTE_REQUIRED'));
+  forgetBatch(draft, old);
   openCorrection(draft, replacedById);
+}
+
+type Source = Pick<SlaughterBatch, 'supplierId' | 'lotId' | 'costMinor' | 'vatMinor'>;
+
+function fromSupplier(
+  draft: Draft,
+  bill: { supplierId?: string | null; costMinor?: number | null; vatMinor?: number },
+): Source {
+  const { id: supplierId } = draft.require('suppliers', required('supplierId', bill.supplierId ?? undefined));
+  const costMinor = required('costMinor', bill.costMinor ?? undefined);
+  requireVatWithin(costMinor, bill.vatMinor);
+  return { supplierId, lotId: null, costMinor, vatMinor: bill.vatMinor ?? 0 };
+}
+
+/** Its cost is whatever its animals take from the lot's stock. */
+function fromLot(
+  draft: Draft,
+  lotId: string,
+  taken: Pick<SlaughterBatch, 'branchId' | 'headCount' | 'animalType'>,
+  dated: Stamp,
+): Source & Stamp {
+  const { lot, stamp } = takeFromLot(draft, lotId, taken, dated);
+  if (lot.animalType !== taken.animalType) refuseField('animalType', 'notWithLot');
+  return { supplierId: lot.supplierId, lotId, costMinor: 0, vatMinor: 0, ...stamp };
 }
 
 export const recordBatch = defineRule({
   schema: z.object({
     id: fields.id,
     branchId: fields.id,
-    supplierId: fields.id,
+    /** A batch names its supplier and cost, or the lot that its animals come from. */
+    supplierId: fields.id.nullish(),
+    lotId: fields.id.nullish(),
     animalType: z.enum(ANIMAL_TYPES),
     headCount: fields.qty,
     liveWeightG: fields.qty,
     carcassWeightG: fields.qty,
-    costMinor: fields.money,
+    costMinor: fields.money.nullish(),
+    vatMinor: fields.money.optional(),
+    paidNow: paidNowSchema.nullish(),
     cuts: linesOf(cutSchema),
     photoFileId: fields.id.nullish(),
     notes: fields.note.nullish(),
@@ -62,9 +95,8 @@ export const recordBatch = defineRule({
   }),
   needs: 'handleStock',
   creates: 'batches',
-  apply(draft, { replacesId, voidReason, happenedAt, ...input }) {
+  apply(draft, { replacesId, voidReason, happenedAt, paidNow, lotId, supplierId, costMinor, vatMinor, ...input }) {
     draft.requireBranch(input.branchId);
-    draft.require('suppliers', input.supplierId);
     requireDistinct(
       'cuts',
       input.cuts.map((cut) => cut.productId),
@@ -72,30 +104,37 @@ export const recordBatch = defineRule({
     for (const fault of weightFaults(input)) refuse(fault.code, fault.details);
 
     const old = replacesId ? draft.require('batches', replacesId) : undefined;
-    const cuts = withCostShares(input.costMinor, pricedCuts(draft, input.cuts, old));
+    const priced = pricedCuts(draft, input.cuts, old);
+    if (old) giveWay(draft, old, input.id, voidReason);
+    // The animal was slaughtered then, unless the date is what was mistyped.
+    const dated = {
+      ...draft.stampFor(happenedAt),
+      ...(old && !happenedAt && { createdAt: old.createdAt, day: old.day }),
+    };
+    if (lotId && (costMinor || vatMinor || paidNow)) refuseField('costMinor', 'notWithLot');
+    const source = lotId
+      ? fromLot(draft, lotId, input, dated)
+      : { ...fromSupplier(draft, { supplierId, costMinor, vatMinor }), ...dated };
+    const sameAnimal = old?.animalType === input.animalType ? old : undefined;
     const batch: SlaughterBatch = {
       ...input,
-      cuts,
+      ...source,
+      ...yieldLimitsOf(sameAnimal ?? input, draft.settings),
+      cuts: withCostShares(netCost(source), priced),
       photoFileId: input.photoFileId ?? null,
       notes: input.notes ?? '',
       status: 'completed',
       replacedById: null,
       ...STANDING,
-      ...draft.stampFor(happenedAt),
-      // The animal was slaughtered then, unless the date is what was mistyped.
-      ...(old && !happenedAt && { createdAt: old.createdAt, day: old.day }),
     };
-    if (old) giveWay(draft, old, batch.id, voidReason);
     enterRecord(
       draft,
       { collection: 'batches', row: batch },
       old && draft.get('movements', movementId(old.id, 'batch', 0)),
     );
-    draft.put('cutLists', {
-      id: batch.animalType,
-      cuts: cuts.map(({ productId, byProduct }) => ({ productId, byProduct })),
-    });
     checkYields(draft, batch);
+    rememberBatch(draft, batch);
+    if (paidNow) payNow(draft, paidNow, batch);
   },
 });
 
@@ -107,5 +146,6 @@ export const voidBatch = defineRule({
     const row = draft.require('batches', id);
     draft.demandOwn(row);
     undoRecord(draft, { collection: 'batches', row }, reason);
+    forgetBatch(draft, row);
   },
 });

@@ -1,10 +1,11 @@
 import { z } from 'zod';
 import { fields, linesOf } from '../books/fields';
 import { defineRule } from '../books/rule';
-import { claimProduct } from '../catalog/claimProduct';
+import { claimForStock, claimProduct } from '../catalog/claimProduct';
 import { enterRecord } from '../ledger/records';
 import { STANDING, type Conversion } from '../models';
 import { worthOf } from './costShares';
+import { takeFromLot } from './takeFromLot';
 
 const goodsSchema = linesOf(z.object({ productId: fields.id, qty: fields.qty }));
 
@@ -20,9 +21,12 @@ export const convertStock = defineRule({
   creates: 'conversions',
   apply(draft, { id, branchId, inputs, outputs, happenedAt }) {
     draft.requireBranch(branchId);
-    for (const { productId } of inputs) claimProduct(draft, productId);
+    let stamp = draft.stampFor(happenedAt);
+    for (const { productId, qty: headCount } of inputs)
+      if (claimProduct(draft, productId).isLot)
+        ({ stamp } = takeFromLot(draft, productId, { branchId, headCount }, stamp));
     const worth = worthOf(
-      outputs.map(({ productId, qty }) => ({ product: claimProduct(draft, productId), qty, fallbackWeight: qty })),
+      outputs.map(({ productId, qty }) => ({ product: claimForStock(draft, productId), qty, fallbackWeight: qty })),
     );
     const row: Conversion = {
       id,
@@ -30,7 +34,7 @@ export const convertStock = defineRule({
       inputs: inputs.map((input) => ({ ...input, costMinor: 0 })),
       outputs: outputs.map((output, index) => ({ ...output, costMinor: 0, worth: Number(worth[index]) })),
       ...STANDING,
-      ...draft.stampFor(happenedAt),
+      ...stamp,
     };
     enterRecord(draft, { collection: 'conversions', row });
   },

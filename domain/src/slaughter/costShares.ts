@@ -22,13 +22,20 @@ export function shareCostByValue(costMinor: number, goods: YieldedGoods[]): numb
   return shareOut(costMinor, worthOf(goods));
 }
 
-/** A batch's cuts with their shares of its cost, going by the price that each cut carries. */
-export function withCostShares(costMinor: number, cuts: Omit<BatchCut, 'allocatedCostMinor'>[]): BatchCut[] {
-  const goods = cuts.map((cut): YieldedGoods => {
-    const product = { unit: cut.pieces ? 'piece' : 'kg', priceMinor: cut.priceMinor } as const;
-    return { product, qty: stockedQty(cut), fallbackWeight: cut.weightG };
-  });
-  const shares = shareCostByValue(costMinor, goods);
+type PricedCut = Omit<BatchCut, 'allocatedCostMinor'>;
+
+/** By the price that each cut carries. */
+export function worthOfCuts(cuts: PricedCut[]): bigint[] {
+  return worthOf(
+    cuts.map((cut): YieldedGoods => {
+      const product = { unit: cut.pieces ? 'piece' : 'kg', priceMinor: cut.priceMinor } as const;
+      return { product, qty: stockedQty(cut), fallbackWeight: cut.weightG };
+    }),
+  );
+}
+
+export function withCostShares(costMinor: number, cuts: PricedCut[]): BatchCut[] {
+  const shares = shareOut(costMinor, worthOfCuts(cuts));
   return cuts.map((cut, index) => ({ ...cut, allocatedCostMinor: shares[index] ?? 0 }));
 }
 

@@ -1,5 +1,5 @@
 import type { Refusal } from '../books/refusal';
-import type { AnimalType, Settings } from '../models';
+import type { AnimalType, Settings, SlaughterBatch } from '../models';
 import { comparePct, sumBy } from '../money/arithmetic';
 
 export interface BatchWeights {
@@ -29,15 +29,23 @@ export function weightFaults(batch: BatchWeights): Refusal[] {
   return faults;
 }
 
-export function minYieldPctFor(settings: Settings, animalType: AnimalType): number {
-  return settings.minYieldPctByAnimal[animalType] ?? settings.minYieldPct;
+type YieldLimits = Pick<SlaughterBatch, 'minYieldPct' | 'minCutYieldPct'>;
+export type Judged = { animalType: AnimalType } & Partial<YieldLimits>;
+
+/** A saved batch keeps the thresholds of its day. One that is being typed has today's. */
+export function yieldLimitsOf(
+  { animalType, minYieldPct, minCutYieldPct = null }: Judged,
+  settings: Settings,
+): YieldLimits {
+  if (minYieldPct !== undefined) return { minYieldPct, minCutYieldPct };
+  return {
+    minYieldPct: settings.minYieldPctByAnimal[animalType] ?? settings.minYieldPct,
+    minCutYieldPct: settings.minCutYieldPct,
+  };
 }
 
-export function isLowYield(
-  batch: Omit<BatchWeights, 'cuts'> & { animalType: AnimalType },
-  settings: Settings,
-): boolean {
-  return comparePct(batch.carcassWeightG, batch.liveWeightG, minYieldPctFor(settings, batch.animalType)) < 0;
+export function isLowYield(batch: Omit<BatchWeights, 'cuts'> & Judged, settings: Settings): boolean {
+  return comparePct(batch.carcassWeightG, batch.liveWeightG, yieldLimitsOf(batch, settings).minYieldPct) < 0;
 }
 
 export function stockedQty(cut: { weightG: number; pieces?: number | null }): number {

@@ -6,18 +6,21 @@ import { defineRule } from '../books/rule';
 import { claimProduct } from '../catalog/claimProduct';
 import { enterRecord } from '../ledger/records';
 import { STANDING, type Adjustment, type Stamp } from '../models';
+import { takeFromLot } from '../slaughter/takeFromLot';
 import { stockLevelOf } from './levels';
 
 const adjustmentSchema = z.object({ id: fields.id, branchId: fields.id, productId: fields.id, reason: fields.reason });
 const datedSchema = adjustmentSchema.extend({ qty: fields.qty, happenedAt: fields.time.nullish() });
 
-const UNUSED = { toBranchId: null, photoFileId: null, countedQty: null, unitCostMinor: null };
+const UNUSED = { toBranchId: null, photoFileId: null, countedQty: null, unitCostMinor: null, shortageAlertPct: null };
 
 type AdjustmentInput = z.output<typeof adjustmentSchema> & Pick<Adjustment, 'kind' | 'qty'> & Partial<Adjustment>;
 
 function enterAdjustment(draft: Draft, input: AdjustmentInput, stamp: Stamp): void {
   draft.requireBranch(input.branchId);
-  claimProduct(draft, input.productId);
+  const { isLot } = claimProduct(draft, input.productId);
+  if (isLot && input.kind !== 'waste') refuse('NOT_STOCKED', { productId: input.productId });
+  if (isLot) stamp = takeFromLot(draft, input.productId, { ...input, headCount: input.qty }, stamp).stamp;
   enterRecord(draft, { collection: 'adjustments', row: { ...UNUSED, ...input, costMinor: 0, ...STANDING, ...stamp } });
 }
 
@@ -53,7 +56,11 @@ export const countStock = defineRule({
   creates: 'adjustments',
   apply(draft, { qty = 0, unitCostMinor = null, ...count }) {
     const countedQty = count.countedQty ?? countedByDifference(draft, count.branchId, count.productId, qty);
-    enterAdjustment(draft, { ...count, kind: 'count', qty, countedQty, unitCostMinor }, draft.stamp);
+    enterAdjustment(
+      draft,
+      { ...count, kind: 'count', qty, countedQty, unitCostMinor, shortageAlertPct: draft.settings.shortageAlertPct },
+      draft.stamp,
+    );
   },
 });
 

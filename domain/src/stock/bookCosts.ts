@@ -7,6 +7,7 @@ import { dayTotalsId, productDayId } from '../reports/dailyTotals';
 import { holdingAfter, NOTHING_HELD } from './holding';
 import { levelHolding, stockLevelOf } from './levels';
 import { collectionBehind, movesOf, withCosts, type StockRecord } from './moves';
+import { countedLines, reviewShortage } from './shortage';
 import { isShort, reviewStockAlerts, saleBelowCost } from './stockAlerts';
 
 const SHOWN_ON_RECORD = ['qty', 'costMinor', 'unitCostMinor', 'stale'] as const;
@@ -43,7 +44,7 @@ function byRecord(changes: Change[]): RecordChange[] {
 
 const totalsOf = ({ after }: Change): RowKey[] => [
   ['dayTotals', dayTotalsId(after)],
-  ['productDays', productDayId(after, after.productId)],
+  ['productDays', productDayId(after, after.soldAsId ?? after.productId)],
 ];
 
 const alertsAndMovementsOf = (record: StockRecord): RowKey[] => [
@@ -74,13 +75,20 @@ export function bookCosts(sheet: Worksheet, costed: StockMovement[]): void {
     if (after.row !== before.row && own.some((change) => differs(change, SHOWN_ON_RECORD))) recosted.push(after);
     if (own.some(wasOrIsShort) || isBelowCost(before) || isBelowCost(after)) reviewed.push(after);
   }
-  sheet.books.willRead(reviewed.flatMap(alertsAndMovementsOf));
+  const counts = recosted.filter((record) => countedLines(record).length > 0);
+  sheet.books.willRead([
+    ...reviewed.flatMap(alertsAndMovementsOf),
+    ...counts.map(({ row }): RowKey => ['alerts', alertId(row.id, 'stockShortage')]),
+  ]);
 
   post(
     sheet,
     changes.map(({ before, after }): RowChange => ({ collection: 'movements', row: after, before })),
   );
-  for (const { collection, row } of recosted) sheet.put(collection, row);
+  for (const record of recosted) {
+    sheet.put(record.collection, record.row);
+    reviewShortage(sheet, record);
+  }
   for (const record of reviewed) {
     const movements = movesOf(record).map(({ id }) => sheet.require('movements', id));
     reviewStockAlerts(sheet, record, movements);

@@ -1,7 +1,15 @@
 import type { UnitOf } from '../ledger/postings';
 import type { Move, StockMovement } from '../models';
 import { sumBy } from '../money/arithmetic';
-import { NOTHING_HELD, returnedShare, sharesOfCost, unitCost, type Holding } from './holding';
+import {
+  NOTHING_HELD,
+  passesCostOn,
+  returnedShare,
+  sharesOfCost,
+  startsGroup,
+  unitCost,
+  type Holding,
+} from './holding';
 import { stockLevelId } from './levels';
 import { momentOf } from './position';
 import { Timeline, type Origin } from './timeline';
@@ -37,7 +45,8 @@ export class CostWalk {
 
   /** The next standing movement. A transfer or conversion must be given whole. */
   take(move: PlacedMove): void {
-    if (this.record[0] && momentOf(this.record[0].position) !== momentOf(move.position)) this.walkRecord();
+    const last = this.record.at(-1);
+    if (last && (momentOf(last.position) !== momentOf(move.position) || startsGroup(move, last))) this.walkRecord();
     this.record.push(move);
   }
 
@@ -103,9 +112,8 @@ export class CostWalk {
     if (known) return known;
     const timeline = new Timeline(this.start.holdings.get(levelId) ?? NOTHING_HELD, this.start.unitOf(productId), {
       onCosted: (movement) => {
-        const { id, kind, costMinor } = movement;
-        if (kind === 'transferOut' || kind === 'convertOut' || this.start.soldCosts.has(id))
-          this.answers.set(id, costMinor);
+        const { id, costMinor } = movement;
+        if (passesCostOn(movement) || this.start.soldCosts.has(id)) this.answers.set(id, costMinor);
         this.onCosted(movement);
       },
       onFirstAverage: (avgCostMinor) => this.answers.set(levelId, avgCostMinor),

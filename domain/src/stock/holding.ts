@@ -27,6 +27,16 @@ export function takesStock({ qty, basis }: Move): boolean {
   return qty < 0 && !basis;
 }
 
+/** Whether its cost passes to goods that arrive elsewhere, or as something else. */
+export function passesCostOn({ kind }: Move): boolean {
+  return kind === 'transferOut' || kind === 'convertOut' || kind === 'slaughter';
+}
+
+/** Goods that arrive share the cost of those that left just before them. In a van, each product is such a group of its own. */
+export function startsGroup(move: Move, previous: Move | undefined): boolean {
+  return passesCostOn(move) && previous?.basis?.by === 'share';
+}
+
 // Costing again cannot refuse anything, so an absurd average must not make a figure that no column holds.
 const capped = (minor: number): number => Math.min(minor, LIMITS.moneyMinor);
 
@@ -118,6 +128,8 @@ function movementOf(
     kind: move.kind,
     basis: move.basis,
     refId: move.refId,
+    ofMany: move.ofMany,
+    soldAsId: move.soldAsId,
     reason: move.reason,
     photoFileId: move.photoFileId,
     createdBy: move.createdBy,

@@ -6,8 +6,19 @@ import { LIMITS } from '../books/limits';
 import { refuse, refuseField } from '../books/refusal';
 import type { RowChange } from '../ledger/post';
 import type { Move, Stamp, StockLevel, StockMovement } from '../models';
-import { sumBy } from '../money/arithmetic';
-import { atAverage, costMove, holdingAfter, isSettled, sharesOfCost, takesStock, unwalked } from './holding';
+import { mulDiv, sumBy } from '../money/arithmetic';
+import {
+  atAverage,
+  costMove,
+  holdingAfter,
+  isSettled,
+  passesCostOn,
+  sharesOfCost,
+  startsGroup,
+  takesStock,
+  unitCost,
+  unwalked,
+} from './holding';
 import { holdingOf, levelHolding, stockLevelId, stockLevelOf } from './levels';
 import { AFTER_ALL, momentAt, momentOf, positionIn } from './position';
 
@@ -41,7 +52,7 @@ function addMovement(draft: Draft, move: Move, position: string): StockMovement 
   movement.stale = !!lastPosition && (position < lastPosition || (!isSettled(held) && !takesStock(move)));
   // Once the level holds an estimate, so does every movement that builds on it.
   const next = levelHolding(level, counted ? held : holdingAfter(movement), movement.stale ? AFTER_ALL : position);
-  if (move.kind === 'sale') next.timesSold += 1;
+  if (move.kind === 'sale' && !move.soldAsId) next.timesSold += 1;
   if (move.kind === 'count' && !counted) next.lastCountAt = move.createdAt;
   draft.put('stockLevels', next);
   return movement;
@@ -51,23 +62,39 @@ function addMovement(draft: Draft, move: Move, position: string): StockMovement 
 export function addMovements(draft: Draft, moves: Move[], inPlaceOf?: StockMovement): StockMovement[] {
   // The server has already read the products that a sale names.
   if (moves[0]?.kind !== 'sale') willMove(draft, moves);
-  const time = moves[0]?.createdAt ?? '';
-  const moment =
-    inPlaceOf?.createdAt === time ? momentOf(inPlaceOf.position) : momentAt(time, draft.circumstances.arrival);
   const movements: StockMovement[] = [];
+  let groupStart = 0;
   let shares: Map<string, number> | undefined;
   for (const [line, move] of moves.entries()) {
-    if (move.basis?.by === 'share')
-      shares ??= sharesOfCost(
-        sumBy(movements, (out) => out.costMinor),
-        moves,
-      );
+    if (startsGroup(move, moves[line - 1])) [groupStart, shares] = [line, undefined];
+    if (move.basis?.by === 'share') {
+      const end = moves.findIndex((later, index) => index > line && passesCostOn(later));
+      const sentMinor = sumBy(movements.slice(groupStart), (out) => out.costMinor);
+      shares ??= sharesOfCost(sentMinor, moves.slice(line, end < 0 ? undefined : end));
+    }
     const costMinor = shares?.get(move.id);
+    const time = move.createdAt;
+    const moment =
+      inPlaceOf?.createdAt === time ? momentOf(inPlaceOf.position) : momentAt(time, draft.circumstances.arrival);
     movements.push(
       addMovement(draft, costMinor === undefined ? move : { ...move, costMinor }, positionIn(moment, line)),
     );
   }
   return movements;
+}
+
+/** Changes the quantity and cost of goods that came in, where they stand on their timeline. Returns the row to post. */
+export function restateMovement(draft: Draft, was: Move, { qty, costMinor }: Move): RowChange {
+  const before = draft.get('movements', was.id) ?? unwalked(was, '');
+  const level = stockLevelOf(draft, was.branchId, was.productId);
+  const leftQty = level.qty + qty - before.qty;
+  const estimate = {
+    qty: leftQty,
+    valueMinor: mulDiv(costMinor, leftQty, qty),
+    avgCostMinor: unitCost(costMinor, qty, draft.unitOf(was.productId)),
+  };
+  draft.put('stockLevels', levelHolding(level, estimate, AFTER_ALL));
+  return { collection: 'movements', row: { ...before, qty, costMinor, stale: true }, before };
 }
 
 function takeFromLevel(draft: Draft, move: Move): void {

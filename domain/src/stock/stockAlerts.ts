@@ -2,6 +2,7 @@ import { keepAlertTrue, raiseAlert, subjectOf } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import type { Worksheet } from '../books/worksheet';
 import type { Facts, SaleLine, StockMovement } from '../models';
+import { vatIn } from '../money/vat';
 import { takesStock } from './holding';
 import type { StockRecord } from './moves';
 
@@ -13,9 +14,15 @@ function shortage(movements: StockMovement[]): Facts | null {
 }
 
 export function saleBelowCost(lines: SaleLine[]): Facts | null {
-  const line = lines.find(({ unitPriceMinor, unitCostMinor }) => unitPriceMinor < unitCostMinor);
+  const line = lines.find(
+    ({ unitPriceMinor, unitCostMinor, vatPct }) => unitPriceMinor - vatIn(unitPriceMinor, vatPct) < unitCostMinor,
+  );
   return line
-    ? { productId: line.productId, unitPriceMinor: line.unitPriceMinor, unitCostMinor: line.unitCostMinor }
+    ? {
+        productId: line.productId,
+        unitPriceMinor: line.unitPriceMinor - vatIn(line.unitPriceMinor, line.vatPct),
+        unitCostMinor: line.unitCostMinor,
+      }
     : null;
 }
 
@@ -24,7 +31,11 @@ export function raiseStockAlerts(draft: Draft, record: StockRecord, movements: S
   const short = shortage(movements.filter(({ stale }) => !stale));
   if (short) raiseAlert(draft, 'negativeStock', subjectOf(record), 'high', short, record.row);
   if (record.collection !== 'sales') return;
-  const belowCost = saleBelowCost(record.row.lines.filter((_, index) => !movements[index]?.stale));
+  const belowCost = saleBelowCost(
+    record.row.lines.filter(
+      ({ productId, stockId }) => !movements.some((moved) => moved.stale && moved.productId === (stockId ?? productId)),
+    ),
+  );
   if (belowCost) raiseAlert(draft, 'belowCost', subjectOf(record), 'low', belowCost);
 }
 

@@ -1,4 +1,4 @@
-import type { Actor, DrawerMove, Sale, SaleReturn, Shift, ShiftTotals } from '../models';
+import type { Actor, DrawerMove, Product, Sale, SaleReturn, Shift, ShiftTotals } from '../models';
 import { isCashIn } from '../shifts/shiftFigures';
 import { inBranch, pick, stampOf, type Sight } from './sight';
 
@@ -11,7 +11,7 @@ export function saleAsOnReceipt(sale: Sale): object {
     ...pick(sale, 'id branchId number code tenders roundingMinor totalMinor refundedMinor refunds method'),
     ...pick(sale, 'customerId status createdAt day'),
     lines: sale.lines.map((line) =>
-      pick(line, 'id productId qty unitPriceMinor listPriceMinor amountMinor returnedQty'),
+      pick(line, 'id productId qty unitPriceMinor listPriceMinor amountMinor returnedQty vatPct stockId'),
     ),
   };
 }
@@ -20,7 +20,7 @@ function ownReturn(saleReturn: SaleReturn): object {
   return {
     ...stampOf(saleReturn),
     ...pick(saleReturn, 'saleId branchId shiftId customerId refunds method refundMinor reason late voidReason'),
-    lines: saleReturn.lines.map((line) => pick(line, 'saleLineId productId qty restock refundMinor')),
+    lines: saleReturn.lines.map((line) => pick(line, 'saleLineId productId qty restock refundMinor vatMinor stockId')),
   };
 }
 
@@ -29,6 +29,7 @@ function shiftTotals(totals: ShiftTotals): object {
   return {
     ...pick(totals, 'cashSalesMinor voidedCashMinor cardSalesMinor creditSalesMinor discountMinor soldG'),
     ...pick(totals, 'cardRepaymentsMinor transferRepaymentsMinor cashRefundsMinor refundsMinor'),
+    ...pick(totals, 'transferSalesMinor depositSalesMinor cashDepositsMinor cardDepositsMinor transferDepositsMinor'),
     ...pick(totals, 'saleCount voidCount cashChangeCount returnCount'),
     // Other people's expenses and repayments appear as plain pay-outs and pay-ins.
     cashExpensesMinor: totals.cashExpensesMinor - othersExpensesMinor,
@@ -55,22 +56,47 @@ function moveInOwnDrawer(move: DrawerMove, actor: Actor): object {
   return {
     ...shared,
     createdBy: '',
-    kind: isCashIn(move) ? 'payIn' : 'payOut',
+    // Every cashier sees the branch's deposits anyway.
+    kind: move.kind.startsWith('deposit') ? move.kind : isCashIn(move) ? 'payIn' : 'payOut',
     reason: '',
     voidReason: move.voidReason && '–',
   };
 }
 
+export const productAsSold = (row: Product): object => ({
+  ...pick(row, 'id name unit priceMinor lowStockQty plu archived used deleted'),
+  ...pick(row, 'category barcode stocked takesFromId vatPct isLot'),
+});
+
+/** A cashier sees everyone's rows of these in their own branches, and only their own of the other records. */
+export const BRANCH_WIDE_FOR_CASHIER: Sight = {
+  orders: (row, actor) =>
+    inBranch(actor, row) && {
+      ...pick(row, 'id createdAt day branchId customerId dueDay note status saleId cancelReason heldMinor'),
+      lines: row.lines.map((line) => pick(line, 'productId qty')),
+    },
+  deposits: (row, actor) =>
+    inBranch(actor, row) && {
+      ...pick(row, 'id createdAt day orderId branchId customerId kind method amountMinor overpaidMinor voidReason'),
+      ...(isOwn(actor, row) && pick(row, 'createdBy shiftId')),
+    },
+};
+
 export const CASHIER_SEES: Sight = {
+  ...BRANCH_WIDE_FOR_CASHIER,
   business: (row) => pick(row, 'id name currency timeZone'),
   settings: (row) => ({
-    ...pick(row, 'id maxDiscountPct cashVarianceMinor cashStepMinor dayStartHour earlierClock'),
-    ...pick(row, 'blindCount scaleLabels'),
+    ...pick(row, 'id maxDiscountPct cashVarianceMinor cashStepMinor dayStartHour blindCount vatPct taxNumber'),
+    earlierClock: row.earlierClock && pick(row.earlierClock, 'timeZone dayStartHour lastDay until'),
+    scaleLabels: row.scaleLabels.map((layout) => pick(layout, 'prefix itemDigits skipDigits value decimals')),
   }),
-  branches: (row, actor) => actor.branchIds.includes(row.id) && pick(row, 'id name archived'),
+  branches: (row, actor) => actor.branchIds.includes(row.id) && pick(row, 'id name address phone archived'),
   members: (row, actor) => row.userId === actor.userId && pick(row, 'id userId name email role branchIds status'),
-  products: (row) => pick(row, 'id name unit priceMinor lowStockQty plu archived used deleted'),
-  customers: (row) => pick(row, 'id name phone balanceMinor archived'),
+  products: (row) => !row.isLot && productAsSold(row),
+  customers: (row) => ({
+    ...pick(row, 'id name phone balanceMinor archived creditLimitMinor owingSince'),
+    prices: row.prices.map((price) => pick(price, 'productId priceMinor')),
+  }),
   stockLevels: (row, actor) => inBranch(actor, row) && pick(row, 'id branchId productId qty timesSold lastCountAt'),
   shifts: (row, actor) => row.cashierId === actor.userId && inBranch(actor, row) && shiftAsCounted(row),
   rejections: (row, actor) =>
@@ -79,13 +105,17 @@ export const CASHIER_SEES: Sight = {
     isOwn(actor, row) && {
       ...saleAsOnReceipt(row),
       ...pick(row, 'createdBy shiftId late voidReason voidedAt approvedBy clientId'),
+      ...pick(row, 'orderId handedMinor balanceAfterMinor'),
       earlierPayments: row.earlierPayments.map((earlier) =>
         pick(earlier, 'id tenders customerId tookCash reason changedAt'),
       ),
     },
   returns: (row, actor) => isOwn(actor, row) && ownReturn(row),
   expenses: (row, actor) =>
-    isOwn(actor, row) && { ...stampOf(row), ...pick(row, 'branchId shiftId category amountMinor note voidReason') },
+    isOwn(actor, row) && {
+      ...stampOf(row),
+      ...pick(row, 'branchId shiftId category amountMinor vatMinor note voidReason'),
+    },
   drawerMoves: (row, actor) => row.cashierId === actor.userId && inBranch(actor, row) && moveInOwnDrawer(row, actor),
   customerEntries: (row, actor) =>
     row.createdBy === actor.userId && {

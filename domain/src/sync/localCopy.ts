@@ -11,13 +11,21 @@ export const STATE_COLLECTIONS = [
   'customers',
   'stockLevels',
   'cutLists',
+  'lots',
 ] as const;
 
 /** Of these, the open rows and the recent ones. */
-export const OPEN_COLLECTIONS = ['shifts', 'alerts', 'rejections'] as const;
+export const OPEN_COLLECTIONS = ['shifts', 'alerts', 'rejections', 'orders'] as const;
 
 /** Of these, the rows of open shifts and the recent ones. */
-export const SHIFT_COLLECTIONS = ['sales', 'returns', 'expenses', 'drawerMoves', 'customerEntries'] as const;
+export const SHIFT_COLLECTIONS = [
+  'sales',
+  'returns',
+  'expenses',
+  'drawerMoves',
+  'customerEntries',
+  'deposits',
+] as const;
 
 /** Of these, the recent rows alone. */
 export const RECENT_COLLECTIONS = [
@@ -25,6 +33,8 @@ export const RECENT_COLLECTIONS = [
   'conversions',
   'purchases',
   'adjustments',
+  'takes',
+  'vanLoads',
   'supplierEntries',
   'corrections',
 ] as const;
@@ -54,4 +64,17 @@ export function isOneOf<Name extends string>(names: readonly Name[], name: strin
 }
 
 /** These show costs that can change later. A copy holds the newest of each, and hears of changes to those alone. */
-export const COSTED_COLLECTIONS = ['sales', 'returns', 'conversions', 'adjustments'] as const;
+export const COSTED_COLLECTIONS = [
+  'sales',
+  'returns',
+  'batches',
+  'conversions',
+  'adjustments',
+  'takes',
+  'vanLoads',
+] as const;
+
+/** The owner's phone holds every line of every account from this day on, for a statement without a connection. */
+export function oldestAccountDay(now: string): string {
+  return addDays(now.slice(0, 10), -33);
+}

@@ -1,6 +1,7 @@
-import type { Actor, CostedQty, Member, Stamp, Voidable } from '../models';
+import type { Actor, Member, Purchase, Stamp, Voidable } from '../models';
+import { mulDiv } from '../money/arithmetic';
 import { can } from '../team/permissions';
-import { CASHIER_SEES, shiftAsCounted } from './cashierSees';
+import { BRANCH_WIDE_FOR_CASHIER, CASHIER_SEES, productAsSold, shiftAsCounted } from './cashierSees';
 import { inBranch, pick, stampOf, type Sight } from './sight';
 
 const recordOf = (row: Stamp & Voidable & { id: string; branchId: string }): object => ({
@@ -8,7 +9,8 @@ const recordOf = (row: Stamp & Voidable & { id: string; branchId: string }): obj
   ...pick(row, 'branchId voidReason voidedBy voidedAt'),
 });
 
-const costed = (lines: CostedQty[]): object[] => lines.map((line) => pick(line, 'productId qty costMinor'));
+const costed = (lines: Purchase['lines']): object[] =>
+  lines.map((line) => pick(line, 'productId qty costMinor vatMinor'));
 
 /** Whether the member's name can stand on a record of the manager's branches. */
 function isColleague(member: Member, actor: Actor): boolean {
@@ -18,12 +20,30 @@ function isColleague(member: Member, actor: Actor): boolean {
 
 /** A manager sees everyone's rows of these in their own branches, and only their own of the other records. */
 export const BRANCH_WIDE_FOR_MANAGER: Sight = {
+  ...BRANCH_WIDE_FOR_CASHIER,
+  lots: (row, actor) =>
+    inBranch(actor, row) && {
+      ...recordOf(row),
+      ...pick(row, 'supplierId animalType headCount liveWeightG costMinor vatMinor'),
+      amendments: row.amendments.map((change) => pick(change, 'id field from to reason createdBy createdAt')),
+    },
+  takes: (row, actor) =>
+    inBranch(actor, row) && {
+      ...recordOf(row),
+      lines: row.lines.map((line) => pick(line, 'productId qty costMinor countedQty countedAt day')),
+    },
+  vanLoads: (row, actor) =>
+    (inBranch(actor, row) || actor.branchIds.includes(row.toBranchId)) && {
+      ...recordOf(row),
+      ...pick(row, 'toBranchId reason'),
+      lines: costed(row.lines),
+    },
   shifts: (row, actor) => inBranch(actor, row) && { ...shiftAsCounted(row), closedBy: row.closedBy },
   batches: (row, actor) =>
     inBranch(actor, row) && {
       ...recordOf(row),
       ...pick(row, 'supplierId animalType headCount liveWeightG carcassWeightG costMinor'),
-      ...pick(row, 'photoFileId notes status replacedById'),
+      ...pick(row, 'photoFileId notes status replacedById vatMinor lotId minYieldPct minCutYieldPct'),
       cuts: row.cuts.map((cut) => pick(cut, 'productId weightG pieces byProduct priceMinor allocatedCostMinor')),
     },
   purchases: (row, actor) =>
@@ -51,13 +71,23 @@ export const MANAGER_SEES: Sight = {
   ...BRANCH_WIDE_FOR_MANAGER,
   settings: (row, actor) => ({
     ...CASHIER_SEES.settings?.(row, actor),
-    ...pick(row, 'minYieldPct minYieldPctByAnimal minCutYieldPct'),
+    ...pick(row, 'minYieldPct minYieldPctByAnimal minCutYieldPct closedThroughDay'),
   }),
-  branches: (row) => pick(row, 'id name archived'),
+  branches: (row, actor) => CASHIER_SEES.branches?.(row, actor) || pick(row, 'id name archived'),
+  products: productAsSold,
   members: (row, actor) =>
     CASHIER_SEES.members?.(row, actor) || (isColleague(row, actor) && pick(row, 'id userId name')),
   suppliers: (row) => pick(row, 'id name archived'),
-  cutLists: ({ id, cuts }) => ({ id, cuts: cuts.map((cut) => pick(cut, 'productId byProduct')) }),
+  cutLists: ({ id, cuts, recent }) => ({
+    id,
+    cuts: cuts.map((cut) => pick(cut, 'productId byProduct')),
+    // As shares of 100 kg, since some of these batches were another branch's.
+    recent: recent.map(({ id: batchId, liveWeightG, carcassWeightG, cuts: weighed }) => {
+      const scaled = (grams: number): number => mulDiv(grams, 100_000, liveWeightG);
+      const shares = weighed.map(({ productId, weightG }) => ({ productId, weightG: scaled(weightG) }));
+      return { id: batchId, liveWeightG: 100_000, carcassWeightG: scaled(carcassWeightG), cuts: shares };
+    }),
+  }),
   stockLevels: (row, actor) =>
     inBranch(actor, row) &&
     pick(row, 'id branchId productId qty timesSold lastCountAt valueMinor avgCostMinor hasAverage lastPosition'),

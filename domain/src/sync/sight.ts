@@ -9,7 +9,9 @@ export function pick<Row extends object, const Names extends string>(
   row: Row,
   fields: Names & (Words<Names> extends keyof Row ? unknown : { unknownField: Exclude<Words<Names>, keyof Row> }),
 ): Partial<Row> {
-  return Object.fromEntries(fields.split(' ').map((field) => [field, row[field as keyof Row]])) as Partial<Row>;
+  const picked: Partial<Row> = {};
+  for (const field of fields.split(' ') as (keyof Row)[]) if (row[field] !== undefined) picked[field] = row[field];
+  return picked;
 }
 
 type Words<Text extends string> = Text extends `${infer First} ${infer Rest}` ? First | Words<Rest> : Text;

@@ -2,7 +2,7 @@ import type { Collection, Rows } from '../books/collections';
 import type { Actor } from '../models';
 import { can } from '../team/permissions';
 import { defaultSettings } from '../team/settingsRules';
-import { CASHIER_SEES } from './cashierSees';
+import { BRANCH_WIDE_FOR_CASHIER, CASHIER_SEES } from './cashierSees';
 import { BRANCH_WIDE_FOR_MANAGER, MANAGER_SEES } from './managerSees';
 import type { Sight } from './sight';
 
@@ -20,7 +20,7 @@ export function maySeeCollection(actor: Actor, collection: Collection): boolean 
 /** Whether this person sees other people's records of this kind too, in the branches where they work. */
 export function seesOthers(actor: Actor, collection: Collection): boolean {
   const sight = sightOf(actor);
-  return !sight || (sight === MANAGER_SEES && collection in BRANCH_WIDE_FOR_MANAGER);
+  return !sight || collection in (sight === MANAGER_SEES ? BRANCH_WIDE_FOR_MANAGER : BRANCH_WIDE_FOR_CASHIER);
 }
 
 /** The row as this person may see it, or null. */

@@ -21,6 +21,10 @@ export function defaultSettings(businessId: string, currency: string): Settings 
     earlierClock: null,
     blindCount: false,
     scaleLabels: [],
+    shortageAlertPct: 5,
+    vatPct: null,
+    taxNumber: null,
+    closedThroughDay: null,
   };
 }
 
@@ -30,6 +34,7 @@ export const scaleLabelLayoutSchema = z
     itemDigits: z.int().min(1).max(10),
     skipDigits: z.int().min(0).max(10),
     value: z.enum(['weight', 'price']),
+    decimals: z.int().min(0).max(3).optional(),
   })
   .refine(
     (layout) => layout.prefix.length + layout.itemDigits + layout.skipDigits < 12,
@@ -48,9 +53,12 @@ export const settingsSchema = z.object({
   dayStartHour: z.int().min(0).max(23),
   blindCount: z.boolean(),
   scaleLabels: z.array(scaleLabelLayoutSchema).max(20),
+  shortageAlertPct: fields.percent,
+  vatPct: fields.percent.transform((pct) => pct || null).nullable(),
+  taxNumber: fields.phone.transform((text) => text || null).nullable(),
 });
 
-export const SALE_TERM_SETTINGS = ['maxDiscountPct', 'cashStepMinor'] as const;
+export const SALE_TERM_SETTINGS = ['maxDiscountPct', 'cashStepMinor', 'vatPct'] as const;
 
 export const updateSettings = defineRule({
   schema: settingsSchema.partial(),
@@ -59,7 +67,7 @@ export const updateSettings = defineRule({
   apply(draft, changes) {
     const settings = { ...draft.settings, ...changes };
     for (const term of SALE_TERM_SETTINGS) {
-      if (settings[term] !== draft.settings[term]) retireTerm(draft, term, draft.settings[term]);
+      if (settings[term] !== draft.settings[term]) retireTerm(draft, term, draft.settings[term] ?? 0);
     }
     if (settings.dayStartHour !== draft.settings.dayStartHour)
       settings.earlierClock = clockUntilTomorrow(draft.clock, clockOf(draft.business, settings), draft.stamp.createdAt);

@@ -5,10 +5,12 @@ import { ActionButton } from '@/components/buttons/ActionButton';
 import { MenuRow } from '@/components/buttons/MenuRow';
 import { Headline } from '@/components/data/Headline';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
+import { FirstDayChecklist } from '@/components/firstDay/FirstDayChecklist';
 import { ShortcutTile } from '@/components/home/ShortcutTile';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
+import { OrdersDue } from '@/components/orders/OrdersDue';
 import type { PillProps } from '@/components/ui/Pill';
 import { useOpenShift, useShop } from '@/hooks/core/useShop';
 import { useHomeFigures } from '@/hooks/home/useHomeFigures';
@@ -55,7 +57,9 @@ export default function Home(): ReactElement {
         ]}
       />
       <ActionButton icon="cart-plus" label={t('home.newSale')} onPress={() => router.navigate('/sale')} />
+      <FirstDayChecklist />
       <Section>
+        <OrdersDue />
         {can('manageProducts') && figures.productCount === 0 && (
           <MenuRow
             icon="tag-plus-outline"

@@ -14,6 +14,7 @@ const GROUPS = [
     [
       ['sales', '/sales', 'receipt-text-outline'],
       ['returns', '/returns/create', 'keyboard-return'],
+      ['orders', '/orders', 'clipboard-text-clock-outline'],
       ['customers', '/customers', 'account-group-outline'],
       ['shifts', '/shifts', 'clock-outline'],
     ],

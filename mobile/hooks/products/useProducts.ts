@@ -7,7 +7,7 @@ import { useShop } from '../core/useShop';
 export function useProducts(): Product[] {
   const products = useRows('products');
   return useMemo(
-    () => products.filter((product) => !product.deleted).sort((a, b) => compareText(a.name, b.name)),
+    () => products.filter((product) => !product.deleted && !product.isLot).sort((a, b) => compareText(a.name, b.name)),
     [products],
   );
 }

@@ -1,4 +1,4 @@
-import { fields, roundToCashStep, TENDER_METHODS, type Sale, type Tender, type TenderMethod } from '@butcher/domain';
+import { fields, roundToCashStep, TILL_METHODS, type Sale, type Tender, type TillMethod } from '@butcher/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -8,13 +8,13 @@ import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
-type TypedRetender = { method: TenderMethod; customerId: string; reason: string };
+type TypedRetender = { method: TillMethod; customerId: string; reason: string };
 
 interface RetenderForm {
   form: SavingForm<TypedRetender>;
   /** The sale as it was on opening. */
   sale: Sale;
-  methods: TenderMethod[];
+  methods: TillMethod[];
   tender: Tender;
 }
 
@@ -24,16 +24,16 @@ export function useRetenderForm(found: Sale, onSaved: () => void): RetenderForm 
   const { cashStepMinor } = useShop().settings;
   const id = useNewId();
   const [sale] = useState(found);
-  const methods = TENDER_METHODS.filter((method) => sale.tenders.some((tender) => tender.method !== method));
+  const methods = TILL_METHODS.filter((method) => sale.tenders.some((tender) => tender.method !== method));
   const linesMinor = sale.totalMinor - sale.roundingMinor;
-  const tenderBy = (method: TenderMethod): Tender => ({
+  const tenderBy = (method: TillMethod): Tender => ({
     method,
     amountMinor: method === 'cash' ? roundToCashStep(linesMinor, cashStepMinor) : linesMinor,
   });
 
   const form = useSavingForm({
     schema: z
-      .object({ method: z.enum(TENDER_METHODS), customerId: z.string(), reason: fields.reason })
+      .object({ method: z.enum(TILL_METHODS), customerId: z.string(), reason: fields.reason })
       .refine(({ method, customerId }) => method !== 'credit' || customerId, {
         path: ['customerId'],
         message: t('failures.CUSTOMER_REQUIRED'),

@@ -1,12 +1,12 @@
 import {
   fields,
   splitRefund,
-  TENDER_METHODS,
+  TILL_METHODS,
   type Party,
   type Sale,
   type Shift,
   type Tender,
-  type TenderMethod,
+  type TillMethod,
 } from '@butcher/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -22,7 +22,7 @@ import { useShop } from '../core/useShop';
 import { useSteady } from '../core/useSteady';
 import { useNamedLines, type NamedLine } from './useSaleWording';
 
-type RefundWay = TenderMethod | 'asPaid';
+type RefundWay = TillMethod | 'asPaid';
 
 export type TypedReturn = {
   lines: Record<string, { qty: string; goesTo: 'restock' | 'waste' }>;
@@ -75,14 +75,14 @@ export function useReturnForm(found: Sale, shift: Shift, onSaved: (refunds: Tend
     );
 
   const owedMinor = customer?.balanceMinor ?? 0;
-  const methodOf = (way: RefundWay): TenderMethod | undefined => (way === 'asPaid' ? undefined : way);
+  const methodOf = (way: RefundWay): TillMethod | undefined => (way === 'asPaid' ? undefined : way);
   const split = (wanted: z.output<typeof wantedSchema>, way: RefundWay): Tender[] =>
     splitRefund(sale, wanted, { owedMinor, cashStepMinor: settings.cashStepMinor, method: methodOf(way) });
 
   const form = useSavingForm({
     schema: z.object({
       lines: wantedSchema.refine((wanted) => wanted.length > 0),
-      method: z.enum(['asPaid', ...TENDER_METHODS]),
+      method: z.enum(['asPaid', ...TILL_METHODS]),
       reason: fields.reason,
     }),
     defaults: {
@@ -114,7 +114,7 @@ export function useReturnForm(found: Sale, shift: Shift, onSaved: (refunds: Tend
     form,
     lines,
     customer,
-    ways: anyWasPaid ? ['asPaid', ...TENDER_METHODS.filter((method) => method !== 'credit' || customer)] : [],
+    ways: anyWasPaid ? ['asPaid', ...TILL_METHODS.filter((method) => method !== 'credit' || customer)] : [],
     refunds: wanted?.length ? split(wanted, way) : [],
     nothingChosen: form.formState.isSubmitted && wanted?.length === 0,
   };

@@ -17,7 +17,7 @@ function amountOf(payload: AnyPayload): number | undefined {
   if ('amountMinor' in payload) return payload.amountMinor;
   if ('openingFloatMinor' in payload) return payload.openingFloatMinor;
   if ('countedCashMinor' in payload) return payload.countedCashMinor;
-  if ('costMinor' in payload) return payload.costMinor;
+  if ('costMinor' in payload) return payload.costMinor ?? undefined;
   const costs =
     'lines' in payload ? payload.lines.flatMap((line) => ('costMinor' in line ? [line.costMinor] : [])) : [];
   if (costs.length > 0) return sumBy(costs, (cost) => cost);
@@ -28,7 +28,11 @@ function goodsOf(payload: AnyPayload): { productId: string; qty: number }[] {
   if ('productId' in payload)
     return [{ ...payload, qty: ('countedQty' in payload ? payload.countedQty : payload.qty) ?? 0 }];
   if ('outputs' in payload) return payload.outputs;
-  return 'lines' in payload ? payload.lines.flatMap((line) => ('productId' in line ? [line] : [])) : [];
+  return 'lines' in payload
+    ? payload.lines.flatMap((line) =>
+        'productId' in line ? [{ ...line, qty: 'countedQty' in line ? line.countedQty : line.qty }] : [],
+      )
+    : [];
 }
 
 /** Whatever tells this command from others of its kind: the goods, the party, the receipt, the reason. */
@@ -37,7 +41,7 @@ function subjectOf({ type, payload }: Command, tables: Tables, formats: Formats)
   const parts = [
     saleId && i18n.t('queue.receipt', { code: isolate(saleCode(saleId)) }),
     'name' in payload && payload.name,
-    'category' in payload && categoryName(payload.category),
+    type === 'expense.record' && categoryName(payload.category),
     'animalType' in payload && i18n.t(`common.animals.${payload.animalType}`),
     'direction' in payload && i18n.t(`queue.directions.${payload.direction}`),
     ...goodsOf(payload).map(({ productId, qty }) => {

@@ -53,6 +53,7 @@ export const alerts = {
       uncounted: 'أُغلقت دون عدّ وردية نقدها المتوقع {{amountMinor}}، لأن وردية ثانية فُتحت من هاتف آخر.',
       payback: 'رُدّت دفعة مقدمة بمبلغ {{amountMinor}} وورديتها غير مفتوحة.',
       lateRetender: 'غُيّرت طريقة دفع فاتورة بمبلغ {{amountMinor}} بعد إغلاق ورديتها.',
+      deposit: 'وصل عربون بقيمة {{amountMinor}} وورديته غير مفتوحة.',
     },
     staleTerms: {
       title: 'بيع بشروط سابقة',
@@ -80,6 +81,29 @@ export const alerts = {
     floatMismatch: {
       title: 'فرق في تسليم الدرج',
       text: 'ترك {{fromPerson}} في الدرج {{leftMinor}}، وبدأ {{person}} بمبلغ {{floatMinor}}.',
+    },
+    overCreditLimit: {
+      title: 'تجاوز حدّ الدين',
+      text: 'بيع بدون اتصال رفع دين العميل إلى {{owedMinor}}، وحدّه {{limitMinor}}.',
+    },
+    depositUsedTwice: {
+      title: 'تسوية طلبية مرتين',
+      text: 'استخدم هاتف غير متصل {{amountMinor}} من عربون لم يعد موجودًا، فصار دينًا على العميل.',
+      noDeposit: 'استُلمت هذه الطلبية على هاتفين. تأكد هل خرجت البضاعة مرتين.',
+    },
+    lowCutShare: {
+      title: 'نقص في قطعية فاخرة',
+      text: '{{animalType}}: كانت نسبة {{product}} {{sharePct}} من الذبيحة، والمعتاد هنا {{usualPct}}. الفرق نحو {{missingG}} بقيمة {{amountMinor}}.',
+    },
+    stockShortage: {
+      title: 'عجز في المخزون',
+      text: 'وجد الجرد {{countedQty}} من {{product}}، وفي الدفاتر {{bookQty}}. تكلفة العجز {{amountMinor}}.',
+      several:
+        'أصناف عجزها فوق {{limitPct}}: {{productCount}}، وتكلفتها {{amountMinor}}. أكبرها {{product}}: وُجد {{countedQty}} وفي الدفاتر {{bookQty}}.',
+    },
+    closedPeriodChanged: {
+      title: 'تغيّر في دفاتر مقفلة',
+      text: 'غيّرت سجلات متأخرة الدفاتر حتى {{throughDay}}: الإيراد بمقدار {{revenueMinor}} والنتيجة بمقدار {{resultMinor}}.',
     },
   },
   putRight: 'أُغلق تلقائيًا بعد تصحيح الأرقام.',

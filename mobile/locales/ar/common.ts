@@ -48,7 +48,7 @@ export const common = {
   to: 'إلى',
   impossibleDay: 'أدخل تاريخًا صحيحًا في الحقلين.',
   reversedRange: 'تاريخ البداية بعد تاريخ النهاية.',
-  methods: { cash: 'نقدًا', card: 'بطاقة', credit: 'آجل', transfer: 'تحويل بنكي' },
+  methods: { cash: 'نقدًا', card: 'بطاقة', credit: 'آجل', transfer: 'تحويل بنكي', deposit: 'عربون' },
   animals: { cattle: 'بقر', sheep: 'غنم', goat: 'ماعز', camel: 'إبل', poultry: 'دواجن' },
   roles: { owner: 'المالك', cashier: 'كاشير', manager: 'مدير فرع' },
   saveAnyway: 'حفظ كما هو',

@@ -37,6 +37,8 @@ export const inventory = {
     return: 'مرتجع',
     count: 'تسوية جرد',
     reversal: 'إلغاء قيد',
+    livestock: 'شراء مواشٍ',
+    slaughter: 'ذبح',
   },
   unitCost: { kg: 'تكلفة الكيلو', piece: 'تكلفة القطعة' },
   unitCostHint: 'ليس له تكلفة في هذا الفرع بعد. إن تركتها فارغة أخذ تكلفة أول وارد.',

@@ -18,6 +18,7 @@ export const parties = {
     refund: 'مرتجع',
     reversal: 'إلغاء قيد',
     payback: 'ردّ دفعة مقدمة',
+    deposit: 'من عربون طلبية',
   },
   supplier: {
     add: 'إضافة مورد',
@@ -85,4 +86,8 @@ export const purchases = {
   removeLine: 'إزالة {{name}}',
   cost: 'التكلفة الإجمالية',
   reverseHint: 'يعود المخزون والربح كما لو أنها لم تُسجَّل.',
+};
+
+export const orders = {
+  dueToday: 'طلبيات مستحقة اليوم',
 };

@@ -94,6 +94,7 @@ export const menu = {
   settings: 'الإعدادات',
   switchBranch: 'تغيير الفرع',
   phone: 'مستخدمو هذا الهاتف',
+  orders: 'الطلبيات',
 };
 
 export const banner = {
@@ -126,4 +127,16 @@ export const products = {
   cannotUnarchive: '{{reason}} عدّل هذا الصنف قبل إعادته للبيع.',
   noneArchived: 'لا توجد أصناف مؤرشفة.',
   onHand: 'في المخزون',
+};
+
+export const categories = {
+  lamb: 'غنم',
+  goat: 'ماعز',
+  beef: 'بقر',
+  camel: 'إبل',
+  poultry: 'دواجن',
+  offal: 'أحشاء',
+  prepared: 'مجهّزات',
+  grocery: 'معبّأ',
+  service: 'خدمات',
 };

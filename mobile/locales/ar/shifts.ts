@@ -58,6 +58,9 @@ export const shifts = {
     cardRepaymentsMinor: 'سداد بالبطاقة',
     transferRepaymentsMinor: 'سداد بالتحويل',
     paymentChanges: 'تغييرات الدفع',
+    cashDepositsMinor: 'عرابين نقدية',
+    transferSalesMinor: 'مبيعات بالتحويل',
+    depositSalesMinor: 'مدفوع بالعرابين',
   },
   moves: {
     payIn: 'إيداع',
@@ -66,6 +69,8 @@ export const shifts = {
     repayment: 'سداد',
     supplierPayment: 'دفعة لمورد',
     payback: 'ردّ دفعة مقدمة',
+    deposit: 'عربون',
+    depositRefund: 'ردّ عربون',
   },
   afterTheCount: 'بعد العدّ',
   varianceNow: 'الفرق الآن',
@@ -75,6 +80,7 @@ export const shifts = {
   correctFloat: 'تصحيح رصيد الافتتاح',
   correctFigures: 'تصحيح رصيد الافتتاح أو العدّ',
   correctHint: 'تبقى الوردية مغلقة، ويظهر تصحيحك بجانب أرقامها.',
+  deposits: 'العرابين',
 };
 
 export const closing = {
@@ -102,6 +108,7 @@ export const closing = {
     card: 'فاتورة بالبطاقة الساعة {{time}} قيمتها {{amount}} بالضبط.',
     credit: 'فاتورة آجلة الساعة {{time}} قيمتها {{amount}} بالضبط.',
     voided: 'فاتورة نقدية ملغاة الساعة {{time}} قيمتها {{amount}} بالضبط.',
+    transfer: 'بيع بالتحويل عند {{time}} قيمته {{amount}} تمامًا.',
   },
   ask: {
     cash: 'هل دُفعت بالبطاقة أو كانت آجلة؟',

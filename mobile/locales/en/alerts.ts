@@ -55,6 +55,7 @@ export const alerts = {
         'A shift that should hold {{amountMinor}} closed without a count, because a second one was opened from another phone.',
       payback: 'An advance of {{amountMinor}} was paid back when its shift was not open.',
       lateRetender: 'The payment of a sale of {{amountMinor}} was changed after its shift had closed.',
+      deposit: 'A deposit of {{amountMinor}} arrived when its shift was not open.',
     },
     staleTerms: {
       title: 'Sold on earlier terms',
@@ -85,6 +86,29 @@ export const alerts = {
     floatMismatch: {
       title: 'Hand-over differs',
       text: '{{fromPerson}} left {{leftMinor}} in the drawer, and {{person}} started with {{floatMinor}}.',
+    },
+    overCreditLimit: {
+      title: 'Over the credit limit',
+      text: "An offline sale took the customer's debt to {{owedMinor}}. Their limit is {{limitMinor}}.",
+    },
+    depositUsedTwice: {
+      title: 'Order settled twice',
+      text: 'An offline phone used {{amountMinor}} of a deposit that was no longer there. The customer now owes it.',
+      noDeposit: 'This order was collected on two phones. Check that the goods left twice.',
+    },
+    lowCutShare: {
+      title: 'A prime cut is short',
+      text: '{{animalType}}: {{product}} was {{sharePct}} of the carcass, where {{usualPct}} is usual here. That is about {{missingG}}, worth {{amountMinor}}.',
+    },
+    stockShortage: {
+      title: 'Stock missing',
+      text: 'A count found {{countedQty}} of {{product}}, where the books had {{bookQty}}. What is missing cost {{amountMinor}}.',
+      several:
+        'Products short by more than {{limitPct}}: {{productCount}}, which cost {{amountMinor}}. The largest is {{product}}, with {{countedQty}} where the books had {{bookQty}}.',
+    },
+    closedPeriodChanged: {
+      title: 'Closed books changed',
+      text: 'Late records changed the books through {{throughDay}}: revenue by {{revenueMinor}}, and the result by {{resultMinor}}.',
     },
   },
   putRight: 'Closed by itself: the figures were put right.',

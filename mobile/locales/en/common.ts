@@ -48,7 +48,7 @@ export const common = {
   to: 'To',
   impossibleDay: 'Enter a real date in both fields.',
   reversedRange: 'The first day is after the last day.',
-  methods: { cash: 'Cash', card: 'Card', credit: 'Credit', transfer: 'Bank transfer' },
+  methods: { cash: 'Cash', card: 'Card', credit: 'Credit', transfer: 'Bank transfer', deposit: 'Deposit' },
   animals: { cattle: 'Cattle', sheep: 'Sheep', goat: 'Goat', camel: 'Camel', poultry: 'Poultry' },
   roles: { owner: 'Owner', cashier: 'Cashier', manager: 'Manager' },
   saveAnyway: 'Save anyway',

@@ -42,6 +42,8 @@ export const inventory = {
     return: 'Return',
     count: 'Count correction',
     reversal: 'Reversal',
+    livestock: 'Animals bought',
+    slaughter: 'Slaughtered',
   },
   unitCost: { kg: 'Cost per kg', piece: 'Cost per piece' },
   unitCostHint: 'It has no cost in this branch yet. Left blank, it takes the cost of the next goods in.',

@@ -18,6 +18,7 @@ export const parties = {
     refund: 'Refund',
     reversal: 'Reversal',
     payback: 'Advance paid back',
+    deposit: "From an order's deposit",
   },
   supplier: {
     add: 'Add supplier',
@@ -85,4 +86,8 @@ export const purchases = {
   removeLine: 'Remove {{name}}',
   cost: 'Total cost',
   reverseHint: 'Stock and profit become what they would have been without it.',
+};
+
+export const orders = {
+  dueToday: 'Orders due today',
 };

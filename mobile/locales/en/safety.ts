@@ -32,6 +32,11 @@ export const safety = {
     branches: 'Branches',
     settings: 'Settings',
     alerts: 'Alerts',
+    lots: 'Lots of animals',
+    takes: 'Count sheets',
+    vanLoads: 'Van loads',
+    orders: 'Orders',
+    deposits: 'Deposits',
   },
   canUndo:
     'Your team stays, and what phones have not sent yet is still booked. The present is backed up first, so you can undo this.',

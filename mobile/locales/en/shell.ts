@@ -94,6 +94,7 @@ export const menu = {
   settings: 'Settings',
   switchBranch: 'Switch branch',
   phone: 'People on this phone',
+  orders: 'Orders',
 };
 
 export const banner = {
@@ -126,4 +127,16 @@ export const products = {
   cannotUnarchive: '{{reason}} Edit this product before you put it back on sale.',
   noneArchived: 'No archived products.',
   onHand: 'In stock',
+};
+
+export const categories = {
+  lamb: 'Lamb',
+  goat: 'Goat',
+  beef: 'Beef',
+  camel: 'Camel',
+  poultry: 'Poultry',
+  offal: 'Offal',
+  prepared: 'Prepared',
+  grocery: 'Packaged',
+  service: 'Services',
 };

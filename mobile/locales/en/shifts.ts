@@ -58,6 +58,9 @@ export const shifts = {
     cardRepaymentsMinor: 'Repayments by card',
     transferRepaymentsMinor: 'Repayments by transfer',
     paymentChanges: 'Payments changed',
+    cashDepositsMinor: 'Cash deposits',
+    transferSalesMinor: 'Sales by transfer',
+    depositSalesMinor: 'Paid by deposits',
   },
   moves: {
     payIn: 'Pay in',
@@ -66,6 +69,8 @@ export const shifts = {
     repayment: 'Repayment',
     supplierPayment: 'Supplier payment',
     payback: 'Advance paid back',
+    deposit: 'Deposit',
+    depositRefund: 'Deposit refunded',
   },
   afterTheCount: 'After the count',
   varianceNow: 'Variance now',
@@ -75,6 +80,7 @@ export const shifts = {
   correctFloat: 'Correct the float',
   correctFigures: 'Correct the float or the count',
   correctHint: 'The shift stays locked. Your correction stands beside its figures.',
+  deposits: 'Deposits',
 };
 
 export const closing = {
@@ -102,6 +108,7 @@ export const closing = {
     card: 'A card sale at {{time}} is exactly {{amount}}.',
     credit: 'A credit sale at {{time}} is exactly {{amount}}.',
     voided: 'A voided cash sale from {{time}} is exactly {{amount}}.',
+    transfer: 'A sale by transfer at {{time}} is exactly {{amount}}.',
   },
   ask: {
     cash: 'Was it paid by card or on credit?',

@@ -11,6 +11,11 @@ export const HISTORY_PATHS = {
   conversions: '/conversions',
   purchases: '/purchases',
   adjustments: '/adjustments',
+  takes: '/takes',
+  vanLoads: '/van-loads',
+  lots: '/lots',
+  orders: '/orders',
+  deposits: '/deposits',
   alerts: '/alerts',
 } as const;
 export type HistoryCollection = keyof typeof HISTORY_PATHS;

@@ -11,7 +11,7 @@ import { RequestFailure } from '../sync/surroundings';
 const WHOLE_BOOKS_TIMEOUT_MS = 30 * 60_000;
 
 /** What the phone still holds would be missing from a backup, and would land on top of a restore. */
-async function handInQueue(): Promise<void> {
+export async function handInQueue(): Promise<void> {
   await syncNow();
   const { reachable, pendingCount } = useBooksStore.getState().books ?? {};
   if (pendingCount) throw new RequestFailure(reachable ? 'QUEUE_NOT_EMPTY' : 'NO_CONNECTION');

@@ -1,14 +1,33 @@
-import { EMPTY_SHIFT_TOTALS, nameFromEmail, STANDING, type Collection, type Rows } from '@butcher/domain';
+import {
+  blankDayTotals,
+  EMPTY_SHIFT_TOTALS,
+  nameFromEmail,
+  PRODUCT_DEFAULTS,
+  STANDING,
+  type Collection,
+  type Rows,
+} from '@butcher/domain';
 
 const PARTY = { openingBalanceMinor: 0, openingDay: null, archived: false };
 
 const FILLS: { [C in Collection]?: (row: Rows[C]) => Partial<Rows[C]> } = {
   business: () => ({ amendments: [] }),
-  settings: () => ({ earlierClock: null }),
+  settings: () => ({ earlierClock: null, shortageAlertPct: 5, vatPct: null, taxNumber: null, closedThroughDay: null }),
+  products: (row) => ({ ...PRODUCT_DEFAULTS, ...row }),
+  cutLists: () => ({ recent: [] }),
+  batches: () => ({ vatMinor: 0, lotId: null }),
+  expenses: () => ({ vatMinor: 0 }),
   members: ({ email }) => ({ name: nameFromEmail(email) }),
   suppliers: () => PARTY,
-  customers: () => PARTY,
-  sales: () => ({ refunds: [], earlierPayments: [], approvedBy: null }),
+  customers: () => ({ ...PARTY, creditLimitMinor: null, prices: [], owingSince: null }),
+  sales: () => ({
+    refunds: [],
+    earlierPayments: [],
+    approvedBy: null,
+    orderId: null,
+    handedMinor: null,
+    balanceAfterMinor: null,
+  }),
   shifts: ({ totals, lateCashMinor }) => ({
     totals: { ...EMPTY_SHIFT_TOTALS, ...totals },
     // Only the cash of late records was kept, and not what it was for.
@@ -24,8 +43,8 @@ const FILLS: { [C in Collection]?: (row: Rows[C]) => Partial<Rows[C]> } = {
   }),
   sellerDays: () => ({ refundsMinor: 0 }),
   stockLevels: (row) => ({ hasAverage: row.avgCostMinor > 0, lastPosition: null }),
-  dayTotals: () => ({ refundsMinor: 0, guessCount: 0, guessedCostMinor: 0, wasteRefId: null }),
-  adjustments: () => ({ ...STANDING, costMinor: 0, countedQty: null, unitCostMinor: null }),
+  dayTotals: (row) => ({ ...blankDayTotals(row.id), ...row }),
+  adjustments: () => ({ ...STANDING, costMinor: 0, countedQty: null, unitCostMinor: null, shortageAlertPct: null }),
   returns: ({ method, refundMinor }) => ({
     ...STANDING,
     customerId: null,

@@ -1,5 +1,6 @@
 import {
   DAY_COLLECTIONS,
+  oldestAccountDay,
   oldestHeldDay,
   RECENT_COLLECTIONS,
   RECENT_COMMANDS,
@@ -26,9 +27,15 @@ export function outdatedRows(books: MemoryBooks, today: string): RowKey[] {
   const openShiftIds = new Set<string | null>(books.openShifts().map((shift) => shift.id));
   const oldestDay = oldestHeldDay(today);
 
-  for (const collection of SHIFT_COLLECTIONS)
-    add(collection, beyondTheRecent(books.all(collection).filter((row) => !openShiftIds.has(row.shiftId))));
-  for (const collection of RECENT_COLLECTIONS) add(collection, beyondTheRecent(books.all(collection)));
+  const accountDay = oldestAccountDay(today);
+  const mayGo = (row: { day: string; shiftId?: string | null; changeMinor?: number }): boolean =>
+    !(row.shiftId && openShiftIds.has(row.shiftId)) && !('changeMinor' in row && row.day >= accountDay);
+  for (const collection of [...SHIFT_COLLECTIONS, ...RECENT_COLLECTIONS])
+    add(collection, beyondTheRecent(books.all(collection).filter(mayGo)));
+  add(
+    'orders',
+    beyondTheRecent(books.all('orders').filter(({ status, heldMinor }) => status !== 'open' && heldMinor === 0)),
+  );
   for (const collection of DAY_COLLECTIONS)
     add(
       collection,

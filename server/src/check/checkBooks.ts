@@ -8,7 +8,7 @@ import { checkMeatIsAccountedFor } from './checkMeat';
 import { checkShifts } from './checkShifts';
 import { walkRecords } from './walkRecords';
 
-const MONEY_RECORDS = ['expenses', 'drawerMoves', 'supplierEntries', 'customerEntries'] as const;
+const MONEY_RECORDS = ['expenses', 'drawerMoves', 'supplierEntries', 'customerEntries', 'deposits'] as const;
 
 /** A balance is what the records post, and also what the lines of the account add up to. */
 async function checkBalances(audit: Audit, totals: Totals): Promise<void> {
@@ -40,8 +40,13 @@ export function checkBusiness(
       for await (const row of audit.rows(collection))
         totals.add(postingsOf({ collection, row } as Write, audit.unitOf));
     await checkBalances(audit, totals);
+    await audit.compareAll('orders', ['heldMinor'], totals.orders);
     await checkShifts(audit, totals);
-    await audit.compareAll('dayTotals', [...REPORTED_TOTALS, 'refundsMinor', 'wastedG', 'receivedG'], totals.dayTotals);
+    await audit.compareAll(
+      'dayTotals',
+      [...REPORTED_TOTALS, 'refundsMinor', 'wastedG', 'receivedG', 'vatCollectedMinor', 'vatPaidMinor'],
+      totals.dayTotals,
+    );
     await audit.compareAll('productDays', ['qty', 'revenueMinor', 'cogsMinor'], totals.productDays);
     await audit.compareAll('sellerDays', ['revenueMinor', 'refundsMinor', 'saleCount', 'soldG'], totals.sellerDays);
     await checkMeatIsAccountedFor(audit);

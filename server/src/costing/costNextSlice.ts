@@ -6,6 +6,7 @@ import {
   holdingAfter,
   isSettled,
   movesOf,
+  reportClosedChange,
   settleLevel,
   stockLevelId,
   sumBy,
@@ -108,6 +109,8 @@ async function costUpTo(books: LockedBooks, end: string): Promise<number> {
   }
   for (const movement of resumed) if (!movement.stale) sheet.put('movements', { ...movement, stale: true });
   for (const correction of await openCorrections(books)) addToCorrection(sheet, correction);
+  const createdAt = new Date().toISOString();
+  await books.consult(() => reportClosedChange(sheet, books.businessId, { createdAt, day: createdAt.slice(0, 10) }));
   await commitCosts(books, sheet.writes());
   await books.save();
   return sumBy(stretches, ({ movements }) => movements.length);

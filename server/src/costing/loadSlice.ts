@@ -2,6 +2,7 @@ import {
   collectionBehind,
   momentOf,
   movesOf,
+  passesCostOn,
   stockLevelId,
   type RowKey,
   type StockMovement,
@@ -17,8 +18,6 @@ export interface Stretch extends Place {
   /** In order. An undone movement is among them only while it is stale. */
   movements: StockMovement[];
 }
-
-const LINKED_KINDS = ['transferOut', 'transferIn', 'convertOut', 'convertIn'];
 
 /** Makes the timeline's stretch start before `position`. Returns the movements that this adds. */
 async function reachBack(
@@ -49,7 +48,10 @@ async function reachBack(
 
 /** Both sides of each transfer and conversion among the movements. */
 async function linkedTo(books: LockedBooks, movements: StockMovement[]): Promise<(Place & { position: string })[]> {
-  const linked = movements.filter(({ kind, voidReason }) => LINKED_KINDS.includes(kind) && !voidReason);
+  const sides = movements.filter(
+    (movement) => (passesCostOn(movement) || movement.basis?.by === 'share') && !movement.voidReason,
+  );
+  const linked = [...new Map(sides.map((movement) => [movement.refId, movement])).values()];
   await books.loadAll(linked.map((movement): RowKey => [collectionBehind(movement), movement.refId]));
   return linked.flatMap((movement) => {
     const collection = collectionBehind(movement);

@@ -29,9 +29,10 @@ export async function readBooks<Result>(
   database: Database,
   businessId: string,
   work: (tx: Queries, head: Tables['heads']) => Promise<Result>,
+  lane: 'read' | 'longRead' = 'read',
 ): Promise<Result> {
   for (;;) {
-    const read = await database.read(async (tx) => {
+    const read = await database[lane](async (tx) => {
       const [head] = await runBuiltOnce(tx, 'head', [businessId], () =>
         tx.selectFrom('heads').selectAll().where('businessId', '=', businessId),
       );

@@ -66,6 +66,11 @@ export class LockedBooks implements BooksView {
     return sumBy([...this.changed.values()], (rows) => rows.size);
   }
 
+  /** The rows that wait to be written. */
+  changedRows<C extends Collection>(collection: C): Rows[C][] {
+    return [...(this.changed.get(collection)?.values() ?? [])].map(({ row }) => row as Rows[C]);
+  }
+
   /** Versions are handed out under the lock, so commit order is version order and no pull can skip a row. */
   static async change<Result>(
     tx: Queries,

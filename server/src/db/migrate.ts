@@ -6,6 +6,9 @@ import { corrections } from './migrations/002-corrections';
 import { timelines } from './migrations/003-timelines';
 import { recovery } from './migrations/004-recovery';
 import { team } from './migrations/005-team';
+import { trade } from './migrations/006-trade';
+import { watch } from './migrations/007-watch';
+import { takings } from './migrations/008-takings';
 import type { Queries } from './schema';
 
 const MIGRATIONS = {
@@ -14,10 +17,13 @@ const MIGRATIONS = {
   '003-timelines': timelines,
   '004-recovery': recovery,
   '005-team': team,
+  '006-trade': trade,
+  '007-watch': watch,
+  '008-takings': takings,
 };
 
 /** The last migration's name. A backup carries it too. */
-export const SCHEMA: keyof typeof MIGRATIONS = '005-team';
+export const SCHEMA: keyof typeof MIGRATIONS = '008-takings';
 
 export function isKnownSchema(schema: string): boolean {
   return Object.hasOwn(MIGRATIONS, schema);

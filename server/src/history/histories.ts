@@ -32,7 +32,7 @@ export const HISTORIES: Record<string, History> = {
   '/expenses': { collection: 'expenses', filters: { shiftId: id } },
   '/batches': {
     collection: 'batches',
-    filters: { supplierId: id, animalType: z.enum(ANIMAL_TYPES), status: z.enum(['completed', 'voided']) },
+    filters: { supplierId: id, lotId: id, animalType: z.enum(ANIMAL_TYPES), status: z.enum(['completed', 'voided']) },
   },
   '/conversions': { collection: 'conversions' },
   '/purchases': { collection: 'purchases', filters: { supplierId: id } },
@@ -40,6 +40,11 @@ export const HISTORIES: Record<string, History> = {
     collection: 'adjustments',
     filters: { productId: id, kind: z.enum(['waste', 'count', 'transfer']) },
   },
+  '/lots': { collection: 'lots' },
+  '/takes': { collection: 'takes' },
+  '/van-loads': { collection: 'vanLoads' },
+  '/orders': { collection: 'orders', filters: { customerId: id, status: z.enum(['open', 'collected', 'cancelled']) } },
+  '/deposits': { collection: 'deposits', filters: { orderId: id, shiftId: id } },
   '/movements': { collection: 'movements', filters: { productId: id } },
   '/alerts': {
     collection: 'alerts',

@@ -10,6 +10,7 @@ import {
 } from '@butcher/domain';
 import type { FastifyRequest } from 'fastify';
 import { z } from 'zod';
+import { statementRoutes } from '../accounts/statementRoutes';
 import { requireMember } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { readBooks } from '../costing/settledBooks';
@@ -20,6 +21,7 @@ import { HttpProblem } from '../http/errors';
 import { HISTORIES } from './histories';
 import { listHistory, visiblePage } from './listHistory';
 import { listPage, pagingSchema } from './listPage';
+import { stockFlowRoute } from './stockFlowRoute';
 
 const LEDGERS = [
   { parties: 'suppliers', collection: 'supplierEntries', column: 'supplierId' },
@@ -42,6 +44,9 @@ async function requireRow<C extends Collection>(
 }
 
 export function historyRoutes(api: Api, context: ServerContext): void {
+  statementRoutes(api, context);
+  stockFlowRoute(api, context);
+
   async function requireReader(request: FastifyRequest, collection: Collection): Promise<Actor> {
     const actor = await requireMember(context, request);
     if (!maySeeCollection(actor, collection)) throw forbidden();

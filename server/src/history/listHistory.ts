@@ -28,7 +28,7 @@ export function visiblePage<C extends Collection>(
 /** The filter that leaves the fewest rows, where that is known. */
 function narrowestOf(filters: Filters): string | undefined {
   if (filters.status === 'open' || filters.status === 'voided') return 'status';
-  return ['code', 'number', 'saleId', 'shiftId', 'supplierId'].find((column) => column in filters);
+  return ['code', 'number', 'saleId', 'orderId', 'shiftId', 'supplierId'].find((column) => column in filters);
 }
 
 /** Nearly every old record has the same status, so any other filter's index is better. */

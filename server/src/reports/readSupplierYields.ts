@@ -1,4 +1,5 @@
 import { ANIMAL_TYPES, dressingFigures, type AnimalType, type SupplierYield } from '@butcher/domain';
+import { sql } from 'kysely';
 import type { Queries } from '../db/schema';
 
 function byAnimalThenCost(a: SupplierYield, b: SupplierYield): number {
@@ -24,7 +25,7 @@ export async function readSupplierYields(
       fn.sum<number>('headCount').as('headCount'),
       fn.sum<number>('liveWeightG').as('liveWeightG'),
       fn.sum<number>('carcassWeightG').as('carcassWeightG'),
-      fn.sum<number>('costMinor').as('costMinor'),
+      sql<number>`sum("costMinor" - "vatMinor")`.as('costMinor'),
     ])
     .where('businessId', '=', businessId)
     .where('status', '=', 'completed')

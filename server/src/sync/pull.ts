@@ -4,6 +4,7 @@ import {
   DAY_COLLECTIONS,
   isOneOf,
   maySeeCollection,
+  oldestAccountDay,
   oldestHeldDay,
   OPEN_COLLECTIONS,
   seesOthers,
@@ -42,11 +43,14 @@ function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, t
   const newest = isOneOf(COSTED_COLLECTIONS, collection)
     ? [all.where('id', 'in', newestIds(tx, actor.businessId, collection))]
     : [];
+  const isAccount = collection === 'customerEntries' || collection === 'supplierEntries';
+  if (isAccount && seesOthers(actor, collection)) newest.push(all.where('day', '>=', oldestAccountDay(today)));
   if (isOneOf(SHIFT_COLLECTIONS, collection)) {
     const cashierId = seesOthers(actor, collection) ? undefined : actor.userId;
     return [all.where('shiftId', 'in', openShiftIds(tx, actor.businessId, cashierId)), ...newest];
   }
   const open = isOneOf(OPEN_COLLECTIONS, collection) ? [all.where('status', '=', 'open')] : newest;
+  if (collection === 'orders') return [...open, all.where('status', '!=', 'open').where('heldMinor', '>', 0)];
   if (collection !== 'shifts') return open;
   return [...open, all.where('status', '!=', 'open').where('day', '>=', addDays(today, -CLOSED_SHIFT_DAYS))];
 }

@@ -11,6 +11,7 @@ import {
   type Write,
 } from '@butcher/domain';
 import { v7 as uuidv7 } from 'uuid';
+import { debtAgeChanges } from '../accounts/debtAges';
 import type { Caller } from '../auth/caller';
 import type { LockedBooks } from '../db/lockedBooks';
 import { problemOf } from '../http/errors';
@@ -94,8 +95,10 @@ export class PushRun {
     return refusal ? this.reject(item, author, problemOf(refusal)) : { clientId, status: 'applied' };
   }
 
-  finish(): Promise<void> {
-    return this.log.save();
+  async finish(): Promise<void> {
+    const aged = await debtAgeChanges(this.books, this.books.changedRows('customers'));
+    if (aged.length > 0) this.books.commit(aged);
+    await this.log.save();
   }
 
   private async decide({ item, parsed }: Submission, author: Caller): Promise<Outcome> {

@@ -18,7 +18,7 @@ export function deedsOf(commands: (Command & { day: string })[]): Deed[] {
           day,
           is: 'delivery',
           qty: cut.weightG,
-          cost: payload.costMinor,
+          cost: payload.costMinor ?? 0,
         }));
       case 'sale.record':
         return payload.lines.map((line) => ({ ...payload, ...line, day, is: 'sale', lineId: line.id }));

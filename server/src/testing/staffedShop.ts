@@ -32,6 +32,11 @@ export interface StaffedShop {
     | 'conversion'
     | 'correction'
     | 'codeMember'
+    | 'lot'
+    | 'take'
+    | 'vanLoad'
+    | 'order'
+    | 'deposit'
     | 'managerShift'
     | 'ownerShift'
     | 'shift'
@@ -80,10 +85,18 @@ export async function openStaffedShop(server: TestServer): Promise<StaffedShop> 
   const rejected = cashier.item('sale.void', { id: testId(), reason: 'No such sale' }, { offline: true });
   await cashier.push(rejected);
 
+  const customer = await make(owner, 'customer.save', { name: 'Corner Grill', openingBalanceMinor: -5000 });
+  const order = await make(cashier, 'order.save', { customerId: customer, dueDay: '2027-01-09', lines: [kilo] });
+
   const ids = {
     spareProduct: await make(owner, 'product.save', productPayload({ name: 'Liver' })),
     supplier,
-    customer: await make(owner, 'customer.save', { name: 'Corner Grill', openingBalanceMinor: -5000 }),
+    customer,
+    order,
+    deposit: await make(cashier, 'order.deposit', { orderId: order, shiftId: shift, amountMinor: 500, method: 'card' }),
+    lot: await make(owner, 'livestock.buy', { ...animal, ...weights }),
+    take: await make(owner, 'stock.take', { lines: [{ productId: lamb.id, countedQty: 38_000 }] }),
+    vanLoad: await make(owner, 'stock.send', { toBranchId: otherBranchId, lines: [kilo] }),
     batch,
     purchase: await make(owner, 'purchase.record', { supplierId: supplier, lines: [{ ...kilo, costMinor: 2500 }] }),
     conversion: await make(owner, 'stock.convert', { inputs: [kilo], outputs: [kilo] }),

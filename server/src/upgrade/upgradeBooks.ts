@@ -6,6 +6,7 @@ import type { Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
 import { nameMembers } from './nameMembers';
 import { toTimelines } from './toTimelines';
+import { toTrade } from './toTrade';
 
 /** What a migration does to one business's rows. It runs on today's tables, for a database and a backup alike. */
 interface Upgrade {
@@ -17,6 +18,7 @@ interface Upgrade {
 const UPGRADES: Upgrade[] = [
   { to: '003-timelines', dropped: DROPPED_BY_TIMELINES, rebuild: toTimelines },
   { to: '005-team', rebuild: nameMembers },
+  { to: '006-trade', rebuild: toTrade },
 ];
 
 const upgradesAfter = (format: string): Upgrade[] => UPGRADES.filter(({ to }) => to > format);

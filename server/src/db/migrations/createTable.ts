@@ -57,7 +57,7 @@ export function book({ text = '', integer = '', real, indexes = [] }: Omit<Table
 }
 
 /** Each new column's type, and what the rows that are already there get. A column without that may be null. */
-export type NewColumns = Record<string, Record<string, [kind: 'text' | 'integer', filled?: string | number]>>;
+export type NewColumns = Record<string, Record<string, [kind: 'text' | 'integer' | 'real', filled?: string | number]>>;
 
 export async function addColumns(db: Kysely<unknown>, engine: Engine, tables: NewColumns): Promise<void> {
   for (const [table, columns] of Object.entries(tables)) {

@@ -1,0 +1,31 @@
+import type { Stamp, Voidable } from './common';
+import type { PaymentMethod } from './party';
+
+export interface Order extends Stamp {
+  id: string;
+  branchId: string;
+  customerId: string;
+  dueDay: string;
+  /** Rough weights. The sale has the real ones. */
+  lines: { productId: string; qty: number }[];
+  note: string;
+  status: 'open' | 'collected' | 'cancelled';
+  saleId: string | null;
+  cancelReason: string | null;
+  /** The deposits that the shop holds for it now. */
+  heldMinor: number;
+}
+
+/** Money that is taken for an order, or what is left of that going back to the customer or into their account. */
+export interface Deposit extends Stamp, Voidable {
+  id: string;
+  orderId: string;
+  branchId: string;
+  customerId: string;
+  shiftId: string | null;
+  kind: 'taken' | 'refunded' | 'advanced';
+  method: PaymentMethod | null;
+  amountMinor: number;
+  /** The part of a refund that another phone had already paid. The customer owes it. */
+  overpaidMinor: number;
+}

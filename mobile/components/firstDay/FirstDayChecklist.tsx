@@ -1,0 +1,3 @@
+export function FirstDayChecklist(): null {
+  return null;
+}

@@ -1,0 +1,7 @@
+import type { Migration } from 'kysely';
+import type { Engine } from '../database';
+import { addColumns } from './createTable';
+
+export function watch(engine: Engine): Migration {
+  return { up: (db) => addColumns(db, engine, {}) };
+}

@@ -1,0 +1,145 @@
+import { approve, DAY_MS } from '@butcher/domain';
+import { salePayload } from '@butcher/domain/testing';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
+import { bookDifferences } from '../testing/bookDifferences';
+import { TestServer } from '../testing/testServer';
+import { openTradingShop } from '../testing/tradingShop';
+
+let server;
+let shop;
+beforeAll(async () => void (server = await TestServer.start()));
+beforeEach(async () => void (shop = await openTradingShop(server)));
+afterEach(async () => expect(await bookDifferences(server.context.database)).toEqual([]));
+afterAll(() => server.stop());
+
+const OFFLINE = { offline: true };
+const customer = () => shop.row('customers', shop.customerId);
+const saleTo = (goods, method = 'credit') => ({
+  ...salePayload(shop.shift, goods, method),
+  customerId: shop.customerId,
+});
+const trySale = (sale, item) => shop.attempt('sale.record', sale, shop.cashier, item);
+const setTerms = (terms) => shop.book('customer.save', { id: shop.customerId, ...terms });
+
+test("a customer's own price is their list price, and the discount limit applies below it", async () => {
+  const theirs = { ...shop.lamb, priceMinor: 3000 };
+  await setTerms({ prices: [{ productId: shop.lamb.id, priceMinor: 3000 }] });
+  expect(await trySale(saleTo([[theirs, 1000, 2850]]))).toBe('applied');
+  expect(await trySale(saleTo([[theirs, 1000, 2849]]))).toBe('DISCOUNT_TOO_HIGH');
+  expect(await trySale(salePayload(shop.shift, [[theirs, 1000]]))).toBe('PRICE_CHANGED');
+  expect(await trySale(saleTo([[shop.lamb, 1000]]))).toBe('PRICE_CHANGED');
+  expect(await trySale(saleTo([[shop.lamb, 1000]]), OFFLINE)).toBe('applied');
+  expect(
+    await shop.attempt(
+      'customer.save',
+      { name: 'Friend', prices: [{ productId: shop.lamb.id, priceMinor: 1 }] },
+      shop.cashier,
+    ),
+  ).toBe('FORBIDDEN');
+});
+
+test('past the credit limit a sale is refused, unless it is approved or was made offline', async () => {
+  await setTerms({ creditLimitMinor: 8000 });
+  expect(await trySale(saleTo([[shop.lamb, 2000]]))).toBe('applied');
+  const sale = saleTo([[shop.lamb, 1000]]);
+  expect(await trySale(sale)).toBe('CREDIT_LIMIT');
+  const key = (await shop.owner.post('/approval-keys')).body;
+  const approvedFor = (creditMinor) => approve(key, { ...sale, sellerId: shop.cashier.session.userId }, creditMinor);
+  expect(await trySale({ ...sale, approval: approvedFor(0) })).toBe('CREDIT_LIMIT');
+  expect(await trySale({ ...sale, approval: { ...approvedFor(0), creditMinor: 4000 } })).toBe('APPROVAL_INVALID');
+  expect(await trySale({ ...sale, approval: approvedFor(4000) })).toBe('applied');
+  expect(await shop.openAlerts('overCreditLimit')).toEqual([]);
+
+  const saleId = await shop.book('sale.record', saleTo([[shop.lamb, 1000]], 'cash'), shop.cashier);
+  expect(await shop.attempt('sale.retender', { saleId, tenders: sale.tenders }, shop.cashier)).toBe('CREDIT_LIMIT');
+  expect(await trySale(saleTo([[shop.lamb, 1000]]), OFFLINE)).toBe('applied');
+  expect(await shop.openAlerts('overCreditLimit')).toMatchObject([{ facts: { owedMinor: 16_000, limitMinor: 8000 } }]);
+});
+
+test('payments go to the oldest sale first, and each statement ends at the balance of its day', async () => {
+  const days = [];
+  for (let day = 0; day < 3; day++, server.time += DAY_MS)
+    days.push((await shop.row('sales', await shop.book('sale.record', saleTo([[shop.lamb, 1000]]), shop.cashier))).day);
+  expect((await customer()).owingSince).toBe(days[0]);
+  const refId = await shop.book('customer.repay', { customerId: shop.customerId, amountMinor: 5000, method: 'card' });
+  expect((await customer()).owingSince).toBe(days[1]);
+
+  const statement = async (from, to) =>
+    (await shop.owner.get(`/customers/${shop.customerId}/statement?from=${from}&to=${to}`)).body;
+  const goods = [{ productId: shop.lamb.id, qty: 1000 }];
+  expect(await statement(days[1], days[1])).toMatchObject({
+    openingMinor: 4000,
+    closingMinor: 8000,
+    lines: [{ saleNumber: 2, goods }],
+  });
+  expect((await statement(days[1], '2027-12-31')).lines.map((line) => line.balanceMinor)).toEqual([8000, 12_000, 7000]);
+
+  await shop.book('entry.reverse', { refId });
+  expect(await customer()).toMatchObject({ balanceMinor: 12_000, owingSince: days[0] });
+});
+
+describe('an order with a deposit of 1,000, from a customer who owes 300', () => {
+  let orderId;
+  const inDrawer = () => ({ orderId, shiftId: shop.shift.id });
+  const order = () => shop.row('orders', orderId);
+  function collecting(grams) {
+    const sale = saleTo([[shop.lamb, grams]]);
+    const depositMinor = Math.min(grams * 4, 100_000);
+    const tenders = [
+      { method: 'deposit', amountMinor: depositMinor },
+      { method: 'cash', amountMinor: grams * 4 - depositMinor },
+    ];
+    return { ...sale, orderId, tenders };
+  }
+  beforeEach(async () => {
+    await setTerms({ openingBalanceMinor: 30_000 });
+    const lines = [{ productId: shop.lamb.id, qty: 30_000 }];
+    orderId = await shop.book('order.save', { customerId: shop.customerId, dueDay: '2027-05-16', lines }, shop.cashier);
+    await shop.book('order.deposit', { ...inDrawer(), amountMinor: 100_000, method: 'cash' }, shop.cashier);
+  });
+
+  test('is in the drawer, and neither revenue nor a repayment', async () => {
+    expect([await shop.drawerMinor(), (await shop.report()).revenueMinor, (await customer()).balanceMinor]).toEqual([
+      100_000, 0, 30_000,
+    ]);
+  });
+
+  test('comes off the sale, and voiding that reopens the order', async () => {
+    const id = await shop.book('sale.record', collecting(30_000), shop.cashier);
+    expect([await shop.drawerMinor(), (await shop.report()).revenueMinor]).toEqual([120_000, 120_000]);
+    expect(await order()).toMatchObject({ status: 'collected', heldMinor: 0 });
+    expect(await trySale(collecting(1000))).toBe('ORDER_CLOSED');
+    await shop.book('sale.void', { id }, shop.cashier);
+    expect(await order()).toMatchObject({ status: 'open', heldMinor: 100_000 });
+    expect(await shop.drawerMinor()).toBe(100_000);
+  });
+
+  test('leaves a rest that is refunded or goes into the account', async () => {
+    await shop.book('sale.record', collecting(20_000), shop.cashier);
+    expect(
+      await shop.attempt('order.release', { ...inDrawer(), amountMinor: 20_001, method: 'cash' }, shop.cashier),
+    ).toBe('EXCEEDS_DEPOSIT');
+    await shop.book('order.release', { ...inDrawer(), amountMinor: 15_000, method: 'cash' }, shop.cashier);
+    await shop.book('order.release', { orderId, amountMinor: 5000 }, shop.cashier);
+    expect([await shop.drawerMinor(), (await customer()).balanceMinor, (await order()).heldMinor]).toEqual([
+      85_000, 25_000, 0,
+    ]);
+  });
+
+  test('is used once when two offline phones collect it, and the owner is told', async () => {
+    for (let phones = 0; phones < 2; phones++)
+      await shop.book('sale.record', collecting(30_000), shop.cashier, OFFLINE);
+    expect([await shop.drawerMinor(), (await customer()).balanceMinor, (await order()).heldMinor]).toEqual([
+      140_000, 130_000, 0,
+    ]);
+    expect(await shop.openAlerts('depositUsedTwice')).toMatchObject([{ facts: { amountMinor: 100_000 } }]);
+  });
+
+  test('becomes an advance when the goods come back', async () => {
+    const sale = collecting(30_000);
+    await shop.book('sale.record', sale, shop.cashier);
+    const lines = [{ saleLineId: sale.lines[0].id, qty: 30_000, restock: true }];
+    await shop.book('sale.return', { saleId: sale.id, shiftId: shop.shift.id, lines }, shop.cashier);
+    expect([await shop.drawerMinor(), (await customer()).balanceMinor]).toEqual([100_000, -70_000]);
+  });
+});
