@@ -1,8 +1,16 @@
 // Named one by one, so that the app runs a module when it first needs it. `export *` would run them all at start-up.
 export * from './models';
 export { balanceAfterPaying, standingOf, totalBalances } from './accounts/balances';
+export { creditRefusal } from './accounts/creditLimit';
 export { owingSince } from './accounts/debtAge';
-export { ACCOUNT_RECORDS, detailOf, statementOf, type EntryDetail, type Statement } from './accounts/statement';
+export {
+  ACCOUNT_RECORDS,
+  detailOf,
+  statementOf,
+  type AccountLine,
+  type EntryDetail,
+  type Statement,
+} from './accounts/statement';
 export { closedByItself } from './alerts/raiseAlert';
 export { type BooksView, type Collection, type RowKey, type Rows, type Write } from './books/collections';
 export { RULES, type Command, type CommandType, type Payload } from './books/commands';
@@ -18,10 +26,12 @@ export { KEPT_BY_RESTORE, recreation, ROLLBACK_COUNTS, SET_ASIDE_BY_RESTORE, set
 export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
 export { Worksheet } from './books/worksheet';
+export { barcodeSchema, productWithBarcode } from './catalog/barcodes';
 export { withRetiredValue } from './catalog/pastTerms';
-export { PRODUCT_DEFAULTS } from './catalog/productKinds';
+export { hasOwnStock, isOnSale, priceFor, PRODUCT_DEFAULTS, stockIdOf } from './catalog/productKinds';
 export { pluSchema } from './catalog/productRules';
-export { confirmsName, searchIn, searchKey } from './catalog/searchKey';
+export { confirmsName, searchable, searchIn, searchKey } from './catalog/searchKey';
+export { shortNames } from './catalog/shortNames';
 export { compareText } from './catalog/textOrder';
 export { reportClosedChange } from './ledger/closedPeriod';
 export { addToCorrection } from './ledger/corrections';
@@ -32,6 +42,8 @@ export { addFigures, sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
+export { vatIn, vatRateOf } from './money/vat';
+export { orderDays, type OrderDay } from './orders/promisedStock';
 export { blankDayTotals, dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
 export {
   profitLoss,
@@ -46,18 +58,24 @@ export {
   addLine,
   addProduct,
   addWeight,
+  asEntered,
+  basketOfOrder,
+  beyondStock,
   changeLine,
   chooseField,
   emptyBasket,
   pressKey,
   removeLine,
   selectLine,
+  withCustomer,
   type Basket,
   type EntryField,
 } from './sales/basket';
 export {
   isOutdated,
   MAX_LINE_QTY,
+  pricedFor,
+  quotedTo,
   readLine,
   requote,
   type BasketLine,
@@ -73,8 +91,15 @@ export {
   tenderedBy,
 } from './sales/pricing';
 export { onAccount, splitRefund } from './sales/refunds';
-export { lineFromLabel, looksLikeLabel, readScaleLabel, valueDigits } from './sales/scaleLabels';
-export { likelyHanded, settle, type Settlement } from './sales/tender';
+export {
+  checkedLabel,
+  layoutThatReads,
+  lineFromLabel,
+  looksLikeLabel,
+  readScaleLabel,
+  valueDigits,
+} from './sales/scaleLabels';
+export { likelyHanded, settle, type Offer, type Settlement, type Unsettled } from './sales/tender';
 export { cashierFigures, type CashierFigures } from './shifts/cashierFigures';
 export { denominationsTotal, denominationValues } from './shifts/denominations';
 export { CASH_TERMS, cashEffect, EMPTY_SHIFT_TOTALS, exceedsVarianceLimit, expectedCash } from './shifts/expectedCash';

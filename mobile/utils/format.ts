@@ -1,5 +1,5 @@
 import { currencyDecimals, decimalText, QTY_DECIMALS, wallClock, type Business, type Unit } from '@butcher/domain';
-import { t } from '@/locales';
+import { currentLanguage, t } from '@/locales';
 
 /** Keeps a number's sign and parts in order inside Arabic text. */
 export function leftToRight(text: string): string {
@@ -9,6 +9,11 @@ export function leftToRight(text: string): string {
 /** Lets a name run its own way inside a sentence of the other language. */
 export function isolate(text: string): string {
   return `\u2068${text}\u2069`;
+}
+
+/** Names in a row. The mark in front keeps the commas where the reader's language has them, whatever the names' own. */
+export function listOf(names: string[]): string {
+  return (currentLanguage() === 'ar' ? '\u200f' : '\u200e') + names.map(isolate).join(t('sales.separator'));
 }
 
 function grouped(text: string): string {
@@ -50,6 +55,13 @@ export class Formats {
   weight = (grams: number): string => t('units.weight', { amount: grouped(qtyText(grams, 'kg')) });
   qty = (qty: number, unit: Unit): string =>
     unit === 'kg' ? this.weight(qty) : t('units.pieces', { count: Math.abs(qty), amount: grouped(String(qty)) });
+  /** For a tile: one decimal under 10 kg, and none from there on. */
+  roughQty = (qty: number, unit: Unit): string => {
+    if (unit === 'piece') return grouped(String(qty));
+    const stepG = Math.abs(qty) < 1000 ? 1 : Math.abs(qty) < 10_000 ? 100 : 1000;
+    return this.weight(Math.trunc(qty / stepG) * stepG);
+  };
+
   percent = (pct: number): string => leftToRight(`${grouped(String(pct))}%`);
 
   day = (day: string): string => {

@@ -9,6 +9,7 @@ const ROUTES: Partial<Record<Permission, string[]>> = {
     ...['expenses', 'expenses/create', 'expenses/[id]'],
     ...['inventory', 'inventory/[id]', 'adjustments/[id]'],
     ...['customers', 'customers/create', 'customers/[id]'],
+    ...['orders', 'orders/create', 'orders/[id]', 'orders/edit/[id]'],
     ...['settings', 'settings/phone', 'settings/approver', 'settings/delete-account'],
   ],
   handleStock: [

@@ -9,14 +9,14 @@ export interface EntryDetail {
   animals?: Pick<Lot, 'animalType' | 'headCount'>;
 }
 
-export type StatementLine = (SupplierEntry | CustomerEntry) & EntryDetail & { balanceMinor: number };
+export type AccountLine = (SupplierEntry | CustomerEntry) & EntryDetail & { balanceMinor: number };
 
 export interface Statement {
   from: string;
   to: string;
   openingMinor: number;
   /** Oldest first, each with the balance after it. */
-  lines: StatementLine[];
+  lines: AccountLine[];
   closingMinor: number;
 }
 

@@ -13,14 +13,17 @@ export function searchKey(text: string): string {
     .toLowerCase();
 }
 
-/** The items whose text holds every word of the query. */
+/** Prepares the items once, for a list that is searched at every key. It finds those whose text holds every word. */
+export function searchable<Item>(items: Item[], textOf: (item: Item) => string): (query: string) => Item[] {
+  const keys = items.map((item) => searchKey(textOf(item)));
+  return (query) => {
+    const words = searchKey(query).split(/\s+/).filter(Boolean);
+    return words.length === 0 ? items : items.filter((_, index) => words.every((word) => keys[index]?.includes(word)));
+  };
+}
+
 export function searchIn<Item>(items: Item[], query: string, textOf: (item: Item) => string): Item[] {
-  const words = searchKey(query).split(/\s+/).filter(Boolean);
-  if (words.length === 0) return items;
-  return items.filter((item) => {
-    const key = searchKey(textOf(item));
-    return words.every((word) => key.includes(word));
-  });
+  return query.trim() ? searchable(items, textOf)(query) : items;
 }
 
 /** Whether what was typed is that very name, as far as a keyboard can be expected to match it. */

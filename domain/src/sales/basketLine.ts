@@ -1,8 +1,9 @@
 import { LIMITS } from '../books/limits';
-import type { PricedLine, Product, Unit } from '../models';
+import { priceFor } from '../catalog/productKinds';
+import type { Customer, PricedLine, Product, Unit } from '../models';
 import { mulDiv } from '../money/arithmetic';
 import { amountFor, QTY_DECIMALS, SCALE } from '../money/quantity';
-import { readTypedNumber } from '../money/typedNumber';
+import { decimalText, readTypedNumber } from '../money/typedNumber';
 
 /** A line as the cashier typed it, with the product as it was quoted to the customer. */
 export interface BasketLine {
@@ -18,6 +19,8 @@ export interface BasketLine {
   typedPrice: string;
   /** The unusually large quantity that the cashier vouched for. */
   confirmedQty?: number;
+  /** What an order asked for, roughly. */
+  orderedQty?: number;
 }
 
 export type LineFault = 'zero' | 'tooManyDecimals' | 'tooMuch' | 'unconfirmed' | 'badPrice' | 'noPrice';
@@ -62,5 +65,29 @@ export function isOutdated(line: BasketLine, product: Product): boolean {
 /** The line at the product's present price. A discount was on the old price, so it goes. */
 export function requote(line: BasketLine, product: Product): BasketLine {
   const fresh = startLine(line.id, product);
-  return line.unit === product.unit ? { ...fresh, by: line.by, typed: line.typed } : fresh;
+  return line.unit === product.unit ? { ...fresh, by: line.by, typed: line.typed, orderedQty: line.orderedQty } : fresh;
+}
+
+/** The meat is already on the scale when its price changes, so its weight stays and its amount follows. */
+export function withFixedQty(line: BasketLine, decimals: number): BasketLine {
+  const { qty } = readLine(line, decimals);
+  return line.by === 'amount' && qty > 0
+    ? { ...line, by: 'qty', typed: decimalText(qty, QTY_DECIMALS[line.unit]) }
+    : line;
+}
+
+export const pricedFor = (product: Product, customer: Customer | undefined): Product => ({
+  ...product,
+  priceMinor: priceFor(product, customer),
+});
+
+/** The line as this customer pays for it. It is the same line if their price is the one that it has. */
+export function quotedTo(
+  customer: Customer | undefined,
+  line: BasketLine,
+  product: Product,
+  decimals: number,
+): BasketLine {
+  const theirs = pricedFor(product, customer);
+  return isOutdated(line, theirs) ? requote(withFixedQty(line, decimals), theirs) : line;
 }

@@ -4,6 +4,9 @@ import { roundToCashStep } from './pricing';
 /** What the customer puts on the counter. */
 export interface Offer {
   cardMinor?: number | null;
+  transferMinor?: number | null;
+  /** What the shop holds for the order. The sale takes as much of it as it comes to. */
+  heldMinor?: number;
   /** Without it, whatever is due in cash is taken to be handed over exactly. */
   handedMinor?: number | null;
   /** What card and cash leave unpaid goes on a customer's account. */
@@ -21,8 +24,9 @@ export interface Settlement {
 export type Unsettled = { ok: false; fault: 'cardOverTotal' | 'short'; byMinor: number };
 
 export function settle(linesMinor: number, offer: Offer, cashStepMinor: number): Settlement | Unsettled {
-  const cardMinor = offer.cardMinor ?? 0;
-  const restMinor = linesMinor - cardMinor;
+  const [cardMinor, transferMinor] = [offer.cardMinor ?? 0, offer.transferMinor ?? 0];
+  const depositMinor = Math.min(offer.heldMinor ?? 0, linesMinor);
+  const restMinor = linesMinor - depositMinor - cardMinor - transferMinor;
   if (restMinor < 0) return { ok: false, fault: 'cardOverTotal', byMinor: -restMinor };
 
   const cashDueMinor = roundToCashStep(restMinor, cashStepMinor);
@@ -36,7 +40,9 @@ export function settle(linesMinor: number, offer: Offer, cashStepMinor: number):
   const tenders: Tender[] = [
     { method: 'cash', amountMinor: cashMinor },
     { method: 'card', amountMinor: cardMinor },
+    { method: 'transfer', amountMinor: transferMinor },
     { method: 'credit', amountMinor: creditMinor },
+    { method: 'deposit', amountMinor: depositMinor },
   ];
   return {
     ok: true,

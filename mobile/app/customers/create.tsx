@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PartyForm } from '@/components/parties/PartyForm';
+import { NewPartyForm } from '@/components/parties/PartyForm';
 
 export default function NewCustomer(): ReactElement {
-  return <PartyForm kind="customer" />;
+  return <NewPartyForm kind="customer" />;
 }

@@ -1,4 +1,4 @@
-import { searchIn } from '@butcher/domain';
+import { hasOwnStock, searchIn } from '@butcher/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -27,7 +27,9 @@ export default function StockList(): ReactElement {
   const { show } = useLocalSearchParams<{ show?: string }>();
   const [shown, setShown] = useState(show === 'low' ? 'low' : 'all');
   const [query, setQuery] = useState('');
-  const stock = useStockedProducts().filter(({ product, qty }) => !product.archived || qty !== 0);
+  const stock = useStockedProducts().filter(
+    ({ product, qty }) => (!product.archived && hasOwnStock(product)) || qty !== 0,
+  );
   const listed = stock.filter(({ low }) => low || shown === 'all');
 
   return (

@@ -6,7 +6,7 @@ import { SaleCorrections } from '@/components/sales/SaleCorrections';
 import { SaleDetails } from '@/components/sales/SaleDetails';
 import { EmptyState } from '@/components/ui/EmptyState';
 import { useRecord } from '@/hooks/core/useHistory';
-import { saleTitle } from '@/hooks/sales/useSaleWording';
+import { saleTitle } from '@/utils/receipt';
 
 export default function SalePage(): ReactElement {
   const { t } = useTranslation();

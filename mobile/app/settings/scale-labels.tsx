@@ -5,7 +5,7 @@ import { ActionButton } from '@/components/buttons/ActionButton';
 import { RecordCard } from '@/components/data/RecordCard';
 import { ConfirmDialog } from '@/components/dialogs/ConfirmDialog';
 import { Screen } from '@/components/layout/Screen';
-import { LabelTrial, NewLayoutDialog } from '@/components/sales/ScaleLayouts';
+import { LabelDialog, LabelTrial, NewLayoutDialog } from '@/components/sales/ScaleLayouts';
 import { AppText } from '@/components/ui/AppText';
 import { useShop } from '@/hooks/core/useShop';
 import { saveLayout } from '@/hooks/sales/useScaleLayouts';
@@ -14,7 +14,7 @@ export default function ScaleLabelSettings(): ReactElement {
   const { t } = useTranslation();
   const { settings } = useShop();
   const layouts = settings.scaleLabels;
-  const [adding, setAdding] = useState(false);
+  const [adding, setAdding] = useState<'fromLabel' | 'byHand' | null>(null);
   const [removing, setRemoving] = useState<string | null>(null);
   return (
     <Screen title={t('scaleLabels.title')}>
@@ -33,14 +33,20 @@ export default function ScaleLabelSettings(): ReactElement {
                 value: valueDigits(layout),
               }),
             },
+            layout.decimals !== undefined && {
+              icon: 'decimal',
+              text: `${t('scaleLabels.decimals')}: ${layout.decimals}`,
+            },
           ]}
         >
           <ActionButton kind="quiet" label={t('common.remove')} onPress={() => setRemoving(layout.prefix)} />
         </RecordCard>
       ))}
-      <ActionButton icon="plus" label={t('scaleLabels.add')} onPress={() => setAdding(true)} />
+      <ActionButton icon="barcode-scan" label={t('scaleLabels.fromLabel')} onPress={() => setAdding('fromLabel')} />
+      <ActionButton kind="secondary" icon="plus" label={t('scaleLabels.add')} onPress={() => setAdding('byHand')} />
       {layouts.length > 0 && <LabelTrial />}
-      {adding && <NewLayoutDialog onClose={() => setAdding(false)} />}
+      {adding === 'fromLabel' && <LabelDialog onClose={() => setAdding(null)} />}
+      {adding === 'byHand' && <NewLayoutDialog onClose={() => setAdding(null)} />}
       {removing && (
         <ConfirmDialog
           danger

@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { PartyForm } from '@/components/parties/PartyForm';
+import { NewPartyForm } from '@/components/parties/PartyForm';
 
 export default function NewSupplier(): ReactElement {
-  return <PartyForm kind="supplier" />;
+  return <NewPartyForm kind="supplier" />;
 }

@@ -28,6 +28,8 @@ export interface ActionButtonProps extends Action {
   grow?: number;
   /** Its height is fixed, so its label ignores the system's text size. */
   fixedText?: boolean;
+  /** Smaller words in the same height, for a crowded row. */
+  small?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -41,6 +43,7 @@ export function ActionButton({
   disabled,
   grow,
   fixedText,
+  small,
   style,
 }: ActionButtonProps): ReactElement {
   const { ground, ink } = KINDS[kind];
@@ -49,10 +52,16 @@ export function ActionButton({
       onPress={() => onPress()}
       disabled={disabled}
       aria-busy={busy}
-      style={[styles.button, { backgroundColor: ground, flex: grow }, style]}
+      style={[styles.button, small && styles.small, { backgroundColor: ground, flex: grow }, style]}
     >
       {busy ? <ActivityIndicator color={ink} aria-hidden /> : icon && <Icon name={icon} color={ink} />}
-      <AppText bold centred allowFontScaling={!fixedText} style={[styles.label, { color: ink }]}>
+      <AppText
+        size={small ? 'small' : 'body'}
+        bold
+        centred
+        allowFontScaling={!fixedText}
+        style={[styles.label, { color: ink }]}
+      >
         {label}
       </AppText>
     </Touchable>
@@ -84,6 +93,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: space.md,
     borderRadius: radius.card,
   },
+  small: { paddingHorizontal: space.xs + space.xs / 2 },
   label: { flexShrink: 1 },
   iconOnly: { width: size.target, height: size.target, margin: 0, borderRadius: size.target / 2 },
 });

@@ -1,5 +1,5 @@
-import { searchIn } from '@butcher/domain';
-import { useState, type ReactElement } from 'react';
+import { searchable } from '@butcher/domain';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
 import { useDismissal } from '@/hooks/core/useDismissal';
@@ -15,6 +15,8 @@ import { Popup } from './Popup';
 export interface PickDialogProps {
   title: string;
   options: (Choice<string> & { note?: string; detail?: string })[];
+  /** In place of each option's `detail`, for a list too long to word whole. */
+  detailOf?(value: string): string;
   /** Shown when there are no options at all. */
   emptyMessage?: string;
   onPick(value: string): void;
@@ -23,10 +25,24 @@ export interface PickDialogProps {
   onClose(): void;
 }
 
-export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClose }: PickDialogProps): ReactElement {
+export function PickDialog({
+  title,
+  options,
+  detailOf,
+  emptyMessage,
+  onPick,
+  onAdd,
+  onClose,
+}: PickDialogProps): ReactElement {
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const name = query.trim();
+  // The letter is drawn first, and the list gives way to the next one.
+  const deferredQuery = useDeferredValue(query);
+  const search = useMemo(
+    () => searchable(options, ({ label, note = '' }) => `${label} ${note} ${note.replace(/\D/g, '')}`),
+    [options],
+  );
   const { dismissal, dismiss } = useDismissal();
   const closeThen = (action: () => void) => async () => {
     await dismiss();
@@ -51,7 +67,9 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
     <Popup fixed dismissal={dismissal} title={title} onClose={onClose} footer={footer}>
       <SearchBox value={query} onChangeText={setQuery} />
       <FlatList
-        data={searchIn(options, query, ({ label, note = '' }) => `${label} ${note} ${note.replace(/\D/g, '')}`)}
+        data={search(deferredQuery)}
+        initialNumToRender={8}
+        windowSize={3}
         keyExtractor={(option) => option.value}
         keyboardShouldPersistTaps="handled"
         ListEmptyComponent={
@@ -65,7 +83,7 @@ export function PickDialog({ title, options, emptyMessage, onPick, onAdd, onClos
             note={item.note}
             trailing={
               <AppText size="small" tone="neutral" maxFontSizeMultiplier={1}>
-                {item.detail}
+                {detailOf?.(item.value) ?? item.detail}
               </AppText>
             }
             onPress={closeThen(() => onPick(item.value))}

@@ -4,6 +4,7 @@ import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
 import { i18n } from '@/locales';
+import { ActionButton } from '../buttons/ActionButton';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { goBack, Screen, type ScreenProps } from '../layout/Screen';
 import { announce } from '../ui/Notice';
@@ -19,9 +20,10 @@ export function leaveSaved(): void {
 export function FormScreen<Typed extends FieldValues>({
   form,
   saveLabel,
+  onSaveAndAdd,
   children,
   ...screen
-}: ScreenProps & { form: SavingForm<Typed>; saveLabel?: string }): ReactElement {
+}: ScreenProps & { form: SavingForm<Typed>; saveLabel?: string; onSaveAndAdd?(): void }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const [leaving, setLeaving] = useState<NavigationAction | null>(null);
@@ -35,7 +37,17 @@ export function FormScreen<Typed extends FieldValues>({
   const error = form.error ?? (faulty ? t('fieldErrors.checkFields') : null);
 
   return (
-    <Screen {...screen} footer={<FormActions form={{ ...form, error }} saveLabel={saveLabel} onCancel={goBack} />}>
+    <Screen
+      {...screen}
+      footer={
+        <>
+          <FormActions form={{ ...form, error }} saveLabel={saveLabel} onCancel={goBack} />
+          {onSaveAndAdd && (
+            <ActionButton small kind="secondary" label={t('common.saveAndAdd')} onPress={onSaveAndAdd} />
+          )}
+        </>
+      }
+    >
       {children}
       {leaving && <DiscardDialog onDiscard={() => navigation.dispatch(leaving)} onClose={() => setLeaving(null)} />}
     </Screen>

@@ -26,10 +26,15 @@ export interface ScreenProps {
   wide?: boolean;
   /** Stays above the keyboard. */
   footer?: ReactNode;
+  /** The offline banner takes the title's place, so that it costs no room and moves nothing. */
+  bannerInHeader?: boolean;
   /** There is nowhere to go back to. */
   root?: boolean;
   children?: ReactNode;
 }
+
+// As a list, the web build would count an edge that is left out, and the tab bar already clears the home bar.
+const ABOVE_TAB_BAR = { top: 'additive', left: 'additive', right: 'additive', bottom: 'off' } as const;
 
 export function goBack(): void {
   if (router.canGoBack()) router.back();
@@ -63,23 +68,26 @@ function Body({ source, fixed, children }: ScreenProps): ReactNode {
 /** The frame of every screen: safe areas, header, offline banner, loading and error. */
 export function Screen(props: ScreenProps): ReactElement {
   const { t } = useTranslation();
-  const { title, actions = [], wide, footer, root } = props;
+  const { title, actions = [], wide, footer, root, bannerInHeader } = props;
   const inTabs = useContext(BottomTabBarHeightContext) !== undefined;
   return (
-    <SafeAreaView edges={inTabs ? ['top', 'left', 'right'] : undefined} style={styles.screen}>
+    <SafeAreaView edges={inTabs ? ABOVE_TAB_BAR : undefined} style={styles.screen}>
       <Row style={styles.header}>
         {!inTabs && !root && (
           <IconAction icon="arrow-left" label={t('common.back')} tint={color.text} onPress={goBack} />
         )}
-        <AppText role="heading" aria-level={1} size="section" bold typed numberOfLines={1} style={styles.title}>
-          {title}
-        </AppText>
+        <View style={styles.titleRoom}>
+          <AppText role="heading" aria-level={1} size="section" bold typed numberOfLines={1} style={styles.title}>
+            {title}
+          </AppText>
+          {bannerInHeader && <SyncBanner overTitle />}
+        </View>
         {actions.map((action) => (
           <IconAction key={action.label} {...action} />
         ))}
         {inTabs && <PersonInFront />}
       </Row>
-      <SyncBanner />
+      {!bannerInHeader && <SyncBanner />}
       <AboveKeyboard style={[styles.body, !wide && styles.narrow]}>
         <View style={styles.body}>
           <Body {...props} />
@@ -99,7 +107,8 @@ const styles = StyleSheet.create({
     borderBottomWidth: 1,
     borderBottomColor: color.border,
   },
-  title: { flex: 1, paddingHorizontal: space.md },
+  titleRoom: { flex: 1, alignSelf: 'stretch', justifyContent: 'center' },
+  title: { paddingHorizontal: space.md },
   body: { flex: 1 },
   narrow: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
   scrolled: { flexGrow: 1, gap: space.lg, padding: space.lg },

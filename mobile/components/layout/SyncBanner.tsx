@@ -3,12 +3,12 @@ import { memo, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSpoken } from '@/hooks/core/useSpoken';
 import { useSyncSummary } from '@/hooks/sync/useSyncSummary';
-import { space, tones } from '@/styles/tokens';
+import { radius, space, tones } from '@/styles/tokens';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 
-export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
+export const SyncBanner = memo(function SyncBanner({ overTitle }: { overTitle?: boolean }): ReactElement | null {
   const summary = useSyncSummary();
   if (!summary) return null;
   const { tint, ink } = tones[summary.tone];
@@ -16,13 +16,19 @@ export const SyncBanner = memo(function SyncBanner(): ReactElement | null {
     <Touchable
       aria-live="polite"
       onPress={() => router.navigate('/queue')}
-      style={[styles.banner, { backgroundColor: tint }]}
+      style={[styles.banner, overTitle && styles.overTitle, { backgroundColor: tint }]}
     >
       <Icon name={summary.icon} color={ink} />
-      <AppText size="small" bold tone={summary.tone} style={styles.text}>
+      <AppText
+        size={overTitle ? 'caption' : 'small'}
+        allowFontScaling={!overTitle}
+        bold
+        tone={summary.tone}
+        style={styles.text}
+      >
         {summary.text}
       </AppText>
-      <Icon name="chevron-right" color={ink} />
+      {!overTitle && <Icon name="chevron-right" color={ink} />}
     </Touchable>
   );
 });
@@ -36,5 +42,6 @@ export function BannerForVoiceOver(): null {
 
 const styles = StyleSheet.create({
   banner: { flexDirection: 'row', alignItems: 'center', gap: space.sm, paddingHorizontal: space.lg },
+  overTitle: { ...StyleSheet.absoluteFillObject, paddingHorizontal: space.sm, borderRadius: radius.card },
   text: { flex: 1 },
 });

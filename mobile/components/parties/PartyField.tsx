@@ -15,7 +15,7 @@ export function PartyField<Typed extends FieldValues>({
 }: Bound<Typed> & { kind: PartyKind }): ReactElement {
   const { t } = useTranslation();
   const { field, fieldState } = useController(bound);
-  const parties = usePartyChoices(kind, ({ id }) => id === field.value);
+  const parties = usePartyChoices(kind, field.value);
   const mayAdd = useShop().can(kind === 'supplier' ? 'manageAccounts' : 'sell');
   const [newName, setNewName] = useState<string | null>(null);
   return (

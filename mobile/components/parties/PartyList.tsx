@@ -1,33 +1,65 @@
-import { searchIn, totalBalances } from '@butcher/domain';
+import { searchable, totalBalances, type Customer, type Party } from '@butcher/domain';
 import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
-import { useParties } from '@/hooks/parties/useParties';
+import { useParties, type PartyOrder } from '@/hooks/parties/useParties';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
 import { leftToRight } from '@/utils/format';
 import { byId, CardList } from '../data/CardList';
 import { RecordCard } from '../data/RecordCard';
 import { TotalsStrip } from '../data/TotalsStrip';
 import { SearchBox } from '../form/TextBox';
+import { Row } from '../layout/Row';
 import { Screen, type ScreenProps } from '../layout/Screen';
+import { Chips } from '../ui/Chips';
 import { balanceWords } from './balanceWords';
+import { ContactButtons } from './ContactButtons';
+
+function PartyCard({ kind, party }: { kind: PartyKind; party: Party | Customer }): ReactElement {
+  const { t } = useTranslation();
+  const { formats } = useShop();
+  const { id, name, phone, balanceMinor, archived } = party;
+  const { label, tone, amountMinor } = balanceWords(kind, balanceMinor, formats);
+  const debtor = 'owingSince' in party && balanceMinor > 0 ? party : null;
+  return (
+    <Row style={styles.party}>
+      <View style={styles.card}>
+        <RecordCard
+          title={name}
+          figure={formats.amount(amountMinor)}
+          pills={[archived && { label: t('common.archived'), tone: 'neutral' }, { label, tone }]}
+          facts={[
+            debtor?.owingSince
+              ? { icon: 'calendar-clock', text: formats.day(debtor.owingSince) }
+              : !!phone && { icon: 'phone-outline', text: leftToRight(phone) },
+          ]}
+          onPress={() => router.navigate(`/${kind}s/${id}`)}
+        />
+      </View>
+      {debtor && <ContactButtons customer={debtor} />}
+    </Row>
+  );
+}
 
 export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenProps, 'actions'>): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
   const [query, setQuery] = useState('');
-  const parties = useParties(kind);
+  const [order, setOrder] = useState<PartyOrder>('amount');
+  const parties = useParties(kind, order);
+  const search = useMemo(
+    () => searchable(parties, ({ name, phone }) => `${name} ${phone ?? ''} ${phone?.replace(/\D/g, '') ?? ''}`),
+    [parties],
+  );
+  const found = search(useDeferredValue(query));
   const { debtMinor, advanceMinor } = totalBalances(parties);
 
   return (
     <Screen fixed title={t(`menu.${kind}s`)} actions={actions}>
       <CardList
-        items={searchIn(
-          parties,
-          query,
-          (party) => `${party.name} ${party.phone ?? ''} ${party.phone?.replace(/\D/g, '') ?? ''}`,
-        )}
+        items={found}
         keyOf={byId}
         header={
           parties.length > 0 && (
@@ -38,22 +70,25 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
                   { label: t('parties.advances'), value: formats.money(advanceMinor) },
                 ]}
               />
-              <SearchBox value={query} onChangeText={setQuery} />
+              <Row wrap>
+                <View style={styles.search}>
+                  <SearchBox value={query} onChangeText={setQuery} />
+                </View>
+                {kind === 'customer' && debtMinor > 0 && (
+                  <Chips
+                    choices={(['amount', 'oldest'] as const).map((value) => ({
+                      value,
+                      label: t(`regulars.order.${value}`),
+                    }))}
+                    selected={order}
+                    onPress={setOrder}
+                  />
+                )}
+              </Row>
             </>
           )
         }
-        renderCard={({ id, name, phone, balanceMinor, archived }) => {
-          const { label, tone, amountMinor } = balanceWords(kind, balanceMinor, formats);
-          return (
-            <RecordCard
-              title={name}
-              figure={formats.amount(amountMinor)}
-              pills={[archived && { label: t('common.archived'), tone: 'neutral' }, { label, tone }]}
-              facts={[!!phone && { icon: 'phone-outline', text: leftToRight(phone) }]}
-              onPress={() => router.navigate(`/${kind}s/${id}`)}
-            />
-          );
-        }}
+        renderCard={(party) => <PartyCard kind={kind} party={party} />}
         empty={{
           icon: kind === 'supplier' ? 'truck-outline' : 'account-group-outline',
           message: t(query ? 'common.noMatches' : `parties.${kind}.empty`),
@@ -63,3 +98,5 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ party: { gap: 0 }, card: { flex: 1 }, search: { flexGrow: 1, flexBasis: 130 } });

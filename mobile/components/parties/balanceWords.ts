@@ -21,3 +21,10 @@ export function balanceWords(kind: PartyKind, balanceMinor: number, formats: For
   const sentence = amountMinor ? `${label} ${formats.money(amountMinor)}` : label;
   return { label, tone: TONES[standing], amountMinor, sentence };
 }
+
+/** Short enough for the till. */
+export function customerBalance(balanceMinor: number, formats: Formats): string {
+  return i18n.t(balanceMinor < 0 ? 'payment.inAdvance' : 'payment.owes', {
+    amount: formats.amount(Math.abs(balanceMinor)),
+  });
+}

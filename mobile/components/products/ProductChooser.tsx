@@ -1,4 +1,4 @@
-import { LIMITS } from '@butcher/domain';
+import { hasOwnStock, isOnSale, LIMITS } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
@@ -12,13 +12,15 @@ interface ProductChooserProps {
   label: string;
   /** The products that the record already lists. It is asked at the tap, so that typing in a row redraws nothing. */
   listedIds(): string[];
+  /** Also offers what has no stock of its own. */
+  anyKind?: boolean;
   onChoose(productId: string): void;
 }
 
 type Step = { name: 'picking'; listed: Set<string> } | { name: 'adding'; productName: string } | { name: 'full' };
 
 /** The button that gives a record another line: a product on sale, or one added in place. */
-export function ProductChooser({ label, listedIds, onChoose }: ProductChooserProps): ReactElement {
+export function ProductChooser({ label, listedIds, anyKind, onChoose }: ProductChooserProps): ReactElement {
   const { t } = useTranslation();
   const { formats, can } = useShop();
   const products = useProducts();
@@ -38,7 +40,7 @@ export function ProductChooser({ label, listedIds, onChoose }: ProductChooserPro
         <PickDialog
           title={label}
           options={products
-            .filter(({ id, archived }) => !archived && !step.listed.has(id))
+            .filter((product) => isOnSale(product) && (anyKind || hasOwnStock(product)) && !step.listed.has(product.id))
             .map(({ id, name, priceMinor, unit }) => ({
               value: id,
               label: name,

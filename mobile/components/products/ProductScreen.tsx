@@ -1,12 +1,15 @@
+import { hasOwnStock } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useRow } from '@/hooks/core/useBooks';
 import { useSave } from '@/hooks/core/useSave';
 import { useShop } from '@/hooks/core/useShop';
 import { useClashOnSale } from '@/hooks/products/useProductForm';
 import { useStockedProduct, type StockedProduct } from '@/hooks/products/useProducts';
 import { saveCommand } from '@/services/core/openBooks';
 import { isolate } from '@/utils/format';
+import { categoryLook } from '@/utils/productCategories';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
@@ -20,6 +23,7 @@ function ProductDetails({ product, qty, onDelete }: StockedProduct & { onDelete(
   const { t } = useTranslation();
   const { formats } = useShop();
   const { id, unit, archived } = product;
+  const source = useRow('products', product.takesFromId);
   const archiving = useSave();
   const clash = useClashOnSale(product);
   return (
@@ -33,8 +37,19 @@ function ProductDetails({ product, qty, onDelete }: StockedProduct & { onDelete(
         ]}
       />
       <Section card>
-        <Fact label={t('products.onHand')} value={formats.qty(qty, unit)} />
-        <Fact label={t('products.lowStock')} value={formats.qty(product.lowStockQty, unit)} />
+        <Fact label={t('products.category')} value={product.category && categoryLook(product.category).label} />
+        {hasOwnStock(product) ? (
+          <>
+            <Fact label={t('products.onHand')} value={formats.qty(qty, unit)} />
+            <Fact label={t('products.lowStock')} value={formats.qty(product.lowStockQty, unit)} />
+          </>
+        ) : (
+          <Fact
+            label={t(source ? 'products.takesFrom' : 'products.stock')}
+            value={source?.name ?? t('products.stockKinds.service')}
+          />
+        )}
+        <Fact label={t('products.barcode')} value={product.barcode} />
         <Fact label={t('products.plu')} value={product.plu} />
       </Section>
       <Notice message={archiving.error} />

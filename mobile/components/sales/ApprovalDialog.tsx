@@ -7,14 +7,13 @@ import { PinEntry } from '../auth/PinEntry';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { Popup } from '../dialogs/Popup';
+import { AppText } from '../ui/AppText';
 import { Chips } from '../ui/Chips';
 import type { TillDialogProps } from './BasketDialogs';
 
 /** Shows the approver every line that their PIN will stand for. */
-export function ApprovalDialog({
-  till: { lines, totalMinor, approvers, approveBy },
-  onClose,
-}: TillDialogProps): ReactElement {
+export function ApprovalDialog({ till, onClose }: TillDialogProps): ReactElement {
+  const { lines, totalMinor, approvers, customer, askedCreditMinor } = till;
   const { t } = useTranslation();
   const { formats } = useShop();
   const [chosenId, setChosenId] = useState(approvers[0]?.userId ?? '');
@@ -43,6 +42,15 @@ export function ApprovalDialog({
           />
         ))}
         <Fact bold label={t('common.total')} value={formats.money(totalMinor)} />
+        {customer && askedCreditMinor > 0 && (
+          <AppText bold tone="warning">
+            {t('approval.credit', {
+              name: isolate(customer.name),
+              owed: formats.amount(customer.balanceMinor + askedCreditMinor),
+              limit: formats.amount(customer.creditLimitMinor ?? 0),
+            })}
+          </AppText>
+        )}
       </View>
       {approvers.length > 1 && (
         <Chips
@@ -56,9 +64,11 @@ export function ApprovalDialog({
           key={chosenId}
           person={chosen}
           onTry={(pin) => {
-            const right = approveBy(chosen, pin);
-            if (right) onClose();
-            return right;
+            const approval = till.approveBy(chosen, pin, askedCreditMinor);
+            if (!approval) return false;
+            onClose();
+            till.resumeWith(approval);
+            return true;
           }}
         />
       )}

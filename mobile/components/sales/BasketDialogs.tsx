@@ -3,7 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
-import { isolate } from '@/utils/format';
+import { listOf } from '@/utils/format';
 import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { RecordCard } from '../data/RecordCard';
@@ -23,6 +23,10 @@ export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
   const [emptying, setEmptying] = useState(false);
   const footer = (
     <>
+      <Fact
+        label={t('common.methods.deposit')}
+        value={till.order?.heldMinor ? formats.amount(till.order.heldMinor) : null}
+      />
       <Fact bold tone="brand" label={t('common.total')} value={formats.money(till.totalMinor)} />
       <SideBySide>
         <ActionButton grow={1} kind="danger" label={t('till.clear')} onPress={() => setEmptying(true)} />
@@ -40,7 +44,7 @@ export function BasketDialog({ till, onClose }: TillDialogProps): ReactElement {
           message={t('till.clearQuestion')}
           confirmLabel={t('till.clear')}
           onDiscard={() => {
-            till.edit(() => null);
+            till.remove(till.lines);
             onClose();
           }}
           onClose={() => setEmptying(false)}
@@ -62,8 +66,9 @@ export function ParkedDialog({ till, onClose }: TillDialogProps): ReactElement {
       {till.parked.map((basket) => (
         <RecordCard
           key={basket.id}
-          title={basket.lines.map((line) => isolate(line.name)).join(t('sales.separator'))}
+          title={listOf(basket.lines.map((line) => line.name))}
           figure={formats.amount(sumBy(basket.lines, (line) => readLine(line, formats.decimals).amountMinor))}
+          pills={[basket.refusal && { label: t('till.notSaved'), tone: 'danger' }]}
           facts={[{ icon: 'clock-outline', text: formats.dateTime(basket.parkedAt) }]}
           onPress={() => {
             till.swap(basket);

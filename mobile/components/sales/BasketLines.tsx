@@ -5,8 +5,11 @@ import { ScrollView, StyleSheet } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useSpoken } from '@/hooks/core/useSpoken';
-import type { LastSale, Till } from '@/hooks/sales/useTill';
+import type { LastSale } from '@/hooks/sales/usePaying';
+import { slipOfSale } from '@/hooks/sales/useReceipt';
+import type { Till } from '@/hooks/sales/useTill';
 import { radius, size, space, tones } from '@/styles/tokens';
+import { ActionButton } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
@@ -20,6 +23,7 @@ function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactEle
   const sale = useRow('sales', lastSale?.id);
   const sold = sale?.status === 'completed' && t('till.sold', { amount: formats.amount(sale.totalMinor) });
   const change = !!lastSale?.changeMinor && t('till.changeDue', { amount: formats.amount(lastSale.changeMinor) });
+  const order = useRow('orders', sale?.orderId);
   useSpoken(sold && (change || sold));
   if (!sale || !sold)
     return (
@@ -44,7 +48,14 @@ function BetweenCustomers({ lastSale }: { lastSale: LastSale | null }): ReactEle
           )}
         </Row>
       </Touchable>
-      <PrintButton sale={sale} />
+      {!!order?.heldMinor && (
+        <ActionButton
+          small
+          label={t('till.depositLeft', { amount: formats.amount(order.heldMinor) })}
+          onPress={() => router.navigate(`/orders/${order.id}`)}
+        />
+      )}
+      <PrintButton source={slipOfSale(sale)} />
     </Row>
   );
 }

@@ -1,4 +1,4 @@
-import { removeLine, selectLine, type ReadLine } from '@butcher/domain';
+import { asEntered, selectLine, type ReadLine } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
@@ -21,14 +21,15 @@ interface BasketRowProps {
 export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const { id, name, unit, by } = line;
+  const { id, name, unit, orderedQty } = line;
   const selected = id === till.selected?.id;
+  const { by, typed: entered } = selected && till.basket ? asEntered(till.basket, line, formats.decimals) : line;
   const editingPrice = selected && till.basket?.editingPrice;
 
   const qty = formats.qty(line.qty, unit);
   const price = formats.price(line.unitPriceMinor, unit);
   const amount = formats.amount(line.amountMinor);
-  const typed = leftToRight(line.typed || '0');
+  const typed = leftToRight(entered || '0');
   const [figure, detail] = !selected
     ? [amount, `${qty} × ${price}`]
     : editingPrice
@@ -42,6 +43,7 @@ export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElem
 
   function select(): void {
     till.edit((basket) => selectLine(basket, id));
+    till.showKeypad(true);
     onSelected?.();
   }
 
@@ -57,7 +59,7 @@ export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElem
             tone={line.unitPriceMinor === line.listPriceMinor ? 'neutral' : 'warning'}
             numberOfLines={1}
           >
-            {detail}
+            {orderedQty && !line.typed ? t('till.ordered', { qty: formats.qty(orderedQty, unit) }) : detail}
           </AppText>
         </View>
         <AppText
@@ -74,7 +76,7 @@ export function BasketRow({ till, line, onSelected }: BasketRowProps): ReactElem
         icon="close"
         label={t('till.removeLine', { product: isolate(name) })}
         tint={color.secondary}
-        onPress={() => till.edit((basket) => removeLine(basket, id))}
+        onPress={() => till.remove([line])}
       />
     </Row>
   );

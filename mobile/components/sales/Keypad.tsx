@@ -2,6 +2,7 @@ import { addWeight, chooseField, pressKey, type EntryField, type Unit } from '@b
 import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { I18nManager, StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
 import { color, radius, space, tones } from '@/styles/tokens';
@@ -40,16 +41,17 @@ interface KeysProps {
   active: EntryField;
   edit: Till['edit'];
   keyHeight: number;
-  onOtherPayment(): void;
+  gap: number;
+  onHide?(): void;
 }
 
 /** It knows nothing of what is typed, so a key press draws no key. */
-const Keys = memo(function Keys({ unit, active, edit, keyHeight, onOtherPayment }: KeysProps): ReactElement {
+const Keys = memo(function Keys({ unit, active, edit, keyHeight, gap, onHide }: KeysProps): ReactElement {
   const { t } = useTranslation();
   const { decimals } = useShop().formats;
   const weighed = unit === 'kg';
   const press = (key: string) => () => edit((current) => pressKey(current, key, decimals));
-  const row = [styles.row, I18nManager.isRTL && styles.fromLeft, { height: keyHeight }];
+  const row = [styles.row, I18nManager.isRTL && styles.fromLeft, { height: keyHeight, gap }];
 
   return (
     <>
@@ -79,34 +81,60 @@ const Keys = memo(function Keys({ unit, active, edit, keyHeight, onOtherPayment 
         <Touchable aria-label={t('till.erase')} onPress={press('erase')} style={styles.key}>
           <Icon name="backspace-outline" color={color.text} />
         </Touchable>
-        <Key label={t('till.otherPayment')} onPress={onOtherPayment} style={styles.double} />
+        {onHide ? (
+          <Touchable
+            aria-label={t('till.hideKeypad')}
+            onPress={onHide}
+            style={[styles.key, styles.command, styles.double]}
+          >
+            <Icon name="keyboard-close" color={color.brandDark} />
+          </Touchable>
+        ) : (
+          <View style={styles.double} />
+        )}
       </View>
     </>
   );
 });
 
-type KeypadProps = Pick<KeysProps, 'keyHeight' | 'onOtherPayment'> & { till: Till };
+interface KeypadProps {
+  till: Till;
+  keyHeight: number;
+  compact: boolean;
+  mayHide: boolean;
+}
 
-/** Between customers it is switched off as a whole, which spares drawing each key twice a sale. */
-export function Keypad({ till: { basket, selected, edit }, ...keys }: KeypadProps): ReactElement {
-  const active = basket?.editingPrice ? 'price' : (selected?.by ?? 'qty');
+/** Beside the tiles it stays between customers, switched off as a whole, which spares drawing each key twice a sale. */
+export function Keypad({
+  till: { basket, selected, edit, showKeypad },
+  keyHeight,
+  compact,
+  mayHide,
+}: KeypadProps): ReactElement {
+  const active = basket?.editingPrice ? 'price' : (basket?.nextBy ?? selected?.by ?? 'qty');
+  const gap = compact ? space.xs / 2 : space.xs;
+  const hide = useLatestCallback(() => showKeypad(false));
   return (
     <View
       role="group"
       aria-disabled={!selected}
       accessibilityElementsHidden={!selected}
       importantForAccessibility={selected ? 'auto' : 'no-hide-descendants'}
-      style={[styles.pad, !selected && styles.off]}
+      style={[{ gap }, !selected && styles.off]}
     >
-      <Keys unit={selected?.unit ?? 'kg'} active={active} edit={edit} {...keys} />
+      <Keys
+        unit={selected?.unit ?? 'kg'}
+        active={active}
+        {...{ edit, keyHeight, gap }}
+        onHide={mayHide ? hide : undefined}
+      />
     </View>
   );
 }
 
 const styles = StyleSheet.create({
-  pad: { gap: space.xs },
   off: { opacity: 0.6, pointerEvents: 'none' },
-  row: { flexDirection: 'row', gap: space.xs },
+  row: { flexDirection: 'row' },
   // Digits run 1 2 3 from the left in Arabic too.
   fromLeft: { flexDirection: 'row-reverse' },
   key: { flex: 1, alignItems: 'center', borderRadius: radius.card, backgroundColor: tones.neutral.tint },

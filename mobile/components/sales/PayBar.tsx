@@ -4,35 +4,45 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import type { Till } from '@/hooks/sales/useTill';
-import { fontSize, space } from '@/styles/tokens';
+import { color, fontSize, radius, size, space } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
+import { Icon } from '../ui/Icon';
 
 interface PayBarProps {
   till: Till;
   height: number;
   onOpenBasket(): void;
+  onOtherPayment(): void;
 }
 
-export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElement {
+export function PayBar({ till, height, onOpenBasket, onOtherPayment }: PayBarProps): ReactElement {
   const { t } = useTranslation();
   const { settings, formats } = useShop();
-  const { basket, lines, totalMinor } = till;
-  const label = basket ? t('till.totalOf', { count: lines.length }) : t('common.total');
-  const total = formats.amount(totalMinor);
-  const cashMinor = roundToCashStep(totalMinor, settings.cashStepMinor);
+  const { lines, dueMinor, totalMinor, customer } = till;
+  const empty = lines.length === 0;
+  const label = empty
+    ? t('common.total')
+    : dueMinor < totalMinor
+      ? t('till.afterDeposit')
+      : t('till.totalOf', { count: lines.length });
+  const total = formats.amount(dueMinor);
+  // The Credit button takes the room of about three digits.
+  const length = total.length + (customer ? 3 : 0);
+  const cashMinor = roundToCashStep(dueMinor, settings.cashStepMinor);
+  const button = { fixedText: true, small: true, disabled: empty, style: styles.button };
   const cash = t('common.methods.cash');
 
   return (
     <Row style={[styles.bar, { height }]}>
-      <Touchable aria-label={`${label}: ${total}`} disabled={!basket} onPress={onOpenBasket} style={styles.total}>
+      <Touchable aria-label={`${label}: ${total}`} disabled={empty} onPress={onOpenBasket} style={styles.total}>
         <AppText size="caption" tone="neutral" numberOfLines={1} allowFontScaling={false}>
           {label}
         </AppText>
         <AppText
-          size={total.length > 12 ? 'small' : total.length > 9 ? 'large' : 'title'}
+          size={length > 12 ? 'caption' : length > 9 ? 'body' : length > 7 ? 'section' : 'title'}
           bold
           tone="brand"
           numberOfLines={1}
@@ -42,21 +52,29 @@ export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElemen
           {total}
         </AppText>
       </Touchable>
+      <Touchable aria-label={t('till.otherPayment')} disabled={empty} onPress={onOtherPayment} style={styles.more}>
+        <Icon name="dots-horizontal" color={color.brandDark} />
+      </Touchable>
+      {customer && (
+        <ActionButton
+          {...button}
+          kind="secondary"
+          label={t('common.methods.credit')}
+          onPress={() => till.payInFull('credit')}
+        />
+      )}
       <ActionButton
-        fixedText
+        {...button}
         kind="secondary"
-        grow={2}
         label={t('common.methods.card')}
-        disabled={!basket}
         onPress={() => till.payInFull('card')}
       />
       <ActionButton
-        fixedText
-        grow={4}
-        icon={cashMinor === totalMinor ? 'cash' : undefined}
-        label={cashMinor === totalMinor ? cash : `${cash} ${formats.amount(cashMinor)}`}
+        {...button}
+        small={!!customer || cashMinor !== dueMinor}
+        grow={1}
+        label={cashMinor === dueMinor ? cash : `${cash} ${formats.amount(cashMinor)}`}
         busy={till.busy}
-        disabled={!basket}
         onPress={() => till.payInFull('cash')}
       />
     </Row>
@@ -65,6 +83,8 @@ export function PayBar({ till, height, onOpenBasket }: PayBarProps): ReactElemen
 
 const styles = StyleSheet.create({
   bar: { alignItems: 'stretch', gap: space.xs },
-  total: { flex: 5, paddingStart: space.xs },
-  figure: { lineHeight: fontSize.display },
+  total: { flex: 1.2, paddingStart: space.xs },
+  more: { width: size.target, alignItems: 'center', borderRadius: radius.card, backgroundColor: color.brandTint },
+  button: { minWidth: size.target + space.sm },
+  figure: { lineHeight: fontSize.display - 2 },
 });

@@ -1,46 +1,54 @@
+import { tenderedBy } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
-import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
-import { useTenderEntry, type TenderEntry } from '@/hooks/sales/useTenderEntry';
+import { useTenderEntry } from '@/hooks/sales/useTenderEntry';
+import type { Till } from '@/hooks/sales/useTill';
+import { ActionButton } from '../buttons/ActionButton';
 import { Fact } from '../data/Fact';
 import { Popup } from '../dialogs/Popup';
 import { useLeaving } from '../dialogs/useLeaving';
 import { FormActions } from '../form/FormActions';
 import { Labelled } from '../form/Labelled';
-import { SelectBox } from '../form/SelectBox';
+import { PickerButton } from '../form/PickerButton';
 import { TextBox } from '../form/TextBox';
 import { Row } from '../layout/Row';
-import { NewPartyDialog } from '../parties/NewPartyDialog';
+import { customerBalance } from '../parties/balanceWords';
+import { CustomerPicker } from '../parties/CustomerPicker';
 import { Chips } from '../ui/Chips';
+import { Notice } from '../ui/Notice';
 import type { TillDialogProps } from './BasketDialogs';
 
-function CustomerChoice({ form: { customerId, setCustomerId, addedDebtMinor } }: { form: TenderEntry }): ReactElement {
+function CustomerChoice({
+  till: { customer, chooseCustomer },
+  creditMinor,
+}: {
+  till: Till;
+  creditMinor: number;
+}): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const customers = usePartyChoices('customer', ({ id }) => id === customerId);
-  const [newName, setNewName] = useState<string | null>(null);
-  const chosen = customers.find(({ value }) => value === customerId)?.party;
-  const balance = (minor: number): string =>
-    t(minor < 0 ? 'payment.inAdvance' : 'payment.owes', { amount: formats.amount(Math.abs(minor)) });
+  const [picking, setPicking] = useState(false);
+  const label = t('payment.customer');
   return (
-    <>
-      <SelectBox
-        label={t('payment.customer')}
-        hint={chosen && t('payment.owesAfter', { balance: balance(chosen.balanceMinor + addedDebtMinor) })}
-        value={customerId}
-        options={[
-          ...(chosen ? [{ value: '', label: t('payment.noCredit') }] : []),
-          ...customers.map((choice) => ({ ...choice, detail: balance(choice.party.balanceMinor) })),
-        ]}
-        emptyMessage={t('payment.noCustomers')}
-        onChange={(id) => setCustomerId(id || null)}
-        onAdd={setNewName}
+    <Labelled
+      label={label}
+      hint={
+        customer && t('payment.owesAfter', { balance: customerBalance(customer.balanceMinor + creditMinor, formats) })
+      }
+    >
+      <PickerButton
+        label={label}
+        chosen={customer?.name}
+        icon="chevron-down"
+        numberOfLines={1}
+        onPress={() => setPicking(true)}
       />
-      {newName !== null && (
-        <NewPartyDialog kind="customer" name={newName} onAdded={setCustomerId} onClose={() => setNewName(null)} />
+      {picking && (
+        <CustomerPicker chosenId={customer?.id} onChoose={chooseCustomer} onClose={() => setPicking(false)} />
       )}
-    </>
+    </Labelled>
   );
 }
 
@@ -64,7 +72,7 @@ export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement 
   return (
     <Popup
       keepOpen
-      title={t('payment.title', { amount: formats.money(till.totalMinor) })}
+      title={t('payment.title', { amount: formats.money(till.dueMinor) })}
       onClose={leave}
       footer={footer}
     >
@@ -82,8 +90,21 @@ export function PaymentDialog({ till, onClose }: TillDialogProps): ReactElement 
         <TextBox grow label={t('payment.handed')} inputMode="decimal" {...handed} />
         <TextBox grow label={t('payment.byCard')} inputMode="decimal" {...form.card} />
       </Row>
-      <CustomerChoice form={form} />
+      <Row style={styles.transfer}>
+        <TextBox grow label={t('payment.byTransfer')} inputMode="decimal" {...form.transfer} />
+        <ActionButton
+          grow={1}
+          small
+          kind="secondary"
+          label={t('payment.allByTransfer')}
+          onPress={async () => (await till.payInFull('transfer')) && onClose()}
+        />
+      </Row>
+      <CustomerChoice till={till} creditMinor={tenderedBy(settlement?.tenders ?? [], 'credit')} />
+      <Notice tone="info" message={till.advice?.tone === 'info' && till.advice.message} />
       {question}
     </Popup>
   );
 }
+
+const styles = StyleSheet.create({ transfer: { alignItems: 'flex-end' } });

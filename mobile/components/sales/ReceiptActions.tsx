@@ -1,8 +1,8 @@
-import type { Sale } from '@butcher/domain';
-import type { ReactElement } from 'react';
+import type { ComponentProps, ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useReceipt } from '@/hooks/sales/useReceipt';
-import { PAPER_WIDTHS } from '@/utils/receipt';
+import { StyleSheet, View } from 'react-native';
+import { useReceipt, type SlipSource } from '@/hooks/sales/useReceipt';
+import { PAPER_WIDTHS } from '@/utils/slip';
 import { ActionButton, IconAction } from '../buttons/ActionButton';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
@@ -10,9 +10,9 @@ import { AppText } from '../ui/AppText';
 import { Chips } from '../ui/Chips';
 import { Notice } from '../ui/Notice';
 
-export function PrintButton({ sale }: { sale: Sale }): ReactElement {
+export function PrintButton({ source, label }: { source: SlipSource; label?: string }): ReactElement {
   const { t } = useTranslation();
-  const { print, error } = useReceipt(sale);
+  const { print, error } = useReceipt(source);
   return (
     <>
       {error && (
@@ -20,14 +20,14 @@ export function PrintButton({ sale }: { sale: Sale }): ReactElement {
           {t('receipt.notPrinted')}
         </AppText>
       )}
-      <IconAction icon="printer-outline" label={t('receipt.print')} onPress={print} />
+      <IconAction icon="printer-outline" label={label ?? t('receipt.print')} onPress={print} />
     </>
   );
 }
 
-export function ReceiptActions({ sale }: { sale: Sale }): ReactElement {
+export function ReceiptActions({ source }: { source: SlipSource }): ReactElement {
   const { t } = useTranslation();
-  const { paperMm, choosePaper, print, share, error } = useReceipt(sale);
+  const { paperMm, choosePaper, print, share, error } = useReceipt(source);
   return (
     <Section card title={t('receipt.title')}>
       <Chips
@@ -49,3 +49,18 @@ export function ReceiptActions({ sale }: { sale: Sale }): ReactElement {
     </Section>
   );
 }
+
+/** A card with a print button beside it. */
+export function Printable({
+  children,
+  ...print
+}: ComponentProps<typeof PrintButton> & { children: ReactNode }): ReactElement {
+  return (
+    <Row style={styles.printable}>
+      <View style={styles.card}>{children}</View>
+      <PrintButton {...print} />
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ printable: { gap: 0 }, card: { flex: 1 } });

@@ -27,6 +27,8 @@ export function RefundSplit({ refunds, owedMinor }: { refunds: Tender[]; owedMin
     <>
       <Fact bold label={t('refund.cash')} value={formats.amount(tenderedBy(refunds, 'cash'))} />
       <Fact label={t('refund.card')} value={ifAny(tenderedBy(refunds, 'card'))} />
+      <Fact label={t('refund.transfer')} value={ifAny(tenderedBy(refunds, 'transfer'))} />
+      <Fact label={t('refund.deposit')} value={ifAny(tenderedBy(refunds, 'deposit'))} />
       <Fact label={t('refund.debt')} value={ifAny(debtMinor)} />
       <Fact label={t('refund.advance')} value={ifAny(advanceMinor)} />
     </>

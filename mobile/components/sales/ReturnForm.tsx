@@ -1,10 +1,10 @@
-import { sumBy, type Sale, type Shift, type Tender } from '@butcher/domain';
+import { sumBy, type Sale, type Shift } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useReturnForm } from '@/hooks/sales/useReturnForm';
-import { saleTitle } from '@/hooks/sales/useSaleWording';
 import { isolate, qtyText } from '@/utils/format';
+import { saleTitle } from '@/utils/receipt';
 import { ActionButton } from '../buttons/ActionButton';
 import { Headline } from '../data/Headline';
 import { ChoiceField, NumberField, TextField } from '../form/fields';
@@ -19,7 +19,7 @@ import { PaidFacts, RefundSplit } from './RefundSplit';
 interface ReturnFormProps {
   sale: Sale;
   shift: Shift;
-  onSaved(refunds: Tender[]): void;
+  onSaved: Parameters<typeof useReturnForm>[2];
 }
 
 export function ReturnForm({ sale, shift, onSaved }: ReturnFormProps): ReactElement {

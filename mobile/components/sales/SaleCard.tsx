@@ -4,8 +4,9 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingIds } from '@/hooks/core/useBooks';
 import { useShop, useToday } from '@/hooks/core/useShop';
-import { saleTitle, useNamedLines } from '@/hooks/sales/useSaleWording';
-import { isolate } from '@/utils/format';
+import { useNamedLines } from '@/hooks/sales/useSaleWording';
+import { listOf } from '@/utils/format';
+import { saleTitle } from '@/utils/receipt';
 import { RecordCard } from '../data/RecordCard';
 import { pendingPill, type PillProps } from '../ui/Pill';
 
@@ -24,11 +25,11 @@ export function useSalePills(sale: Sale): (PillProps | false)[] {
 export function SaleCard({ sale, onPress }: { sale: Sale; onPress?(): void }): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const names = new Set(useNamedLines(sale).map((line) => isolate(line.name)));
+  const names = new Set(useNamedLines(sale).map((line) => line.name));
   const when = sale.day === useToday() ? formats.time(sale.createdAt) : formats.dateTime(sale.createdAt);
   return (
     <RecordCard
-      title={[...names].join(t('sales.separator'))}
+      title={listOf([...names])}
       figure={formats.amount(sale.totalMinor)}
       figureTone={sale.status === 'voided' ? 'neutral' : 'brand'}
       pills={useSalePills(sale)}

@@ -1,4 +1,4 @@
-import type { Sale } from '@butcher/domain';
+import { sumBy, vatIn, type Sale } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -6,8 +6,10 @@ import { View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { slipOfSale } from '@/hooks/sales/useReceipt';
 import { tenderWords, useNamedLines, type NamedLine } from '@/hooks/sales/useSaleWording';
 import { isolate } from '@/utils/format';
+import { returnSlip } from '@/utils/receipt';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
 import { RecordCard } from '../data/RecordCard';
@@ -16,7 +18,7 @@ import { PayBackButton } from '../parties/PayBackButton';
 import { AmendmentCard } from '../records/AmendmentCard';
 import { ReverseButton, reversedPill, UndoneFacts } from '../records/Reversal';
 import { AppText } from '../ui/AppText';
-import { ReceiptActions } from './ReceiptActions';
+import { PrintButton, ReceiptActions } from './ReceiptActions';
 import { useSalePills } from './SaleCard';
 
 function SoldLine({ line }: { line: NamedLine }): ReactElement {
@@ -65,6 +67,10 @@ function Returns({ sale, lines }: { sale: Sale; lines: NamedLine[] }): ReactElem
             return <Fact key={index} label={label} value={t(restock ? 'returns.restock' : 'returns.waste')} />;
           })}
           <UndoneFacts record={row} />
+          <PrintButton
+            label={t('receipt.printReturn')}
+            source={{ ...sale, make: (words) => returnSlip(row, sale, words) }}
+          />
           {can('correctAnything') && (
             <ReverseButton
               kind="quiet"
@@ -117,6 +123,10 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
         {lines.map((line) => (
           <SoldLine key={line.id} line={line} />
         ))}
+        <Fact
+          label={t('tax.included')}
+          value={unlessZero(sumBy(lines, (line) => vatIn(line.amountMinor, line.vatPct)))}
+        />
         <Fact label={t('sales.rounding')} value={unlessZero(sale.roundingMinor)} />
       </Section>
       <Section card>
@@ -129,6 +139,11 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
           value={customer?.name}
           onPress={() => router.navigate(`/customers/${sale.customerId}`)}
         />
+        <Fact
+          label={t('orders.one')}
+          value={sale.orderId && t('alerts.openRecord')}
+          onPress={() => router.navigate(`/orders/${sale.orderId}`)}
+        />
         <Fact label={t('common.date')} value={formats.dateTime(sale.createdAt)} />
         <Fact label={t('sales.code')} value={sale.code.toUpperCase()} />
         <Fact label={t('sales.soldBy')} value={personName(sale.createdBy)} />
@@ -138,7 +153,7 @@ export function SaleDetails({ sale }: { sale: Sale }): ReactElement {
       </Section>
       <EarlierPayments sale={sale} />
       <Returns sale={sale} lines={lines} />
-      <ReceiptActions sale={sale} />
+      <ReceiptActions source={slipOfSale(sale)} />
     </>
   );
 }

@@ -2,14 +2,14 @@ import { addDays, fields } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecords } from '@/hooks/core/useRecords';
-import { useOpenShift, useShop, useToday } from '@/hooks/core/useShop';
-import { useShiftSales } from '@/hooks/sales/useSalesList';
+import { useOpenShift, useToday } from '@/hooks/core/useShop';
+import { useDaySales, useSaleSearch, useShiftSales } from '@/hooks/sales/useSalesList';
 import { i18n } from '@/locales';
 import { IconAction } from '../buttons/ActionButton';
 import { byId, CardList } from '../data/CardList';
 import { TotalsStrip } from '../data/TotalsStrip';
 import { DayBox } from '../form/DayBox';
+import { SearchBox } from '../form/TextBox';
 import { Row } from '../layout/Row';
 import type { EmptyStateProps } from '../ui/EmptyState';
 import { SaleCard } from './SaleCard';
@@ -21,22 +21,26 @@ function noSalesYet(message: string): EmptyStateProps {
   return { icon: 'receipt-text-outline', message, action };
 }
 
+const noMatches = (): EmptyStateProps => ({ icon: 'magnify', message: i18n.t('common.noMatches') });
+
 export function ShiftSales({ tabs }: ListProps): ReactElement {
   const { t } = useTranslation();
   const shift = useOpenShift();
   const { sales, totals } = useShiftSales(shift);
+  const [query, setQuery] = useState('');
   return (
     <CardList
-      items={sales}
+      items={useSaleSearch(sales, query)}
       keyOf={byId}
       header={
         <>
           {tabs}
           {totals && <TotalsStrip totals={totals} />}
+          {sales.length > 0 && <SearchBox placeholder={t('sales.search')} value={query} onChangeText={setQuery} />}
         </>
       }
       renderCard={(sale) => <SaleCard sale={sale} />}
-      empty={noSalesYet(t(shift ? 'sales.noneInShift' : 'sales.noShift'))}
+      empty={query ? noMatches() : noSalesYet(t(shift ? 'sales.noneInShift' : 'sales.noShift'))}
     />
   );
 }
@@ -45,12 +49,13 @@ export function DaySales({ tabs }: ListProps): ReactElement {
   const { t } = useTranslation();
   const today = useToday();
   const [{ typed, day }, setChoice] = useState({ typed: today, day: today });
-  const sales = useRecords('sales', { branchId: useShop().branch.id, from: day, to: day });
+  const { sales, totals } = useDaySales(day);
+  const [query, setQuery] = useState('');
   const choose = (next: string): void =>
     setChoice({ typed: next, day: fields.day.safeParse(next).success ? next : day });
   return (
     <CardList
-      items={sales}
+      items={{ ...sales, rows: useSaleSearch(sales.rows, query) }}
       keyOf={byId}
       header={
         <>
@@ -60,13 +65,17 @@ export function DaySales({ tabs }: ListProps): ReactElement {
             <DayBox grow hideLabel label={t('common.date')} value={typed} onChange={choose} />
             <IconAction icon="chevron-right" label={t('sales.dayAfter')} onPress={() => choose(addDays(day, 1))} />
           </Row>
+          <TotalsStrip totals={totals} />
+          {sales.rows.length > 0 && <SearchBox placeholder={t('sales.search')} value={query} onChangeText={setQuery} />}
         </>
       }
       renderCard={(sale) => <SaleCard sale={sale} />}
       empty={
-        day === today
-          ? noSalesYet(t('sales.noneToday'))
-          : { icon: 'receipt-text-outline', message: t('sales.noneOnDay') }
+        query
+          ? noMatches()
+          : day === today
+            ? noSalesYet(t('sales.noneToday'))
+            : { icon: 'receipt-text-outline', message: t('sales.noneOnDay') }
       }
     />
   );

@@ -14,6 +14,8 @@ export function BranchDialog({ branch, onClose }: { branch?: Branch; onClose(): 
   return (
     <FormDialog form={form} title={t(branch ? 'branches.edit' : 'branches.add')} onClose={onClose}>
       <TextField control={form.control} name="name" label={t('common.name')} required autoFocus={!branch} />
+      <TextField control={form.control} name="address" label={t('branches.address')} hint={t('branches.addressHint')} />
+      <TextField control={form.control} name="phone" label={t('parties.phone')} inputMode="tel" />
       {branch &&
         (keptOpenBy ? (
           <Notice tone="info" message={`${t(`branches.${keptOpenBy}`)}\n${openShifts}`.trim()} />

@@ -35,7 +35,7 @@ interface BatchFilterBoxesProps {
 
 export function BatchFilterBoxes({ chosen, onChange }: BatchFilterBoxesProps): ReactElement {
   const { t } = useTranslation();
-  const suppliers = usePartyChoices('supplier', () => true);
+  const suppliers = usePartyChoices('supplier', 'all');
   const bound = (name: keyof BatchFilters): Pick<ComponentProps<typeof FilterBox>, 'value' | 'onChange'> => ({
     value: chosen[name],
     onChange: (value) => onChange({ ...chosen, [name]: value }),

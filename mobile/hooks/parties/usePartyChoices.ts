@@ -1,4 +1,5 @@
 import { compareText, type Party } from '@butcher/domain';
+import { useMemo } from 'react';
 import { leftToRight } from '@/utils/format';
 import { useRows } from '../core/useBooks';
 import type { PartyKind } from './usePartyForm';
@@ -11,15 +12,20 @@ export interface PartyChoice {
   party: Party;
 }
 
-/** By name. An archived one is among them only if `isListed` says so, as when it is already chosen. */
-export function usePartyChoices(kind: PartyKind, isListed?: (party: Party) => boolean): PartyChoice[] {
-  return useRows(`${kind}s`)
-    .filter((party) => !party.archived || isListed?.(party))
-    .map((party) => ({
-      value: party.id,
-      label: party.name,
-      note: party.phone ? leftToRight(party.phone) : undefined,
-      party,
-    }))
-    .sort((a, b) => compareText(a.label, b.label));
+/** By name. An archived one is among them only if it is the one with `keptId`, or that is `all`. */
+export function usePartyChoices(kind: PartyKind, keptId?: string | null): PartyChoice[] {
+  const parties: Party[] = useRows(`${kind}s`);
+  return useMemo(
+    () =>
+      parties
+        .filter(({ id, archived }) => !archived || id === keptId || keptId === 'all')
+        .map((party) => ({
+          value: party.id,
+          label: party.name,
+          note: party.phone ? leftToRight(party.phone) : undefined,
+          party,
+        }))
+        .sort((a, b) => compareText(a.label, b.label)),
+    [parties, keptId],
+  );
 }

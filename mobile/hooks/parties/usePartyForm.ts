@@ -1,4 +1,4 @@
-import { fields, searchKey, westernDigits, type Party } from '@butcher/domain';
+import { fields, searchKey, westernDigits, type Customer, type Party } from '@butcher/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -12,7 +12,7 @@ import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingFor
 import { useShop } from '../core/useShop';
 
 export type PartyKind = 'supplier' | 'customer';
-export type TypedParty = Record<'name' | 'phone' | 'openingBalanceMinor' | 'reason', string> &
+export type TypedParty = Record<'name' | 'phone' | 'openingBalanceMinor' | 'creditLimitMinor' | 'reason', string> &
   Record<'opensInAdvance' | 'archived', boolean>;
 
 const plainName = (name: string): string => searchKey(name).replace(/\s/g, '');
@@ -21,15 +21,16 @@ const plainPhone = (phone: string | null): string => (phone ?? '').replace(/\D/g
 /** Edits `start` if it has an id, and otherwise adds a supplier or customer that begins with its name. */
 export function usePartyForm(
   kind: PartyKind,
-  start: Partial<Party>,
+  start: Partial<Customer>,
   onSaved: (id: string) => void,
 ): SavingForm<TypedParty> {
   const { t } = useTranslation();
   const { formats } = useShop();
   const newId = useNewId();
-  const [{ id = newId, name = '', phone, archived = false, openingBalanceMinor: openedWithMinor = 0 }] =
-    useState(start);
-  const others = useRows(`${kind}s`).filter((other) => other.id !== id && !other.archived);
+  const [
+    { id = newId, name = '', phone, archived = false, openingBalanceMinor: openedWithMinor = 0, creditLimitMinor },
+  ] = useState(start);
+  const parties: Party[] = useRows(`${kind}s`);
 
   return useSavingForm({
     schema: z
@@ -38,6 +39,7 @@ export function usePartyForm(
         phone: fields.phone.transform(westernDigits),
         archived: z.boolean(),
         openingBalanceMinor: blankOr(typedNumber(formats.decimals, fields.money)),
+        creditLimitMinor: blankOr(typedNumber(formats.decimals, fields.money)),
         opensInAdvance: z.boolean(),
         reason: fields.note,
       })
@@ -51,15 +53,18 @@ export function usePartyForm(
       }),
     defaults: {
       ...{ name, phone: phone ?? '', archived, reason: '', opensInAdvance: openedWithMinor < 0 },
+      creditLimitMinor: typeof creditLimitMinor === 'number' ? formats.amountText(creditLimitMinor) : '',
       openingBalanceMinor: openedWithMinor ? formats.amountText(Math.abs(openedWithMinor)) : '',
     },
     async save({ openingMinor, reason, ...typed }, ask, wasEdited) {
       const sent: Partial<typeof typed> = start.id ? editedOnly(typed, wasEdited) : typed;
-      const twin = others.find(
-        (other) =>
-          (sent.name && plainName(other.name) === plainName(sent.name)) ||
-          (plainPhone(other.phone) && plainPhone(other.phone) === plainPhone(sent.phone ?? '')),
-      );
+      const twin = parties
+        .filter((other) => other.id !== id && !other.archived)
+        .find(
+          (other) =>
+            (sent.name && plainName(other.name) === plainName(sent.name)) ||
+            (plainPhone(other.phone) && plainPhone(other.phone) === plainPhone(sent.phone ?? '')),
+        );
       if (twin) {
         const known = [isolate(twin.name), twin.phone && leftToRight(twin.phone)].filter(Boolean).join(' · ');
         await ask(doubt(t('parties.twin', { known }), t('parties.someoneElse')));

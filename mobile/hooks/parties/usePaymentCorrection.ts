@@ -6,7 +6,7 @@ import { typedNumber } from '@/utils/formFields';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
-import type { PartyEntry } from './useParties';
+import { partyIdOf, type PartyEntry } from './useParties';
 
 export function entryAsWrite(row: PartyEntry): Write {
   return 'supplierId' in row ? { collection: 'supplierEntries', row } : { collection: 'customerEntries', row };
@@ -22,7 +22,7 @@ export function usePaymentCorrection(
   const { formats } = useShop();
   const id = useNewId();
   const { id: replacesId, date, createdAt: happenedAt, shiftId, method } = entry;
-  const wasPartyId = 'supplierId' in entry ? entry.supplierId : entry.customerId;
+  const wasPartyId = partyIdOf(entry);
   return useSavingForm({
     schema: z
       .object({

@@ -1,16 +1,41 @@
-import { fields, pluSchema, searchKey, UNITS, westernDigits, type Product, type Unit } from '@butcher/domain';
+import {
+  barcodeSchema,
+  fields,
+  pluSchema,
+  productWithBarcode,
+  searchKey,
+  UNITS,
+  westernDigits,
+  type Product,
+  type Unit,
+} from '@butcher/domain';
 import { z } from 'zod';
 import { i18n } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import type { Formats } from '@/utils/format';
-import { blankOr, qtyOrBlank, typedNumber, typedQty } from '@/utils/formFields';
+import { blankOr, qtyOrBlank, typedNumber, typedPercent, typedQty } from '@/utils/formFields';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
 import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 
-export type TypedProduct = { name: string; unit: Unit; priceMinor: string; lowStockQty: string; plu: string };
-type ProductValues = Pick<Product, keyof TypedProduct>;
+export const STOCK_KINDS = ['own', 'takesFrom', 'service'] as const;
+export const OWN_CATEGORY = '+';
+
+export type TypedProduct = { unit: Unit; stock: (typeof STOCK_KINDS)[number] } & Record<
+  'name' | 'priceMinor' | 'lowStockQty' | 'plu' | 'barcode' | 'category' | 'ownCategory' | 'takesFromId' | 'vatPct',
+  string
+>;
+
+type ProductValues = Pick<Product, Exclude<keyof TypedProduct, 'stock' | 'ownCategory'> | 'stocked'>;
+
+/** The fields of the form that decide each of a product's, beside the one of its own name. */
+const ALSO_FROM: Partial<Record<keyof ProductValues, keyof TypedProduct>> = {
+  lowStockQty: 'unit',
+  category: 'ownCategory',
+  stocked: 'stock',
+  takesFromId: 'stock',
+};
 
 function productSchema(decimals: number, others: Product[]): z.ZodType<ProductValues, TypedProduct> {
   const plu = z
@@ -21,6 +46,11 @@ function productSchema(decimals: number, others: Product[]): z.ZodType<ProductVa
       if (!pluSchema.safeParse(typed).success) context.addIssue(i18n.t('products.pluInvalid'));
       else if (holder) context.addIssue(i18n.t('products.pluTaken', { name: holder.name }));
     });
+  const barcode = z.string().superRefine((typed, context) => {
+    const holder = productWithBarcode(others, typed);
+    if (!barcodeSchema.safeParse(typed).success) context.addIssue(i18n.t('products.barcodeInvalid'));
+    else if (holder) context.addIssue(i18n.t('products.barcodeTaken', { name: holder.name }));
+  });
   const [byWeight, byPiece] = UNITS.map((unit) =>
     z.object({
       unit: z.literal(unit),
@@ -31,9 +61,27 @@ function productSchema(decimals: number, others: Product[]): z.ZodType<ProductVa
       priceMinor: typedNumber(decimals, fields.money),
       lowStockQty: blankOr(typedQty(unit, fields.qtyOrZero)).transform((qty) => qty ?? 0),
       plu: blankOr(plu),
+      barcode: blankOr(barcode),
+      category: z.string(),
+      ownCategory: blankOr(fields.name),
+      stock: z.enum(STOCK_KINDS),
+      takesFromId: z.string(),
+      vatPct: blankOr(typedPercent()),
     }),
   );
-  return z.discriminatedUnion('unit', [byWeight!, byPiece!]);
+  return z
+    .discriminatedUnion('unit', [byWeight!, byPiece!])
+    .refine(
+      ({ stock, takesFromId, unit }) =>
+        stock !== 'takesFrom' || others.some((other) => other.id === takesFromId && other.unit === unit),
+      { path: ['takesFromId'], message: i18n.t('failures.invalid.badSource') },
+    )
+    .transform(({ stock, takesFromId, category, ownCategory, ...product }) => ({
+      ...product,
+      category: category === OWN_CATEGORY ? ownCategory : category || null,
+      stocked: stock !== 'service',
+      takesFromId: stock === 'takesFrom' ? takesFromId : null,
+    }));
 }
 
 /** A name and an item number are each held by one product on sale. */
@@ -43,7 +91,18 @@ function useProductSchema(id: string): z.ZodType<ProductValues, TypedProduct> {
 }
 
 function asTyped(
-  { name = '', unit = 'kg', priceMinor, lowStockQty, plu }: Partial<Product>,
+  {
+    name = '',
+    unit = 'kg',
+    priceMinor,
+    lowStockQty,
+    plu,
+    barcode,
+    category,
+    stocked = true,
+    takesFromId,
+    vatPct,
+  }: Partial<Product>,
   formats: Formats,
 ): TypedProduct {
   return {
@@ -52,6 +111,12 @@ function asTyped(
     priceMinor: priceMinor === undefined ? '' : formats.amountText(priceMinor),
     lowStockQty: qtyOrBlank(lowStockQty, unit),
     plu: plu ?? '',
+    barcode: barcode ?? '',
+    category: category ?? '',
+    ownCategory: '',
+    stock: takesFromId ? 'takesFrom' : stocked ? 'own' : 'service',
+    takesFromId: takesFromId ?? '',
+    vatPct: String(vatPct ?? ''),
   };
 }
 
@@ -72,9 +137,8 @@ export function useProductForm(start: Partial<Product>, onSaved: (id: string) =>
     schema: useProductSchema(id),
     defaults: asTyped(start, formats),
     save(values, _ask, wasEdited) {
-      // The low-stock level is typed in the unit, so it changes with it.
-      const sent = (field: keyof TypedProduct): boolean =>
-        wasEdited(field) || (field === 'lowStockQty' && wasEdited('unit'));
+      const sent = (field: keyof ProductValues): boolean =>
+        [field, ALSO_FROM[field]].some((typed) => typed && typed !== 'stocked' && wasEdited(typed));
       return saveCommand('product.save', { id, ...(start.id ? editedOnly(values, sent) : values) });
     },
     onSaved: () => onSaved(id),

@@ -1,4 +1,4 @@
-import { compareText, isLowStock, stockLevelId, type Product, type StockLevel } from '@butcher/domain';
+import { compareText, hasOwnStock, isLowStock, stockLevelId, type Product, type StockLevel } from '@butcher/domain';
 import { useMemo } from 'react';
 import { useRows, useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
@@ -30,7 +30,7 @@ export function useStockedProducts(): StockedProduct[] {
       products.map((product) => {
         const level = levels.rows.get(stockLevelId(branchId, product.id));
         const qty = level?.qty ?? 0;
-        return { product, level, qty, low: !product.archived && isLowStock(product, qty) };
+        return { product, level, qty, low: !product.archived && hasOwnStock(product) && isLowStock(product, qty) };
       }),
     [products, levels, branchId],
   );

@@ -9,8 +9,8 @@ export interface Approving {
   approvers: Person[];
   /** Null until it is given, and again once the basket changes. */
   approval: Approval | null;
-  /** Whether the PIN was right. */
-  approveBy(person: Person, pin: string): boolean;
+  /** Null if the PIN was wrong. */
+  approveBy(person: Person, pin: string, creditMinor: number): Approval | null;
 }
 
 export function useApproval({ basket, lines, edit }: OpenBasket): Approving {
@@ -19,14 +19,15 @@ export function useApproval({ basket, lines, edit }: OpenBasket): Approving {
     ({ approver, role, branchIds }) =>
       approver?.businessId === actor.businessId && role && worksIn({ role, branchIds }, branch.id),
   );
-  const sale = { id: basket?.id ?? '', sellerId: actor.userId, lines };
+  const sale = { id: basket?.id ?? '', sellerId: actor.userId, customerId: basket?.customerId, lines };
   return {
     approvers,
     approval: basket?.approved && basket.approved.terms === approvedTerms(sale) ? basket.approved.approval : null,
-    approveBy({ userId, approver }, pin) {
-      if (!approver || !tryPin(userId, pin)) return false;
-      edit((current) => ({ ...current, approved: { terms: approvedTerms(sale), approval: approve(approver, sale) } }));
-      return true;
+    approveBy({ userId, approver }, pin, creditMinor) {
+      if (!approver || !tryPin(userId, pin)) return null;
+      const approval = approve(approver, sale, creditMinor);
+      edit((current) => ({ ...current, approved: { terms: approvedTerms(sale), approval } }));
+      return approval;
     },
   };
 }

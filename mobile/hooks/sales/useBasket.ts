@@ -1,81 +1,127 @@
-import { emptyBasket, readLine, sumBy, type Basket, type Payload, type ReadLine } from '@butcher/domain';
-import { useCallback, useEffect, useState } from 'react';
+import {
+  emptyBasket,
+  readLine,
+  sumBy,
+  type Basket,
+  type Customer,
+  type Order,
+  type Payload,
+  type ReadLine,
+} from '@butcher/domain';
+import { useEffect, useState } from 'react';
+import useLatestCallback from 'use-latest-callback';
 import { saveCommand } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
-import type { SyncState } from '@/services/sync/syncEngine';
+import type { Failure, SaveResult } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
+import { useDraftStore } from '@/stores/draftStore';
+import { useRow } from '../core/useBooks';
 import { useDraft } from '../core/useDraft';
-import { useSave, type Saving } from '../core/useSave';
 import { useShop } from '../core/useShop';
+import { useSteady } from '../core/useSteady';
+import { isSold, useParkedBaskets, type ParkedBasket } from './useParkedBaskets';
 
-export interface OpenBasket extends Pick<Saving, 'busy' | 'running' | 'error'> {
+type Change = (basket: Basket) => Basket | null;
+
+export interface OpenBasket {
   basket: Basket | null;
   lines: ReadLine[];
   selected: ReadLine | undefined;
   totalMinor: number;
-  /** Keeps its identity, so that the keys need not draw again. A basket left with no lines is dropped, id and all. */
-  edit(change: (basket: Basket) => Basket | null): void;
-  /** Resolves to whether the sale was saved. If so, `onSold` has run in the same step as the basket went. */
-  record(sale: Payload<'sale.record'>, onSold: () => void): Promise<boolean>;
+  customer: Customer | undefined;
+  order: Order | undefined;
+  parked: ParkedBasket[];
+  /** The basket in hand is being saved, and has been for long enough to show it. */
+  busy: boolean;
+  /** Why the basket in hand was not saved. It goes when the basket changes. */
+  refusal: Failure | null;
+  /** Keeps its identity, so that the keys need not draw again. It leaves a basket that is being saved alone. */
+  edit(change: Change): void;
+  /** For goods or a customer. While the basket in hand is being saved, they begin the next one. */
+  add(change: Change): void;
+  /** Parks the basket in hand, if it has lines, and takes up `next`. */
+  swap(next?: Basket): void;
+  /** Saves the basket in hand as this sale. `onSold` runs in the same step as the basket goes. */
+  record(sale: Payload<'sale.record'>, onSold: (nextIsBegun: boolean) => void): Promise<SaveResult | null>;
 }
 
 /** Offline a sale is saved sooner, and drawing a spinner first would only hold it up. */
 const SPINNER_AFTER_MS = 200;
 
-/** A sale that the server rejected is in the queue alone, where it waits for the owner. */
-function isSold({ tables, queue }: SyncState, id: string): boolean {
-  return (
-    tables.sales.rows.has(id) ||
-    queue.some(({ command }) => command.type === 'sale.record' && command.payload.id === id)
-  );
-}
+/** The baskets whose sales are being saved. It outlasts the till, which may be left and opened again meanwhile. */
+const saving = new Set<string>();
 
 /** The basket in hand. It is on disk, so it survives a restart. */
 export function useBasket(): OpenBasket {
   const { branch, formats } = useShop();
-  const [basket, setBasket] = useDraft<Basket>(`basket/${branch.id}`);
-  const { run, busy, running, error } = useSave(SPINNER_AFTER_MS);
-  // A refusal is about the basket as it was, and goes when that changes.
-  const [tried, setTried] = useState<Basket | null>(null);
+  const name = `basket/${branch.id}`;
+  const [basket, setBasket] = useDraft<Basket>(name);
+  const { parked, park, unpark } = useParkedBaskets();
+  const [busyId, setBusyId] = useState<string | null>(null);
+  const [refused, setRefused] = useState<{ basket: Basket; failure: Failure } | null>(null);
+  const inHand = (): Basket | null => (useDraftStore.getState()[name] as Basket | undefined) ?? null;
+  const isSaving = (): boolean => saving.has(inHand()?.id ?? '');
 
   // The app may have stopped between queueing the sale and clearing its basket.
-  const sold = useBooksStore(({ books }) => !running.current && !!books && !!basket && isSold(books, basket.id));
+  const sold = useBooksStore(({ books }) => !!books && !!basket && !saving.has(basket.id) && isSold(books, basket.id));
   useEffect(() => {
     if (sold) setBasket(null);
   }, [sold, setBasket]);
 
-  const edit = useCallback<OpenBasket['edit']>(
-    (change) => {
-      // A line added while the server is being asked would vanish with the basket.
-      if (running.current) return;
-      setBasket((current) => {
-        const next = change(current ?? emptyBasket(newId()));
-        return next?.lines.length ? next : null;
-      });
-    },
-    [running, setBasket],
-  );
+  const edit = useLatestCallback((change: Change) => {
+    if (isSaving()) return;
+    const next = change(inHand() ?? emptyBasket(newId()));
+    setBasket(next?.lines.length || next?.customerId ? next : null);
+  });
 
-  const record: OpenBasket['record'] = (sale, onSold) =>
-    run(async () => {
-      const result = await saveCommand('sale.record', sale);
-      if (result.ok) {
-        setBasket(null);
-        onSold();
-      } else setTried(basket);
-      return result;
-    });
+  // Each basket is written to its new place before it leaves its old one, so a crash in between loses neither.
+  function swap(next?: Basket): void {
+    const current = inHand();
+    if (current?.lines.length) park(current);
+    setBasket(next ?? null);
+    if (next) unpark(next.id);
+    const { refusal: failure } = (next ?? {}) as Partial<ParkedBasket>;
+    if (next && failure) setRefused({ basket: next, failure });
+  }
+
+  const record: OpenBasket['record'] = async (sale, onSold) => {
+    const paid = inHand();
+    if (paid?.id !== sale.id || isSaving()) return null;
+    saving.add(paid.id);
+    const spinner = setTimeout(setBusyId, SPINNER_AFTER_MS, paid.id);
+    const result = await saveCommand('sale.record', sale);
+    clearTimeout(spinner);
+    saving.delete(paid.id);
+    setBusyId(null);
+    const nextIsBegun = inHand()?.id !== paid.id;
+    if (result.ok) {
+      if (nextIsBegun) unpark(paid.id);
+      else setBasket(null);
+      onSold(nextIsBegun);
+    } else if (nextIsBegun) park(paid, result.failure);
+    else setRefused({ basket: paid, failure: result.failure });
+    return result;
+  };
 
   const lines = basket?.lines.map((line) => readLine(line, formats.decimals)) ?? [];
+  const busy = !!basket && saving.has(basket.id);
   return {
     basket,
     lines,
     selected: lines.find(({ id }) => id === basket?.selectedId),
     totalMinor: sumBy(lines, (line) => line.amountMinor),
+    // The books show the sale before the server answers, and the figures beside it must not jump.
+    customer: useSteady(useRow('customers', basket?.customerId), busy),
+    order: useSteady(useRow('orders', basket?.orderId), busy),
+    parked: parked.filter(({ id }) => !saving.has(id)),
+    busy: busy && busyId === basket.id,
+    refusal: refused && refused.basket === basket ? refused.failure : null,
     edit,
+    add(change) {
+      if (isSaving()) swap();
+      edit(change);
+    },
+    swap,
     record,
-    busy,
-    running,
-    error: tried === basket ? error : null,
   };
 }

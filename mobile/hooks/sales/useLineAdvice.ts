@@ -1,12 +1,17 @@
 import {
   changeLine,
+  isOnSale,
   isOutdated,
   lowestAllowedPrice,
   MAX_LINE_QTY,
+  pricedFor,
   priceRefusal,
   removeLine,
   requote,
+  stockIdOf,
   stockLevelId,
+  vatIn,
+  vatRateOf,
   type BasketLine,
   type LineFault,
   type ReadLine,
@@ -38,7 +43,7 @@ interface LineAdvice {
 }
 
 export function useLineAdvice(
-  { basket, selected, edit }: OpenBasket,
+  { basket, selected, customer, edit }: OpenBasket,
   { approvers, approval }: Approving,
   onAskApproval: () => void,
 ): LineAdvice {
@@ -47,7 +52,8 @@ export function useLineAdvice(
   const failureText = useFailureText();
   const personName = usePersonName();
   const products = useTable('products').rows;
-  const levelId = stockLevelId(branch.id, selected?.productId ?? '');
+  const selling = products.get(selected?.productId ?? '');
+  const levelId = stockLevelId(branch.id, (selling && stockIdOf(selling)) ?? '');
   const costMinor = useBooks((books) => books?.tables.stockLevels.rows.get(levelId)?.avgCostMinor ?? 0);
 
   const change = (label: string, { id }: ReadLine, changed: (line: BasketLine) => BasketLine): Action => ({
@@ -75,13 +81,14 @@ export function useLineAdvice(
 
   function obstacle(line: ReadLine): Advice | null {
     const { productId } = line;
-    const product = products.get(productId);
-    if (!product || product.archived || product.deleted)
+    const listed = products.get(productId);
+    if (!listed || !isOnSale(listed))
       return {
         tone: 'danger',
         message: t('failures.PRODUCT_ARCHIVED', { product: isolate(line.name) }),
         action: { label: t('common.remove'), onPress: () => edit((current) => removeLine(current, line.id)) },
       };
+    const product = pricedFor(listed, customer);
     if (isOutdated(line, product))
       return {
         tone: 'warning',
@@ -100,7 +107,7 @@ export function useLineAdvice(
   function remark(): Advice | null {
     if (!selected) return null;
     const { name, unitPriceMinor, listPriceMinor } = selected;
-    if (can('seeCosts') && unitPriceMinor < costMinor)
+    if (can('seeCosts') && selling && unitPriceMinor - vatIn(unitPriceMinor, vatRateOf(selling, settings)) < costMinor)
       return {
         tone: 'warning',
         message: t('till.belowCost', { product: isolate(name), cost: formats.amount(costMinor) }),

@@ -1,4 +1,12 @@
-import { fields, roundToCashStep, TILL_METHODS, type Sale, type Tender, type TillMethod } from '@butcher/domain';
+import {
+  fields,
+  roundToCashStep,
+  tenderedBy,
+  TILL_METHODS,
+  type Sale,
+  type Tender,
+  type TillMethod,
+} from '@butcher/domain';
 import { useState } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -18,14 +26,16 @@ interface RetenderForm {
   tender: Tender;
 }
 
-/** The whole sale, paid by one other method. */
+/** The whole sale but its deposit, paid by one other method. */
 export function useRetenderForm(found: Sale, onSaved: () => void): RetenderForm {
   const { t } = useTranslation();
   const { cashStepMinor } = useShop().settings;
   const id = useNewId();
   const [sale] = useState(found);
-  const methods = TILL_METHODS.filter((method) => sale.tenders.some((tender) => tender.method !== method));
-  const linesMinor = sale.totalMinor - sale.roundingMinor;
+  const deposits = sale.tenders.filter(({ method }) => method === 'deposit');
+  const paid = sale.tenders.filter(({ method }) => method !== 'deposit');
+  const methods = TILL_METHODS.filter((method) => paid.some((tender) => tender.method !== method));
+  const linesMinor = sale.totalMinor - sale.roundingMinor - tenderedBy(deposits, 'deposit');
   const tenderBy = (method: TillMethod): Tender => ({
     method,
     amountMinor: method === 'cash' ? roundToCashStep(linesMinor, cashStepMinor) : linesMinor,
@@ -41,8 +51,8 @@ export function useRetenderForm(found: Sale, onSaved: () => void): RetenderForm 
     defaults: { method: methods[0] ?? 'cash', customerId: sale.customerId ?? '', reason: '' },
     save: ({ method, customerId, reason }) =>
       saveCommand('sale.retender', {
-        ...{ id, saleId: sale.id, reason, tenders: [tenderBy(method)] },
-        customerId: method === 'credit' ? customerId : null,
+        ...{ id, saleId: sale.id, reason, tenders: [tenderBy(method), ...deposits] },
+        customerId: method === 'credit' ? customerId : sale.customerId,
       }),
     onSaved,
   });

@@ -42,7 +42,11 @@ interface ReturnForm {
   nothingChosen: boolean;
 }
 
-export function useReturnForm(found: Sale, shift: Shift, onSaved: (refunds: Tender[]) => void): ReturnForm {
+export function useReturnForm(
+  found: Sale,
+  shift: Shift,
+  onSaved: (refunds: Tender[], taken: { id: string; sale: Sale }) => void,
+): ReturnForm {
   const { t } = useTranslation();
   const { formats, settings } = useShop();
   const id = useNewId();
@@ -104,7 +108,7 @@ export function useReturnForm(found: Sale, shift: Shift, onSaved: (refunds: Tend
       setSaving(result.ok);
       return result;
     },
-    onSaved: (values) => onSaved(split(values.lines, values.method)),
+    onSaved: (values) => onSaved(split(values.lines, values.method), { id, sale }),
   });
 
   const [typedLines, way] = useWatch({ control: form.control, name: ['lines', 'method'] });

@@ -1,13 +1,8 @@
 import type { Sale, SaleLine, Tender, Unit } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '@/locales';
-import { leftToRight, type Formats } from '@/utils/format';
+import type { Formats } from '@/utils/format';
 import { useTable } from '../core/useBooks';
-
-/** The server numbers a sale, so until it has arrived there its code names it. */
-export function saleTitle({ number, code }: Sale): string {
-  return i18n.t('sales.named', { name: leftToRight(number > 0 ? `#${number}` : code.toUpperCase()) });
-}
 
 export function tenderWords(tenders: Tender[], formats: Formats): string {
   return tenders

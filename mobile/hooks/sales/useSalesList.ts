@@ -1,9 +1,12 @@
-import { sumBy, type Sale, type Shift } from '@butcher/domain';
+import { gramsOf, searchIn, sumBy, type Sale, type Shift, type ShiftTotals } from '@butcher/domain';
 import { useMemo } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { Total } from '@/components/data/TotalsStrip';
-import { useRows } from '../core/useBooks';
-import { newestFirst } from '../core/useHistory';
+import { i18n } from '@/locales';
+import type { Formats } from '@/utils/format';
+import { onceKnown } from '@/utils/unknownFigure';
+import { useRows, useTable } from '../core/useBooks';
+import { newestFirst, type PagedRows } from '../core/useHistory';
+import { useAllRecords } from '../core/useRecords';
 import { useShop } from '../core/useShop';
 import { useBlindCount } from '../shifts/useBlindCount';
 
@@ -16,25 +19,55 @@ export function useRecentSales(): Sale[] {
 
 /** An open shift's sales are all on the phone. There are no totals for a cashier who counts blind. */
 export function useShiftSales(shift: Shift | undefined): { sales: Sale[]; totals: Total[] | null } {
-  const { t } = useTranslation();
   const { formats } = useShop();
   const isBlind = useBlindCount();
   const sales = useRecentSales().filter((sale) => shift && sale.shiftId === shift.id);
   if (!shift || isBlind(shift)) return { sales, totals: null };
+  return { sales, totals: salesTotals(sales, shift.totals, formats) };
+}
+
+function salesTotals(
+  sales: Sale[],
+  { refundsMinor, soldG }: Pick<ShiftTotals, 'refundsMinor' | 'soldG'>,
+  formats: Formats,
+): Total[] {
   const completed = sales.filter((sale) => sale.status === 'completed');
   const soldMinor = sumBy(completed, (sale) => sale.totalMinor);
-  const { refundsMinor, soldG } = shift.totals;
-  const totals =
-    refundsMinor === 0
-      ? [
-          { label: t('common.total'), value: formats.money(soldMinor) },
-          { label: t('home.saleCount'), value: String(completed.length) },
-          { label: t('home.weightSold'), value: formats.weight(soldG) },
-        ]
-      : [
-          { label: t('common.total'), value: formats.amount(soldMinor) },
-          { label: t('sales.refunded'), value: formats.amount(-refundsMinor) },
-          { label: t('sales.afterRefunds'), value: formats.money(soldMinor - refundsMinor) },
-        ];
-  return { sales, totals };
+  return refundsMinor === 0
+    ? [
+        { label: i18n.t('common.total'), value: formats.money(soldMinor) },
+        { label: i18n.t('home.saleCount'), value: String(completed.length) },
+        { label: i18n.t('home.weightSold'), value: formats.weight(soldG) },
+      ]
+    : [
+        { label: i18n.t('common.total'), value: formats.amount(soldMinor) },
+        { label: i18n.t('sales.refunded'), value: formats.amount(-refundsMinor) },
+        { label: i18n.t('sales.afterRefunds'), value: formats.money(soldMinor - refundsMinor) },
+      ];
+}
+
+/** All of one day's sales in the branch. Their totals are of the sales alone, since a return belongs to its own day. */
+export function useDaySales(day: string): { sales: PagedRows<Sale>; totals: Total[] } {
+  const { branch, formats } = useShop();
+  const sales = useAllRecords('sales', { branchId: branch.id, from: day, to: day });
+  const products = useTable('products').rows;
+  const lines = sales.rows.flatMap((sale) => (sale.status === 'completed' ? sale.lines : []));
+  const soldG = sumBy(lines, ({ productId, qty }) => gramsOf(qty, products.get(productId)?.unit ?? 'piece'));
+  return { sales, totals: onceKnown(sales, salesTotals(sales.rows, { refundsMinor: 0, soldG }, formats)) };
+}
+
+/** By number, code, amount, product or customer. */
+export function useSaleSearch(sales: Sale[], query: string): Sale[] {
+  const { formats } = useShop();
+  const products = useTable('products').rows;
+  const customers = useTable('customers').rows;
+  return searchIn(sales, query, ({ number, code, totalMinor, lines, customerId }) =>
+    [
+      `#${number}`,
+      code,
+      formats.amountText(totalMinor),
+      customers.get(customerId ?? '')?.name,
+      ...lines.map(({ productId }) => products.get(productId)?.name),
+    ].join(' '),
+  );
 }

@@ -1,8 +1,8 @@
-import { fields, likelyHanded, roundToCashStep, settle, tenderedBy, type Settlement } from '@butcher/domain';
+import { fields, likelyHanded, roundToCashStep, type Settlement } from '@butcher/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { blankOr, typedNumber } from '@/utils/formFields';
-import { useRow } from '../core/useBooks';
+import { useFailureText } from '../core/useFailureText';
 import { useShop } from '../core/useShop';
 import type { Till } from './useTill';
 
@@ -15,61 +15,57 @@ interface TypedAmount {
 export interface TenderEntry {
   handed: TypedAmount;
   card: TypedAmount;
-  customerId: string | null;
-  setCustomerId(id: string | null): void;
+  transfer: TypedAmount;
   /** Banknotes to offer as one tap. */
   suggestions: number[];
   /** Null while the figures do not pay for the basket. */
   settlement: Settlement | null;
-  /** What the sale will add to the customer's debt. */
-  addedDebtMinor: number;
   isDirty: boolean;
   error: string | null;
   busy: boolean;
   submit(): Promise<void>;
 }
 
-/** Cash with change, card and credit, in any mix. The outcome is worked out as the cashier types. */
+/** Cash with change, card, transfer and credit, in any mix. The outcome is worked out as the cashier types. */
 export function useTenderEntry(till: Till, onDone: () => void): TenderEntry {
   const { t } = useTranslation();
   const { settings, formats } = useShop();
-  const [typed, setTyped] = useState({ handed: '', card: '' });
-  const [customerId, setCustomerId] = useState<string | null>(null);
+  const failureText = useFailureText();
+  const [typed, setTyped] = useState({ handed: '', card: '', transfer: '' });
   const [submitted, setSubmitted] = useState(false);
-  // While the server is being asked, the customer's balance already holds this sale.
-  const booked = useRow('sales', till.basket?.id);
 
   const schema = blankOr(typedNumber(formats.decimals, fields.money));
-  const read = { handed: schema.safeParse(typed.handed), card: schema.safeParse(typed.card) };
+  const read = {
+    handed: schema.safeParse(typed.handed),
+    card: schema.safeParse(typed.card),
+    transfer: schema.safeParse(typed.transfer),
+  };
   const field = (name: keyof typeof typed): TypedAmount => ({
     value: typed[name],
     onChangeText: (text) => setTyped({ ...typed, [name]: text }),
     error: read[name].error?.issues[0]?.message,
   });
-
-  const offer = { cardMinor: read.card.data, handedMinor: read.handed.data, restOnCredit: customerId !== null };
-  const outcome = read.handed.success && read.card.success && settle(till.totalMinor, offer, settings.cashStepMinor);
+  const [cardMinor, transferMinor] = [read.card.data ?? 0, read.transfer.data ?? 0];
+  const offer = { cardMinor, transferMinor, handedMinor: read.handed.data, restOnCredit: !!till.customer };
+  const outcome = Object.values(read).every(({ success }) => success) && till.settleWith(offer);
   const settlement = outcome && outcome.ok ? outcome : null;
   const fault = outcome && !outcome.ok && t(`payment.${outcome.fault}`, { amount: formats.amount(outcome.byMinor) });
-  const cashDueMinor = roundToCashStep(till.totalMinor - (offer.cardMinor ?? 0), settings.cashStepMinor);
+  const cashDueMinor = roundToCashStep(till.dueMinor - cardMinor - transferMinor, settings.cashStepMinor);
 
   async function submit(): Promise<void> {
     setSubmitted(true);
     // What is wrong with a line is put right at the till.
-    if (!till.review()) return onDone();
-    if (settlement && (await till.pay(settlement, customerId))) onDone();
+    if (!till.review() || (settlement && (await till.pay(settlement)))) onDone();
   }
 
   return {
     handed: field('handed'),
     card: field('card'),
-    customerId,
-    setCustomerId,
+    transfer: field('transfer'),
     suggestions: cashDueMinor > 0 ? likelyHanded(cashDueMinor) : [],
     settlement,
-    addedDebtMinor: settlement && !booked ? tenderedBy(settlement.tenders, 'credit') : 0,
-    isDirty: !!(typed.handed || typed.card || customerId),
-    error: submitted ? fault || till.error : null,
+    isDirty: Object.values(typed).some(Boolean),
+    error: (submitted && fault) || (till.refusal && failureText(till.refusal)),
     busy: till.busy,
     submit,
   };

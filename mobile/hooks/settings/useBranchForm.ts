@@ -1,4 +1,4 @@
-import { fields, searchKey, type Branch } from '@butcher/domain';
+import { fields, searchKey, westernDigits, type Branch } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
@@ -7,7 +7,7 @@ import { useNewId } from '../core/useSave';
 import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 
 interface BranchEntry {
-  form: SavingForm<{ name: string; archived: boolean }>;
+  form: SavingForm<{ name: string; address: string; phone: string; archived: boolean }>;
   /** Why the branch has to stay in use, if it does. */
   keptOpenBy: 'lastBranch' | 'openShift' | null;
 }
@@ -25,9 +25,11 @@ export function useBranchForm(branch: Branch | undefined, onSaved: () => void): 
         (typed) => !others.some((other) => searchKey(other.name) === searchKey(typed)),
         t('branches.nameTaken'),
       ),
+      address: fields.note,
+      phone: fields.phone.transform(westernDigits),
       archived: z.boolean(),
     }),
-    defaults: { name, archived },
+    defaults: { name, address: branch?.address ?? '', phone: branch?.phone ?? '', archived },
     save: (values, _ask, wasEdited) =>
       saveCommand('branch.save', { id, ...(branch ? editedOnly(values, wasEdited) : values) }),
     onSaved,

@@ -48,11 +48,12 @@ export const common = {
   to: 'إلى',
   impossibleDay: 'أدخل تاريخًا صحيحًا في الحقلين.',
   reversedRange: 'تاريخ البداية بعد تاريخ النهاية.',
-  methods: { cash: 'نقدًا', card: 'بطاقة', credit: 'آجل', transfer: 'تحويل بنكي', deposit: 'عربون' },
+  methods: { cash: 'نقدًا', card: 'بطاقة', credit: 'آجل', transfer: 'تحويل', deposit: 'عربون' },
   animals: { cattle: 'بقر', sheep: 'غنم', goat: 'ماعز', camel: 'إبل', poultry: 'دواجن' },
   roles: { owner: 'المالك', cashier: 'كاشير', manager: 'مدير فرع' },
   saveAnyway: 'حفظ كما هو',
   askOwnerToAdd: 'لا يوجد ما تختاره. اطلب من المالك إضافته.',
+  saveAndAdd: 'حفظ وإضافة آخر',
 };
 
 export const units = {

@@ -70,4 +70,5 @@ export const failures = {
   LOT_IN_USE: 'خرجت مواشٍ من هذه الدفعة. ألغِ تلك السجلات أولًا أو صحّح الدفعة.',
   VAT_CHANGED: 'تغيّرت نسبة الضريبة على {{product}} للتو. أعد الدفع.',
   PERIOD_CLOSED: 'الدفاتر مقفلة حتى {{throughDay}}. يمكن للمالك إعادة فتحها.',
+  BEYOND_STOCK_OFFLINE: 'لا اتصال، وفي الدفاتر {{availableQty}} فقط من {{product}}.',
 };

@@ -1,7 +1,7 @@
 export const till = {
   pickProduct: 'اضغط على صنف ثم اكتب وزنه.',
   noProducts: 'لا توجد أصناف للبيع بعد. اطلب من المالك إضافتها.',
-  search: 'اسم الصنف أو رقم الملصق',
+  search: 'الاسم أو الملصق أو الباركود',
   addLabel: 'إضافة هذا الملصق',
   outOfStock: 'نفد المخزون',
   fields: { kg: 'الوزن', piece: 'العدد', amount: 'بمبلغ', price: 'السعر' },
@@ -22,7 +22,7 @@ export const till = {
   parkedNotice: 'تم تعليق السلة',
   parked: 'السلال المعلّقة',
   parkedCount: 'السلال المعلّقة: {{baskets}}',
-  otherPayment: 'الباقي، آجل…',
+  otherPayment: 'الباقي، تحويل، آجل…',
   sold: 'تم البيع: {{amount}}',
   changeDue: 'الباقي: {{amount}}',
   lowestPrice: 'أقل سعر مسموح لك هو {{price}}.',
@@ -48,6 +48,19 @@ export const till = {
     badPrice: 'سعر {{product}} كبير جدًا أو فيه خانات عشرية زائدة.',
     noPrice: 'الصنف {{product}} بلا سعر، فلا يمكن بيعه بمبلغ.',
   },
+  chooseCustomer: 'اختيار عميل',
+  noCustomer: 'بدون عميل',
+  repriced: 'صارت السلة بأسعار {{name}}.',
+  repricedToList: 'عادت السلة إلى الأسعار المعتادة.',
+  hideKeypad: 'إخفاء لوحة الأرقام',
+  sellAnyway: 'بِع على أي حال',
+  unknownCode: 'لا يحمل أي صنف معروض هذا الباركود، وليس ملصق ميزان.',
+  earlierNotSaved: 'لم يُحفظ البيع السابق. {{why}}',
+  openIt: 'افتحه',
+  notSaved: 'لم يُحفظ',
+  afterDeposit: 'بعد العربون',
+  ordered: 'المطلوب: نحو {{qty}}',
+  depositLeft: 'بقي من العربون {{amount}}',
 };
 
 export const payment = {
@@ -56,7 +69,6 @@ export const payment = {
   handed: 'النقد المستلم',
   byCard: 'المدفوع بالبطاقة',
   customer: 'تسجيل المتبقي آجلًا',
-  noCredit: 'بدون آجل',
   noCustomers: 'لا يوجد عملاء بعد. اكتب اسمًا لإضافته.',
   owes: 'عليه {{amount}}',
   inAdvance: 'له {{amount}}',
@@ -64,7 +76,9 @@ export const payment = {
   change: 'الباقي للعميل',
   complete: 'إتمام البيع',
   short: 'ما زال {{amount}} غير مدفوع. استلم المزيد أو اختر عميلًا للآجل.',
-  cardOverTotal: 'مبلغ البطاقة يزيد على الإجمالي بمقدار {{amount}}.',
+  cardOverTotal: 'هذا أكثر من الإجمالي بمقدار {{amount}}.',
+  byTransfer: 'تحويل أو محفظة',
+  allByTransfer: 'الكل بالتحويل',
 };
 
 export const sales = {
@@ -96,6 +110,7 @@ export const sales = {
   voidMessage: 'تعود البضاعة إلى المخزون، ويُخصم {{amount}} من المبيعات.',
   voidClosed: 'وردية هذه الفاتورة مغلقة فلا يمكن إلغاؤها. سجّل مرتجعًا بدلًا من ذلك.',
   afterRefunds: 'بعد المرتجعات',
+  search: 'الرقم أو الصنف أو العميل أو المبلغ',
 };
 
 export const receipt = {
@@ -104,6 +119,9 @@ export const receipt = {
   notPrinted: 'لم يُطبع',
   paper: 'ورق {{width}} مم',
   thanks: 'شكرًا لكم. احتفظ بالإيصال للإرجاع.',
+  owes: 'الرصيد المستحق',
+  inAdvance: 'مدفوع مقدمًا',
+  printReturn: 'طباعة إيصال المرتجع',
 };
 
 export const returns = {
@@ -133,7 +151,7 @@ export const scaleLabels = {
   title: 'ملصقات الميزان',
   intro:
     'حدّد كيف يرتّب ميزانك أرقام الباركود الثلاثة عشر. أعطِ كل صنف رقمه في الميزان، فتقرأ شاشة البيع الملصق من القارئ أو من مربع البحث.',
-  add: 'إضافة تنسيق',
+  add: 'إضافة تنسيق يدويًا',
   prefix: 'يبدأ بـ',
   prefixHint: 'الأرقام الأولى في كل ملصق، مثل 21',
   prefixInvalid: 'أدخل من رقم إلى ثلاثة أرقام.',
@@ -157,7 +175,15 @@ export const scaleLabels = {
     unknownItem: 'لا يوجد صنف معروض للبيع رقمه في الميزان {{plu}}.',
     notByWeight: 'الملصق يحمل وزنًا، لكن الصنف {{plu}} يباع بالقطعة.',
     notWholePieces: 'سعر الملصق لا يساوي عددًا صحيحًا من قطع الصنف {{plu}}.',
+    nothing: 'الوزن أو السعر في هذا الملصق صفر. أعد الوزن.',
   },
+  fromLabel: 'الإعداد من ملصق',
+  barcode: 'باركود الملصق',
+  barcodeHint: 'امسحه أو اكتب الأرقام الثلاثة عشر تحته.',
+  printed: { weight: 'الوزن المطبوع عليه', price: 'السعر الإجمالي المطبوع عليه' },
+  notInLabel: 'لا يحوي الباركود رقم الصنف وهذه القيمة. راجعهما، أو بدّل بين الوزن والسعر.',
+  decimals: 'الخانات العشرية',
+  decimalsHint: 'من 0 إلى 3. اتركه فارغًا للجرامات أو لكل خانات العملة.',
 };
 
 export const refund = {
@@ -167,6 +193,8 @@ export const refund = {
   card: 'يُردّ إلى البطاقة',
   debt: 'يُخصم من دَينه',
   advance: 'يبقى له دفعةً مقدمة',
+  transfer: 'يُردّ بالتحويل',
+  deposit: 'يعود إلى عربون الطلبية',
 };
 
 export const retender = {
@@ -182,4 +210,17 @@ export const approval = {
   instead: '{{price}} بدل {{listed}}',
   given: 'اعتمده {{name}}.',
   by: 'اعتمده',
+  credit: 'سيصبح دين {{name}} {{owed}}، وحدّه {{limit}}.',
+};
+
+export const tax = {
+  invoice: 'فاتورة ضريبية مبسّطة',
+  creditNote: 'إشعار دائن ضريبي',
+  number: 'الرقم الضريبي',
+  beforeVat: 'قبل الضريبة',
+  vatAt: 'الضريبة {{rate}}',
+  included: 'الضريبة المشمولة',
+  includedHint: 'كما في فاتورة المورد. اتركه فارغًا إن لم توجد.',
+  ownRate: 'نسبة الضريبة',
+  ownRateHint: 'اتركه فارغًا لنسبة المحل {{rate}}، واكتب 0 للإعفاء.',
 };

@@ -127,6 +127,21 @@ export const products = {
   cannotUnarchive: '{{reason}} عدّل هذا الصنف قبل إعادته للبيع.',
   noneArchived: 'لا توجد أصناف مؤرشفة.',
   onHand: 'في المخزون',
+  category: 'الفئة',
+  noCategory: 'بدون',
+  newCategory: 'فئة جديدة',
+  barcode: 'الباركود',
+  barcodeHint: 'للسلع المعبّأة. امسحه هنا.',
+  barcodeInvalid: 'استخدم من 3 إلى 48 رقمًا وحرفًا لاتينيًا.',
+  barcodeTaken: 'هذا الباركود مسجَّل للصنف {{name}}.',
+  stock: 'المخزون',
+  stockKinds: { own: 'خاص به', takesFrom: 'يُصنع من صنف آخر', service: 'بدون: خدمة' },
+  stockHints: {
+    own: 'يُشترى أو يُقطَّع ويُجرد.',
+    takesFrom: 'بيعه يخصم الوزن نفسه من الصنف الآخر، كالكفتة من المفروم.',
+    service: 'مثل أجرة الذبح. لا تنفد.',
+  },
+  takesFrom: 'يُصنع من',
 };
 
 export const categories = {

@@ -48,11 +48,12 @@ export const common = {
   to: 'To',
   impossibleDay: 'Enter a real date in both fields.',
   reversedRange: 'The first day is after the last day.',
-  methods: { cash: 'Cash', card: 'Card', credit: 'Credit', transfer: 'Bank transfer', deposit: 'Deposit' },
+  methods: { cash: 'Cash', card: 'Card', credit: 'Credit', transfer: 'Transfer', deposit: 'Deposit' },
   animals: { cattle: 'Cattle', sheep: 'Sheep', goat: 'Goat', camel: 'Camel', poultry: 'Poultry' },
   roles: { owner: 'Owner', cashier: 'Cashier', manager: 'Manager' },
   saveAnyway: 'Save anyway',
   askOwnerToAdd: 'There is none to choose. Ask the owner to add it.',
+  saveAndAdd: 'Save and add another',
 };
 
 export const units = {

@@ -76,4 +76,5 @@ export const failures = {
   LOT_IN_USE: 'Animals have already left this lot. Undo those records first, or correct the lot.',
   VAT_CHANGED: 'The VAT rate of {{product}} has just changed. Take the payment again.',
   PERIOD_CLOSED: 'The books are closed through {{throughDay}}. The owner can reopen them.',
+  BEYOND_STOCK_OFFLINE: 'Offline, and the books have only {{availableQty}} of {{product}}.',
 };

@@ -90,4 +90,61 @@ export const purchases = {
 
 export const orders = {
   dueToday: 'Orders due today',
+  one: 'Order',
+  add: 'New order',
+  edit: 'Change order',
+  empty: 'No orders yet. Tap + to note what a customer will collect, and when.',
+  dueDay: 'To be collected on',
+  pastDay: 'Choose today or a later day.',
+  goodsHint: 'Rough weights. They are weighed at the till.',
+  qtyOf: 'How much {{name}}',
+  note: 'Cutting note',
+  statuses: { open: 'Waiting', collected: 'Collected', cancelled: 'Cancelled' },
+  overdue: 'Overdue',
+  held: 'Deposit {{amount}}',
+  heldNow: 'Deposit held',
+  promised: '{{qty}} of {{stock}} in stock',
+  promisedShort: '{{qty}}, short by {{short}}',
+  collect: 'Collect',
+  take: 'Take a deposit',
+  release: 'Give the deposit back',
+  toAccount: 'Into their account',
+  toAccountHint: 'It comes off any debt, and the rest stays as an advance.',
+  noDrawer: 'You have no open shift, so this goes through no drawer.',
+  stillHeld: '{{amount}} of the deposit is left. Refund it, or put it into their account.',
+  deposits: { taken: 'Deposit', refunded: 'Deposit refunded', advanced: 'Deposit put into the account' },
+  cancel: 'Cancel the order',
+  cancelHint: 'Its deposit stays held until you give it back.',
+  reopen: 'Reopen the order',
+};
+
+export const regulars = {
+  limit: 'Credit limit',
+  limitHint: 'Past this a cashier needs approval. Leave it empty for no limit.',
+  prices: 'Their own prices',
+  setPrices: 'Set prices',
+  pricesHint: '{{name}} pays these in place of the list price. The discount limit applies below them.',
+  priceOf: 'Their price of {{name}}',
+  addPrice: 'Add a price',
+  call: 'Call {{name}}',
+  remind: 'Remind {{name}}',
+  reminder:
+    'Hello {{name}}. Your account with {{shop}} stands at {{amount}}. Please settle it when you can. Thank you.',
+  reminderSince:
+    'Hello {{name}}. Your account with {{shop}} stands at {{amount}}, for purchases since {{day}}. Please settle it when you can. Thank you.',
+  copied: 'The reminder is copied. Paste it into a message.',
+  order: { amount: 'Largest', oldest: 'Oldest' },
+  owingSince: 'Oldest unpaid sale',
+};
+
+export const statement = {
+  title: 'Statement',
+  range: '{{from}} to {{to}}',
+  opening: 'Opening balance',
+  what: 'Details',
+  balance: 'Balance',
+  asImage: 'Share image',
+  asPdf: 'Share PDF',
+  tooLong: 'The PDF has all {{lines}} lines. For a picture, choose a shorter period.',
+  fromPhone: "Made from this phone's copy. It lacks what other phones have not sent, and perhaps older sales' goods.",
 };

@@ -1,7 +1,7 @@
 export const till = {
   pickProduct: 'Tap a product, then type its weight.',
   noProducts: 'Nothing is on sale yet. Ask the owner to add the products.',
-  search: 'Product name or label number',
+  search: 'Name, label or barcode',
   addLabel: 'Add this label',
   outOfStock: 'Out of stock',
   fields: { kg: 'Weight', piece: 'Count', amount: 'Amount', price: 'Price' },
@@ -18,7 +18,7 @@ export const till = {
   parkedNotice: 'Basket parked',
   parked: 'Parked baskets',
   parkedCount: 'Parked baskets: {{baskets}}',
-  otherPayment: 'Change, credit…',
+  otherPayment: 'Change, transfer, credit…',
   sold: 'Sold: {{amount}}',
   changeDue: 'Change: {{amount}}',
   lowestPrice: 'The lowest price you can give is {{price}}.',
@@ -44,6 +44,19 @@ export const till = {
     badPrice: 'The price of {{product}} is too large or has too many decimals.',
     noPrice: '{{product}} has no price, so it cannot be sold by amount.',
   },
+  chooseCustomer: 'Choose a customer',
+  noCustomer: 'No customer',
+  repriced: 'The basket now has the prices of {{name}}.',
+  repricedToList: 'The basket is back at list prices.',
+  hideKeypad: 'Hide the keypad',
+  sellAnyway: 'Sell anyway',
+  unknownCode: 'No product on sale has this barcode, and it is not a scale label.',
+  earlierNotSaved: 'The sale before was not saved. {{why}}',
+  openIt: 'Open it',
+  notSaved: 'Not saved',
+  afterDeposit: 'After deposit',
+  ordered: 'Ordered: about {{qty}}',
+  depositLeft: 'Deposit left: {{amount}}',
 };
 
 export const payment = {
@@ -52,7 +65,6 @@ export const payment = {
   handed: 'Cash handed over',
   byCard: 'Paid by card',
   customer: 'Put the rest on credit',
-  noCredit: 'No credit',
   noCustomers: 'No customers yet. Type a name to add one.',
   owes: 'Owes {{amount}}',
   inAdvance: '{{amount}} in advance',
@@ -60,7 +72,9 @@ export const payment = {
   change: 'Change',
   complete: 'Complete sale',
   short: '{{amount}} is still to pay. Take more, or choose a customer for credit.',
-  cardOverTotal: 'The card amount is {{amount}} more than the total.',
+  cardOverTotal: 'That is {{amount}} more than the total.',
+  byTransfer: 'Transfer or wallet',
+  allByTransfer: 'All by transfer',
 };
 
 export const sales = {
@@ -92,6 +106,7 @@ export const sales = {
   voidMessage: 'The goods go back into stock, and {{amount}} comes off the sales.',
   voidClosed: 'Its shift is closed, so it cannot be voided. Take a return instead.',
   afterRefunds: 'After refunds',
+  search: 'Number, product, customer or amount',
 };
 
 export const receipt = {
@@ -100,6 +115,9 @@ export const receipt = {
   notPrinted: 'Not printed',
   paper: '{{width}} mm paper',
   thanks: 'Thank you. Keep this receipt for returns.',
+  owes: 'Balance owed',
+  inAdvance: 'Paid in advance',
+  printReturn: 'Print the refund slip',
 };
 
 export const returns = {
@@ -129,7 +147,7 @@ export const scaleLabels = {
   title: 'Scale labels',
   intro:
     'Say how your scale lays out the 13 digits of its barcode. Give each product its scale item number, and the till reads a label from a scanner or from its search box.',
-  add: 'Add layout',
+  add: 'Add a layout by hand',
   prefix: 'Starts with',
   prefixHint: 'The first digits of every label, such as 21.',
   prefixInvalid: 'Enter one to three digits.',
@@ -153,7 +171,16 @@ export const scaleLabels = {
     unknownItem: 'No product on sale has the scale item number {{plu}}.',
     notByWeight: 'The label holds a weight, but item {{plu}} is sold by the piece.',
     notWholePieces: "The label's price is not a whole number of pieces of item {{plu}}.",
+    nothing: 'This label holds a weight or price of zero. Weigh it again.',
   },
+  fromLabel: 'Set up from a label',
+  barcode: "The label's barcode",
+  barcodeHint: 'Scan it, or type the 13 digits under it.',
+  printed: { weight: 'The weight printed on it', price: 'The total price printed on it' },
+  notInLabel:
+    'The barcode does not hold this item number and figure. Check both, or try the other of weight and price.',
+  decimals: 'Decimals',
+  decimalsHint: "0 to 3. Leave it empty for grams, or for all of the currency's decimals.",
 };
 
 export const refund = {
@@ -163,6 +190,8 @@ export const refund = {
   card: 'Back to the card',
   debt: 'Off their debt',
   advance: 'Kept as their advance',
+  transfer: 'Back by transfer',
+  deposit: "Back to the order's deposit",
 };
 
 export const retender = {
@@ -178,4 +207,17 @@ export const approval = {
   instead: '{{price}}, not {{listed}}',
   given: 'Approved by {{name}}.',
   by: 'Approved by',
+  credit: '{{name}} will owe {{owed}}. Their limit is {{limit}}.',
+};
+
+export const tax = {
+  invoice: 'Simplified Tax Invoice',
+  creditNote: 'Tax Credit Note',
+  number: 'Tax number',
+  beforeVat: 'Before VAT',
+  vatAt: 'VAT {{rate}}',
+  included: 'VAT included',
+  includedHint: "As on the supplier's bill. Leave it empty for none.",
+  ownRate: 'VAT rate',
+  ownRateHint: "Leave it empty for the shop's {{rate}}. Type 0 for none.",
 };

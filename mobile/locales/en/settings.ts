@@ -18,6 +18,8 @@ export const branches = {
   archiveHint: 'Nobody can work in an archived branch. Its records and stock are kept, so transfer the stock first.',
   lastBranch: 'This is your only branch in use, so it cannot be archived.',
   openShift: 'To archive this branch, first close its open shifts.',
+  address: 'Address',
+  addressHint: 'Printed on receipts, with the phone number.',
 };
 
 export const team = {

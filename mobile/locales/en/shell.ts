@@ -127,6 +127,21 @@ export const products = {
   cannotUnarchive: '{{reason}} Edit this product before you put it back on sale.',
   noneArchived: 'No archived products.',
   onHand: 'In stock',
+  category: 'Category',
+  noCategory: 'None',
+  newCategory: 'A new category',
+  barcode: 'Barcode',
+  barcodeHint: 'For packaged goods. Scan it here.',
+  barcodeInvalid: 'Use 3 to 48 digits and Latin letters.',
+  barcodeTaken: '{{name}} already has this barcode.',
+  stock: 'Stock',
+  stockKinds: { own: 'Its own', takesFrom: 'Made from another', service: 'None: a service' },
+  stockHints: {
+    own: 'It is bought or cut, and counted.',
+    takesFrom: 'Selling it takes the same weight of the other, as kofta takes mince.',
+    service: 'Such as a slaughter fee. It never runs out.',
+  },
+  takesFrom: 'Made from',
 };
 
 export const categories = {

@@ -141,6 +141,10 @@ export async function syncNow(): Promise<boolean> {
   return (await front?.engine.sync()) ?? false;
 }
 
+export async function syncWithin(limitMs: number): Promise<void> {
+  await front?.engine.syncWithin(limitMs);
+}
+
 /** The time by the server's clock. */
 export function shopTime(): string {
   return front?.engine.now() ?? new Date().toISOString();

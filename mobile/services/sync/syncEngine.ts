@@ -135,10 +135,9 @@ export class SyncEngine {
     const entry = { clientId: this.surroundings.newId(), at: this.now(), command, lookedUp };
     let outcome = this.phone.view.check(entry, !this.exchange.reachable);
     if (!outcome.ok && outcome.refusal.code === 'NOT_ENOUGH_STOCK') {
-      // Stock may have come in since the last pull, or the connection may just have gone.
-      const fresh = await this.syncWithin(WAIT_MS);
-      if (!fresh) this.noteDisconnected();
-      outcome = this.phone.view.check(entry, !fresh);
+      // Stock may have come in since the last pull. A slow answer is no reason to let the sale through.
+      await this.syncWithin(WAIT_MS);
+      outcome = this.phone.view.check(entry, false);
     }
     if (!outcome.ok) return failed(outcome.refusal);
 
@@ -167,7 +166,8 @@ export class SyncEngine {
     });
   }
 
-  private syncWithin(limitMs: number): Promise<boolean> {
+  /** Resolves to whether the phone and the server came to agree in that time. */
+  syncWithin(limitMs: number): Promise<boolean> {
     return new Promise((resolve) => {
       const cancelTimer = this.surroundings.after(limitMs, () => resolve(false));
       void this.sync().then(resolve).finally(cancelTimer);
