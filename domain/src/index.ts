@@ -38,11 +38,11 @@ export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
 export { postingsOf } from './ledger/postings';
 export { Totals } from './ledger/totals';
-export { addFigures, sumBy } from './money/arithmetic';
+export { addFigures, mulDiv, sumBy } from './money/arithmetic';
 export { currencyDecimals, isCurrency } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
-export { vatIn, vatRateOf } from './money/vat';
+export { netCost, vatIn, vatRateOf, withoutVat } from './money/vat';
 export { orderDays, type OrderDay } from './orders/promisedStock';
 export { blankDayTotals, dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
 export {
@@ -129,6 +129,8 @@ export { conversionLossG, implausibleConversion, inputsCostMinor } from './slaug
 export { sharingPrice, withCostShares, worthOf } from './slaughter/costShares';
 export { sampleOf, SAMPLES_KEPT } from './slaughter/cutLists';
 export { cutMargin, previewMargins, totalMargin, type CutMargin, type Margin } from './slaughter/margins';
+export { boughtWeightG } from './slaughter/takeFromLot';
+export { sharePctOf, usualYields, type UsualYields } from './slaughter/usualYields';
 export { isLowYield, stockedQty, weightFaults } from './slaughter/weights';
 export { bookCosts, settleLevel, type TimelineEnd } from './stock/bookCosts';
 export { costTimelines, CostWalk, type PlacedMove } from './stock/costWalk';
@@ -137,7 +139,9 @@ export { isLowStock, stockLevelId } from './stock/levels';
 export { collectionBehind, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
 export { undoingOf } from './stock/moveStock';
 export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';
-export { stockFlows, type MovedSum, type StockFlow } from './stock/stockFlow';
+export { bookedQty, countedMinor } from './stock/shortage';
+export { FLOW_COLUMNS, stockFlows, type MovedSum, type StockFlow } from './stock/stockFlow';
+export { LONGEST_COUNT_MS } from './stock/takeStock';
 export { saleAsOnReceipt } from './sync/cashierSees';
 export {
   COSTED_COLLECTIONS,

@@ -10,7 +10,10 @@ export type SampleIds = Record<string, string>;
 
 /** Gives a shop one record of every kind, with long names and large amounts. `seller` runs its shifts. */
 export async function fillShop(owner: ApiUser, branchId: string, seller = owner): Promise<SampleIds> {
-  await owner.run('branch.save', { id: newId(), name: 'فرع سوق الجملة المركزي Central Wholesale Market' });
+  const other = await owner.run('branch.save', {
+    id: newId(),
+    name: 'فرع سوق الجملة المركزي Central Wholesale Market',
+  });
   const lamb = await owner.run(
     'product.save',
     productPayload({ name: LONG_NAME, priceMinor: 98_765_400, plu: '12345' }),
@@ -63,6 +66,35 @@ export async function fillShop(owner: ApiUser, branchId: string, seller = owner)
     amountMinor: 123_456_789,
   });
 
+  const lot = await owner.run('livestock.buy', {
+    ...here(),
+    supplierId: supplier.id,
+    animalType: 'camel',
+    headCount: 400,
+    liveWeightG: 160_000_000,
+    costMinor: 123_456_789_000,
+  });
+  const count = await owner.run('stock.take', { ...here(), lines: [{ productId: lamb.id, countedQty: 1_234_567 }] });
+  const load = await owner.run('stock.send', {
+    ...here(),
+    toBranchId: other.id,
+    lines: [{ productId: lamb.id, qty: 123_456 }],
+    reason: LONG_NAME,
+  });
+  const order = await seller.run('order.save', {
+    ...here(),
+    customerId: customer.id,
+    dueDay: new Date().toISOString().slice(0, 10),
+    lines: [{ productId: lamb.id, qty: 123_456 }],
+    note: LONG_NAME,
+  });
+  await seller.run('order.deposit', {
+    id: newId(),
+    orderId: order.id,
+    amountMinor: 123_456_789,
+    method: 'cash',
+    shiftId: shift.id,
+  });
   await owner.post('/backups', {});
 
   const records = {
@@ -78,6 +110,10 @@ export async function fillShop(owner: ApiUser, branchId: string, seller = owner)
     shifts: shift,
     sales: sale,
     expenses: expense,
+    lots: lot,
+    counts: count,
+    'van-loads': load,
+    orders: order,
   };
   return Object.fromEntries(Object.entries(records).map(([folder, { id }]) => [folder, id]));
 }

@@ -69,3 +69,8 @@ export function blankOr<Value>(schema: z.ZodType<Value, string>): z.ZodType<Valu
 export function qtyOrBlank(qty: number | null | undefined, unit: Unit): string {
   return qty ? qtyText(qty, unit) : '';
 }
+
+/** The VAT within a bill. Blank means none. */
+export function typedVat(moneyDecimals: number): z.ZodType<number, string> {
+  return blankOr(typedNumber(moneyDecimals, fields.money)).transform((vatMinor) => vatMinor ?? 0);
+}

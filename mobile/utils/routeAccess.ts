@@ -14,6 +14,8 @@ const ROUTES: Partial<Record<Permission, string[]>> = {
   ],
   handleStock: [
     ...['batches', 'batches/create', 'batches/[id]'],
+    ...['lots', 'lots/create', 'lots/[id]', 'counts', 'counts/create', 'counts/[id]'],
+    ...['van-loads', 'van-loads/create', 'van-loads/[id]', 'inventory/flow'],
     ...['conversions', 'conversions/create', 'conversions/[id]'],
     ...['purchases', 'purchases/create', 'purchases/[id]', 'inventory/opening'],
   ],

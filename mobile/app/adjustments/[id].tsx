@@ -14,6 +14,7 @@ import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { signed } from '@/utils/format';
+import { productName } from '@/utils/productName';
 
 export default function AdjustmentPage(): ReactElement {
   const { t } = useTranslation();
@@ -42,8 +43,12 @@ export default function AdjustmentPage(): ReactElement {
       <Section card>
         <Fact
           label={t('inventory.product')}
-          value={product?.name}
-          onPress={branch?.id === activeBranch.id ? () => router.navigate(`/inventory/${productId}`) : undefined}
+          value={productName(product)}
+          onPress={
+            branch?.id === activeBranch.id
+              ? () => router.navigate(`/${product?.isLot ? 'lots' : 'inventory'}/${productId}`)
+              : undefined
+          }
         />
         <Fact
           label={t('inventory.counted')}

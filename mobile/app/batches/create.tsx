@@ -12,6 +12,6 @@ function Reentry({ id }: { id: string }): ReactElement {
 }
 
 export default function NewBatch(): ReactElement {
-  const { from } = useLocalSearchParams<{ from?: string }>();
-  return from ? <Reentry id={from} /> : <BatchEntry />;
+  const { from, lot } = useLocalSearchParams<{ from?: string; lot?: string }>();
+  return from ? <Reentry id={from} /> : <BatchEntry lotId={lot} />;
 }

@@ -26,7 +26,11 @@ export default function SupplierYields(): ReactElement {
           </>
         }
         renderCard={(row) => (
-          <SupplierYieldCard row={row} rivals={yields.rows.filter(({ animalType }) => animalType === row.animalType)} />
+          <SupplierYieldCard
+            row={row}
+            range={dates.range}
+            rivals={yields.rows.filter(({ animalType }) => animalType === row.animalType)}
+          />
         )}
         empty={{ icon: 'truck-outline', message: t('supplierYields.empty') }}
       />

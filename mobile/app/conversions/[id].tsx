@@ -15,6 +15,7 @@ import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
 import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
+import { productName } from '@/utils/productName';
 
 export default function ConversionPage(): ReactElement {
   const { t } = useTranslation();
@@ -39,7 +40,7 @@ export default function ConversionPage(): ReactElement {
       {found.record && <UndoneFacts record={found.record} />}
       <Section card title={t('cutEditor.inputs.title')}>
         {inputs.goods.map(({ product, qty }, index) => (
-          <Fact key={index} label={product.name} value={formats.qty(qty, product.unit)} />
+          <Fact key={index} label={productName(product)} value={formats.qty(qty, product.unit)} />
         ))}
       </Section>
       <Section title={t('cutEditor.outputs.title')}>

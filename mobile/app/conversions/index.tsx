@@ -10,6 +10,7 @@ import { pendingPill } from '@/components/ui/Pill';
 import { usePendingIds, useTable } from '@/hooks/core/useBooks';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
+import { productName } from '@/utils/productName';
 
 export default function ConversionList(): ReactElement {
   const { t } = useTranslation();
@@ -18,7 +19,7 @@ export default function ConversionList(): ReactElement {
   const pendingIds = usePendingIds();
   const conversions = useRecords('conversions', { branchId: branch.id });
   const names = (lines: CostedQty[]): string =>
-    lines.map(({ productId }) => products.rows.get(productId)?.name).join(' · ');
+    lines.map(({ productId }) => productName(products.rows.get(productId))).join(' · ');
   return (
     <Screen fixed title={t('conversions.title')}>
       <CardList

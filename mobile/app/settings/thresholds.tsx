@@ -41,6 +41,7 @@ export default function Thresholds(): ReactElement {
       <Section title={t('menu.stock')}>
         {field('minYieldPct', '%')}
         {field('wasteAlertPct', '%')}
+        {field('shortageAlertPct', '%')}
       </Section>
     </FormScreen>
   );

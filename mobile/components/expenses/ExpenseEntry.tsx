@@ -2,22 +2,23 @@ import type { Shift } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { useRows } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { OTHER_CATEGORY, useExpenseForm } from '@/hooks/expenses/useExpenseForm';
+import { useOpenDrawers } from '@/hooks/shifts/useOpenDrawers';
 import { categoryName, EXPENSE_CATEGORIES } from '@/utils/expenseCategories';
 import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
 import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
+import { VatField } from '../form/VatField';
 import { Notice } from '../ui/Notice';
 
 /** With a `shift` it is paid from that drawer. Without one the owner chooses. */
 export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
   const { t } = useTranslation();
-  const { formats, branch } = useShop();
+  const { formats } = useShop();
   const personName = usePersonName();
-  const open = useRows('shifts').filter(({ status, branchId }) => status === 'open' && branchId === branch.id);
+  const open = useOpenDrawers();
   const form = useExpenseForm(shift ? [shift] : open, shift, leaveSaved);
   const { control } = form;
   const category = useWatch({ control, name: 'category' });
@@ -25,6 +26,7 @@ export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
   return (
     <FormScreen form={form} title={t('expenses.add')}>
       <NumberField control={control} name="amountMinor" label={t('common.amount')} suffix={formats.currency} required />
+      <VatField control={control} name="vatMinor" />
       <ChoiceField
         control={control}
         name="category"

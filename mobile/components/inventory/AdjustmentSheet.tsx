@@ -5,6 +5,7 @@ import { useAdjustmentForm, useOtherBranches, type AdjustmentKind } from '@/hook
 import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import type { StockedProduct } from '@/hooks/products/useProducts';
 import { isolate } from '@/utils/format';
+import { productName } from '@/utils/productName';
 import { FormSheet } from '../dialogs/FormSheet';
 import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
 import { PhotoField } from '../photos/PhotoField';
@@ -35,11 +36,11 @@ export function AdjustmentSheet({
   return (
     <FormSheet
       form={{ ...form, submit: () => photo.whenReady(form.submit) }}
-      title={t(`inventory.${kind}.title`)}
+      title={t(product.isLot ? 'lots.died' : `inventory.${kind}.title`)}
       onClose={onClose}
     >
       <AppText tone="neutral">
-        {t('inventory.inBooks', { name: isolate(product.name), qty: formats.qty(qty, product.unit) })}
+        {t('inventory.inBooks', { name: isolate(productName(product)), qty: formats.qty(qty, product.unit) })}
       </AppText>
       {kind === 'transfer' && (
         <ChoiceField
@@ -72,7 +73,7 @@ export function AdjustmentSheet({
         control={control}
         name="reason"
         label={t('common.reason')}
-        placeholder={t(`inventory.${kind}.example`)}
+        placeholder={product.isLot ? undefined : t(`inventory.${kind}.example`)}
       />
       {kind !== 'count' && can('backdate') && (
         <DayField control={control} name="day" label={t('common.date')} required />

@@ -20,7 +20,7 @@ export function ProductStock({ stocked }: { stocked: StockedProduct }): ReactEle
   const { branch, formats, can } = useShop();
   const { product, level, qty } = stocked;
   const { unit } = product;
-  const movements = useMovements(stocked);
+  const movements = useMovements(stocked, branch.id);
   const kinds = useAdjustmentKinds();
   const [adjusting, setAdjusting] = useState<AdjustmentKind | null>(null);
   const costed = can('seeCosts') ? level : undefined;

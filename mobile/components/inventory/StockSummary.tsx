@@ -3,14 +3,24 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
+import { useOtherBranches } from '@/hooks/inventory/useAdjustmentForm';
 import type { StockedProduct } from '@/hooks/products/useProducts';
 import { ActionButton } from '../buttons/ActionButton';
 import { TotalsStrip } from '../data/TotalsStrip';
-import { SideBySide } from '../layout/SideBySide';
+import { Row } from '../layout/Row';
+
+const LINKS = [
+  ['counts.title', '/counts'],
+  ['van.title', '/van-loads'],
+  ['flow.title', '/inventory/flow'],
+  ['purchases.opening', '/inventory/opening'],
+  ['purchases.title', '/purchases'],
+] as const;
 
 export function StockSummary({ stock }: { stock: StockedProduct[] }): ReactElement {
   const { t } = useTranslation();
   const { formats, can } = useShop();
+  const hasOtherBranch = useOtherBranches().length > 0;
   const weightG = sumBy(stock, ({ product, qty }) => gramsOf(qty, product.unit));
   const weight = { label: t('inventory.weight'), value: formats.weight(weightG) };
   if (!can('seeCosts')) return <TotalsStrip totals={[weight]} />;
@@ -19,20 +29,14 @@ export function StockSummary({ stock }: { stock: StockedProduct[] }): ReactEleme
   return (
     <>
       <TotalsStrip totals={[weight, { label: t('inventory.value'), value: formats.money(valueMinor) }]} />
-      <SideBySide>
-        <ActionButton
-          kind="secondary"
-          grow={1}
-          label={t('purchases.opening')}
-          onPress={() => router.navigate('/inventory/opening')}
-        />
-        <ActionButton
-          kind="secondary"
-          grow={1}
-          label={t('purchases.title')}
-          onPress={() => router.navigate('/purchases')}
-        />
-      </SideBySide>
+      <Row wrap>
+        {LINKS.map(
+          ([label, href]) =>
+            (href !== '/van-loads' || hasOtherBranch) && (
+              <ActionButton key={href} small kind="secondary" label={t(label)} onPress={() => router.navigate(href)} />
+            ),
+        )}
+      </Row>
     </>
   );
 }

@@ -1,4 +1,4 @@
-import { CATEGORIES, hasOwnStock, isOnSale, UNITS, type Product } from '@butcher/domain';
+import { CATEGORIES, hasOwnStock, isOnSale, UNITS, type Product, type Unit } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -151,15 +151,17 @@ export function ProductForm({ product, start = {}, onAnother }: ProductFormProps
 /** Adds a product without leaving the form that needs it. */
 export function NewProductDialog({
   name,
+  unit,
   onAdded,
   onClose,
 }: {
   name: string;
+  unit?: Unit;
   onAdded(id: string): void;
   onClose(): void;
 }): ReactElement {
   const { t } = useTranslation();
-  const form = useProductForm({ name }, (id) => {
+  const form = useProductForm({ name, unit }, (id) => {
     onClose();
     onAdded(id);
   });

@@ -10,6 +10,7 @@ import { color } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
 import { NumberField } from '../form/fields';
 import { Labelled } from '../form/Labelled';
+import { VatField } from '../form/VatField';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { SideBySide } from '../layout/SideBySide';
@@ -31,7 +32,8 @@ export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): 
   function addLine(productId: string): void {
     // From the store, since a product added in place is newer than this render.
     const product = useBooksStore.getState().books?.tables.products.rows.get(productId);
-    if (product) append({ productId, unit: product.unit, qty: '', costMinor: '' }, { shouldFocus: false });
+    if (product)
+      append({ productId, unit: product.unit, qty: '', costMinor: '', vatMinor: '' }, { shouldFocus: false });
   }
 
   return (
@@ -70,6 +72,7 @@ export function PurchaseLines({ control, unitCostsMinor }: PurchaseLinesProps): 
                   hint={unitCostMinor === undefined ? undefined : formats.price(unitCostMinor, unit)}
                 />
               </SideBySide>
+              <VatField control={control} name={`lines.${index}.vatMinor`} />
             </Section>
           );
         })}

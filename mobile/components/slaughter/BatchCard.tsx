@@ -3,11 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
+import { useUsualYields } from '@/hooks/slaughter/useUsualYields';
 import { i18n } from '@/locales';
 import { RecordCard } from '../data/RecordCard';
 import { pendingPill, type PillProps } from '../ui/Pill';
 
-export function batchTitle({ animalType, headCount }: SlaughterBatch): string {
+export function batchTitle({ animalType, headCount }: Pick<SlaughterBatch, 'animalType' | 'headCount'>): string {
   return i18n.t('batches.heads', { animal: i18n.t(`common.animals.${animalType}`), count: headCount });
 }
 
@@ -25,6 +26,7 @@ export function BatchCard({ batch, pending }: { batch: SlaughterBatch; pending: 
   const { formats, settings } = useShop();
   const supplier = useRow('suppliers', batch.supplierId);
   const figures = batchFigures(batch, settings);
+  const usual = useUsualYields(batch.animalType, batch.id);
   // The card has room for one pill, and the first is the one that matters most.
   const pill = batchPills(batch, figures, pending).find(Boolean);
   return (
@@ -36,6 +38,10 @@ export function BatchCard({ batch, pending }: { batch: SlaughterBatch; pending: 
       facts={[
         { icon: 'calendar', text: formats.day(batch.day) },
         supplier && { icon: 'truck-outline', text: supplier.name },
+        usual && {
+          icon: 'scale-balance',
+          text: i18n.t('batches.usually', { percent: formats.percent(usual.yieldPct) }),
+        },
         { icon: 'cash', text: formats.price(figures.costPerCarcassKgMinor ?? 0, 'kg') },
       ]}
       onPress={() => router.navigate(`/batches/${batch.id}`)}

@@ -1,9 +1,18 @@
-import { batchFigures, stockedQty, type BatchFigures, type SlaughterBatch } from '@butcher/domain';
+import {
+  batchFigures,
+  boughtWeightG,
+  sharePctOf,
+  stockedQty,
+  type BatchFigures,
+  type SlaughterBatch,
+} from '@butcher/domain';
+import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useCostedGoods } from '@/hooks/slaughter/useCostedGoods';
+import { useUsualYields } from '@/hooks/slaughter/useUsualYields';
 import { ShareBars, type Bar } from '../dashboard/ShareBars';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
@@ -18,6 +27,8 @@ import { batchPills, batchTitle } from './BatchCard';
 import { CostedCard } from './CostedCard';
 import { EarlierYields } from './EarlierYields';
 import { ProfitFacts } from './Margins';
+import { PenLoss } from './PenLoss';
+import { UsualYieldOffer } from './UsualYieldOffer';
 
 function WeightFlow({ batch, figures }: { batch: SlaughterBatch; figures: BatchFigures }): ReactElement {
   const { t } = useTranslation();
@@ -51,6 +62,15 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
   const branch = useRow('branches', batch.branchId);
   const pending = usePendingIds().has(batch.id);
   const figures = batchFigures(batch, settings);
+  const lot = useRow('lots', batch.lotId);
+  const usual = useUsualYields(batch.animalType, batch.id);
+  const shareText = (productId: string): string => {
+    const share = formats.percent(sharePctOf(batch, productId));
+    const usualPct = usual?.sharePcts.get(productId);
+    return usualPct === undefined
+      ? t('batches.share', { share })
+      : t('batches.shareBeside', { share, usual: formats.percent(usualPct) });
+  };
   const { goods, total } = useCostedGoods(
     batch.cuts.map((cut) => ({ ...cut, qty: stockedQty(cut), costMinor: cut.allocatedCostMinor })),
   );
@@ -64,9 +84,20 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
       />
       <Notice tone="neutral" message={batch.voidReason && t('batches.voidedBecause', { reason: batch.voidReason })} />
       <CorrectionEffect recordId={batch.id} />
+      <Fact label={t('batches.usualYield')} value={usual && formats.percent(usual.yieldPct)} />
+      {figures.lowYield && !batch.voidReason && <UsualYieldOffer animalType={batch.animalType} />}
       <WeightFlow batch={batch} figures={figures} />
       <Section card title={t('batches.purchase')}>
         <SupplierFact supplierId={batch.supplierId} />
+        {batch.lotId && (
+          <Fact
+            label={t('lots.source')}
+            value={t('lots.title')}
+            onPress={() => router.navigate(`/lots/${batch.lotId}`)}
+          />
+        )}
+        <PenLoss lostG={lot ? boughtWeightG(lot, batch.headCount) - batch.liveWeightG : null} />
+        <Fact label={t('tax.included')} value={batch.vatMinor ? formats.money(batch.vatMinor) : null} />
         <Fact label={t('common.date')} value={formats.dateTime(batch.createdAt)} />
         <Fact label={t('common.branch')} value={branch?.name} />
         <UndoneFacts record={{ ...batch, voidReason: null }} />
@@ -80,7 +111,7 @@ export function BatchDetails({ batch }: { batch: SlaughterBatch }): ReactElement
           listed.length > 0 && (
             <Section key={list} title={t(`cutEditor.${list}.title`)}>
               {listed.map((cut) => (
-                <CostedCard key={cut.productId} {...cut} />
+                <CostedCard key={cut.productId} {...cut} share={cut.byProduct ? undefined : shareText(cut.productId)} />
               ))}
             </Section>
           )

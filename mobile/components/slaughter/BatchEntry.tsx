@@ -15,12 +15,12 @@ import { LiveBatchProvider, LiveOutcome, LiveStatus, WeightFault } from './LiveB
 import { LiveMargin } from './Margins';
 
 /** A new batch, or the one that takes the place of `replacing`. */
-export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): ReactElement {
+export function BatchEntry({ replacing, lotId }: { replacing?: SlaughterBatch; lotId?: string }): ReactElement {
   const { t } = useTranslation();
   // The books show it as voided from the moment of saving, which must not change the form under a refusal.
   const [replaced] = useState(replacing);
   const correcting = replaced?.status === 'completed';
-  const form = useBatchForm(replaced, (id) => {
+  const form = useBatchForm(replaced, lotId, (id) => {
     announce(t('common.saved'));
     // The page underneath is the replaced batch's, and gives way too.
     if (replaced) router.dismissTo(`/batches/${id}`);
@@ -39,7 +39,7 @@ export function BatchEntry({ replacing }: { replacing?: SlaughterBatch }): React
         <Notice tone="info" message={replaced && t(correcting ? 'batches.correctHint' : 'batches.reenterHint')} />
         {correcting && <TextField control={control} name="voidReason" label={t('batches.correctReason')} required />}
         <DayAndBranch control={control} movable={!!replaced} />
-        <AnimalFields form={form} />
+        <AnimalFields form={form} correcting={!!replaced} />
         <CutEditor form={form} list="cuts" sibling="byProducts" weighPieces Note={LiveMargin}>
           <WeightFault code="CUTS_EXCEED_CARCASS" />
         </CutEditor>

@@ -5,7 +5,13 @@ import type { CostedGoods } from '@/hooks/slaughter/useCostedGoods';
 import { RecordCard } from '../data/RecordCard';
 import { marginText } from './Margins';
 
-export function CostedCard({ product, qty, margin, weightG }: CostedGoods & { weightG?: number }): ReactElement {
+export function CostedCard({
+  product,
+  qty,
+  margin,
+  weightG,
+  share,
+}: CostedGoods & { weightG?: number; share?: string }): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
   const { name, unit } = product;
@@ -15,6 +21,7 @@ export function CostedCard({ product, qty, margin, weightG }: CostedGoods & { we
       figure={formats.qty(qty, unit)}
       facts={[
         unit === 'piece' && weightG !== undefined && { icon: 'scale', text: formats.weight(weightG) },
+        !!share && { icon: 'chart-pie', text: share },
         { icon: 'cash', text: formats.amount(margin.costMinor) },
         { icon: 'calculator', text: t('margins.costs', { price: formats.price(margin.unitCostMinor, unit) }) },
       ]}

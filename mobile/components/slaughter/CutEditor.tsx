@@ -3,6 +3,7 @@ import { useFieldArray, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
 import { typedLine, type LineLists, type ListName } from '@/hooks/slaughter/cutLines';
+import { useFocusLine } from '@/hooks/slaughter/useFocusLine';
 import { Section } from '../layout/Section';
 import { ProductChooser } from '../products/ProductChooser';
 import { AppText } from '../ui/AppText';
@@ -10,7 +11,7 @@ import { CutRow, type CutRowProps } from './CutRow';
 
 interface CutEditorProps<Typed extends FieldValues> extends Pick<CutRowProps, 'weighPieces' | 'Note'> {
   form: SavingForm<Typed>;
-  list: ListName & keyof Typed;
+  list: Exclude<ListName, 'lines'> & keyof Typed;
   /** The other list of the same record: a product is in one or the other, and they share the limit on lines. */
   sibling?: ListName & keyof Typed;
   children?: ReactElement;
@@ -26,7 +27,8 @@ export function CutEditor<Typed extends FieldValues>({
 }: CutEditorProps<Typed>): ReactElement {
   const { t } = useTranslation();
   const { control, getValues, setFocus } = form as unknown as SavingForm<LineLists>;
-  const name: ListName = list;
+  const focusLine = useFocusLine(form);
+  const name: Exclude<ListName, 'lines'> = list;
 
   const { fields: lines, append, remove } = useFieldArray({ control, name });
 
@@ -41,7 +43,7 @@ export function CutEditor<Typed extends FieldValues>({
         {t(`cutEditor.${name}.hint`)}
       </AppText>
       {lines.map(({ id, productId }, index) => (
-        <CutRow key={id} {...row} {...{ control, setFocus, productId, index, remove }} list={name} />
+        <CutRow key={id} {...row} {...{ control, setFocus, focusLine, productId, index, remove }} list={name} />
       ))}
       {children}
       <ProductChooser label={t(`cutEditor.${name}.add`)} listedIds={listedIds} onChoose={add} />

@@ -5,11 +5,11 @@ import { StyleSheet, View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
 import { color, space } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
-import { NumberField } from '../form/fields';
 import { OutlinedCard } from '../layout/OutlinedCard';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
-import { Weighings, type LinePlace } from './Weighings';
+import { LineInputs } from './LineInputs';
+import type { LinePlace } from './Weighings';
 
 export interface CutRowProps extends LinePlace {
   productId: string;
@@ -22,10 +22,10 @@ export interface CutRowProps extends LinePlace {
 
 export const CutRow = memo(function CutRow(props: CutRowProps): ReactElement | null {
   const { t } = useTranslation();
-  const { control, list, index, productId, weighPieces, Note, remove } = props;
+  const { index, productId, Note, remove } = props;
   const product = useRow('products', productId);
   if (!product) return null;
-  const { name, unit } = product;
+  const { name } = product;
   return (
     <OutlinedCard>
       <View style={styles.row}>
@@ -41,21 +41,7 @@ export const CutRow = memo(function CutRow(props: CutRowProps): ReactElement | n
             onPress={() => remove(index)}
           />
         </Row>
-        <Row style={styles.inputs}>
-          {unit === 'piece' && (
-            <View style={styles.pieces}>
-              <NumberField
-                hideLabel
-                control={control}
-                name={`${list}.${index}.pieces`}
-                label={t('cutEditor.piecesOf', { name })}
-                suffix={t('units.short.piece')}
-                inputMode="numeric"
-              />
-            </View>
-          )}
-          {(unit === 'kg' || weighPieces) && <Weighings {...props} name={name} />}
-        </Row>
+        <LineInputs {...props} product={product} />
       </View>
     </OutlinedCard>
   );
@@ -69,6 +55,4 @@ const styles = StyleSheet.create({
     paddingBottom: space.md,
   },
   name: { flex: 1 },
-  inputs: { alignItems: 'flex-start' },
-  pieces: { width: '35%' },
 });

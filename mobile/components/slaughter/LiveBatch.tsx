@@ -1,21 +1,28 @@
-import type { Refusal, SlaughterBatch } from '@butcher/domain';
+import type { AnimalType, Refusal, SlaughterBatch } from '@butcher/domain';
 import { createContext, useContext, type ReactElement, type ReactNode } from 'react';
 import type { Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useFailureText } from '@/hooks/core/useFailureText';
 import { useShop } from '@/hooks/core/useShop';
+import { COST_BASES } from '@/hooks/slaughter/animalBill';
 import type { TypedBatch } from '@/hooks/slaughter/batchSchema';
+import type { BatchForm } from '@/hooks/slaughter/useBatchForm';
+import { useFocusLine } from '@/hooks/slaughter/useFocusLine';
 import { useLiveBatch, type LiveBatch } from '@/hooks/slaughter/useLiveFigures';
+import { useUsualYields } from '@/hooks/slaughter/useUsualYields';
 import { UNKNOWN } from '@/utils/unknownFigure';
+import { Fact } from '../data/Fact';
 import { TotalsStrip } from '../data/TotalsStrip';
 import { SaveFault } from '../form/DraftScreen';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
+import { BillFields } from './BillFields';
 import { CuttingFacts } from './CuttingFacts';
 import { MarginsContext, ProfitFacts } from './Margins';
+import { PenLoss } from './PenLoss';
 
 const LiveBatchContext = createContext<LiveBatch | null>(null);
 const useLive = (): LiveBatch => useContext(LiveBatchContext)!;
@@ -45,12 +52,27 @@ export function WeightFault({ code }: { code: Refusal['code'] }): ReactElement {
   return <Notice message={fault && failureText(fault)} />;
 }
 
-export function LiveDressing(): ReactElement {
+export function LiveBill({ form, correcting }: { form: BatchForm; correcting: boolean }): ReactElement {
+  const { control } = form;
+  const toFirstCut = useFocusLine(form);
+  return (
+    <BillFields
+      {...{ control, correcting }}
+      bases={COST_BASES}
+      totalMinor={useLive().costMinor}
+      onNext={() => toFirstCut('cuts', 0)}
+    />
+  );
+}
+
+export function LiveDressing({ animalType }: { animalType: AnimalType }): ReactElement {
+  const usual = useUsualYields(animalType);
   const { t } = useTranslation();
   const { formats } = useShop();
-  const { figures, hasCost } = useLive();
+  const { figures, costMinor, lostInPenG } = useLive();
   const { yieldPct, minYieldPct, lowYield } = figures;
-  const cost = (minor: number | null): string => (hasCost && minor !== null ? formats.amount(minor) : UNKNOWN);
+  const cost = (minor: number | null): string =>
+    costMinor !== null && minor !== null ? formats.amount(minor) : UNKNOWN;
   const limit = formats.percent(minYieldPct);
   return (
     <>
@@ -65,6 +87,8 @@ export function LiveDressing(): ReactElement {
           { label: t('batches.perCarcassKg'), value: cost(figures.costPerCarcassKgMinor) },
         ]}
       />
+      <Fact label={t('batches.usualYield')} value={usual && formats.percent(usual.yieldPct)} />
+      <PenLoss lostG={lostInPenG} />
       <Notice tone="warning" message={lowYield && t('batches.underLimit', { limit })} />
     </>
   );

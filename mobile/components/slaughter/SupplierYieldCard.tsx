@@ -3,12 +3,22 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useRow } from '@/hooks/core/useBooks';
+import type { DayRange } from '@/hooks/core/usePeriod';
 import { useShop } from '@/hooks/core/useShop';
 import { RecordCard } from '../data/RecordCard';
 import { Section } from '../layout/Section';
+import { SupplierYieldChart } from './SupplierYieldChart';
 
 /** `rivals` are all the suppliers of the same animal, cheapest first. The first one carries the animal's heading. */
-export function SupplierYieldCard({ row, rivals }: { row: SupplierYield; rivals: SupplierYield[] }): ReactElement {
+export function SupplierYieldCard({
+  row,
+  rivals,
+  range,
+}: {
+  row: SupplierYield;
+  rivals: SupplierYield[];
+  range: Partial<DayRange>;
+}): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
   const supplier = useRow('suppliers', row.supplierId);
@@ -25,7 +35,9 @@ export function SupplierYieldCard({ row, rivals }: { row: SupplierYield; rivals:
           { icon: 'cow', text: t('supplierYields.basis', { batches: row.batchCount, heads: row.headCount }) },
         ]}
         onPress={() => router.navigate(`/suppliers/${row.supplierId}`)}
-      />
+      >
+        <SupplierYieldChart row={row} range={range} />
+      </RecordCard>
     </Section>
   );
 }

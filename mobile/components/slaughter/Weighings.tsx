@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { gramsSoFar, lineWeightG, weighingFault, type LineLists, type ListName } from '@/hooks/slaughter/cutLines';
+import type { FocusLine } from '@/hooks/slaughter/useFocusLine';
 import { color, radius, size, space } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
 import { Touchable } from '../buttons/Touchable';
@@ -15,12 +16,20 @@ import { Icon } from '../ui/Icon';
 export interface LinePlace {
   control: Control<LineLists>;
   setFocus: UseFormSetFocus<LineLists>;
+  focusLine: FocusLine;
   list: ListName;
   index: number;
 }
 
 /** A scale holds one tray at a time. The plus button keeps what is typed and clears the field for the next. */
-export function Weighings({ control, setFocus, list, index, name }: LinePlace & { name: string }): ReactElement {
+export function Weighings({
+  control,
+  setFocus,
+  focusLine,
+  list,
+  index,
+  name,
+}: LinePlace & { name: string }): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
   const { field: earlier } = useController({ control, name: `${list}.${index}.weighings` });
@@ -52,7 +61,8 @@ export function Weighings({ control, setFocus, list, index, name }: LinePlace & 
           inputMode="decimal"
           autoComplete="off"
           returnKeyType="next"
-          onSubmitEditing={() => setFocus(`${list}.${index + 1}.weightG`)}
+          submitBehavior="submit"
+          onSubmitEditing={() => focusLine(list, index + 1)}
           {...{ ref, value, onBlur }}
           onChangeText={onChange}
           error={fieldState.error?.message ?? (addTried ? weighingFault(value) : undefined)}

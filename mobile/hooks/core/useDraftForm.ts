@@ -10,7 +10,7 @@ import { useSavingForm, type SavingForm } from './useSavingForm';
 interface DraftFormOptions<Typed, Parsed> {
   draftName: string;
   /** Where the record will be once saved. */
-  collection: 'batches' | 'conversions' | 'purchases';
+  collection: 'batches' | 'conversions' | 'purchases' | 'lots' | 'takes' | 'vanLoads';
   schema: z.ZodType<Parsed, Typed>;
   fresh(): Typed;
   /** Brings a draft in line with what has changed since it was left. */

@@ -2,7 +2,7 @@ import { fields, type Shift } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
-import { NO_DRAWER, typedNumber } from '@/utils/formFields';
+import { NO_DRAWER, typedNumber, typedVat } from '@/utils/formFields';
 import { useDating } from '../core/useDating';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -10,7 +10,7 @@ import { useShop } from '../core/useShop';
 
 export const OTHER_CATEGORY = 'other';
 
-type TypedExpense = Record<'amountMinor' | 'category' | 'ownCategory' | 'drawer' | 'day' | 'note', string>;
+type TypedExpense = Record<'amountMinor' | 'vatMinor' | 'category' | 'ownCategory' | 'drawer' | 'day' | 'note', string>;
 
 /** `drawers` are the shifts that it may be paid from. */
 export function useExpenseForm(
@@ -25,6 +25,7 @@ export function useExpenseForm(
   const schema = z
     .object({
       amountMinor: typedNumber(formats.decimals, fields.positiveMoney),
+      vatMinor: typedVat(formats.decimals),
       category: z.string().min(1, t('expenses.chooseCategory')),
       ownCategory: z
         .string()
@@ -49,13 +50,14 @@ export function useExpenseForm(
     // With a drawer open, the owner must say where the money came from: a wrong guess would show as a variance.
     defaults: {
       amountMinor: '',
+      vatMinor: '',
       category: '',
       ownCategory: '',
       drawer: chosen?.id ?? (drawers.length > 0 ? '' : NO_DRAWER),
       day: today,
       note: '',
     },
-    async save({ amountMinor, category, ownCategory = '', drawer, day, note }, ask) {
+    async save({ amountMinor, vatMinor, category, ownCategory = '', drawer, day, note }, ask) {
       const shift = drawers.find((candidate) => candidate.id === drawer);
       return saveCommand(
         'expense.record',
@@ -65,6 +67,7 @@ export function useExpenseForm(
           shiftId: shift?.id,
           category: category === OTHER_CATEGORY ? ownCategory : category,
           amountMinor,
+          vatMinor,
           note,
           happenedAt: await timeOf({ happening: 'payment', day }, ask),
         },

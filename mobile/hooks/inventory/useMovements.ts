@@ -1,12 +1,11 @@
 import type { StockMovement } from '@butcher/domain';
 import { useEffect } from 'react';
 import { useHistory, type PagedRows } from '../core/useHistory';
-import { useShop } from '../core/useShop';
 import type { StockedProduct } from '../products/useProducts';
 
 /** Phones hold no movements, so the list is asked for again whenever the level's row is replaced. */
-export function useMovements({ product, level }: StockedProduct): PagedRows<StockMovement> {
-  const movements = useHistory<StockMovement>('/movements', { branchId: useShop().branch.id, productId: product.id });
+export function useMovements({ product, level }: StockedProduct, branchId: string): PagedRows<StockMovement> {
+  const movements = useHistory<StockMovement>('/movements', { branchId, productId: product.id });
   const { reload } = movements;
   useEffect(() => reload(), [level, reload]);
   return movements;

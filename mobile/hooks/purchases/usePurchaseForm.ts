@@ -3,13 +3,13 @@ import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
-import { typedNumber, typedQty } from '@/utils/formFields';
+import { typedNumber, typedQty, typedVat } from '@/utils/formFields';
 import { useTable } from '../core/useBooks';
 import { useDating } from '../core/useDating';
 import { useDraftForm, type DraftForm } from '../core/useDraftForm';
 import { useShop } from '../core/useShop';
 
-type TypedLine = { productId: string; unit: Unit; qty: string; costMinor: string };
+type TypedLine = { productId: string; unit: Unit; qty: string; costMinor: string; vatMinor?: string };
 export type TypedPurchase = { id: string; day: string; supplierId: string | null; lines: TypedLine[] };
 
 interface PurchaseEntry {
@@ -28,7 +28,13 @@ export function usePurchaseForm(opening: boolean, supplierId: string | null, onS
   const stillFits = ({ productId, unit }: TypedLine): boolean => products.get(productId)?.unit === unit;
   const cost = typedNumber(formats.decimals, fields.money);
   const [byWeight, byPiece] = UNITS.map((unit) =>
-    z.object({ productId: fields.id, unit: z.literal(unit), qty: typedQty(unit), costMinor: cost }),
+    z.object({
+      productId: fields.id,
+      unit: z.literal(unit),
+      qty: typedQty(unit),
+      costMinor: cost,
+      vatMinor: typedVat(formats.decimals).optional(),
+    }),
   );
   const line = z.discriminatedUnion('unit', [byWeight!, byPiece!]);
 

@@ -16,7 +16,8 @@ export type NumericSetting =
   | 'maxVoidsPerShift'
   | 'dayStartHour'
   | 'minYieldPct'
-  | 'wasteAlertPct';
+  | 'wasteAlertPct'
+  | 'shortageAlertPct';
 
 export function useThresholdsForm(
   onSaved: () => void,
@@ -34,6 +35,7 @@ export function useThresholdsForm(
       dayStartHour: typedNumber(0, rules.dayStartHour),
       minYieldPct: typedPercent(),
       wasteAlertPct: typedPercent(),
+      shortageAlertPct: typedPercent(),
       blindCount: rules.blindCount,
     }),
     defaults: {
@@ -44,6 +46,7 @@ export function useThresholdsForm(
       dayStartHour: String(settings.dayStartHour),
       minYieldPct: String(settings.minYieldPct),
       wasteAlertPct: String(settings.wasteAlertPct),
+      shortageAlertPct: String(settings.shortageAlertPct),
       blindCount: settings.blindCount,
     },
     async save(values, ask, wasEdited) {

@@ -1,18 +1,20 @@
-import { ANIMAL_TYPES, fields, weightFaults, type AnimalType, type Payload } from '@butcher/domain';
+import { ANIMAL_TYPES, fields, weightFaults, type AnimalType, type Payload, type Shift } from '@butcher/domain';
 import { z } from 'zod';
-import { dayUpTo, typedNumber, typedQty } from '@/utils/formFields';
+import { dayUpTo, describeIssue, typedNumber, typedQty, typedVat } from '@/utils/formFields';
+import { billTotal, COST_BASES, paidFromSchema, paidNowOf, type TypedBill } from './animalBill';
 import { linesSchema, type Catalogue, type TypedLine, type WeighedLine } from './cutLines';
 
-export type TypedBatch = {
+export type TypedBatch = TypedBill & {
   id: string;
   branchId: string;
   day: string;
   supplierId: string;
+  /** Empty unless the animals come from the pen. */
+  lotId: string;
   animalType: AnimalType;
   headCount: string;
   liveWeightG: string;
   carcassWeightG: string;
-  costMinor: string;
   photoFileId: string | null;
   notes: string;
   /** Only in a correction. */
@@ -40,23 +42,42 @@ export function batchSchema(
   moneyDecimals: number,
   needsReason: boolean,
   today: string,
+  drawers: Shift[],
 ): z.ZodType<BatchPayload & { day: string }, TypedBatch> {
-  return z
-    .object({
-      id: fields.id,
-      branchId: fields.id,
-      day: dayUpTo(today),
+  const animals = z.object({
+    id: fields.id,
+    branchId: fields.id,
+    day: dayUpTo(today),
+    animalType: z.enum(ANIMAL_TYPES),
+    headCount: typedQty('piece'),
+    liveWeightG: typedQty('kg'),
+    carcassWeightG: typedQty('kg'),
+    photoFileId: fields.id.nullable(),
+    notes: fields.note,
+    voidReason: needsReason ? fields.reason : fields.note.optional(),
+    cuts: linesSchema(catalogue, true),
+    byProducts: linesSchema(catalogue, true),
+  });
+  const bought = animals
+    .extend({
       supplierId: fields.id,
-      animalType: z.enum(ANIMAL_TYPES),
-      headCount: typedQty('piece'),
-      liveWeightG: typedQty('kg'),
-      carcassWeightG: typedQty('kg'),
+      costBasis: z.enum(COST_BASES),
       costMinor: typedNumber(moneyDecimals, fields.money),
-      photoFileId: fields.id.nullable(),
-      notes: fields.note,
-      voidReason: needsReason ? fields.reason : fields.note.optional(),
-      cuts: linesSchema(catalogue, true),
-      byProducts: linesSchema(catalogue, true),
+      vatMinor: typedVat(moneyDecimals),
+      paidFrom: paidFromSchema(drawers),
+    })
+    .transform(({ costBasis, costMinor, paidFrom, ...batch }) => ({
+      ...batch,
+      costMinor: billTotal(costBasis, costMinor, batch),
+      paidNow: paidNowOf(paidFrom),
+    }));
+  const fromPen = animals.extend({ lotId: fields.id });
+  return z
+    .custom<TypedBatch>()
+    .transform((typed, context) => {
+      const { data, error } = (typed.lotId ? fromPen : bought).safeParse(typed, { error: describeIssue });
+      for (const { path, message } of error?.issues ?? []) context.addIssue({ code: 'custom', path, message });
+      return data ?? z.NEVER;
     })
     .transform(({ cuts, byProducts, ...batch }) => ({ ...batch, cuts: cutsOf(cuts, byProducts) }))
     .refine((batch) => batch.cuts.length > 0 && weightFaults(batch).length === 0, WHOLE_FORM);

@@ -8,7 +8,7 @@ export type Catalogue = ReadonlyMap<string, Product>;
 /** One row of the cut editor. `weighings` are the grams already added, and `weightG` is what is on the scale now. */
 export type TypedLine = { productId: string; weighings: number[]; weightG: string; pieces: string };
 
-export type ListName = 'cuts' | 'byProducts' | 'inputs' | 'outputs';
+export type ListName = 'cuts' | 'byProducts' | 'inputs' | 'outputs' | 'lines';
 export type LineLists = Record<ListName, TypedLine[]>;
 
 /** A line in numbers. `qty` is what goes into stock: grams, or pieces for a piece product. */

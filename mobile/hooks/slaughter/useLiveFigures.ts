@@ -1,23 +1,29 @@
 import {
   batchFigures,
+  boughtWeightG,
   conversionLossG,
   inputsCostMinor,
+  mulDiv,
+  netCost,
   NOTHING_HELD,
   previewMargins,
   sharingPrice,
   stockLevelId,
   totalMargin,
   weightFaults,
+  withoutVat,
   type BatchFigures,
   type CutMargin,
   type Margin,
   type Refusal,
+  type Settings,
   type SlaughterBatch,
 } from '@butcher/domain';
 import { useDeferredValue, useMemo } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
 import { useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
+import { billTotal } from './animalBill';
 import { cutsOf, type TypedBatch } from './batchSchema';
 import { gramsSoFar, numberSoFar, weighedLines, type WeighedLine } from './cutLines';
 import type { TypedConversion } from './useConversionForm';
@@ -31,6 +37,7 @@ export interface LiveMargins {
 function liveMargins(
   costMinor: number | null,
   goods: (WeighedLine & { fallbackWeight: number })[],
+  settings: Settings,
   replaced?: SlaughterBatch,
 ): LiveMargins {
   const counted = goods.filter(({ qty, fallbackWeight }) => qty > 0 && fallbackWeight > 0);
@@ -39,7 +46,11 @@ function liveMargins(
     ...line,
     product: { unit, priceMinor: sharingPrice(replaced, id, priceMinor) },
   }));
-  const margins = previewMargins(costMinor, counted, sharedAs);
+  const margins = previewMargins(
+    costMinor,
+    counted.map((line) => ({ ...line, product: withoutVat(line.product, settings) })),
+    sharedAs,
+  );
   return {
     margins: new Map(counted.map(({ product }, index) => [product.id, margins[index]!])),
     total: totalMargin(margins),
@@ -53,35 +64,45 @@ function useTypedSoFar<Typed extends FieldValues>(control: Control<Typed>): Type
 
 export interface LiveBatch extends LiveMargins {
   figures: BatchFigures;
-  hasCost: boolean;
+  /** With its VAT. Null until it can be worked out. */
+  costMinor: number | null;
+  /** What the animals weighed when they came to the pen, less what they weigh now. */
+  lostInPenG: number | null;
   hasCuts: boolean;
   faults: Refusal[];
 }
 
 export function useLiveBatch(control: Control<TypedBatch>, replaced: SlaughterBatch | undefined): LiveBatch {
   const { settings, formats } = useShop();
+  const lots = useTable('lots');
   const products = useTable('products');
   const typed = useTypedSoFar(control);
   return useMemo(() => {
     const cuts = weighedLines(typed.cuts, products.rows);
     const byProducts = weighedLines(typed.byProducts, products.rows);
-    const costMinor = numberSoFar(typed.costMinor, formats.decimals);
+    const weights = { liveWeightG: gramsSoFar(typed.liveWeightG), carcassWeightG: gramsSoFar(typed.carcassWeightG) };
+    const headCount = numberSoFar(typed.headCount, 0) ?? 0;
+    const lot = lots.rows.get(typed.lotId);
+    const typedMinor = typed.lotId ? null : numberSoFar(typed.costMinor, formats.decimals);
+    const billMinor = typedMinor === null ? null : billTotal(typed.costBasis, typedMinor, weights);
+    const costMinor = lot ? mulDiv(netCost(lot), headCount, lot.headCount) : billMinor;
     const batch = {
+      ...weights,
       animalType: typed.animalType,
-      liveWeightG: gramsSoFar(typed.liveWeightG),
-      carcassWeightG: gramsSoFar(typed.carcassWeightG),
       costMinor: costMinor ?? 0,
+      vatMinor: lot ? 0 : Math.min(numberSoFar(typed.vatMinor, formats.decimals) ?? 0, costMinor ?? 0),
       cuts: cutsOf(cuts, byProducts),
     };
     const goods = [...cuts, ...byProducts].map((line) => ({ ...line, fallbackWeight: line.weightG }));
     return {
-      ...liveMargins(costMinor, goods, replaced),
+      ...liveMargins(costMinor === null ? null : netCost(batch), goods, settings, replaced),
       figures: batchFigures(batch, settings),
-      hasCost: costMinor !== null,
+      costMinor,
+      lostInPenG: lot && weights.liveWeightG > 0 ? boughtWeightG(lot, headCount) - weights.liveWeightG : null,
       hasCuts: goods.length > 0,
       faults: batch.liveWeightG > 0 && batch.carcassWeightG > 0 ? weightFaults(batch) : [],
     };
-  }, [typed, products, settings, formats, replaced]);
+  }, [typed, products, lots, settings, formats, replaced]);
 }
 
 export interface LiveConversion extends LiveMargins {
@@ -91,6 +112,7 @@ export interface LiveConversion extends LiveMargins {
 
 export function useLiveConversion(control: Control<TypedConversion>): LiveConversion {
   const products = useTable('products');
+  const { settings } = useShop();
   const levels = useTable('stockLevels');
   const typed = useTypedSoFar(control);
   return useMemo(() => {
@@ -102,9 +124,9 @@ export function useLiveConversion(control: Control<TypedConversion>): LiveConver
       }));
     const outputs = weighedLines(typed.outputs, products.rows).map((line) => ({ ...line, fallbackWeight: line.qty }));
     return {
-      ...liveMargins(inputs.length > 0 ? inputsCostMinor(inputs) : null, outputs),
+      ...liveMargins(inputs.length > 0 ? inputsCostMinor(inputs) : null, outputs, settings),
       lossG: conversionLossG(inputs, outputs),
       hasBothSides: inputs.length > 0 && outputs.length > 0,
     };
-  }, [typed, products, levels]);
+  }, [typed, products, levels, settings]);
 }

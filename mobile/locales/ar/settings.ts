@@ -61,6 +61,7 @@ export const thresholds = {
   newDayStart:
     'بدءًا من الغد يبدأ كل يوم عند {{time}}، ويُحسب ما يباع قبلها على اليوم السابق. تبقى مبيعات اليوم على اليوم.',
   fromTomorrow: 'غيّرها من الغد',
+  shortageAlertPct: { label: 'أقصى عجز في الجرد', hint: 'من رصيد الصنف في الدفاتر. ما زاد عليه يُصدر تنبيهًا.' },
 };
 
 export const people = {

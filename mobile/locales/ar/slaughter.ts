@@ -58,6 +58,12 @@ export const batches = {
     anyDate: 'كل التواريخ',
     chosenDates: 'فترة محددة',
   },
+  usualYield: 'نسبة التصافي المعتادة عندك',
+  usually: 'المعتاد {{percent}}',
+  share: '{{share}} من الذبيحة',
+  shareBeside: '{{share}} من الذبيحة، والمعتاد {{usual}}',
+  usualRange: '{{animal}}: التصافي المعتاد من {{from}} إلى {{to}}.',
+  useUsualRange: 'نبّهني تحت {{from}} فقط',
 };
 
 export const cutEditor = {
@@ -116,6 +122,7 @@ export const supplierYields = {
   yield: 'التصافي {{percent}}',
   live: 'القائم {{price}}',
   basis: 'الذبائح: {{batches}}، الرؤوس: {{heads}}',
+  trend: 'تصافي كل ذبيحة من الأقدم: {{yields}}',
 };
 
 export const yieldLimits = {
@@ -128,4 +135,39 @@ export const yieldLimits = {
   about: 'المعتاد نحو {{percent}}',
   cutting: 'أدنى نسبة تقطيع',
   cuttingHint: 'وزن القطعيات ÷ وزن الذبيحة. تكشف اللحم المفقود بعد الذبح. اتركها فارغة لإيقاف التنبيه.',
+};
+
+export const bill = {
+  basis: 'السعر المتفق عليه',
+  bases: { total: 'إجمالي', live: 'للكيلو قائم', carcass: 'للكيلو مذبوح' },
+  cost: { total: 'تكلفة الشراء', live: 'سعر الكيلو القائم', carcass: 'سعر الكيلو المذبوح' },
+  inAll: 'الإجمالي {{amount}}',
+  paidNow: 'دُفع الآن',
+  later: 'ليس بعد',
+  ownCash: 'نقدًا من خارج الدرج',
+};
+
+export const lots = {
+  title: 'الحظيرة',
+  add: 'شراء مواشٍ حية',
+  empty: 'لا توجد مواشٍ حية. اضغط + عند شراء مواشٍ ستذبحها أو تبيعها لاحقًا.',
+  hint: 'تُسجَّل الفاتورة على المورد الآن مرة واحدة، وتأخذ كل ذبيحة نصيبها من التكلفة.',
+  live: '{{animal}} (حية)',
+  inPen: 'رأس في الحظيرة',
+  left: 'بقي {{leftCount}}',
+  perHead: 'تكلفة الرأس',
+  valueLeft: 'قيمة الباقي في الحظيرة',
+  source: 'المصدر',
+  boughtNow: 'شراء لهذه الذبيحة',
+  choice: '{{animal}} {{day}}، بقي {{leftCount}}',
+  lost: 'الوزن المفقود منذ الشراء',
+  gained: 'الوزن المكتسب منذ الشراء',
+  slaughter: 'ذبح منها',
+  sellAlive: 'بيع حي',
+  sellAliveHint: 'تصبح مخزونًا للصنف الذي تختاره بنصيبها من التكلفة، ثم بِعه من شاشة البيع.',
+  needsPieces: 'اختر صنفًا يُباع بالقطعة.',
+  died: 'نفوق',
+  correct: 'تصحيح الدفعة',
+  correctHint: 'تصل التكلفة الجديدة إلى حساب المورد وإلى كل ذبيحة وبيع من هذه الدفعة.',
+  fromTo: '{{from}} صار {{to}}',
 };

@@ -63,3 +63,38 @@ export const effect = {
   adjustments: 'Count and cost corrections',
   noDays: "No day's profit changed.",
 };
+
+export const counts = {
+  title: 'Stock counts',
+  one: 'Stock count',
+  add: 'Count stock',
+  empty: 'No counts yet. Tap + and weigh what is in the cold room.',
+  hint: 'Type what you find, or 0 for none. Blank lines are not counted. Tap + between trays. The tills can keep selling.',
+  needsLine: 'Type a figure for at least one product.',
+  products: 'Products: {{products}}',
+  short: 'Missing',
+  over: 'More than the books',
+  against: 'Counted {{counted}}, books {{booked}}',
+  provisional: 'These figures may change once the other tills’ sales arrive.',
+};
+
+export const van = {
+  title: 'The van',
+  add: 'Load the van',
+  empty: 'Nothing sent yet. Tap + to send cuts to another branch.',
+  to: 'To {{branch}}',
+  usualReason: 'Restocking',
+};
+
+export const flow = {
+  title: 'Where the meat went',
+  hint: '{{branch}}: opening and in, less sold, wasted, moved and missing, make closing.',
+  empty: 'No stock in this period.',
+  opening: 'Opening',
+  in: 'In',
+  sold: 'Sold',
+  wasted: 'Wasted',
+  moved: 'Moved',
+  missing: 'Missing',
+  closing: 'Closing',
+};

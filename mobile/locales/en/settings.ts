@@ -72,6 +72,10 @@ export const thresholds = {
   newDayStart:
     "From tomorrow, each day starts at {{time}}, and anything sold earlier counts for the day before. Today's takings stay today's.",
   fromTomorrow: 'Change it from tomorrow',
+  shortageAlertPct: {
+    label: 'Largest shortage in a count',
+    hint: 'Of a product’s stock in the books. More than this raises an alert.',
+  },
 };
 
 export const people = {

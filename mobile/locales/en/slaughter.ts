@@ -54,6 +54,12 @@ export const batches = {
     anyDate: 'Any date',
     chosenDates: 'Chosen dates',
   },
+  usualYield: 'Your usual yield',
+  usually: 'Usually {{percent}}',
+  share: '{{share}} of the carcass',
+  shareBeside: '{{share}} of the carcass, usually {{usual}}',
+  usualRange: '{{animal}}: {{from}} to {{to}} is a usual yield.',
+  useUsualRange: 'Alert only under {{from}}',
 };
 
 export const cutEditor = {
@@ -112,6 +118,7 @@ export const supplierYields = {
   yield: 'Yield {{percent}}',
   live: 'Live {{price}}',
   basis: 'Batches: {{batches}}, head: {{heads}}',
+  trend: 'Yield of each batch, oldest first: {{yields}}',
 };
 
 export const yieldLimits = {
@@ -124,4 +131,40 @@ export const yieldLimits = {
   about: 'Usually about {{percent}}',
   cutting: 'Minimum cutting yield',
   cuttingHint: 'Cuts ÷ carcass. It shows meat missing after slaughter. Leave it blank for no alert.',
+};
+
+export const bill = {
+  basis: 'Price agreed',
+  bases: { total: 'Total', live: 'Per kg live', carcass: 'Per kg carcass' },
+  cost: { total: 'Purchase cost', live: 'Price of a live kg', carcass: 'Price of a carcass kg' },
+  inAll: '{{amount}} in all',
+  paidNow: 'Paid now',
+  later: 'Not yet',
+  ownCash: 'Cash, not from a drawer',
+};
+
+export const lots = {
+  title: 'The pen',
+  add: 'Buy live animals',
+  empty: 'No live animals. Tap + when you buy some that you will slaughter or sell later.',
+  hint: 'The supplier is billed now, once. Each batch then takes its share of the cost.',
+  live: '{{animal}}, live',
+  inPen: 'Head in the pen',
+  left: '{{leftCount}} left',
+  perHead: 'Cost per head',
+  valueLeft: 'Value in the pen',
+  source: 'Taken from',
+  boughtNow: 'Bought for this batch',
+  choice: '{{animal}} of {{day}}, {{leftCount}} left',
+  lost: 'Weight lost since buying',
+  gained: 'Weight gained since buying',
+  slaughter: 'Slaughter some',
+  sellAlive: 'Sell alive',
+  sellAliveHint:
+    'They become stock of the product that you choose, at their share of the cost. Then sell it on the till.',
+  needsPieces: 'Choose a product that is sold by the piece.',
+  died: 'Died',
+  correct: 'Correct lot',
+  correctHint: 'A new cost reaches the supplier’s account and every batch and sale from this lot.',
+  fromTo: '{{from}} became {{to}}',
 };

@@ -2,13 +2,27 @@ import type { Rows } from '@butcher/domain';
 import { useBooksStore } from '@/stores/booksStore';
 import { fetchRecord } from './history';
 
-const SOURCES = ['purchases', 'batches', 'conversions', 'adjustments', 'sales', 'returns'] as const;
+const SOURCES = [
+  'purchases',
+  'batches',
+  'conversions',
+  'adjustments',
+  'lots',
+  'takes',
+  'vanLoads',
+  'orders',
+  'sales',
+  'returns',
+] as const;
 type Source = (typeof SOURCES)[number];
-export type RecordPage = `/${Exclude<Source, 'returns'>}/${string}`;
+const FOLDERS = { takes: 'counts', vanLoads: 'van-loads' } as const;
+type Renamed = keyof typeof FOLDERS;
+export type RecordPage = `/${Exclude<Source, 'returns' | Renamed> | (typeof FOLDERS)[Renamed]}/${string}`;
 
 /** A return has no page of its own: it shows on its sale's. */
 function pageOf(source: Source, row: Rows[Source]): RecordPage {
-  return source === 'returns' ? `/sales/${(row as Rows['returns']).saleId}` : `/${source}/${row.id}`;
+  if (source === 'returns') return `/sales/${(row as Rows['returns']).saleId}`;
+  return `/${source === 'takes' || source === 'vanLoads' ? FOLDERS[source] : source}/${row.id}`;
 }
 
 /** A ledger row names its record by id alone, and a "purchase" may be a batch, so the record is looked for. */
