@@ -1,4 +1,3 @@
-import { fileURLToPath } from 'node:url';
 import { addLine, fillAnimal, weigh } from './support/batchSteps';
 import {
   closeShift,
@@ -15,6 +14,7 @@ import { kg, money } from './support/figures';
 import { test, expect, OWNER, t } from './support/fixtures';
 import { openTill, ringSale, tile } from './support/saleSteps';
 import { openShift, seesFigure } from './support/shiftSteps';
+import { MOVING_CLOCK, ShopCalendar } from './support/shopCalendar';
 
 const [MARKET, PALMS] = ['السوق القديم', 'حي النخيل'];
 const [LEG, SHOULDER, MINCE, CHICKEN] = ['فخذ', 'كتف', 'لحم مفروم', 'دجاج'];
@@ -26,10 +26,7 @@ const card = (phone, name) => phone.role('button', new RegExp(name));
 test.use({
   locale: 'ar-SA',
   serviceWorkers: 'allow',
-  serverStart: {
-    env: { CLOCK_STARTS_AT: '2030-03-02T08:00:00+03:00' },
-    nodeOptions: ['--import', fileURLToPath(new URL('support/shiftedClock.mjs', import.meta.url))],
-  },
+  serverStart: MOVING_CLOCK,
 });
 
 async function setUpShop(owner) {
@@ -61,6 +58,7 @@ async function setUpShop(owner) {
   await owner.tap(t('team.title'));
   for (const [branch, email] of Object.entries(CASHIERS)) {
     await owner.tap(t('team.invite'));
+    await owner.fill(t('common.name'), `بائع ${branch}`);
     await owner.fill(t('auth.email'), email);
     await owner.role('checkbox', MARKET).setChecked(branch === MARKET);
     await owner.role('checkbox', PALMS).setChecked(branch === PALMS);
@@ -200,8 +198,7 @@ test('a week in two branches, in Arabic, from an empty server through the screen
   const owner = await newPhone();
   const day = (title, phone, work) =>
     test.step(title, async () => {
-      server.child.kill('SIGUSR2');
-      await reconnect(phone);
+      await new ShopCalendar(server, [phone]).pass(1);
       await work();
     });
   async function cashierOf(branch) {

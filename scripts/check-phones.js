@@ -42,6 +42,7 @@ const nameOf = (tag) => /android:name="(?:android\.permission\.)?([^"]+)"/.exec(
 const removed = requests.filter((tag) => tag.includes('tools:node="remove"')).map(nameOf);
 deepEqual([...new Set(requests.map(nameOf))].filter((name) => !removed.includes(name)).sort(), ALLOWED_ON_ANDROID);
 match(manifest, /android:allowBackup="false"/);
+match(manifest, /android:configChanges="keyboard\|keyboardHidden\|[^"]*navigation/);
 doesNotMatch(manifest, /usesCleartextTraffic="true"|networkSecurityConfig/);
 match(manifest, /expo\.modules\.updates\.ENABLED" android:value="false"/);
 

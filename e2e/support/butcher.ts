@@ -115,7 +115,7 @@ export class Butcher {
     await expect(this.phone.text(t('reports.costCorrections'))).toBeHidden();
   }
 
-  private route(): string {
+  route(): string {
     return new URL(this.phone.page.url()).pathname.replace('/app', '');
   }
 }

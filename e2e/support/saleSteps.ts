@@ -38,3 +38,9 @@ export async function ringSale(
   await phone.tap(t(`common.methods.${method}`));
   await phone.role('button', t('receipt.print')).waitFor();
 }
+
+/** As a scanner types it. */
+export async function scan(phone: Phone, code: string, end: 'Enter' | 'Tab' = 'Enter'): Promise<void> {
+  await phone.page.keyboard.type(code);
+  await phone.page.keyboard.press(end);
+}

@@ -1,6 +1,6 @@
 import { can, stockLevelId } from '@butcher/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
-import { TextInput } from 'react-native';
+import { AppState, TextInput } from 'react-native';
 import { TillScreen } from '@/components/sales/TillScreen';
 import { StageContext } from '@/hooks/core/useShop';
 import { startTranslations } from '@/locales';
@@ -68,4 +68,39 @@ test("a scanner's keys reach an unseen field that opens no keyboard", async () =
   expect(field.props).toMatchObject({ autoFocus: true, showSoftInputOnFocus: false });
   act(() => field.props.onSubmitEditing({ nativeEvent: { text: '2112345015002' } }));
   expect(screen.getByLabelText('Total, 1 line: 37.50')).toBeOnTheScreen();
+});
+
+describe("the scanner's field", () => {
+  const LABEL = '2112345015002';
+  const field = () => screen.UNSAFE_getByType(TextInput);
+  const seesLabels = (count) =>
+    expect(screen.getByLabelText(new RegExp(`: ${(37.5 * count).toFixed(2)}$`))).toBeOnTheScreen();
+
+  test('reads each label once, though the phone never cleared the one before', async () => {
+    await openTill();
+    for (const text of [LABEL, LABEL + LABEL]) {
+      act(() => field().props.onChangeText(text));
+      act(() => field().props.onSubmitEditing({ nativeEvent: { text } }));
+    }
+    seesLabels(2);
+  });
+
+  test('takes a Tab as the end, whether it is typed or moves the focus, and takes the focus back', async () => {
+    await openTill();
+    act(() => field().props.onChangeText(`${LABEL}\t`));
+    seesLabels(1);
+    const focus = jest.spyOn(field().instance, 'focus');
+    act(() => field().props.onChangeText(`${LABEL}\t${LABEL}`));
+    act(() => field().props.onBlur());
+    seesLabels(2);
+    expect(focus).toHaveBeenCalled();
+  });
+
+  test('is made anew, and so focused, when the app comes back', async () => {
+    const listen = jest.spyOn(AppState, 'addEventListener');
+    await openTill();
+    const before = field().instance;
+    act(() => listen.mock.calls.forEach(([, changed]) => changed('active')));
+    expect(field().instance === before).toBe(false);
+  });
 });

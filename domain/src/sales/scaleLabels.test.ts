@@ -3,7 +3,7 @@ import type { Product, ScaleLabelLayout } from '../models';
 import { productPayload, testId } from '../testing';
 import { readLine } from './basketLine';
 import { amountFitsLine } from './pricing';
-import { lineFromLabel, looksLikeLabel, readScaleLabel } from './scaleLabels';
+import { layoutThatReads, lineFromLabel, looksLikeLabel, readScaleLabel } from './scaleLabels';
 
 const LAYOUTS: ScaleLabelLayout[] = [
   { prefix: '2', itemDigits: 6, skipDigits: 0, value: 'price' },
@@ -13,7 +13,7 @@ const LAYOUTS: ScaleLabelLayout[] = [
 ];
 
 function scan(code, product, decimals = 2) {
-  const label = readScaleLabel(code, LAYOUTS);
+  const label = readScaleLabel(code, LAYOUTS, decimals);
   const found = label.ok ? lineFromLabel(testId(), label, [productPayload(product) as Product], decimals) : label;
   return found.ok ? readLine(found.line, decimals) : found;
 }
@@ -43,12 +43,12 @@ test('no label with one misread digit is accepted', () => {
   const misread = [...code].flatMap((_, at) =>
     [...'0123456789'].map((digit) => code.slice(0, at) + digit + code.slice(at + 1)),
   );
-  expect(new Set(misread.filter((other) => readScaleLabel(other, LAYOUTS).ok))).toEqual(new Set([code]));
+  expect(new Set(misread.filter((other) => readScaleLabel(other, LAYOUTS, 2).ok))).toEqual(new Set([code]));
 });
 
 test.each(['٠٢١٢٣٤٥٠٠٢٦٥٠', ' 0 212345 002650\r', '212345002650'])('%j reads as the clean label does', (code) => {
   expect(looksLikeLabel(code)).toBe(true);
-  expect(readScaleLabel(code, LAYOUTS)).toEqual({ ok: true, plu: '12345', value: 'price', figure: 265 });
+  expect(readScaleLabel(code, LAYOUTS, 2)).toEqual({ ok: true, plu: '12345', value: 'price', figure: 265 });
 });
 
 test.each([
@@ -59,7 +59,7 @@ test.each([
   ['2112345015002', { plu: '54321' }, 'unknownItem'],
   ['2112345015002', { plu: '12345', archived: true }, 'unknownItem'],
   ['2112345015002', { plu: '12345', unit: 'piece' }, 'notByWeight'],
-  ['2112345000008', { plu: '12345' }, 'zero'],
+  ['2112345000008', { plu: '12345' }, 'nothing'],
   ['2000021019409', { plu: '2', unit: 'piece', priceMinor: 1000 }, 'notWholePieces'],
   ['2000021019409', { plu: '2', unit: 'piece', priceMinor: 0 }, 'notWholePieces'],
 ])('%s for the product %j has the fault %s', (code, product, fault) => {
@@ -70,5 +70,23 @@ test('a price label of a piece product is a count', () => {
   expect(scan('2000021019409', { plu: '2', unit: 'piece', priceMinor: 970 })).toMatchObject({
     qty: 2,
     amountMinor: 1940,
+  });
+});
+
+describe.each([
+  ['2000001150009', { prefix: '20', value: 'price', decimals: 0 }, 3, 15_000_000],
+  ['2000001012505', { prefix: '20', value: 'price', decimals: 2 }, 3, 12_500],
+  ['2400001004508', { prefix: '24', value: 'weight', decimals: 2 }, 2, 4500],
+] as const)('%s', (code, stated, moneyDecimals, figure) => {
+  const layout = { ...stated, itemDigits: 5, skipDigits: 0 };
+  const printed = { plu: '1', value: layout.value, figure };
+
+  test("is read by its layout's decimals", () => {
+    expect(readScaleLabel(code, [layout], moneyDecimals)).toEqual({ ok: true, ...printed });
+  });
+
+  test('gives its layout from what is printed on it, and none from another figure', () => {
+    expect(layoutThatReads(code, printed, moneyDecimals)).toEqual(layout);
+    expect(layoutThatReads(code, { ...printed, figure: figure + 70 }, moneyDecimals)).toBeNull();
   });
 });

@@ -6,14 +6,17 @@ import { join } from 'node:path';
 import type { Readable } from 'node:stream';
 import { ApiUser } from './apiUser';
 
+type ServerProcess = ChildProcessByStdio<null, Readable, null>;
+
 /** `butcher-shop serve` as a process, on a free port with a data folder of its own. */
 export class RunningServer {
   url = '';
   private output = '';
 
   private constructor(
-    readonly child: ChildProcessByStdio<null, Readable, null>,
+    readonly child: ServerProcess,
     readonly dataDir: string,
+    private readonly run: (command: string) => ServerProcess,
   ) {
     child.stdout.on('data', (chunk: Buffer) => (this.output += chunk.toString()));
   }
@@ -26,11 +29,12 @@ export class RunningServer {
   /** With settings of its own. A `DATA_DIR` among them is deleted at the stop, like any other. */
   static async startWith(env: Record<string, string>, ...nodeArguments: string[]): Promise<RunningServer> {
     const dataDir = env.DATA_DIR ?? (await mkdtemp(join(tmpdir(), 'butcher-test-')));
-    const child = spawn(process.execPath, [...nodeArguments, 'serve'], {
-      env: { ...env, PORT: '0', DATA_DIR: dataDir },
-      stdio: ['ignore', 'pipe', 'inherit'],
-    });
-    const server = new RunningServer(child, dataDir);
+    const run = (command: string): ServerProcess =>
+      spawn(process.execPath, [...nodeArguments, command], {
+        env: { ...env, PORT: '0', DATA_DIR: dataDir },
+        stdio: ['ignore', 'pipe', 'inherit'],
+      });
+    const server = new RunningServer(run('serve'), dataDir, run);
     server.url = await server.takeFromOutput(/Open (\S+)\/app\//);
     return server;
   }
@@ -53,6 +57,13 @@ export class RunningServer {
 
   signIn(email: string): Promise<ApiUser> {
     return this.client().signIn(email, () => this.codeFor(email));
+  }
+
+  /** Runs `butcher-shop check` on its books, and resolves to the exit code. */
+  async check(): Promise<number> {
+    const checking = this.run('check');
+    checking.stdout.resume();
+    return (await once(checking, 'exit'))[0] as number;
   }
 
   async stop(): Promise<void> {
