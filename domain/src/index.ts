@@ -25,6 +25,7 @@ export { REFUSALS, type Refusal } from './books/refusal';
 export { KEPT_BY_RESTORE, recreation, ROLLBACK_COUNTS, SET_ASIDE_BY_RESTORE, setAsideId } from './books/restoring';
 export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
+export { Turns } from './books/turns';
 export { Worksheet } from './books/worksheet';
 export { barcodeSchema, productWithBarcode } from './catalog/barcodes';
 export { withRetiredValue } from './catalog/pastTerms';

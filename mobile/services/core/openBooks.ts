@@ -1,4 +1,13 @@
-import type { Actor, CommandType, Payload, PullPage, PushResult, SignedIn, Write } from '@butcher/domain';
+import {
+  Turns,
+  type Actor,
+  type CommandType,
+  type Payload,
+  type PullPage,
+  type PushResult,
+  type SignedIn,
+  type Write,
+} from '@butcher/domain';
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
@@ -7,7 +16,6 @@ import { isDueMark } from '../photos/photoUploads';
 import { keepPhotos, type RunningPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
 import { SyncEngine, type SaveResult, type SyncListener, type SyncState } from '../sync/syncEngine';
-import { Turns } from '../sync/turns';
 import { isDraftKey, keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';

@@ -1,9 +1,9 @@
 // SQLite, which syncs every write and fails on damage. AsyncStorage deletes its whole database after an error in
 // opening it on Android, and on iOS may later store a write that it reported as failed.
+import { Turns } from '@butcher/domain';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { openDatabaseAsync, deleteDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync, type SQLiteDatabase } from 'expo-sqlite';
 import type { KeyValueStore } from '../sync/surroundings';
-import { Turns } from '../sync/turns';
 
 const FILE = 'books.db';
 /** AsyncStorage takes time by the square of the keys that it is asked for. */

@@ -1,5 +1,5 @@
+import { Turns } from '@butcher/domain';
 import { RequestFailure, type KeyValueStore } from '../sync/surroundings';
-import { Turns } from '../sync/turns';
 
 /** One user's photos that the server does not have yet. */
 export interface PhotoShelf {

@@ -1,6 +1,7 @@
 import {
   parseCommand,
   RULES,
+  Turns,
   type Actor,
   type Command,
   type CommandType,
@@ -14,7 +15,6 @@ import type { Tables } from './liveView';
 import { PhoneBooks } from './phoneBooks';
 import { RequestFailure, type Surroundings } from './surroundings';
 import { endingOf, SyncLoop, type Ending } from './syncLoop';
-import { Turns } from './turns';
 
 /** How long a form waits for the server before its command counts as done. */
 const WAIT_MS = 1000;

@@ -1,6 +1,6 @@
+import { Turns } from '@butcher/domain';
 import type { Exchange } from './exchange';
 import { RequestFailure, type Surroundings } from './surroundings';
-import { Turns } from './turns';
 
 const POLL_MS = 15_000;
 const FIRST_RETRY_MS = 1000;

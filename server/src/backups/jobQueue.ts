@@ -1,18 +1,18 @@
+import { Turns } from '@butcher/domain';
+
 export type ReportProgress = (fraction: number) => void;
 
 /** Runs this process's jobs over whole books one at a time, so that memory does not grow with their number. */
 export class JobQueue {
-  private last: Promise<unknown> = Promise.resolve();
+  private readonly turns = new Turns();
   private running: { businessId: string; fraction: number } | null = null;
 
   run<Result>(businessId: string, job: (report: ReportProgress) => Promise<Result>): Promise<Result> {
-    const result = this.last.then(() => {
+    return this.turns.take(() => {
       const progress = { businessId, fraction: 0 };
       this.running = progress;
       return job((fraction) => (progress.fraction = fraction)).finally(() => (this.running = null));
     });
-    this.last = result.catch(() => undefined);
-    return result;
   }
 
   /** From 0 to 1, or null if no job of this business is running here. */
@@ -20,7 +20,7 @@ export class JobQueue {
     return this.running?.businessId === businessId ? this.running.fraction : null;
   }
 
-  async finished(): Promise<void> {
-    await this.last;
+  finished(): Promise<void> {
+    return this.turns.take(async () => undefined);
   }
 }

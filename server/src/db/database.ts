@@ -1,22 +1,11 @@
 import { sql } from 'kysely';
+import type { Engine, Lanes, Work } from './lanes';
 import { migrate } from './migrate';
 import { openPostgres } from './postgres';
 import type { Queries } from './schema';
 import { openSqlite } from './sqlite';
 
-export type Engine = 'sqlite' | 'postgres';
 export type DatabaseLocation = { engine: 'sqlite'; file: string } | { engine: 'postgres'; url: string };
-
-type Work<Result> = (tx: Queries) => Promise<Result>;
-
-/** Separate connections, so that a pull waits neither for a push nor for a backup. */
-export interface Lanes {
-  reads: Queries;
-  longReads: Queries;
-  writes: Queries;
-  /** Lends a connection on which minutes of writing hold up no read. */
-  longWrites<Result>(work: Work<Result>): Promise<Result>;
-}
 
 const atOneInstant = <Result>(lane: Queries, work: Work<Result>): Promise<Result> =>
   lane.transaction().setAccessMode('read only').setIsolationLevel('repeatable read').execute(work);

@@ -1,6 +1,6 @@
 import { Migrator, sql } from 'kysely';
 import { OperatorError } from '../operatorError';
-import type { Engine } from './database';
+import type { Engine } from './lanes';
 import { firstRelease } from './migrations/001-first-release';
 import { corrections } from './migrations/002-corrections';
 import { timelines } from './migrations/003-timelines';

@@ -1,6 +1,6 @@
 import { Kysely, PostgresDialect } from 'kysely';
 import pg from 'pg';
-import type { Lanes } from './database';
+import type { Lanes } from './lanes';
 import type { Queries, Tables } from './schema';
 
 function connect(url: string, options: pg.PoolConfig): Queries {

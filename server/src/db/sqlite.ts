@@ -12,7 +12,7 @@ import {
   type TransactionSettings,
 } from 'kysely';
 import { LRUCache } from 'lru-cache';
-import type { Lanes } from './database';
+import type { Lanes } from './lanes';
 import type { Queries, Tables } from './schema';
 import { rowMaker } from './sqliteRows';
 import { ThreadConnection } from './sqliteThread';

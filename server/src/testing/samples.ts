@@ -7,7 +7,7 @@ import { afterAll } from 'vitest';
 
 export const samplePath = (name: string): string => fileURLToPath(new URL(`../../samples/${name}`, import.meta.url));
 
-export const SAMPLE_KEY = readFileSync(samplePath('backup-001.key'), 'utf8').trim();
+export const SAMPLE_KEY = readFileSync(samplePath('backup.key'), 'utf8').trim();
 
 const folder = mkdtempSync(join(tmpdir(), 'butcher-sample-'));
 afterAll(() => rmSync(folder, { recursive: true }));

@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { book, createTable, type TableShape } from './createTable';
 
 const STAMP = 'createdBy createdAt day';

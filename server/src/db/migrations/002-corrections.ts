@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { columnType, createIndex } from './createTable';
 
 /** A conversion can be reversed, a batch names the one that corrected it, and some indexes change. */

@@ -1,5 +1,5 @@
 import { sql, type Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { addColumns, book, createIndex, createTable, type NewColumns } from './createTable';
 
 const UNDONE_BY = { voidedBy: ['text'], voidedAt: ['text'] } satisfies NewColumns[string];

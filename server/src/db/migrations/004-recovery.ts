@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { addColumns, book, createIndex, createTable } from './createTable';
 
 /** What it takes to book a queue after a restore, a move, a removal or a wrong clock. */

@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { addColumns, book, createTable } from './createTable';
 
 /** Names, managers, joining codes, approvals and hand-overs. */

@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { addColumns, book, createIndex, createTable, type NewColumns, type TableShape } from './createTable';
 
 const ADDED: NewColumns = {

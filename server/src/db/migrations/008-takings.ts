@@ -1,5 +1,5 @@
 import type { Migration } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 import { addColumns } from './createTable';
 
 export function takings(engine: Engine): Migration {

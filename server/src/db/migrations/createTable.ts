@@ -1,5 +1,5 @@
 import { sql, type CreateTableBuilder, type Kysely, type RawBuilder } from 'kysely';
-import type { Engine } from '../database';
+import type { Engine } from '../lanes';
 
 /** Each list is column names separated by spaces. A name that ends in `?` may be null. */
 export interface TableShape {
