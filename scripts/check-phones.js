@@ -1,6 +1,6 @@
 // Generates the Android and iOS projects in a scratch folder, and checks what they would ask of a phone. Needs no SDK.
 import { deepEqual, doesNotMatch, match } from 'node:assert/strict';
-import { execFileSync } from 'node:child_process';
+import { execFileSync, spawnSync } from 'node:child_process';
 import { cpSync, existsSync, readFileSync, rmSync } from 'node:fs';
 import { createRequire } from 'node:module';
 import { join, resolve } from 'node:path';
@@ -58,6 +58,10 @@ for (const language of ['en', 'ar'])
 match(plist, /NSAppTransportSecurity<\/key>\s*<dict>\s*<key>NSAllowsArbitraryLoads<\/key>\s*<false\/>\s*<\/dict>/);
 match(read('ios/ButcherShop/AppDelegate.swift'), /isExcludedFromBackup = true/);
 doesNotMatch(read('ios/ButcherShop/ButcherShop.entitlements'), /<key>/);
+
+const [, xcodeCheck] = /shellScript = "(if \[ \$XCODE.*)";/.exec(read('ios/ButcherShop.xcodeproj/project.pbxproj'));
+const buildWith = (version) => spawnSync('sh', ['-c', xcodeCheck], { env: { XCODE_VERSION_MAJOR: version } }).status;
+deepEqual(['2600', '2700'].map(buildWith), [0, 1]);
 
 rmSync(scratch, { recursive: true });
 console.log(`Android may use ${ALLOWED_ON_ANDROID.join(', ')}. No cloud backup and no plain HTTP on either platform.`);

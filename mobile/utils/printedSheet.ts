@@ -1,9 +1,11 @@
 import { color } from '@/styles/tokens';
 import { markup, type Markup } from './html';
 
+export const SHEET_MARGIN_MM = 16;
+
 /** What the reports on paper share. Figures align right in both languages, so that their digits stand in columns. */
 export const SHEET_CSS = `
-  @page { margin: 16mm; }
+  @page { size: A4; margin: ${SHEET_MARGIN_MM}mm; }
   body { font: 10.5pt/1.4 system-ui, sans-serif; color: ${color.text}; -webkit-print-color-adjust: exact; overflow-wrap: anywhere; }
   h1, h2 { margin: 0; color: ${color.brandDark}; }
   h2 { padding: 14pt 0 2pt; font-size: 13pt; break-after: avoid; }

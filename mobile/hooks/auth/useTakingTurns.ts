@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect } from 'react';
+import { useEffect, useRef } from 'react';
 import { lockWhenIdle } from '@/services/core/idleLock';
 import { useIsShared, useSessionStore } from '@/stores/sessionStore';
 import type { Stage } from '../core/useShop';
@@ -10,7 +10,10 @@ export function useTakingTurns({ shop }: Stage): void {
   useEffect(() => (locksItself ? lockWhenIdle() : undefined), [locksItself]);
 
   const inFront = useSessionStore(({ session }) => session?.userId);
+  const before = useRef(inFront);
+  // Not in a clean-up, which also runs when a link rebuilds the whole stack.
   useEffect(() => {
-    if (inFront) return () => void (router.canDismiss() && router.dismissAll());
+    if (before.current && before.current !== inFront && router.canDismiss()) router.dismissAll();
+    before.current = inFront;
   }, [inFront]);
 }

@@ -71,4 +71,6 @@ export const failures = {
   VAT_CHANGED: 'تغيّرت نسبة الضريبة على {{product}} للتو. أعد الدفع.',
   PERIOD_CLOSED: 'الدفاتر مقفلة حتى {{throughDay}}. يمكن للمالك إعادة فتحها.',
   BEYOND_STOCK_OFFLINE: 'لا اتصال، وفي الدفاتر {{availableQty}} فقط من {{product}}.',
+  UNTRUSTED_SERVER:
+    'هذا الهاتف لا يثق بشهادة الخادم. تأكد من العنوان ومن تاريخ الهاتف. يحتاج الخادم إلى شهادة سارية من جهة معتمدة مثل Let’s Encrypt.',
 };

@@ -77,4 +77,6 @@ export const failures = {
   VAT_CHANGED: 'The VAT rate of {{product}} has just changed. Take the payment again.',
   PERIOD_CLOSED: 'The books are closed through {{throughDay}}. The owner can reopen them.',
   BEYOND_STOCK_OFFLINE: 'Offline, and the books have only {{availableQty}} of {{product}}.',
+  UNTRUSTED_SERVER:
+    'This phone does not trust the server’s certificate. Check the address and the phone’s date. The server needs a current certificate from a public authority, such as Let’s Encrypt.',
 };

@@ -6,6 +6,8 @@ import { RequestFailure } from '../sync/surroundings';
 import type { Failure } from '../sync/syncEngine';
 
 const TIMEOUT_MS = 15_000;
+/** iOS words it in the app's language. */
+const UNTRUSTED = /certif|trust anchor|SSL|TLS|not verified|شهادة/i;
 
 export interface Connection {
   serverUrl: string;
@@ -36,6 +38,10 @@ export async function request<Answer>(
   } catch (error) {
     const response = axios.isAxiosError<{ error?: Problem } | null>(error) ? error.response : undefined;
     const { code, details } = response?.data?.error ?? {};
+    // React Native gives the system's reason for a failed connection as the answer's text.
+    const reason = axios.isAxiosError(error) && (error.request as XMLHttpRequest | undefined);
+    if (!response && reason && UNTRUSTED.test(String(reason.response)))
+      throw new RequestFailure('NO_CONNECTION', { reason: 'untrusted' });
     // A proxy's 413 has no body of ours.
     throw new RequestFailure(code ?? (response?.status === 413 ? 'TOO_LARGE' : 'NO_CONNECTION'), details);
   } finally {
@@ -44,5 +50,6 @@ export async function request<Answer>(
 }
 
 export function failureOf(error: unknown): Failure {
-  return { code: error instanceof RequestFailure ? error.code : 'UNEXPECTED' };
+  if (!(error instanceof RequestFailure)) return { code: 'UNEXPECTED' };
+  return { code: error.details?.reason === 'untrusted' ? 'UNTRUSTED_SERVER' : error.code };
 }

@@ -23,7 +23,10 @@ function restartIfMisdirected(language: Language): void {
 }
 
 export function startLanguage(): void {
-  const language = (secureStorage.get(KEY) ?? getLocales()[0].languageCode) === 'ar' ? 'ar' : 'en';
+  const chosen = secureStorage.get(KEY);
+  const language = (chosen ?? getLocales()[0].languageCode) === 'ar' ? 'ar' : 'en';
+  // Asking the device is slow, so it is asked once.
+  if (!chosen) secureStorage.set(KEY, language);
   setLayoutDirection(language);
   startTranslations(language);
   restartIfMisdirected(language);

@@ -5,6 +5,7 @@ import { isSignedIn, useSessionStore, type Person, type PinLock, type SessionSta
 import { builtInServer } from '../device/builtInServer';
 import { discardStorage } from '../device/deviceStorage';
 import { forgetDocuments } from '../device/documents';
+import { mayHoldOldSignIns, noteInstalled } from '../device/installation';
 import { secureStorage } from '../device/secureStorage';
 import { becomeSoleInstance } from '../device/soleInstance';
 import { readStored } from '../sync/storedJson';
@@ -107,6 +108,10 @@ async function leave(userId: string, ending: Ending | null): Promise<void> {
 }
 
 async function enterCachedSessions(): Promise<void> {
+  if (await mayHoldOldSignIns()) {
+    for (const { userId } of loadPeople()) await forgetPerson(userId);
+    await noteInstalled();
+  }
   useSessionStore.setState({ serverUrl: builtInServer ?? secureStorage.get(SERVER_KEY) ?? '' });
   const people = loadPeople().filter(isSignedIn);
   const resuming = readStored<{ userId: string; at: number }>(secureStorage.get(RESUMING_KEY));
@@ -127,6 +132,7 @@ export async function resumeSession(): Promise<void> {
 
 export async function startAfresh(): Promise<void> {
   await discardStorage();
+  await noteInstalled();
   await resumeSession();
 }
 

@@ -2,15 +2,22 @@ import * as Print from 'expo-print';
 import * as Sharing from 'expo-sharing';
 import { Directory, File, Paths } from 'expo-file-system';
 import type { PrintableDocument } from '@/utils/html';
+import { SHEET_MARGIN_MM } from '@/utils/printedSheet';
 import { newId } from './newId';
 
 const POINTS_PER_MM = 72 / 25.4;
 /** A share sheet that fails to open says so well within this. */
 const SHEET_OPENS_MS = 1000;
 
+const A4_MM = { width: 210, height: 297 };
+const points = (mm: number): number => Math.ceil(mm * POINTS_PER_MM);
+
+/** Left to itself, the paper is US Letter, iOS ignores the page's own margins, and Android scales text by the phone's font size. */
 function printOptions({ html, pageMm }: PrintableDocument): Print.FilePrintOptions {
-  if (!pageMm) return { html };
-  return { html, width: Math.ceil(pageMm.width * POINTS_PER_MM), height: Math.ceil(pageMm.height * POINTS_PER_MM) };
+  const { width, height } = pageMm ?? A4_MM;
+  const margin = pageMm ? 0 : points(SHEET_MARGIN_MM);
+  const margins = { top: margin, bottom: margin, left: margin, right: margin };
+  return { html, width: points(width), height: points(height), margins, textZoom: 100 };
 }
 
 export async function printDocument(document: PrintableDocument): Promise<void> {
