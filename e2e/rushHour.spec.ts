@@ -32,16 +32,23 @@ async function stockCounter(shop, language) {
   };
 }
 
-/** The tiles that show whole. */
+/** The tiles that show whole, with the list scrolled to its top. */
 function tilesInView(phone) {
-  return phone.page.evaluate(
-    () =>
-      [...document.querySelectorAll('[aria-label*=", "]')].filter((element) => {
-        const { left, width, top, bottom } = element.getBoundingClientRect();
-        const shows = (y) => element.contains(document.elementFromPoint(left + width / 2, y));
-        return width > 0 && width < 200 && shows(top + 2) && shows(bottom - 2);
-      }).length,
-  );
+  return phone.page.evaluate(async () => {
+    for (const element of document.querySelectorAll('div')) element.scrollTop = 0;
+    await new Promise((drawn) => setTimeout(drawn, 200));
+    return [...document.querySelectorAll('[aria-label*=", "]')].filter((element) => {
+      const { left, width, top, bottom } = element.getBoundingClientRect();
+      const shows = (y) => element.contains(document.elementFromPoint(left + width / 2, y));
+      return (
+        /\d\.00/.test(element.ariaLabel) &&
+        element.querySelector('[dir]') &&
+        top < innerHeight - 120 &&
+        shows(top + 2) &&
+        shows(bottom - 2)
+      );
+    }).length;
+  });
 }
 
 const SIZES = [

@@ -23,6 +23,9 @@ export function layoutFaults(page: Page, wholeWords: boolean): Promise<string[]>
   return page.evaluate((checkWords) => {
     const scrolls = (element: Element): boolean => /auto|scroll/.test(getComputedStyle(element).overflowY);
 
+    const inSidewaysList = (element: Element | null): boolean =>
+      !!element && (/auto|scroll/.test(getComputedStyle(element).overflowX) || inSidewaysList(element.parentElement));
+
     function spills(text: HTMLElement): boolean {
       if (getComputedStyle(text).display === 'inline') return false;
       const { left, right, top, bottom } = text.getBoundingClientRect();
@@ -66,6 +69,7 @@ export function layoutFaults(page: Page, wholeWords: boolean): Promise<string[]>
       const nodes = [...element.childNodes].filter((node) => node instanceof Text);
       const ownText = nodes.map(({ data }) => data).join('');
       if (!ownText.trim() || (isTarget && element.matches('textarea'))) continue;
+      if (inSidewaysList(element)) continue;
       if (box.left < -1 || box.right > innerWidth + 1) faults.push(`off the screen: ${name}`);
       else if (spills(element)) faults.push(`out of its box: ${name}`);
       if (/{{|undefined|NaN|^[a-z]+(\.[a-zA-Z]+)+$/.test(ownText)) faults.push(`not worded: ${ownText}`);
