@@ -19,6 +19,7 @@ import { readJsonBodies, SMALL_BODY_BYTES } from './http/jsonBodies';
 import { privateLogger } from './http/logging';
 import { secure } from './http/security';
 import { serveWebApp } from './http/webApp';
+import { importRoutes } from './imports/importRoutes';
 import { reportRoutes } from './reports/reportRoutes';
 import { syncRoutes } from './sync/syncRoutes';
 
@@ -75,6 +76,7 @@ export async function buildApp(context: ServerContext, options: AppOptions = {})
   historyRoutes(api, context);
   reportRoutes(api, context);
   fileRoutes(api, context);
+  importRoutes(api, context);
   backupRoutes(api, context);
   deletionRoutes(api, context);
   if (webRoot) serveWebApp(api, webRoot);
