@@ -3,6 +3,7 @@ import { openFromMore } from './support/daySteps';
 import { tapAndConfirm } from './support/dialogSteps';
 import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
 import { addToBasket, openTill, pressKeys, ringSale } from './support/saleSteps';
+import { pickRiyal } from './support/setupSteps';
 
 const LAMB = 'Lamb leg';
 
@@ -12,7 +13,7 @@ test("a butcher's day, from an empty server through the screens alone @bilingual
     await owner.signIn(OWNER);
     await owner.fill(t('auth.businessName'), 'Al Noor Butchers');
     await owner.fill(t('auth.branchName'), BRANCH);
-    await owner.fill(t('auth.currency'), 'SAR');
+    await pickRiyal(owner);
     await owner.tap(t('auth.create'));
     await owner.tap(t('home.firstProduct'));
     await owner.fill(t('common.name'), LAMB);

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto';
 import { listed, onServer, salesOnServer, stockProduct } from './support/apiSteps';
 import { BRANCH, CASHIER, expect, t, test } from './support/fixtures';
 import { openTill, ringSale } from './support/saleSteps';
+import { pickRiyal } from './support/setupSteps';
 
 const SHOP = 'Al Noor Butchers';
 
@@ -104,7 +105,7 @@ test('an invitation that comes during set-up is shown before any business is fou
   await phone.signIn('new@example.com');
   await phone.fill(t('auth.businessName'), 'Mine');
   await phone.fill(t('auth.branchName'), 'Main');
-  await phone.fill(t('auth.currency'), 'SAR');
+  await pickRiyal(phone);
   await strangerInvites(server, 'new@example.com');
   await phone.role('button', t('auth.create')).or(phone.text('Unknown Traders')).first().click();
   await phone.sees(t('auth.invitesYou'));

@@ -1,4 +1,5 @@
 import { expect, OWNER, t, test } from './support/fixtures';
+import { pickRiyal } from './support/setupSteps';
 
 test('Acceptance 1: a new owner signs in, sets up, and sees the branch with zero sales @bilingual', async ({
   newPhone,
@@ -8,14 +9,13 @@ test('Acceptance 1: a new owner signs in, sets up, and sees the branch with zero
   await phone.snap('sign-in');
   await phone.signIn(OWNER);
   await phone.fill(t('auth.businessName'), 'Al Noor Butchers');
-  await phone.fill(t('auth.currency'), 'riyal');
+  await phone.fill(t('auth.branchName'), '');
   await phone.tap(t('auth.create'));
-  await phone.sees(t('auth.currencyInvalid'));
   await phone.sees(t('fieldErrors.empty'));
   await expect(phone.role('textbox', t('auth.businessName'))).toHaveValue('Al Noor Butchers');
   await phone.snap('setup');
 
-  await phone.fill(t('auth.currency'), ' sar');
+  await pickRiyal(phone);
   await phone.fill(t('auth.branchName'), 'Old Market');
   await phone.tap(t('auth.create'));
   await expect(phone.role('heading', 'Old Market')).toBeVisible();
@@ -46,7 +46,7 @@ test('a wrong code is refused beside its field, and a new one works after a rest
   await test.step('a set-up whose answer is lost gets in at the next try', async () => {
     await phone.fill(t('auth.businessName'), 'Al Noor Butchers');
     await phone.fill(t('auth.branchName'), 'Old Market');
-    await phone.fill(t('auth.currency'), 'SAR');
+    await pickRiyal(phone);
     await phone.page.route('**/business', (route) => route.fetch().then(() => route.abort()), { times: 1 });
     await phone.tap(t('auth.create'));
     await phone.sees(t('failures.NO_CONNECTION'));

@@ -11,8 +11,9 @@ import {
 } from './support/daySteps';
 import { addInPlace, saveAndClose } from './support/dialogSteps';
 import { kg, money } from './support/figures';
-import { test, expect, OWNER, t } from './support/fixtures';
+import { expect, OWNER, t, test } from './support/fixtures';
 import { openTill, ringSale, tile } from './support/saleSteps';
+import { pickRiyal } from './support/setupSteps';
 import { openShift, seesFigure } from './support/shiftSteps';
 import { MOVING_CLOCK, ShopCalendar } from './support/shopCalendar';
 
@@ -33,7 +34,7 @@ async function setUpShop(owner) {
   await owner.signIn(OWNER);
   await owner.fill(t('auth.businessName'), 'ملحمة النور');
   await owner.fill(t('auth.branchName'), MARKET);
-  await owner.fill(t('auth.currency'), 'SAR');
+  await pickRiyal(owner);
   await owner.tap(t('auth.create'));
   await openFromMore(owner, t('menu.products'));
   for (const [name, unit, price] of [

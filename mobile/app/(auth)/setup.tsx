@@ -1,10 +1,10 @@
-import type { BusinessSetup as Setup, Standing } from '@butcher/domain';
+import { otherCurrencies, USUAL_CURRENCIES, type BusinessSetup as Setup, type Standing } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { SignOutRow } from '@/components/auth/SignOutRow';
 import { StandingNotes } from '@/components/auth/StandingNotes';
 import { ActionButton } from '@/components/buttons/ActionButton';
-import { TextField } from '@/components/form/fields';
+import { SelectField, TextField } from '@/components/form/fields';
 import { FormActions } from '@/components/form/FormActions';
 import { Screen, Spinner } from '@/components/layout/Screen';
 import { announce, Notice } from '@/components/ui/Notice';
@@ -16,6 +16,10 @@ import { signOut } from '@/services/core/session';
 function SetupForm({ form }: { form: SavingForm<Required<Setup>> }): ReactElement {
   const { t } = useTranslation();
   const { control } = form;
+  const currencies = [
+    ...USUAL_CURRENCIES.map((code) => ({ code, name: t(`currencies.names.${code}`) })),
+    ...otherCurrencies(),
+  ].map(({ code, name }) => ({ value: code, label: `${name} (${code})` }));
   return (
     <Screen
       root
@@ -24,17 +28,16 @@ function SetupForm({ form }: { form: SavingForm<Required<Setup>> }): ReactElemen
         <FormActions form={form} saveLabel={t('auth.create')} cancelLabel={t('auth.signOut')} onCancel={signOut} />
       }
     >
-      <TextField control={control} name="name" label={t('auth.businessName')} required />
+      <TextField control={control} name="name" label={t('auth.businessName')} required autoFocus />
       <TextField control={control} name="ownerName" label={t('auth.yourName')} hint={t('team.nameHint')} />
       <TextField control={control} name="branchName" label={t('auth.branchName')} required />
-      <TextField
+      <SelectField
         control={control}
         name="currency"
         label={t('auth.currency')}
-        hint={t('auth.currencyHint')}
+        hint={t('currencies.hint')}
+        options={currencies}
         required
-        autoCapitalize="characters"
-        autoCorrect={false}
       />
       <TextField
         control={control}

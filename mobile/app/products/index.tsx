@@ -2,8 +2,10 @@ import { searchIn } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
+import { importAction, starterCutsAction } from '@/components/firstDay/firstDayActions';
 import { SearchBox } from '@/components/form/TextBox';
 import { Screen } from '@/components/layout/Screen';
 import { Chips } from '@/components/ui/Chips';
@@ -19,12 +21,20 @@ export default function ProductList(): ReactElement {
   const whenEmpty = query ? 'common.noMatches' : shown === 'active' ? 'products.empty' : 'products.noneArchived';
 
   return (
-    <Screen fixed title={t('products.title')}>
+    <Screen fixed title={t('products.title')} actions={[starterCutsAction(), importAction('products')]}>
       <CardList
-        items={searchIn(products, query, (product) => `${product.name} ${product.plu ?? ''}`)}
+        items={searchIn(products, query, (product) => `${product.name} ${product.plu ?? ''} ${product.barcode ?? ''}`)}
         keyOf={byId}
         header={
           <>
+            {products.length > 0 && (
+              <ActionButton
+                kind="secondary"
+                icon="format-list-numbered"
+                label={t('priceList.title')}
+                onPress={() => router.navigate('/products/prices')}
+              />
+            )}
             <SearchBox value={query} onChangeText={setQuery} />
             <Chips
               choices={[
@@ -47,7 +57,11 @@ export default function ProductList(): ReactElement {
             onPress={() => router.navigate(`/products/${id}`)}
           />
         )}
-        empty={{ icon: 'tag-outline', message: t(whenEmpty) }}
+        empty={{
+          icon: 'tag-outline',
+          message: t(whenEmpty),
+          action: whenEmpty === 'products.empty' ? { ...starterCutsAction(), label: t('checklist.cuts') } : undefined,
+        }}
         add={{ label: t('products.add'), onPress: () => router.navigate('/products/create') }}
       />
     </Screen>

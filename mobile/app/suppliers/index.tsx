@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { importAction } from '@/components/firstDay/firstDayActions';
 import { PartyList } from '@/components/parties/PartyList';
 
 export default function Suppliers(): ReactElement {
@@ -8,7 +9,10 @@ export default function Suppliers(): ReactElement {
   return (
     <PartyList
       kind="supplier"
-      actions={[{ icon: 'basket-outline', label: t('purchases.title'), onPress: () => router.navigate('/purchases') }]}
+      actions={[
+        importAction('suppliers'),
+        { icon: 'basket-outline', label: t('purchases.title'), onPress: () => router.navigate('/purchases') },
+      ]}
     />
   );
 }

@@ -1,4 +1,4 @@
-import { businessSetupSchema, fields, isCurrency, type BusinessSetup } from '@butcher/domain';
+import { businessSetupSchema, currencyOfLocale, fields, isCurrency, type BusinessSetup } from '@butcher/domain';
 import { getCalendars, getLocales } from 'expo-localization';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
@@ -16,15 +16,15 @@ export function useBusinessSetup(
   const session = useSessionStore((state) => state.session);
   return useSavingForm({
     schema: businessSetupSchema.extend({
-      currency: z.string().trim().toUpperCase().refine(isCurrency, t('auth.currencyInvalid')),
+      currency: z.string().refine(isCurrency),
       timeZone: typedTimeZone(),
       ownerName: blankOr(fields.name).transform((name) => name ?? undefined),
     }),
     defaults: {
       name: '',
       ownerName: '',
-      branchName: '',
-      currency: getLocales()[0].currencyCode ?? '',
+      branchName: t('checklist.firstBranch'),
+      currency: currencyOfLocale(getLocales()[0]) ?? '',
       timeZone: getCalendars()[0].timeZone ?? '',
     },
     save: async (setup) => {
