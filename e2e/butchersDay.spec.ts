@@ -1,6 +1,7 @@
 import { addLine, fillAnimal } from './support/batchSteps';
 import { openFromMore } from './support/daySteps';
 import { tapAndConfirm } from './support/dialogSteps';
+import { money } from './support/figures';
 import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
 import { addToBasket, openTill, pressKeys, ringSale } from './support/saleSteps';
 import { pickRiyal } from './support/setupSteps';
@@ -32,6 +33,7 @@ test("a butcher's day, from an empty server through the screens alone @bilingual
     await openFromMore(owner, t('menu.settings'));
     await owner.tap(t('team.title'));
     await owner.tap(t('team.invite'));
+    await owner.fill(t('common.name'), 'Sami');
     await owner.fill(t('auth.email'), CASHIER);
     await owner.role('checkbox', BRANCH).check();
     await owner.tap(t('team.invite'));
@@ -85,7 +87,7 @@ test("a butcher's day, from an empty server through the screens alone @bilingual
       { number: 1, totalMinor: 8000, status: 'completed' },
     ]);
     await owner.open();
-    await owner.sees('80.00 SAR');
+    await owner.sees(money('80.00'));
     await owner.tap(new RegExp(t('home.openAlerts')));
     await owner.sees(t('alerts.rules.lowYield.title'));
     await owner.sees(t('alerts.rules.cashVariance.short', { gapMinor: '10.00', limitMinor: '5.00' }));

@@ -56,6 +56,7 @@ test('a code or an invitation that cannot be mailed says so, and can be sent aga
   for (const email of ['layla@example.com', CASHIER]) {
     post.down = true;
     await phone.tap(t('team.invite'));
+    await phone.fill(t('common.name'), email.split('@')[0]);
     await phone.fill(t('auth.email'), email);
     await phone.tap(t('team.invite'));
     await phone.sees(t('failures.INVITATION_NOT_MAILED'));

@@ -30,6 +30,7 @@ test('an owner adds a branch, then invites, changes, removes and brings back a c
   await phone.tap(t('common.back'));
   await phone.tap(t('team.title'));
   await phone.tap(t('team.invite'));
+  await phone.fill(t('common.name'), 'layla');
   await phone.fill(t('auth.email'), CASHIER.toUpperCase());
   await phone.tap(BRANCH, 'checkbox');
   await phone.tap(t('team.invite'));

@@ -1,3 +1,4 @@
+import { money } from './support/figures';
 import { expect, OWNER, t, test } from './support/fixtures';
 import { pickRiyal } from './support/setupSteps';
 
@@ -19,7 +20,7 @@ test('Acceptance 1: a new owner signs in, sets up, and sees the branch with zero
   await phone.fill(t('auth.branchName'), 'Old Market');
   await phone.tap(t('auth.create'));
   await expect(phone.role('heading', 'Old Market')).toBeVisible();
-  await phone.sees('0.00 SAR');
+  await phone.sees(money('0.00'));
   await phone.snap('home-empty');
 });
 

@@ -4,7 +4,7 @@ import { addProduct, listed } from './support/apiSteps';
 import { addLine, weigh } from './support/batchSteps';
 import { Butcher, SUPPLIER } from './support/butcher';
 import { saveAndClose, snapSheet } from './support/dialogSteps';
-import { kg } from './support/figures';
+import { kg, money } from './support/figures';
 import { expect, t, test as base } from './support/fixtures';
 import { seesFigure } from './support/shiftSteps';
 
@@ -37,7 +37,7 @@ test('10 kg is sold, then the batch is typed in @bilingual', async ({ start }) =
   const { butcher, phone, Leg } = await start({ Leg: 40 });
   await butcher.offline(() => butcher.sell('Leg', '10'));
   await butcher.go('/reports');
-  await phone.sees(t('reports.guess', { lines: 1, amount: t('units.money', { amount: '0.00', currency: 'SAR' }) }));
+  await phone.sees(t('reports.guess', { lines: 1, amount: money('0.00') }));
   await phone.snap('report-guess');
   await butcher.batch('500', { Leg: '20' });
   await butcher.seesProfit('250.00', '150.00');

@@ -23,7 +23,7 @@ const project = (platform) => ({
     '^axios$': join(dirname(require.resolve('axios/package.json')), 'dist/node/axios.cjs'),
   },
   transformIgnorePatterns: [
-    'node_modules/(?!(.*/)?(@?expo|@?react-native|@react-navigation|@gorhom))',
+    'node_modules/(?!(.*/)?(@?expo|@?react-native|@react-navigation|@gorhom|@noble))',
     'react-native-reanimated/plugin',
   ],
 });

@@ -27,22 +27,56 @@ export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
 export { Turns } from './books/turns';
 export { Worksheet } from './books/worksheet';
-export { barcodeSchema, productWithBarcode } from './catalog/barcodes';
+export { barcodeKey, barcodeSchema, productWithBarcode } from './catalog/barcodes';
 export { withRetiredValue } from './catalog/pastTerms';
 export { hasOwnStock, isOnSale, priceFor, PRODUCT_DEFAULTS, stockIdOf } from './catalog/productKinds';
-export { pluSchema } from './catalog/productRules';
+export { pluSchema, saveProduct } from './catalog/productRules';
 export { confirmsName, searchable, searchIn, searchKey } from './catalog/searchKey';
 export { shortNames } from './catalog/shortNames';
 export { compareText } from './catalog/textOrder';
+export { openingLine, takesOpeningStock } from './firstDay/openingStock';
+export { priceChangedBy } from './firstDay/priceChange';
+export {
+  starterCommands,
+  starterCutsOf,
+  type ChosenCut,
+  type RepeatableCommand,
+  type StarterCut,
+} from './firstDay/starterCuts';
+export {
+  fieldsOfImport,
+  IMPORT_LIMITS,
+  importChoicesSchema,
+  missingColumns,
+  PARTY_FIELDS,
+  PRODUCT_FIELDS,
+  type FileFault,
+  type ImportAction,
+  type ImportChoices,
+  type ImportColumns,
+  type ImportedParty,
+  type ImportedPartyValues,
+  type ImportedProduct,
+  type ImportedProductValues,
+  type ImportedRow,
+  type ImportField,
+  type ImportKind,
+  type ImportNote,
+  type ImportPreview,
+  type ImportProblem,
+  type ImportResult,
+  type RowFault,
+} from './imports/importContract';
+export { importTotalMinor } from './imports/importTotal';
 export { reportClosedChange } from './ledger/closedPeriod';
 export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
 export { postingsOf } from './ledger/postings';
 export { Totals } from './ledger/totals';
 export { addFigures, mulDiv, sumBy } from './money/arithmetic';
-export { currencyDecimals, isCurrency } from './money/currency';
+export { currencyDecimals, currencyOfLocale, isCurrency, otherCurrencies, USUAL_CURRENCIES } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
-export { decimalText, readTypedNumber, westernDigits } from './money/typedNumber';
+export { decimalText, readTypedNumber, westernDigits, type TypedNumber } from './money/typedNumber';
 export { netCost, vatIn, vatRateOf, withoutVat } from './money/vat';
 export { orderDays, type OrderDay } from './orders/promisedStock';
 export { blankDayTotals, dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
@@ -136,7 +170,7 @@ export { isLowYield, stockedQty, weightFaults } from './slaughter/weights';
 export { bookCosts, settleLevel, type TimelineEnd } from './stock/bookCosts';
 export { costTimelines, CostWalk, type PlacedMove } from './stock/costWalk';
 export { holdingAfter, isSettled, NOTHING_HELD, passesCostOn, unwalked, type Holding } from './stock/holding';
-export { isLowStock, stockLevelId } from './stock/levels';
+export { isLowStock, stockLevelId, stockLevelOf } from './stock/levels';
 export { collectionBehind, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
 export { undoingOf } from './stock/moveStock';
 export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';

@@ -1,5 +1,6 @@
 import { currencyDecimals, decimalText, QTY_DECIMALS, wallClock, type Business, type Unit } from '@butcher/domain';
 import { currentLanguage, t } from '@/locales';
+import { currencySign } from './currencySign';
 
 /** Keeps a number's sign and parts in order inside Arabic text. */
 export function leftToRight(text: string): string {
@@ -36,14 +37,18 @@ export function qtyText(qty: number, unit: Unit): string {
 
 /** How one business's figures are shown. Digits are Western in both languages, as on the shop's scale. */
 export class Formats {
-  readonly currency: string;
+  private readonly currencyCode: string;
   readonly decimals: number;
   private readonly timeZone: string;
 
   constructor({ currency, timeZone }: Pick<Business, 'currency' | 'timeZone'>) {
-    this.currency = currency;
+    this.currencyCode = currency;
     this.decimals = currencyDecimals(currency);
     this.timeZone = timeZone;
+  }
+
+  get currency(): string {
+    return currencySign(this.currencyCode);
   }
 
   /** Without the currency, for rows and tables. */

@@ -2,9 +2,8 @@ import type { ReactElement, ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet, View } from 'react-native';
 import type { PagedRows } from '@/hooks/core/useHistory';
-import { space } from '@/styles/tokens';
-import type { Action } from '../buttons/ActionButton';
-import { ADD_BUTTON_SIZE, AddButton } from '../buttons/AddButton';
+import { color, space } from '@/styles/tokens';
+import { ActionButton, type Action } from '../buttons/ActionButton';
 import { Spinner } from '../layout/Screen';
 import { EmptyState, type EmptyStateProps } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
@@ -48,19 +47,24 @@ export function CardList<Item>({ items, renderCard, keyOf, header, empty, add }:
         }
         ListEmptyComponent={paged?.loading ? <Spinner /> : <EmptyState {...whenEmpty} />}
         onEndReached={paged?.loadMore}
-        initialNumToRender={6}
+        initialNumToRender={8}
         windowSize={5}
         keyboardShouldPersistTaps="handled"
         tabIndex={0}
-        contentContainerStyle={[styles.content, add && styles.clearOfButton]}
+        contentContainerStyle={styles.content}
       />
-      {add && <AddButton {...add} />}
+      {/* Under the list, since a floating button would cover a row's figure. */}
+      {add && (
+        <View style={styles.add}>
+          <ActionButton icon="plus" {...add} />
+        </View>
+      )}
     </>
   );
 }
 
 const styles = StyleSheet.create({
-  content: { flexGrow: 1, gap: space.sm, padding: space.lg },
-  header: { gap: space.sm },
-  clearOfButton: { paddingBottom: ADD_BUTTON_SIZE + space.xxxl },
+  content: { flexGrow: 1, gap: space.xs, paddingHorizontal: space.lg, paddingVertical: space.sm },
+  header: { gap: space.sm, marginBottom: space.xs },
+  add: { paddingHorizontal: space.lg, paddingVertical: space.xs, borderTopWidth: 1, borderTopColor: color.border },
 });

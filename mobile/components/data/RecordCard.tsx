@@ -67,7 +67,7 @@ export function RecordCard({
 }
 
 const styles = StyleSheet.create({
-  content: { gap: space.xs, paddingHorizontal: space.md, paddingVertical: space.sm, borderRadius: radius.card },
+  content: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card },
   // A figure or pill that would squeeze the words beside it moves under them.
   line: { justifyContent: 'flex-end', rowGap: 0 },
   title: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },

@@ -28,6 +28,12 @@ export function TotalsStrip({ totals }: { totals: Total[] }): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  strip: { alignItems: 'flex-start', padding: space.md, borderRadius: radius.card, backgroundColor: color.brandTint },
+  strip: {
+    alignItems: 'flex-start',
+    paddingHorizontal: space.md,
+    paddingVertical: space.xs,
+    borderRadius: radius.card,
+    backgroundColor: color.brandTint,
+  },
   total: { flexGrow: 1, maxWidth: '100%' },
 });

@@ -24,9 +24,6 @@ const TOASTS: ToastConfig = {
   refusal: ({ text1, isVisible }) => <Notice message={isVisible && text1} />,
 };
 
-/** Above the tab bar or a form's buttons, and clear of the title. */
-const TOAST_LIFT = 84;
-
 const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
   icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
@@ -48,7 +45,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   useTakingTurns(stage);
   // The frame turns with the language.
   useTranslation();
-  const { bottom } = useSafeAreaInsets();
+  const { top } = useSafeAreaInsets();
   return (
     <StageContext value={stage}>
       <QueryClientProvider client={historyCache}>
@@ -57,7 +54,8 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
             {children}
           </PaperProvider>
           <View style={styles.toasts}>
-            <Toast config={TOASTS} position="bottom" bottomOffset={bottom + TOAST_LIFT} swipeable={false} />
+            {/* Over the title, the one place that never holds a figure. */}
+            <Toast config={TOASTS} position="top" topOffset={top + 2} swipeable={false} />
           </View>
         </View>
         <StatusBar style="dark" />

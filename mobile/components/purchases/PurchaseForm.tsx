@@ -11,27 +11,15 @@ import { PartyField } from '../parties/PartyField';
 import { AppText } from '../ui/AppText';
 import { PurchaseLines } from './PurchaseLines';
 
-export function PurchaseForm({
-  opening = false,
-  supplierId,
-}: {
-  opening?: boolean;
-  supplierId?: string;
-}): ReactElement {
+export function PurchaseForm({ supplierId }: { supplierId?: string }): ReactElement {
   const { t } = useTranslation();
   const { branch, formats } = useShop();
-  const { form, unitCostsMinor, totalMinor } = usePurchaseForm(opening, supplierId ?? null, leaveSaved);
+  const { form, unitCostsMinor, totalMinor } = usePurchaseForm(supplierId ?? null, leaveSaved);
 
   return (
-    <DraftScreen
-      form={form}
-      status={<SaveFault control={form.control} />}
-      title={t(opening ? 'purchases.opening' : 'purchases.add')}
-    >
-      <AppText tone="neutral">
-        {t(opening ? 'purchases.openingHint' : 'purchases.purchaseHint', { branch: isolate(branch.name) })}
-      </AppText>
-      {!opening && <PartyField kind="supplier" control={form.control} name="supplierId" />}
+    <DraftScreen form={form} status={<SaveFault control={form.control} />} title={t('purchases.add')}>
+      <AppText tone="neutral">{t('purchases.purchaseHint', { branch: isolate(branch.name) })}</AppText>
+      <PartyField kind="supplier" control={form.control} name="supplierId" />
       <DayField control={form.control} name="day" label={t('common.date')} required />
       <PurchaseLines control={form.control} unitCostsMinor={unitCostsMinor} />
       <Fact bold label={t('common.total')} value={formats.money(totalMinor)} />

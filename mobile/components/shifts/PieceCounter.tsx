@@ -81,11 +81,11 @@ const PieceRow = memo(function PieceRow({ valueMinor, typed, pieces, error, onTy
 /** A row for each note and coin. Values that were added stay for the next count. */
 export function PieceCounter({ closing: { draft, typePieces, count } }: { closing: ShiftClose }): ReactElement {
   const { t } = useTranslation();
-  const { formats } = useShop();
+  const { formats, business } = useShop();
   const [added, setAdded] = useDraft<number[]>('addedDenominations');
   const [adding, setAdding] = useState(false);
 
-  const values = denominationValues(formats.currency, added ?? []);
+  const values = denominationValues(business.currency, added ?? []);
 
   return (
     <Section>

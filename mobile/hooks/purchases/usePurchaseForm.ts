@@ -19,8 +19,8 @@ interface PurchaseEntry {
   totalMinor: number;
 }
 
-/** Goods bought ready to sell. Opening stock is a purchase from nobody. */
-export function usePurchaseForm(opening: boolean, supplierId: string | null, onSaved: () => void): PurchaseEntry {
+/** Goods bought ready to sell. */
+export function usePurchaseForm(supplierId: string | null, onSaved: () => void): PurchaseEntry {
   const { branch, formats } = useShop();
   const { today, daySchema, timeOf } = useDating();
   const products = useTable('products').rows;
@@ -40,12 +40,12 @@ export function usePurchaseForm(opening: boolean, supplierId: string | null, onS
 
   const form = useDraftForm({
     // One begun on a supplier's page must not open on another's.
-    draftName: opening ? `openingStock/${branch.id}` : `purchase/${branch.id}/${supplierId ?? ''}`,
+    draftName: `purchase/${branch.id}/${supplierId ?? ''}`,
     collection: 'purchases',
     schema: z.object({
       id: fields.id,
       day: daySchema,
-      supplierId: opening ? z.null() : fields.id,
+      supplierId: fields.id,
       lines: linesOf(line),
     }),
     fresh: (): TypedPurchase => ({ id: newId(), day: today, supplierId, lines: [] }),

@@ -15,6 +15,7 @@ import {
 } from '../testing/accessMatrix';
 import { photoForm } from '../testing/photoUpload';
 import { openStaffedShop } from '../testing/staffedShop';
+import { importForm } from '../testing/importForm';
 
 const ANYONE = forAll('ok');
 const ANY_TOKEN = { ...ANYONE, nobody: 'UNAUTHENTICATED' };
@@ -101,6 +102,11 @@ const ROUTES = {
   'GET /files/:id': [ITS_AUTHOR, cashiersPhoto],
   'GET /reports/cashiers': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
   'POST /backups': [ANY_OWNER],
+  'POST /imports/preview': [ANY_OWNER, () => ({ payload: importForm('Name\nSami', { kind: 'customers' }) })],
+  'POST /imports': [
+    OUR_OWNER,
+    ({ branchId }) => ({ payload: importForm('Name\nSami', { kind: 'customers', branchId }) }),
+  ],
   'GET /backups': [ANY_OWNER],
   'GET /backups/progress': [ANY_OWNER],
   'GET /backups/:id': [OUR_OWNER, ownersBackup],
