@@ -38,7 +38,6 @@ const CLOSED_SHIFT_DAYS = 7;
 /** The queries for the older rows that a fresh copy still needs. */
 function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, today: string): BookQuery[] {
   const all = selectBook(tx, actor.businessId, collection);
-  if (isOneOf(STATE_COLLECTIONS, collection)) return [all];
   if (isOneOf(DAY_COLLECTIONS, collection)) return [all.where('id', '>=', oldestHeldDay(today))];
   const newest = isOneOf(COSTED_COLLECTIONS, collection)
     ? [all.where('id', 'in', newestIds(tx, actor.businessId, collection))]
@@ -57,27 +56,33 @@ function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, t
 
 /** Rows in version order, and the version of the first that the page has no room for. */
 interface Listed {
-  rows: Columns[];
   leftOut?: number;
+  rowsUpTo(version: number): Promise<Columns[]>;
 }
 
-function asListed(rows: Columns[], room: number): Listed {
-  const firstLeftOut = rows[room];
-  return firstLeftOut ? { rows, leftOut: Number(firstLeftOut.version) } : { rows };
-}
-
-/** Asks for the rows' sizes first, so that large ones are never all in memory. The first version always goes whole. */
+/**
+ * Asks for the rows' sizes first, so that large ones are never all in memory, and none is read that another
+ * collection's rows push onto a later page. The first version always goes whole.
+ */
 async function listWithinBytes(query: BookQuery, collection: SyncedCollection): Promise<Listed> {
   const lengths = jsonColumns(collection).map((column) => sql`octet_length(${sql.ref(column)})`);
-  let room = PAGE_ROWS;
-  if (lengths.length > 0) {
-    const bytes = sql<number>`${sql.join(lengths, sql` + `)}`.as('bytes');
-    const sizes = await query.clearSelect().select(['version', bytes]).limit(PAGE_ROWS).execute();
-    let total = 0;
-    const over = sizes.findIndex((size) => (total += size.bytes) > PAGE_BYTES && size.version !== sizes[0]?.version);
-    if (over > 0) room = over;
-  }
-  return asListed(await query.limit(room + 1).execute(), room);
+  const bytes = sql<number>`${sql.join([sql.lit(0), ...lengths], sql` + `)}`.as('bytes');
+  const sizes = await query
+    .clearSelect()
+    .select(['version', bytes])
+    .limit(PAGE_ROWS + 1)
+    .execute();
+  let total = 0;
+  const over = sizes.find(
+    (size, index) => index === PAGE_ROWS || ((total += size.bytes) > PAGE_BYTES && size.version !== sizes[0]?.version),
+  );
+  return {
+    leftOut: over && Number(over.version),
+    async rowsUpTo(upTo) {
+      const count = sizes.filter(({ version }) => Number(version) <= upTo).length;
+      return count > 0 ? query.limit(count).execute() : [];
+    },
+  };
 }
 
 async function readChanges(
@@ -88,18 +93,16 @@ async function readChanges(
   today: string,
 ): Promise<Listed[]> {
   const { businessId } = actor;
-  const floor = Math.max(version, resetFloor ?? 0);
+  const floor = isOneOf(STATE_COLLECTIONS, collection) ? version : Math.max(version, resetFloor ?? 0);
   const newer = (): BookQuery => selectBook(tx, businessId, collection).where('version', '>', floor).orderBy('version');
-  // Spelt out, since SQLite plans a statement again each time that its limit is a parameter.
-  const limit = sql.lit(PAGE_ROWS + 1);
-  const lists = [
-    behind > FEW_VERSIONS
-      ? await listWithinBytes(newer(), collection)
-      : asListed(
-          await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor], () => newer().limit(limit)),
-          PAGE_ROWS,
-        ),
-  ];
+  const lists: Listed[] = [];
+  if (behind > FEW_VERSIONS) lists.push(await listWithinBytes(newer(), collection));
+  else {
+    // Spelt out, since SQLite plans a statement again each time that its limit is a parameter.
+    const limit = sql.lit(PAGE_ROWS + 1);
+    const rows = await runBuiltOnce(tx, `changed ${collection}`, [businessId, floor], () => newer().limit(limit));
+    lists.push({ leftOut: Number(rows[PAGE_ROWS]?.version), rowsUpTo: async () => rows });
+  }
   if (floor === version) return lists;
 
   // As a sum, so that the database narrows by the query's own index rather than walk every version.
@@ -141,14 +144,13 @@ export function pull(context: ServerContext, actor: Actor, since: string | undef
       from.version < head.version ? SYNCED_COLLECTIONS.filter((collection) => maySeeCollection(actor, collection)) : [];
 
     const position = { ...from, behind: head.version - from.version };
-    let upTo = head.version;
+    const lists: [SyncedCollection, Listed][] = [];
+    for (const collection of collections)
+      for (const list of await readChanges(tx, actor, collection, position, serverTime.slice(0, 10)))
+        lists.push([collection, list]);
+    const upTo = Math.min(head.version, ...lists.flatMap(([, { leftOut }]) => (leftOut ? [leftOut - 1] : [])));
     const found: [SyncedCollection, Columns[]][] = [];
-    for (const collection of collections) {
-      for (const { rows, leftOut } of await readChanges(tx, actor, collection, position, serverTime.slice(0, 10))) {
-        if (leftOut) upTo = Math.min(upTo, leftOut - 1);
-        found.push([collection, rows]);
-      }
-    }
+    for (const [collection, list] of lists) found.push([collection, await list.rowsUpTo(upTo)]);
 
     const hasMore = upTo < head.version;
     const cursor = writeCursor({ scope: from.scope, version: upTo, resetFloor: hasMore ? from.resetFloor : null });
