@@ -1,10 +1,15 @@
+import { cpSync } from 'node:fs';
+import { dirname } from 'node:path';
+
 /**
- * esbuild's options for a program that holds the server, as one file.
+ * esbuild's options for a program that holds the server, as one file. The workers' files are put beside it.
  * @param {string} entryPoint
  * @param {string} outfile
  * @returns {import('esbuild').BuildOptions}
  */
 export function serverBundle(entryPoint, outfile) {
+  const workers = new URL('../server/src/workers', import.meta.url);
+  cpSync(workers, dirname(outfile), { recursive: true, filter: (path) => !path.endsWith('.ts') });
   return {
     entryPoints: [entryPoint],
     outfile,
