@@ -2,7 +2,7 @@ import { addDays, businessDay } from '@butcher/domain';
 import { randomUUID } from 'node:crypto';
 import { addProduct } from './support/apiSteps';
 import { openFromMore } from './support/daySteps';
-import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
+import { BRANCH, CASHIER, expect, t, test, OWNER_NAME, CASHIER_NAME } from './support/fixtures';
 
 const LONG_AGO_DAYS = 40;
 const longAgo = () => ({ offline: true, at: new Date(Date.now() - LONG_AGO_DAYS * 86_400_000).toISOString() });
@@ -82,23 +82,23 @@ test("each list's filters and search narrow it, and widen it again", async ({ sh
   });
 
   await test.step('shifts, and variance by cashier', async () => {
-    const people = [OWNER, CASHIER];
+    const people = [OWNER_NAME, CASHIER_NAME];
     await openFromMore(phone, t('menu.shifts'));
     await lists(phone, people, people);
     await phone.tap(t('common.filter'));
     await narrow(phone, t('common.branch'), 'Harbour');
-    await lists(phone, people, [OWNER]);
+    await lists(phone, people, [OWNER_NAME]);
     await narrow(phone, t('common.branch'), t('common.all'));
-    await narrow(phone, t('common.roles.cashier'), CASHIER);
-    await lists(phone, people, [CASHIER]);
+    await narrow(phone, t('common.roles.cashier'), CASHIER_NAME);
+    await lists(phone, people, [CASHIER_NAME]);
     await chooseDays(phone, ...aroundThen);
     await phone.sees(t('shifts.empty'));
 
     await phone.tap(t('cashiers.title'));
-    await expect(phone.role('heading', OWNER)).toBeVisible();
+    await expect(phone.role('heading', OWNER_NAME)).toBeVisible();
     await narrow(phone, t('common.branch'), BRANCH);
-    await expect(phone.role('heading', CASHIER)).toBeVisible();
-    await expect(phone.role('heading', OWNER)).toBeHidden();
+    await expect(phone.role('heading', CASHIER_NAME)).toBeVisible();
+    await expect(phone.role('heading', OWNER_NAME)).toBeHidden();
   });
 
   await test.step('expenses, which fill in by themselves when the connection is back', async () => {

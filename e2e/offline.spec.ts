@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { salePayload } from '../domain/src/testing';
 import { salesOnServer, stockProduct } from './support/apiSteps';
-import { CASHIER, expect, t, test } from './support/fixtures';
+import { CASHIER, expect, t, test, CASHIER_NAME } from './support/fixtures';
 import { Phone } from './support/phone';
 import { openTill, ringSale } from './support/saleSteps';
 
@@ -104,7 +104,7 @@ test("the owner retries and discards a cashier's rejected sales from their own p
 
   const owner = await shop.ownerPhone();
   await banner(owner, t('banner.rejected', { rejected: 2 })).click();
-  await owner.sees(CASHIER);
+  await owner.sees(CASHIER_NAME);
   await owner.sees(t('queue.forbidden'));
   await owner.snap('queue-rejected-owner');
   await owner.tap(t('queue.discard'));

@@ -135,7 +135,7 @@ test("a cashier's repayment goes into their own shift, offline too, and only the
   await phone.tap(t('common.save'));
   await phone.sees(t('parties.customer.settled'));
   await phone.snap('customers');
-  await phone.tap(/Huda/);
+  await phone.tap(/^Huda/);
   await phone.tap(t('parties.customer.pay'));
   await phone.sees(t('shifts.noneOpen'));
   await phone.snap('repayment-needs-shift');

@@ -156,6 +156,7 @@ test('25 cuts are counted blind and offline while a till sells, and some go in t
   await typeDown(phone, ['1', '2', '3']);
   await phone.snap('van');
   await phone.tap(t('common.save'));
+  await phone.tap(t('dating.after'));
   await seesFigure(phone, t('margins.cost'), money('180.00'));
   await expect.poll(() => listed(shop.owner, '/van-loads')).toMatchObject([{ toBranchId: harbour.id }]);
 

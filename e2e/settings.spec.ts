@@ -1,6 +1,6 @@
 import { onServer } from './support/apiSteps';
 import { saveAndClose } from './support/dialogSteps';
-import { BRANCH, CASHIER, expect, t, test } from './support/fixtures';
+import { BRANCH, CASHIER, expect, t, test, CASHIER_NAME } from './support/fixtures';
 
 test('an owner adds a branch, then invites, changes, removes and brings back a cashier @bilingual', async ({
   shop,
@@ -111,7 +111,7 @@ test("a cashier's settings are language and account alone, whatever address they
     await expect(phone.role('button', t('home.newSale'))).toBeVisible();
   }
   await phone.open('/settings');
-  await phone.sees(CASHIER);
+  await phone.sees(CASHIER_NAME);
   await expect(phone.page.getByRole('button')).toHaveText([
     /.*/,
     new RegExp(t('auth.signOut')),

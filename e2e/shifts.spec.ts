@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { salePayload } from '../domain/src/testing';
 import { listed, stockProduct } from './support/apiSteps';
 import { tapAndConfirm } from './support/dialogSteps';
-import { CASHIER, expect, t, test } from './support/fixtures';
+import { CASHIER, expect, t, test, CASHIER_NAME } from './support/fixtures';
 import { addToBasket } from './support/saleSteps';
 import { moveCash, openShift, seesFigure } from './support/shiftSteps';
 
@@ -170,7 +170,7 @@ test('a shift with every kind of cash movement is closed offline and reviewed by
   await owner.tap(t('common.filter'));
   await owner.sees(t('shifts.lateCash'));
   await owner.snap('shifts');
-  await owner.tap(new RegExp(CASHIER));
+  await owner.tap(new RegExp(CASHIER_NAME));
   await owner.sees('Cannot find it');
   await seesFigure(owner, t('shifts.expected'), '240.00');
   await seesFigure(owner, t('shifts.varianceNow'), t('shifts.shortBy', { amount: '24.00' }));

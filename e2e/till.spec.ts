@@ -210,7 +210,7 @@ test.describe('in a three-decimal currency', () => {
     await stockProduct(shop, { priceMinor: 3756, plu: '12345' });
     const phone = await shop.ownerPhone();
     await phone.open('/settings/scale-labels');
-    await phone.tap('Add layout');
+    await phone.tap(t('scaleLabels.add'));
     await phone.fill('Starts with', '٢١');
     await phone.fill('Item number digits', '10');
     await phone.tap('Save');
@@ -218,7 +218,7 @@ test.describe('in a three-decimal currency', () => {
     await phone.fill('Item number digits', '5');
     await phone.snap('scale-layout-form');
     await phone.tap('Save');
-    await phone.role('dialog', 'Add layout').waitFor({ state: 'hidden' });
+    await phone.role('dialog', t('scaleLabels.add')).waitFor({ state: 'hidden' });
     await phone.fill('Try a label', '2112345015002');
     await phone.sees('Item 12345, 1.5 kg: Lamb leg');
     await phone.snap('scale-labels');
@@ -342,7 +342,8 @@ test('switching language in the middle of a sale mirrors the till, but not its d
   await addToBasket(phone, LAMB, '1.2');
   await phone.tap(/More/, 'tab');
   await phone.tap('Settings');
-  await Promise.all([phone.page.waitForEvent('load'), phone.tap('العربية', 'radio')]);
+  await phone.tap('العربية', 'radio');
+  await phone.role('heading', 'الإعدادات').waitFor();
   await phone.open('/sale');
   await pressKeys(phone, '38');
   await phone.sees('49.52');

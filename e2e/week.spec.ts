@@ -290,7 +290,7 @@ test('a week in two branches, in Arabic, from an empty server through the screen
     await openFromMore(owner, t('menu.customers'));
     await expect(card(owner, GRILL)).toContainText('110.00');
     await openFromMore(owner, t('menu.shifts'));
-    await card(owner, CASHIERS[MARKET]).waitFor();
+    await card(owner, `بائع ${MARKET}`).waitFor();
     await owner.snap('week-shifts');
 
     await goToTab(owner, t('home.title'));

@@ -10,6 +10,8 @@ import { RunningServer } from '../../server/src/testing/runningServer';
 
 export const OWNER = 'owner@example.com';
 export const CASHIER = 'cashier@example.com';
+/** Someone who was given no name goes by the start of their address. */
+export const [OWNER_NAME, CASHIER_NAME] = ['owner', 'cashier'];
 export const BRANCH = 'Main Street';
 
 /** A business with one branch and an invited cashier, set up through the API. */

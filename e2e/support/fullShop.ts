@@ -71,7 +71,7 @@ export async function fillShop(owner: ApiUser, branchId: string, seller = owner)
     supplierId: supplier.id,
     animalType: 'camel',
     headCount: 400,
-    liveWeightG: 160_000_000,
+    liveWeightG: 96_000_000,
     costMinor: 123_456_789_000,
   });
   const count = await owner.run('stock.take', { ...here(), lines: [{ productId: lamb.id, countedQty: 1_234_567 }] });

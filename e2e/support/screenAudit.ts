@@ -63,7 +63,9 @@ export function layoutFaults(page: Page, wholeWords: boolean): Promise<string[]>
       const tooNarrow = box.width < 47.5 && !element.matches('input');
       if (isTarget && (box.height < 47.5 || tooNarrow))
         faults.push(`small target ${Math.round(box.width)}×${Math.round(box.height)}: ${name}`);
-      if (!isTarget && scrolls(element) && box.height < Math.min(96, element.scrollHeight - 8))
+      // The till's other lines may have one row, since its total opens the whole basket.
+      const leastRoom = element.dataset.testid === 'other-lines' ? 48 : 96;
+      if (!isTarget && scrolls(element) && box.height < Math.min(leastRoom, element.scrollHeight - 8))
         faults.push(`${Math.round(box.height)} px to scroll in: ${name}`);
 
       const nodes = [...element.childNodes].filter((node) => node instanceof Text);

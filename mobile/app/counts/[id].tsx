@@ -40,7 +40,7 @@ export default function CountPage(): ReactElement {
         pills={[pending && pendingPill(), reversedPill(take.voidReason)]}
       />
       <Notice tone="info" message={pending && t('counts.provisional')} />
-      <CorrectionEffect recordId={id} />
+      {take.voidReason && <CorrectionEffect recordId={id} />}
       <Section card>
         <Fact label={t('inventory.difference')} value={signed(netG, formats.weight)} />
         <Fact label={t('common.date')} value={formats.dateTime(take.createdAt)} />

@@ -2,8 +2,9 @@ import { hasOwnStock, searchIn } from '@butcher/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import type { Action } from '@/components/buttons/ActionButton';
 import { CardList } from '@/components/data/CardList';
-import { SearchBox } from '@/components/form/TextBox';
+import { SearchRow } from '@/components/form/SearchRow';
 import { StockCard } from '@/components/inventory/StockCard';
 import { StockSummary } from '@/components/inventory/StockSummary';
 import { Screen } from '@/components/layout/Screen';
@@ -30,10 +31,14 @@ export default function StockList(): ReactElement {
   const stock = useStockedProducts().filter(
     ({ product, qty }) => (!product.archived && hasOwnStock(product)) || qty !== 0,
   );
+  const deliveries: Required<Action>[] = [
+    { icon: 'playlist-plus', label: t('purchases.opening'), onPress: () => router.navigate('/inventory/opening') },
+    { icon: 'basket-outline', label: t('purchases.title'), onPress: () => router.navigate('/purchases') },
+  ];
   const listed = stock.filter(({ low }) => low || shown === 'all');
 
   return (
-    <Screen fixed title={t('menu.inventory')}>
+    <Screen fixed title={t('menu.inventory')} actions={can('handleStock') ? deliveries : []}>
       <CardList
         items={searchIn(listed, query, ({ product }) => product.name)}
         keyOf={({ product }) => product.id}
@@ -41,15 +46,16 @@ export default function StockList(): ReactElement {
           stock.length > 0 && (
             <>
               <StockSummary stock={stock} />
-              <SearchBox value={query} onChangeText={setQuery} />
-              <Chips
-                choices={[
-                  { value: 'all', label: t('common.all') },
-                  { value: 'low', label: t('home.lowStock') },
-                ]}
-                selected={shown}
-                onPress={setShown}
-              />
+              <SearchRow value={query} onChangeText={setQuery}>
+                <Chips
+                  choices={[
+                    { value: 'all', label: t('common.all') },
+                    { value: 'low', label: t('home.lowStock') },
+                  ]}
+                  selected={shown}
+                  onPress={setShown}
+                />
+              </SearchRow>
             </>
           )
         }

@@ -2,10 +2,8 @@ import { compareText, orderDays, searchIn, type Order, type OrderDay } from '@bu
 import { router } from 'expo-router';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
 import { byId, CardList } from '@/components/data/CardList';
-import { SearchBox } from '@/components/form/TextBox';
-import { Row } from '@/components/layout/Row';
+import { SearchRow } from '@/components/form/SearchRow';
 import { Screen } from '@/components/layout/Screen';
 import { OrderCard } from '@/components/orders/OrderCard';
 import { OrderDayCard } from '@/components/orders/OrderDayCard';
@@ -63,28 +61,27 @@ export default function Orders(): ReactElement {
   const { t } = useTranslation();
   const [shown, setShown] = useState<'open' | 'all'>('open');
   const [query, setQuery] = useState('');
-  const tabs = (
-    <Row wrap>
-      <Chips
-        choices={[
-          { value: 'open', label: t('orders.statuses.open') },
-          { value: 'all', label: t('common.all') },
-        ]}
-        selected={shown}
-        onPress={setShown}
-      />
-      {shown === 'open' && (
-        <View style={styles.search}>
-          <SearchBox value={query} onChangeText={setQuery} />
-        </View>
-      )}
-    </Row>
+  const chips = (
+    <Chips
+      choices={[
+        { value: 'open', label: t('orders.statuses.open') },
+        { value: 'all', label: t('common.all') },
+      ]}
+      selected={shown}
+      onPress={setShown}
+    />
   );
+  const tabs =
+    shown === 'open' ? (
+      <SearchRow value={query} onChangeText={setQuery}>
+        {chips}
+      </SearchRow>
+    ) : (
+      chips
+    );
   return (
     <Screen fixed title={t('menu.orders')}>
       {shown === 'open' ? <OpenOrders tabs={tabs} query={query} /> : <AllOrders tabs={tabs} />}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ search: { flexGrow: 1, flexBasis: 130 } });

@@ -57,7 +57,7 @@ export function ProductStock({ stocked }: { stocked: StockedProduct }): ReactEle
             <Section title={t(can('seeCosts') ? 'inventory.movements' : 'parties.ownEntries')} />
           </>
         }
-        renderCard={(movement) => <MovementCard movement={movement} unit={unit} />}
+        renderCard={(movement) => <MovementCard movement={movement} product={product} />}
         empty={{
           icon: 'swap-vertical',
           message: t(can('seeCosts') ? 'inventory.noMovements' : 'inventory.noOwnMovements'),

@@ -7,14 +7,12 @@ import { useOtherBranches } from '@/hooks/inventory/useAdjustmentForm';
 import type { StockedProduct } from '@/hooks/products/useProducts';
 import { ActionButton } from '../buttons/ActionButton';
 import { TotalsStrip } from '../data/TotalsStrip';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 
 const LINKS = [
   ['counts.title', '/counts'],
   ['van.title', '/van-loads'],
   ['flow.title', '/inventory/flow'],
-  ['purchases.opening', '/inventory/opening'],
-  ['purchases.title', '/purchases'],
 ] as const;
 
 export function StockSummary({ stock }: { stock: StockedProduct[] }): ReactElement {
@@ -29,14 +27,21 @@ export function StockSummary({ stock }: { stock: StockedProduct[] }): ReactEleme
   return (
     <>
       <TotalsStrip totals={[weight, { label: t('inventory.value'), value: formats.money(valueMinor) }]} />
-      <Row wrap>
+      <SideBySide>
         {LINKS.map(
           ([label, href]) =>
             (href !== '/van-loads' || hasOtherBranch) && (
-              <ActionButton key={href} small kind="secondary" label={t(label)} onPress={() => router.navigate(href)} />
+              <ActionButton
+                key={href}
+                small
+                grow={1}
+                kind="secondary"
+                label={t(label)}
+                onPress={() => router.navigate(href)}
+              />
             ),
         )}
-      </Row>
+      </SideBySide>
     </>
   );
 }

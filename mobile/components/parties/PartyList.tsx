@@ -10,7 +10,7 @@ import { leftToRight } from '@/utils/format';
 import { byId, CardList } from '../data/CardList';
 import { RecordCard } from '../data/RecordCard';
 import { TotalsStrip } from '../data/TotalsStrip';
-import { SearchBox } from '../form/TextBox';
+import { SearchRow } from '../form/SearchRow';
 import { Row } from '../layout/Row';
 import { Screen, type ScreenProps } from '../layout/Screen';
 import { Chips } from '../ui/Chips';
@@ -70,10 +70,7 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
                   { label: t('parties.advances'), value: formats.money(advanceMinor) },
                 ]}
               />
-              <Row wrap>
-                <View style={styles.search}>
-                  <SearchBox value={query} onChangeText={setQuery} />
-                </View>
+              <SearchRow value={query} onChangeText={setQuery}>
                 {kind === 'customer' && debtMinor > 0 && (
                   <Chips
                     choices={(['amount', 'oldest'] as const).map((value) => ({
@@ -84,7 +81,7 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
                     onPress={setOrder}
                   />
                 )}
-              </Row>
+              </SearchRow>
             </>
           )
         }
@@ -99,4 +96,4 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
   );
 }
 
-const styles = StyleSheet.create({ party: { gap: 0 }, card: { flex: 1 }, search: { flexGrow: 1, flexBasis: 130 } });
+const styles = StyleSheet.create({ party: { gap: 0 }, card: { flex: 1 } });

@@ -72,6 +72,7 @@ export function BasketLines({ till, rows }: { till: Till; rows: number }): React
       {rows > 1 && lines.length > 1 && (
         <ScrollView
           ref={list}
+          testID="other-lines"
           keyboardShouldPersistTaps="always"
           onContentSizeChange={() => list.current?.scrollToEnd({ animated: false })}
           style={[styles.others, Number.isFinite(rows) && { maxHeight: (rows - 1) * size.target }]}

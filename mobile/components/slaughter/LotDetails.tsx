@@ -113,7 +113,7 @@ export function LotDetails({
         items={movements}
         keyOf={byId}
         header={header}
-        renderCard={(movement) => <MovementCard movement={movement} unit="piece" />}
+        renderCard={(movement) => <MovementCard movement={movement} product={product} />}
         empty={{ icon: 'swap-vertical', message: t('inventory.noMovements') }}
       />
       {sheet === 'sell' && <SellAliveSheet lot={lot} onClose={onClose} />}

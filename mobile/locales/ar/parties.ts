@@ -6,7 +6,7 @@ export const parties = {
   overpayHint: 'ما يزيد على الدين يُحفظ دفعةً مقدمة.',
   advances: 'دفعات مقدمة',
   opening: 'الرصيد الافتتاحي',
-  entries: 'كشف الحساب',
+  entries: 'حركات الحساب',
   entriesHint: 'اضغط على سطر لفتحه، أو على دفعة لتصحيحها.',
   ownEntries: 'ما سجّلته أنت',
   kinds: {

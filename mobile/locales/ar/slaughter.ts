@@ -170,4 +170,6 @@ export const lots = {
   correct: 'تصحيح الدفعة',
   correctHint: 'تصل التكلفة الجديدة إلى حساب المورد وإلى كل ذبيحة وبيع من هذه الدفعة.',
   fromTo: '{{from}} صار {{to}}',
+  head: '{{amount}} رأس',
+  putOnSale: 'عُرضت للبيع حية',
 };

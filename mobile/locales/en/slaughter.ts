@@ -167,4 +167,6 @@ export const lots = {
   correct: 'Correct lot',
   correctHint: 'A new cost reaches the supplier’s account and every batch and sale from this lot.',
   fromTo: '{{from}} became {{to}}',
+  head: '{{amount}} head',
+  putOnSale: 'Put on sale alive',
 };
