@@ -152,7 +152,11 @@ test('a shift with every kind of cash movement is closed offline and reviewed by
   await owner.sees(t('alerts.notRestocked'));
   await owner.sees(t('alerts.rules.outsideShift.sale', { amountMinor: '4.00' }));
   await owner.snap('alerts');
-  await owner.tap(t('alerts.resolve'));
+  // The pay-out has the most money in it, so it comes first.
+  await owner.page
+    .getByRole('button', { name: t('alerts.resolve'), exact: true })
+    .first()
+    .click();
   await owner.tap(t('alerts.status.dismissed'), 'radio');
   await owner.tap(t('common.save'));
   await owner.sees(t('failures.NOTE_REQUIRED'));

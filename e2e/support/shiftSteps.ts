@@ -20,6 +20,7 @@ export function seesFigure(phone: Phone, label: string, value: string): Promise<
 export async function moveCash(phone: Phone, kind: 'payIn' | 'payOut', amount: string, reason: string): Promise<void> {
   await phone.tap(t(`shifts.moves.${kind}`));
   await phone.fill(t('common.amount'), amount);
+  if (kind === 'payOut') await phone.tap(t('shifts.destinations.other'), 'radio');
   await phone.fill(t('common.reason'), reason);
   await phone.tap(t('common.save'));
   await phone.role('dialog', t(`shifts.moves.${kind}`)).waitFor({ state: 'hidden' });

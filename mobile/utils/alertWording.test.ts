@@ -1,4 +1,4 @@
-import { ALERT_RULES } from '@butcher/domain';
+import { RECORD_RULES } from '@butcher/domain';
 import { salePayload, testId, TestShop } from '@butcher/domain/testing';
 import { LANGUAGES, startTranslations } from '@/locales';
 import { alertLink, alertSentence } from './alertWording';
@@ -36,20 +36,65 @@ function dreadfulDay() {
   run('customer.refund', { customerId, shiftId, amountMinor: 600, method: 'card' });
   const in2000 = { by: shop.cashier, offline: true, at: '2000-01-01T00:00:00.000Z' };
   shop.run('drawer.move', { id: testId(), shiftId, direction: 'in', amountMinor: 100, reason: 'Coins' }, in2000);
+  tradeAmiss(shop, supplierId);
   return shop;
+}
+
+/** Credit, orders, cuts, counts, a hand-over and closed books. */
+function tradeAmiss(shop, supplierId) {
+  const { branchId } = shop;
+  const make = (type, payload) => shop.run(type, { id: testId(), branchId, ...payload }).id;
+  const [fillet, bones] = [shop.addProduct({ name: 'Fillet', priceMinor: 12_000 }), shop.addProduct({ name: 'Bones' })];
+  for (const filletG of [6000, 6000, 6000, 6000, 6000, 6000, 1000]) {
+    const cuts = [
+      { productId: fillet.id, weightG: filletG },
+      { productId: bones.id, weightG: 50_000 },
+    ];
+    make('batch.record', {
+      supplierId,
+      animalType: 'cattle',
+      headCount: 1,
+      liveWeightG: 100_000,
+      carcassWeightG: 60_000,
+      costMinor: 1000,
+      cuts,
+    });
+  }
+  make('stock.take', { lines: [{ productId: bones.id, countedQty: 100_000 }] });
+
+  const customerId = make('customer.save', { name: 'Hotel', creditLimitMinor: 100 });
+  const orderId = make('order.save', { customerId, dueDay: '2027-01-09', lines: [{ productId: bones.id, qty: 1000 }] });
+  const [shift] = shop.books.openShifts();
+  const sell = (method, more, at?) =>
+    shop.run(
+      'sale.record',
+      { ...salePayload(shift, [[bones, 1000]], method), customerId, ...more },
+      { by: shop.cashier, offline: true, at },
+    );
+  sell('deposit', { orderId });
+  sell('credit', {});
+  const [previous, nextShiftId] = [shop.openShift(0, shop.manager), testId()];
+  shop.run('shift.close', { id: previous.id, countedCashMinor: 0, nextShiftId }, { by: shop.manager });
+  make('shift.open', { id: nextShiftId, openingFloatMinor: 100, previousShiftId: previous.id });
+  shop.now = '2027-01-07T08:00:00.000Z';
+  shop.run('books.close', { throughDay: '2027-01-06' });
+  sell('cash', {}, '2027-01-06T09:00:00.000Z');
 }
 
 const shop = dreadfulDay();
 const alerts = shop.books.all('alerts');
 const formats = new Formats({ currency: 'SAR', timeZone: 'Asia/Riyadh' });
 const sentenceOf = (alert) =>
-  alertSentence(alert, formats, shop.books.get('products', alert.facts.productId)).replace(/[\u2066-\u2069]/g, '');
+  alertSentence(alert, formats, shop.books.get('products', alert.facts.productId), () => 'Karim').replace(
+    /[\u2066-\u2069]/g,
+    '',
+  );
 
 test.each(LANGUAGES)('in %s every alert is a whole sentence with a figure, and links to a record', (language) => {
   startTranslations(language);
-  expect(new Set(alerts.map(({ rule }) => rule))).toEqual(new Set(ALERT_RULES));
+  expect(new Set(alerts.map(({ rule }) => rule))).toEqual(new Set(RECORD_RULES));
   expect(alerts.map(sentenceOf).filter((sentence) => /{{|alerts\./.test(sentence) || !/\d/.test(sentence))).toEqual([]);
-  expect(alerts.map(alertLink).filter((link) => link.includes('undefined'))).toEqual([]);
+  expect(alerts.map((alert) => alertLink(alert)).filter((link) => link.includes('undefined'))).toEqual([]);
 });
 
 test.each([

@@ -1,4 +1,13 @@
-import type { Alert, AnimalType, Product, TenderMethod } from '@butcher/domain';
+import type {
+  Alert,
+  AlertRecord,
+  AlertRule,
+  AnimalType,
+  Facts,
+  Product,
+  ShiftTerm,
+  TenderMethod,
+} from '@butcher/domain';
 import type { Href } from 'expo-router';
 import { t, tKey } from '@/locales';
 import { isolate, type Formats } from './format';
@@ -12,11 +21,15 @@ function sentenceName({ rule, refType, facts }: Alert): string {
   if (rule === 'cashierPayOut' && refType === 'payback') return 'payback';
   if (rule === 'depositUsedTwice' && !facts.amountMinor) return 'noDeposit';
   if (rule === 'stockShortage' && Number(facts.productCount) > 1) return 'several';
+  if (rule === 'stockLoss' && !facts.userId) return 'anyone';
   if (rule === 'wrongClock') return String(facts.event);
   if (rule === 'staleTerms') return String(facts.term);
   if (rule === 'highWaste' && facts.receivedG === 0) return 'nothingIn';
   return 'text';
 }
+
+/** These are held against the branch's takings, and the other patterns against the person's own. */
+const OF_THE_BRANCH: AlertRule[] = ['personalWaste', 'stockLoss'];
 
 /** What happened, with the figure and the threshold. */
 export function alertSentence(
@@ -34,7 +47,11 @@ export function alertSentence(
   if (facts.method) values.method = t(`common.methods.${facts.method as TenderMethod}`);
   return [
     tKey(`alerts.rules.${rule}.${sentenceName(alert)}`, values),
-    Number(facts.recordCount) > 1 && t('alerts.andMore', { sales: facts.recordCount }),
+    !!facts.usualPct &&
+      !!facts.takingsMinor &&
+      tKey(OF_THE_BRANCH.includes(rule) ? 'alerts.againstBranch' : 'alerts.againstTakings', values),
+    !!facts.otherCount && t('alerts.otherProducts', { products: facts.otherCount }),
+    rule === 'staleTerms' && Number(facts.recordCount) > 1 && t('alerts.andMore', { sales: facts.recordCount }),
     facts.restocked === false && t('alerts.notRestocked'),
     facts.sameMethod === false && t('alerts.otherMethod'),
   ]
@@ -42,10 +59,31 @@ export function alertSentence(
     .join(' ');
 }
 
-export function alertLink({ rule, refType, refId, facts }: Alert): Href {
+/** When it was, or the days that a pattern or several alerts cover. */
+export function alertPeriod(alerts: Alert[], formats: Formats): string {
+  const days = alerts.flatMap(({ facts, day }) => [String(facts.fromDay ?? day), String(facts.toDay ?? day)]).sort();
+  const [first = '', last = ''] = [days[0], days.at(-1)];
+  if (first !== last) return `${formats.day(first)} – ${formats.day(last)}`;
+  const [only, another] = alerts;
+  return only && !another && only.records.length === 0 ? formats.dateTime(only.createdAt) : formats.day(first);
+}
+
+/** Which of a shift's rows a rule is about. */
+const SHIFT_TERMS: Partial<Record<AlertRule, ShiftTerm>> = {
+  highDiscounts: 'discounts',
+  cashlessShare: 'cardSalesMinor',
+};
+
+/** The screen of the alert's record, or of one of a pattern's. */
+export function alertLink(alert: Alert, record?: AlertRecord): Href {
+  const { rule } = alert;
+  const { refType, refId } = record ?? alert;
+  const facts: Partial<Facts> = { ...alert.facts, ...record };
+  const term = SHIFT_TERMS[rule];
   const links: Record<Alert['refType'], Href> = {
     batch: `/batches/${refId}`,
-    shift: `/shifts/${refId}`,
+    shift: term ? `/shifts/entries/${refId}?term=${term}` : `/shifts/${refId}`,
+    customer: `/customers/${refId}`,
     sale: `/sales/${refId}`,
     return: `/sales/${facts.saleId}`,
     adjustment: `/adjustments/${refId}`,
@@ -56,10 +94,10 @@ export function alertLink({ rule, refType, refId, facts }: Alert): Href {
     take: `/records/${refId}`,
     vanLoad: `/records/${refId}`,
     order: `/records/${refId}`,
-    deposit: `/records/${facts.orderId}`,
+    deposit: record ? `/shifts/${facts.shiftId}` : `/records/${facts.orderId}`,
     period: '/reports',
     user: '/settings/team',
-    drawerMove: `/shifts/entries/${facts.shiftId}?term=${rule === 'cashierPayOut' ? 'paidOutMinor' : 'late'}`,
+    drawerMove: `/shifts/entries/${facts.shiftId}?term=${rule === 'outsideShift' ? 'late' : 'paidOutMinor'}`,
   };
   return links[refType];
 }

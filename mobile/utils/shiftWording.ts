@@ -1,6 +1,8 @@
 import {
   amendedFigure,
   CASH_TERMS,
+  cashlessChecks,
+  cashlessVariance,
   cashTakings,
   expectedCash,
   isCounted,
@@ -10,7 +12,6 @@ import {
   settledVariance,
   shiftTakings,
   type Shift,
-  type ShiftAmendment,
   type ShiftTerm,
   type TenderMethod,
 } from '@butcher/domain';
@@ -52,6 +53,12 @@ export function shiftVerdict(shift: Shift, formats: Formats): Verdict {
     : { label: t('shifts.uncounted'), tone: 'warning' };
 }
 
+/** A balanced drawer must not hide a terminal that is short. */
+export function cashlessPill(shift: Shift, formats: Formats): Verdict | false {
+  const { label, tone } = varianceVerdict(cashlessVariance(shift), formats);
+  return cashlessVariance(shift) !== 0 && { label: t('shifts.cashlessVerdict', { verdict: label }), tone };
+}
+
 /** The expected cash as a sum. Terms that are zero are left out, but for the sales and expenses. */
 export function drawerSection(shift: Shift, formats: Formats): ShiftSection {
   const { totals } = shift;
@@ -70,6 +77,15 @@ export function drawerSection(shift: Shift, formats: Formats): ShiftSection {
       { label: t('shifts.expected'), value: formats.amount(expectedCash(shift)), bold: true },
     ],
   };
+}
+
+function takenOffLines({ baskets }: Shift, formats: Formats): ShiftLine[] {
+  return (['emptied', 'removed'] as const).flatMap((kind) => {
+    const [count, minor] = [baskets[`${kind}Count`], baskets[`${kind}Minor`]];
+    return count > 0
+      ? [{ label: t(`shifts.takenOff.${kind}`), value: leftToRight(`${count} (${formats.amount(minor)})`) }]
+      : [];
+  });
 }
 
 /** With the late ones, since a sale belongs to its shift whenever it arrived. */
@@ -95,7 +111,12 @@ function salesSection(shift: Shift, formats: Formats): ShiftSection {
       { label: t('common.total'), value: formats.amount(shiftTakings(totals)), bold: true },
       { label: t('shifts.salesRung'), value: String(totals.saleCount) },
       { label: t('home.weightSold'), value: formats.weight(totals.soldG) },
-      { label: t('shifts.discounts'), value: formats.amount(totals.discountMinor) },
+      {
+        label: t('shifts.discounts'),
+        value: formats.amount(totals.discountMinor),
+        term: totals.discountMinor > 0 && 'discounts',
+      },
+      ...takenOffLines(shift, formats),
       { label: t('shifts.terms.voids'), value: String(voidCount), term: voidCount > 0 && 'voids' },
       ...(cashChangeCount > 0
         ? [{ label: t('shifts.terms.paymentChanges'), value: String(cashChangeCount), term: 'paymentChanges' as const }]
@@ -146,6 +167,20 @@ function takenSection(shift: Shift, formats: Formats, kind: 'Repayments' | 'Depo
   };
 }
 
+function cashlessSections(shift: Shift, formats: Formats): ShiftSection[] {
+  return cashlessChecks(shift).map(({ method, field, rungMinor, foundMinor }) => ({
+    title: t(`common.methods.${method}`),
+    lines:
+      foundMinor === null
+        ? []
+        : [
+            { label: t('shifts.rungUp'), value: formats.amount(rungMinor) },
+            { label: t(`shifts.figures.${field}`), value: formats.amount(foundMinor) },
+            verdictLine(t('shifts.difference'), foundMinor - rungMinor, formats),
+          ],
+  }));
+}
+
 const LATE_WITHOUT_CASH = [
   'cardSalesMinor',
   'transferSalesMinor',
@@ -159,7 +194,7 @@ function lateSection(shift: Shift, formats: Formats): ShiftSection {
   const { lateTotals } = shift;
   const line = (label: string, minor: number): ShiftLine[] =>
     minor === 0 ? [] : [{ label, value: signed(minor, formats.amount), term: 'late' }];
-  const corrected = (field: ShiftAmendment['field']): ShiftLine[] => {
+  const corrected = (field: 'openingFloatMinor' | 'countedCashMinor'): ShiftLine[] => {
     const minor = amendedFigure(shift, field) ?? 0;
     return minor === shift[field] ? [] : [{ label: t(`shifts.corrected.${field}`), value: formats.amount(minor) }];
   };
@@ -179,6 +214,7 @@ export function figureSections(shift: Shift, formats: Formats): ShiftSection[] {
   return [
     drawerSection(shift, formats),
     ...counted,
+    ...cashlessSections(shift, formats),
     salesSection(shift, formats),
     takenSection(shift, formats, 'Repayments'),
     takenSection(shift, formats, 'Deposits'),

@@ -18,6 +18,7 @@ export interface Rows {
   cutLists: models.CutList;
   shifts: models.Shift;
   alerts: models.Alert;
+  confirmations: models.Confirmation;
   rejections: models.Rejection;
   sales: models.Sale;
   returns: models.SaleReturn;

@@ -5,12 +5,14 @@ import { reverseEntry } from '../accounts/reverseEntry';
 import { saveCustomer, saveSupplier } from '../accounts/saveParty';
 import { resolveAlert } from '../alerts/resolveAlert';
 import { deleteProduct, saveProduct } from '../catalog/productRules';
+import { answerConfirmations, bookPayOut } from '../confirmations/confirmationRules';
 import { closeBooks } from '../ledger/closedPeriod';
 import { releaseDeposit, takeDeposit } from '../orders/depositRules';
 import { cancelOrder, reopenOrder, saveOrder } from '../orders/orderRules';
 import { retenderSale, voidSale } from '../sales/amendSale';
 import { recordSale } from '../sales/recordSale';
 import { returnSale } from '../sales/returnSale';
+import { noteBaskets } from '../shifts/baskets';
 import { closeShift } from '../shifts/closeShift';
 import { correctShift } from '../shifts/correctShift';
 import { moveDrawerCash } from '../shifts/moveDrawerCash';
@@ -64,6 +66,7 @@ export const RULES = {
   'shift.open': openShift,
   'shift.close': closeShift,
   'shift.correct': correctShift,
+  'shift.noteBaskets': noteBaskets,
   'drawer.move': moveDrawerCash,
   'expense.record': recordExpense,
   'sale.record': recordSale,
@@ -71,6 +74,8 @@ export const RULES = {
   'sale.retender': retenderSale,
   'sale.return': returnSale,
   'entry.reverse': reverseEntry,
+  'confirmation.answer': answerConfirmations,
+  'confirmation.book': bookPayOut,
   'alert.resolve': resolveAlert,
   'rejection.resolve': resolveRejection,
 };

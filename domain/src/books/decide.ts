@@ -1,5 +1,6 @@
 import type { z } from 'zod';
 import { reportWrongClock } from '../alerts/wrongClock';
+import { listForOwner } from '../confirmations/listForOwner';
 import { reportClosedChange } from '../ledger/closedPeriod';
 import { addToCorrection } from '../ledger/corrections';
 import type { Actor } from '../models';
@@ -40,6 +41,7 @@ export function decide(books: BooksView, actor: Actor, command: Command, circums
     rule.apply(draft, command.payload);
     reviewVariances(draft);
     reviewHandOvers(draft);
+    listForOwner(draft);
     reportWrongClock(draft);
     if (draft.settings.closedThroughDay)
       reportClosedChange(draft, actor.businessId, { createdAt: circumstances.arrivedAt, day: draft.today });

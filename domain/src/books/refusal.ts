@@ -74,6 +74,7 @@ export type InvalidReason =
   | 'isSource'
   | 'notWithLot'
   | 'tooOld'
+  | 'onlyForPayOut'
   | 'sameBranch'
   | 'otherBranch'
   | 'lastingOwner'

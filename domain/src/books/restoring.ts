@@ -30,6 +30,7 @@ const ON_RESTORE = {
   branches: 'counted',
   settings: 'counted',
   alerts: 'counted',
+  confirmations: 'derived',
   stockLevels: 'derived',
   cutLists: 'derived',
   dayTotals: 'derived',

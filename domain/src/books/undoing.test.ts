@@ -110,6 +110,9 @@ const PUT_RIGHT_BY = {
   'sale.void': 'sale.record',
   'batch.void': 'batch.record',
   'entry.reverse': 'entry.reverse',
+  'shift.noteBaskets': 'alert.resolve',
+  'confirmation.answer': 'confirmation.answer',
+  'confirmation.book': 'supplier.pay',
   'alert.resolve': 'alert.resolve',
   'rejection.resolve': 'rejection.resolve',
 };

@@ -44,5 +44,16 @@ export function reportClosedChange(sheet: Worksheet, businessId: string, stamp: 
   const { branchId, note, createdAt, day } = earlier ?? { ...stamp, branchId: after[0].branchId, note: null };
   const status = facts.revenueMinor || facts.resultMinor ? 'open' : 'dismissed';
   const about = { rule: 'closedPeriodChanged', refType: 'period', refId: throughDay, severity: 'high' } as const;
-  sheet.put('alerts', { id, ...about, branchId, facts, status, note, createdAt, day });
+  sheet.put('alerts', {
+    id,
+    ...about,
+    branchId,
+    facts,
+    status,
+    note,
+    records: [],
+    earlier: earlier?.earlier ?? [],
+    createdAt,
+    day,
+  });
 }

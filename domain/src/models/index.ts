@@ -16,3 +16,4 @@ export * from './stock';
 export * from './totals';
 export * from './lot';
 export * from './order';
+export * from './confirmation';

@@ -1,4 +1,5 @@
 import type { Amendment, Stamp, Voidable } from './common';
+import type { PayOutDestination } from './confirmation';
 
 /** Running sums of a shift. Cash sales include the voided ones; the others do not. */
 export interface ShiftTotals {
@@ -69,10 +70,25 @@ export interface Shift {
   nextShiftId: string | null;
   /** The part of the count that was not left in the drawer. */
   toSafeMinor: number;
+  /** The card terminal's own total and the transfers that came, if they were entered. */
+  terminalMinor: number | null;
+  transfersMinor: number | null;
+  baskets: BasketTally;
+}
+
+/** What was weighed and priced, and then taken off the till unsold. */
+export interface BasketTally {
+  emptiedCount: number;
+  emptiedMinor: number;
+  removedCount: number;
+  removedMinor: number;
 }
 
 /** One made after the count stands beside the shift's figures. An earlier one is already in them. */
-export type ShiftAmendment = Amendment<'openingFloatMinor' | 'countedCashMinor', number> & {
+export type ShiftAmendment = Amendment<
+  'openingFloatMinor' | 'countedCashMinor' | 'terminalMinor' | 'transfersMinor',
+  number
+> & {
   id: string;
   afterCount: boolean;
 };
@@ -95,5 +111,7 @@ export interface DrawerMove extends Stamp, Voidable {
   amountMinor: number;
   /** The typed reason, the expense's category or the party's name. */
   reason: string;
+  /** Where a pay-out went, if that was said. */
+  destination: PayOutDestination | null;
   late: boolean;
 }

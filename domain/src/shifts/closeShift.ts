@@ -5,6 +5,8 @@ import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import { post } from '../ledger/post';
 import type { Shift } from '../models';
+import { addFigures } from '../money/arithmetic';
+import { basketTallySchema } from './baskets';
 import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
 import { checkVoidCount } from './shiftAlerts';
@@ -17,6 +19,10 @@ export const closeShift = defineRule({
     closeNote: fields.note.nullish(),
     firstVarianceMinor: fields.signedMoney.nullish(),
     toSafeMinor: fields.money.optional(),
+    terminalMinor: fields.money.nullish(),
+    transfersMinor: fields.money.nullish(),
+    /** What was taken off the till and not yet reported. */
+    baskets: basketTallySchema.optional(),
     nextShiftId: fields.id.nullish(),
     denominations: z
       .array(z.object({ valueMinor: fields.positiveMoney, count: fields.qtyOrZero }))
@@ -25,10 +31,8 @@ export const closeShift = defineRule({
   }),
   needs: 'sell',
   changes: 'shifts',
-  apply(
-    draft,
-    { id, countedCashMinor, closeNote, firstVarianceMinor = null, denominations, toSafeMinor = 0, nextShiftId = null },
-  ) {
+  apply(draft, count) {
+    const { id, countedCashMinor, closeNote, firstVarianceMinor = null, denominations, toSafeMinor = 0 } = count;
     const shift = draft.require('shifts', id);
     if (shift.cashierId !== draft.actor.userId) draft.demand('closeAnyShift');
     draft.requireBranch(shift.branchId);
@@ -61,7 +65,10 @@ export const closeShift = defineRule({
       closeNote: closeNote || null,
       denominations: denominations ?? [],
       toSafeMinor,
-      nextShiftId,
+      nextShiftId: count.nextShiftId ?? null,
+      terminalMinor: count.terminalMinor ?? shift.terminalMinor,
+      transfersMinor: count.transfersMinor ?? shift.transfersMinor,
+      baskets: addFigures(shift.baskets, count.baskets ?? {}),
     };
     post(draft, [{ collection: 'shifts', row }]);
 

@@ -8,12 +8,16 @@ import { post } from '../ledger/post';
 import type { ShiftAmendment } from '../models';
 import { amendedFigure, isCounted } from './shiftFigures';
 
+const FIGURES = ['openingFloatMinor', 'countedCashMinor', 'terminalMinor', 'transfersMinor'] as const;
+
 export const correctShift = defineRule({
   schema: z.object({
     id: fields.id,
     shiftId: fields.id,
     openingFloatMinor: fields.money.optional(),
     countedCashMinor: fields.money.optional(),
+    terminalMinor: fields.money.optional(),
+    transfersMinor: fields.money.optional(),
     reason: fields.reason,
   }),
   needs: 'correctAnything',
@@ -24,15 +28,23 @@ export const correctShift = defineRule({
     if (isCounted(shift)) requireOpenDay(draft, shift.day);
     const { createdBy, createdAt } = draft.stamp;
     const afterCount = isCounted(shift);
-    const amendments = (['openingFloatMinor', 'countedCashMinor'] as const).flatMap((field): ShiftAmendment[] => {
+    const amendments = FIGURES.flatMap((field): ShiftAmendment[] => {
       const to = figures[field];
       if (to === undefined) return [];
-      const from = amendedFigure(shift, field) ?? refuseField(field, 'notCounted');
+      if (!afterCount && field !== 'openingFloatMinor') refuseField(field, 'notCounted');
+      // A total that nobody entered is only filled in.
+      const from = amendedFigure(shift, field) ?? to;
       return to === from ? [] : [{ id, field, from, to, afterCount, reason, createdBy, createdAt }];
     });
 
     const openingFloatMinor = (afterCount ? undefined : figures.openingFloatMinor) ?? shift.openingFloatMinor;
-    const row = { ...shift, openingFloatMinor, amendments: [...shift.amendments, ...amendments] };
+    const row = {
+      ...shift,
+      openingFloatMinor,
+      terminalMinor: shift.terminalMinor ?? figures.terminalMinor ?? null,
+      transfersMinor: shift.transfersMinor ?? figures.transfersMinor ?? null,
+      amendments: [...shift.amendments, ...amendments],
+    };
     post(draft, [{ collection: 'shifts', row }]);
   },
 });

@@ -17,11 +17,11 @@ export function stampIn(draft: Draft, drawer: Drawer | null): Stamp {
 export function postDrawerMove(
   draft: Draft,
   drawer: Drawer,
-  cash: Pick<DrawerMove, 'id' | 'kind' | 'amountMinor' | 'reason'>,
+  cash: Pick<DrawerMove, 'id' | 'kind' | 'amountMinor' | 'reason'> & Partial<Pick<DrawerMove, 'destination'>>,
 ): void {
   if (draft.get('drawerMoves', cash.id)) refuse('ALREADY_EXISTS');
   enterRecord(draft, {
     collection: 'drawerMoves',
-    row: { ...cash, ...drawer, ...STANDING, ...stampIn(draft, drawer) },
+    row: { destination: null, ...cash, ...drawer, ...STANDING, ...stampIn(draft, drawer) },
   });
 }

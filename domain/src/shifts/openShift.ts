@@ -5,6 +5,7 @@ import { fields } from '../books/fields';
 import { refuse } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import type { Shift } from '../models';
+import { NO_BASKETS } from './baskets';
 import { EMPTY_SHIFT_TOTALS, expectedCash } from './expectedCash';
 
 function closeUncounted(draft: Draft, earlier: Shift, later: Shift): void {
@@ -56,6 +57,9 @@ export const openShift = defineRule({
       previousShiftId,
       nextShiftId: null,
       toSafeMinor: 0,
+      terminalMinor: null,
+      transfersMinor: null,
+      baskets: NO_BASKETS,
     };
     draft.put('shifts', shift);
     if (other && other.openedAt <= openedAt) closeUncounted(draft, other, shift);

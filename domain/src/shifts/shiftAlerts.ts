@@ -10,7 +10,7 @@ const subjectOf = ({ id: refId, branchId }: Shift): AlertSubject => ({ branchId,
 export function checkVoidCount(draft: Draft, shiftId: string): void {
   const shift = draft.get('shifts', shiftId);
   if (!shift) return;
-  const { voidCount: voids, cashChangeCount } = settledTotals(shift);
+  const { voidCount: voids, cashChangeCount, voidedCashMinor } = settledTotals(shift);
   const voidCount = voids + cashChangeCount;
   const limit = draft.settings.maxVoidsPerShift;
   // The close checks again, which must not reopen an alert that the owner has dealt with.
@@ -20,6 +20,7 @@ export function checkVoidCount(draft: Draft, shiftId: string): void {
     voidCount,
     cashChangeCount,
     limit,
+    stakeMinor: voidedCashMinor,
   });
 }
 

@@ -20,6 +20,7 @@ export type ShiftTerm =
   | 'transferSalesMinor'
   | 'creditSalesMinor'
   | 'depositSalesMinor'
+  | 'discounts'
   | 'voids'
   | 'paymentChanges'
   | 'returns'
@@ -67,6 +68,8 @@ export function shiftEntries({ sales, returns, moves }: ShiftRecords, term: Shif
     cashRefundsMinor: () => returnEntries(returns, 'cash'),
     paidInMinor: () => movesOf('payIn'),
     paidOutMinor: () => movesOf('payOut', 'supplierPayment', 'payback'),
+    discounts: () =>
+      saleEntries(standing.filter(({ lines }) => lines.some((line) => line.unitPriceMinor < line.listPriceMinor))),
     voids: () => saleEntries(sales.filter(isVoided)),
     paymentChanges: () => saleEntries(sales.filter(({ earlierPayments }) => earlierPayments.length > 0)),
     returns: () => returnEntries(returns),

@@ -31,13 +31,15 @@ export function amendedFigure(shift: Shift, field: ShiftAmendment['field']): num
   return shift.amendments.findLast((amendment) => amendment.field === field)?.to ?? shift[field];
 }
 
+const EFFECT_ON_CASH = { countedCashMinor: 1, openingFloatMinor: -1, terminalMinor: 0, transfersMinor: 0 };
+
 /**
  * The variance once late cash and the owner's corrections are allowed for. A sale that arrives late was already in
  * the drawer that was counted.
  */
 export function settledVariance({ varianceMinor, lateCashMinor, amendments }: Shift): number {
   const amendedMinor = sumBy(amendments, ({ field, from, to, afterCount }) =>
-    !afterCount ? 0 : field === 'countedCashMinor' ? to - from : from - to,
+    afterCount ? EFFECT_ON_CASH[field] * (to - from) : 0,
   );
   return (varianceMinor ?? 0) - lateCashMinor + amendedMinor;
 }

@@ -43,6 +43,8 @@ export function shiftAsCounted(row: Shift): object {
   return {
     ...pick(row, 'id branchId cashierId day openedAt openingFloatMinor status closedAt closedDay closeNote'),
     ...pick(row, 'countedCashMinor expectedCashMinor varianceMinor firstVarianceMinor lateCashMinor toSafeMinor'),
+    ...pick(row, 'terminalMinor transfersMinor'),
+    baskets: pick(row.baskets, 'emptiedCount emptiedMinor removedCount removedMinor'),
     denominations: row.denominations.map((piece) => pick(piece, 'valueMinor count')),
     totals: shiftTotals(row.totals),
     lateTotals: shiftTotals(row.lateTotals),
@@ -52,13 +54,15 @@ export function shiftAsCounted(row: Shift): object {
 
 function moveInOwnDrawer(move: DrawerMove, actor: Actor): object {
   const shared = pick(move, 'id createdAt day branchId shiftId cashierId amountMinor late');
-  if (move.createdBy === actor.userId) return { ...shared, ...pick(move, 'createdBy kind reason voidReason') };
+  if (move.createdBy === actor.userId)
+    return { ...shared, ...pick(move, 'createdBy kind reason destination voidReason') };
   return {
     ...shared,
     createdBy: '',
     // Every cashier sees the branch's deposits anyway.
     kind: move.kind.startsWith('deposit') ? move.kind : isCashIn(move) ? 'payIn' : 'payOut',
     reason: '',
+    destination: null,
     voidReason: move.voidReason && '–',
   };
 }

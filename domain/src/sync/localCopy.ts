@@ -15,7 +15,7 @@ export const STATE_COLLECTIONS = [
 ] as const;
 
 /** Of these, the open rows and the recent ones. */
-export const OPEN_COLLECTIONS = ['shifts', 'alerts', 'rejections', 'orders'] as const;
+export const OPEN_COLLECTIONS = ['shifts', 'alerts', 'rejections', 'orders', 'confirmations'] as const;
 
 /** Of these, the rows of open shifts and the recent ones. */
 export const SHIFT_COLLECTIONS = [

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ConfirmationsRow } from '@/components/alerts/ConfirmationsRow';
 import { MenuRow } from '@/components/buttons/MenuRow';
 import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
@@ -45,6 +46,7 @@ export default function ShiftList(): ReactElement {
           </SideBySide>
         </>
       )}
+      {can('review') && <ConfirmationsRow />}
       {can('seeReports') && (
         <MenuRow icon="chart-line" label={t('cashiers.title')} onPress={() => router.navigate('/shifts/cashiers')} />
       )}

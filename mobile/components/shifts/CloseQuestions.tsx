@@ -22,7 +22,7 @@ function useCloseMessage({ shift, closing }: Closing): string {
   const { t } = useTranslation();
   const { formats } = useShop();
   // As they were when it was asked: saving clears the count.
-  const [{ count, varianceMinor }] = useState(closing);
+  const [{ count, varianceMinor, cashless }] = useState(closing);
   // Under a long list of notes and coins the causes may never have been on the screen.
   const causes = useLikelyCauses(shift, varianceMinor ?? 0).map(({ label }) => label);
   const amount = formats.money(count.countedCashMinor ?? 0);
@@ -30,7 +30,12 @@ function useCloseMessage({ shift, closing }: Closing): string {
     varianceMinor === null
       ? t('closing.sealQuestion', { amount })
       : t('closing.closeQuestion', { amount, verdict: varianceVerdict(varianceMinor, formats).label });
-  return [question, ...causes].join('\n\n');
+  const gaps = cashless.flatMap(({ field, rungMinor, foundMinor }) =>
+    varianceMinor === null || foundMinor === null || foundMinor === rungMinor
+      ? []
+      : [`${t(`shifts.figures.${field}`)}: ${varianceVerdict(foundMinor - rungMinor, formats).label}`],
+  );
+  return [question, ...gaps, ...causes].join('\n\n');
 }
 
 export function CloseQuestion({

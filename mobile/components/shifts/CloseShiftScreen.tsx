@@ -16,6 +16,7 @@ import { Screen } from '../layout/Screen';
 import { SideBySide, useIsCramped } from '../layout/SideBySide';
 import { EmptyState } from '../ui/EmptyState';
 import { Notice } from '../ui/Notice';
+import { CashlessInputs } from './CashlessInputs';
 import { CloseQuestion, HandOverQuestion } from './CloseQuestions';
 import { CountInput } from './CountInput';
 import { LikelyCauses } from './LikelyCauses';
@@ -116,6 +117,7 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
           onChangeText={(toSafe) => closing.change({ toSafe })}
         />
       )}
+      <CashlessInputs closing={closing} />
       {!pinned && strip}
       {!concealed && (
         <>

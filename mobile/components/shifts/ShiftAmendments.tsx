@@ -1,4 +1,4 @@
-import { isCounted, type Shift } from '@butcher/domain';
+import { cashlessChecks, isCounted, type Shift, type ShiftAmendment } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
@@ -10,8 +10,13 @@ import { NumberField, TextField } from '../form/fields';
 import { AmendmentCard } from '../records/AmendmentCard';
 import { AppText } from '../ui/AppText';
 
-const labelOf = (field: 'openingFloatMinor' | 'countedCashMinor'): string =>
-  i18n.t(field === 'openingFloatMinor' ? 'shifts.float' : 'shifts.counted');
+const LABELS = {
+  openingFloatMinor: 'shifts.float',
+  countedCashMinor: 'shifts.counted',
+  terminalMinor: 'shifts.figures.terminalMinor',
+  transfersMinor: 'shifts.figures.transfersMinor',
+} as const;
+const labelOf = (field: ShiftAmendment['field']): string => i18n.t(LABELS[field]);
 const titleOf = (shift: Shift): string => i18n.t(isCounted(shift) ? 'shifts.correctFigures' : 'shifts.correctFloat');
 
 function CorrectionDialog({ shift, onClose }: { shift: Shift; onClose(): void }): ReactElement {
@@ -24,6 +29,13 @@ function CorrectionDialog({ shift, onClose }: { shift: Shift; onClose(): void })
       {isCounted(shift) && <AppText tone="neutral">{t('shifts.correctHint')}</AppText>}
       <NumberField {...money} name="openingFloatMinor" label={labelOf('openingFloatMinor')} />
       {isCounted(shift) && <NumberField {...money} name="countedCashMinor" label={labelOf('countedCashMinor')} />}
+      {isCounted(shift) &&
+        cashlessChecks(shift).map(
+          ({ field, rungMinor }) =>
+            rungMinor !== 0 && (
+              <NumberField {...money} key={field} required={false} name={field} label={labelOf(field)} />
+            ),
+        )}
       <TextField control={form.control} name="reason" label={t('batches.correctReason')} required />
     </FormDialog>
   );

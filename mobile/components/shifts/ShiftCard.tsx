@@ -6,7 +6,7 @@ import { useRow } from '@/hooks/core/useBooks';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
 import { useBlindCount } from '@/hooks/shifts/useBlindCount';
 import { leftToRight, signed } from '@/utils/format';
-import { shiftVerdict } from '@/utils/shiftWording';
+import { cashlessPill, shiftVerdict } from '@/utils/shiftWording';
 import { RecordCard } from '../data/RecordCard';
 
 export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
@@ -31,7 +31,7 @@ export function ShiftCard({ shift }: { shift: Shift }): ReactElement {
           text: `${t('shifts.lateCash')} ${signed(lateCashMinor, formats.amount)}`,
         },
       ]}
-      pills={[shiftVerdict(shift, formats)]}
+      pills={[shiftVerdict(shift, formats), cashlessPill(shift, formats)]}
       onPress={() => router.navigate(`/shifts/${shift.id}`)}
     />
   );

@@ -15,7 +15,8 @@ function describe(entry: ShiftEntry): { title: string; detail?: string; saleId?:
   if (entry.type === 'sale') return { title: saleTitle(entry.record), saleId: entry.record.id };
   if (entry.type === 'return')
     return { title: i18n.t('shifts.return'), detail: entry.record.reason, saleId: entry.record.saleId };
-  const { kind, reason } = entry.record;
+  const { kind, reason, destination } = entry.record;
+  if (destination) return { title: i18n.t(`alerts.confirming.kinds.${destination}`), detail: reason };
   return { title: i18n.t(`shifts.moves.${kind}`), detail: kind === 'expense' ? categoryName(reason) : reason };
 }
 

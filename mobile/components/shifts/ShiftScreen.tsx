@@ -9,7 +9,7 @@ import { useShiftSections } from '@/hooks/shifts/useShiftSections';
 import { printDocument, shareDocument } from '@/services/device/documents';
 import { signed } from '@/utils/format';
 import { shiftReport } from '@/utils/shiftReport';
-import { shiftVerdict } from '@/utils/shiftWording';
+import { cashlessPill, shiftVerdict } from '@/utils/shiftWording';
 import { ActionButton } from '../buttons/ActionButton';
 import { MenuRow } from '../buttons/MenuRow';
 import { Headline } from '../data/Headline';
@@ -27,7 +27,7 @@ function ShiftHeadline({ shift, blind }: { shift: Shift; blind: boolean }): Reac
   const { formats } = useShop();
   const verdict = shiftVerdict(shift, formats);
   const pending = usePendingIds().has(shift.id);
-  const pills = [verdict, pending && pendingPill()];
+  const pills = [verdict, cashlessPill(shift, formats), pending && pendingPill()];
   if (shift.varianceMinor !== null) {
     const value = signed(settledVariance(shift), formats.amount);
     return (

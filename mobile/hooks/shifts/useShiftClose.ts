@@ -1,4 +1,12 @@
-import { countVariance, exceedsVarianceLimit, fields, type Shift, type Write } from '@butcher/domain';
+import {
+  cashlessChecks,
+  countVariance,
+  exceedsVarianceLimit,
+  fields,
+  type CashlessCheck,
+  type Shift,
+  type Write,
+} from '@butcher/domain';
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { saveWithHandOver } from '@/services/core/handOver';
@@ -10,11 +18,14 @@ import { readCount, type ReadCount, type TypedCount } from '@/utils/cashCount';
 import { blankOr, describeIssue, typedNumber } from '@/utils/formFields';
 import { useDraft } from '../core/useDraft';
 import { usePersonName, useShop } from '../core/useShop';
+import { keepUnsentBaskets, unsentBaskets } from './useBasketWatch';
 import { useBlindCount } from './useBlindCount';
 
 export interface CountDraft extends TypedCount {
   note: string;
   toSafe?: string;
+  terminalMinor?: string;
+  transfersMinor?: string;
   /** A blind count has been handed in, and cannot be typed over. */
   sealed: boolean;
   /** Kept through any recount, for the owner to see. */
@@ -47,6 +58,8 @@ export interface ShiftClose {
   /** Null while the count or what goes to the safe cannot be read. */
   leftMinor: number | null;
   toSafeError: string | undefined;
+  /** Only the ways to pay that this shift used. */
+  cashless: (CashlessCheck & { error: string | undefined })[];
   /** Shows what is wrong, or returns true. */
   validate(): boolean;
   seal(): void;
@@ -85,11 +98,27 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
   const toSafeMinor = toSafe.data ?? 0;
   const leftMinor = countedCashMinor !== null && toSafe.success ? countedCashMinor - toSafeMinor : null;
 
+  const cashless = cashlessChecks(shift)
+    .filter(({ rungMinor }) => rungMinor !== 0)
+    .map((check) => {
+      const typed = blankOr(typedNumber(formats.decimals, fields.money)).safeParse(draft[check.field] ?? '');
+      return { ...check, foundMinor: typed.data ?? null, error: typed.error?.issues[0]?.message };
+    });
+
   async function save(nextShiftId?: string): Promise<SaveResult> {
     if (countedCashMinor === null) return { ok: false, failure: { code: 'INVALID' } };
     const counted = { id: shift.id, countedCashMinor, denominations, closeNote: note, firstVarianceMinor };
-    const result = await saveCommand('shift.close', { ...counted, toSafeMinor, nextShiftId }, lookedUp);
-    if (result.ok) setDraft(null);
+    const totals = Object.fromEntries(cashless.map(({ field, foundMinor }) => [field, foundMinor]));
+    const baskets = unsentBaskets(shift.id);
+    const result = await saveCommand(
+      'shift.close',
+      { ...counted, ...totals, baskets, toSafeMinor, nextShiftId },
+      lookedUp,
+    );
+    if (result.ok) {
+      setDraft(null);
+      keepUnsentBaskets(shift.id, null);
+    }
     return result;
   }
 
@@ -130,13 +159,14 @@ export function useShiftClose(shift: Shift, lookedUp: Write[] | undefined): Shif
     noteError: tried ? noteFault : undefined,
     validate() {
       setTried(true);
-      return !count.error && toSafe.success && (concealed || !noteFault);
+      return !count.error && toSafe.success && cashless.every(({ error }) => !error) && (concealed || !noteFault);
     },
     seal() {
       setTried(false);
       change({ sealed: true, firstVarianceMinor: firstVarianceMinor ?? varianceMinor });
     },
     leftMinor,
+    cashless,
     toSafeError: toSafe.error?.issues[0]?.message,
     save: () => save(),
     handOverTo,

@@ -1,7 +1,7 @@
-import { amendedFigure, fields, type Shift } from '@butcher/domain';
+import { amendedFigure, fields, type CashlessCheck, type Shift, type ShiftAmendment } from '@butcher/domain';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
-import { typedNumber } from '@/utils/formFields';
+import { blankOr, typedNumber } from '@/utils/formFields';
 import { useNewId } from '../core/useSave';
 import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
@@ -9,15 +9,28 @@ import { useShop } from '../core/useShop';
 export function useShiftCorrection(
   shift: Shift,
   onSaved: () => void,
-): SavingForm<Record<'openingFloatMinor' | 'countedCashMinor' | 'reason', string>> {
+): SavingForm<Record<ShiftAmendment['field'] | 'reason', string>> {
   const { formats } = useShop();
   const id = useNewId();
   const money = typedNumber(formats.decimals, fields.money);
+  const total = blankOr(money).transform((minor) => minor ?? undefined);
+  const typedTotal = (field: CashlessCheck['field']): string => {
+    const minor = amendedFigure(shift, field);
+    return minor === null ? '' : formats.amountText(minor);
+  };
   return useSavingForm({
-    schema: z.object({ openingFloatMinor: money, countedCashMinor: money, reason: fields.reason }),
+    schema: z.object({
+      openingFloatMinor: money,
+      countedCashMinor: money,
+      terminalMinor: total,
+      transfersMinor: total,
+      reason: fields.reason,
+    }),
     defaults: {
       openingFloatMinor: formats.amountText(amendedFigure(shift, 'openingFloatMinor') ?? 0),
       countedCashMinor: formats.amountText(amendedFigure(shift, 'countedCashMinor') ?? 0),
+      terminalMinor: typedTotal('terminalMinor'),
+      transfersMinor: typedTotal('transfersMinor'),
       reason: '',
     },
     save: ({ reason, ...figures }, _ask, wasEdited) =>

@@ -6,7 +6,7 @@ export const alerts = {
   openRecord: 'عرض السجل',
   resolve: 'معالجة',
   markAs: 'الحالة',
-  hints: { reviewed: 'اطّلعت عليه وتحققت منه.', dismissed: 'إنذار خاطئ. اذكر السبب.' },
+  hints: { reviewed: 'اطّلعت عليه وتحققت منه.', dismissed: 'إنذار خاطئ، وستُعدّ مثل هذه الأيام معتادة. اذكر السبب.' },
   notRestocked: 'لم تعد كل البضاعة إلى المخزون.',
   otherMethod: 'لم يُردّ المبلغ بالطريقة التي دُفع بها.',
   rules: {
@@ -65,7 +65,7 @@ export const alerts = {
     cashierReturn: { title: 'مرتجع لدى كاشير', text: 'ردّ كاشير مبلغ {{refundMinor}} ({{method}}).' },
     cashierPayOut: {
       title: 'سحب من الدرج',
-      text: 'سحب كاشير {{amountMinor}} من الدرج: {{reason}}',
+      text: 'صُرف {{amountMinor}} من الدرج: {{reason}}',
       payback: 'ردّ كاشير {{amountMinor}} من الدفعة المقدمة إلى {{reason}}.',
     },
     oddRefund: {
@@ -77,6 +77,58 @@ export const alerts = {
       beforeJoining: 'وصلت عمليات دون اتصال بتاريخ {{stampedAt}}، أي قبل انضمام هذا الكاشير، فسُجّلت بوقت وصولها.',
       beforeLastSync:
         'وصلت عمليات دون اتصال بتاريخ {{stampedAt}} مع أن الهاتف تزامن بعده. سُجّلت بذلك التاريخ، فتأكد من صحته.',
+    },
+    highExpenses: { title: 'مصروفات فوق المعتاد', text: 'بلغت المصروفات من درج {{person}} مبلغ {{amountMinor}}.' },
+    repeatedVoids: {
+      title: 'إلغاءات متكررة',
+      text: 'في ورديات {{person}} بلغت الفواتير الملغاة أو المحوّلة من النقد {{amountMinor}}، وعددها {{recordCount}}.',
+    },
+    highDiscounts: { title: 'خصومات فوق المعتاد', text: 'بلغت الخصومات في ورديات {{person}} مبلغ {{amountMinor}}.' },
+    emptiedBaskets: {
+      title: 'سلال أُفرغت',
+      text: 'في ورديات {{person}} أُفرغت بعد تسعيرها سلال بقيمة {{amountMinor}}، وعددها {{recordCount}}.',
+    },
+    removedLines: {
+      title: 'بنود حُذفت',
+      text: 'في ورديات {{person}} حُذفت بعد وزنها بنود بقيمة {{amountMinor}}، وعددها {{recordCount}}.',
+    },
+    strangersCredit: {
+      title: 'آجل لزبائن جدد',
+      text: 'لم يُسدَّد {{amountMinor}} من مبيعات {{person}} الآجلة لزبائن أضافهم الموظفون ولم تؤكدهم بعد.',
+    },
+    transferRepayments: {
+      title: 'ديون سُدّدت بتحويل',
+      text: 'في ورديات {{person}} سُجّل سداد بمبلغ {{amountMinor}} بتحويل، ولم تؤكد وصوله بعد.',
+    },
+    cashlessGap: {
+      title: 'نقص في البطاقات أو التحويلات',
+      text: 'في ورديات {{person}} نقص مجموع جهاز البطاقات والتحويلات عن المسجّل بمبلغ {{amountMinor}}، ولم تقابله زيادة في الدرج.',
+    },
+    cashlessShare: {
+      title: 'قلّة الدفع النقدي',
+      text: 'في ورديات {{person}} سُجّل {{amountMinor}} بالبطاقة أو التحويل، ولم يُدخَل مجموع للمطابقة.',
+    },
+    steadyShortage: {
+      title: 'عجز متكرر',
+      text: 'بلغ مجموع العجز في درج {{person}} مبلغ {{amountMinor}}، في ورديات عددها {{recordCount}} لم تتجاوز أيٌّ منها الحد. المقبول حتى {{limitMinor}}.',
+    },
+    personalWaste: {
+      title: 'هالك فوق المعتاد',
+      text: 'قيمة الهالك المسجّل باسم {{person}} بسعر البيع {{amountMinor}}.',
+    },
+    stockLoss: {
+      title: 'نقص في الجرد',
+      text: 'أظهر الجرد نقصًا قيمته بسعر البيع {{amountMinor}}. لم تُفتح منذ الجرد السابق إلا ورديات {{person}}.',
+      anyone:
+        'أظهر الجرد نقصًا قيمته بسعر البيع {{amountMinor}}. عمل في تلك المدة أكثر من شخص، والجرد عند كل تسليم يبيّن في أي وردية حدث.',
+    },
+    moneyMissing: {
+      title: 'مبالغ لم تصل',
+      text: 'علّمت مبلغ {{amountMinor}} بأنه لم يصل، من التحويلات والسحوبات المسجّلة باسم {{person}}.',
+    },
+    moneyUnconfirmed: {
+      title: 'مبالغ لم تُؤكَّد',
+      text: 'تحويلات وسحوبات بمبلغ {{amountMinor}} مسجّلة باسم {{person}} حان موعد وصولها ولم تُؤكَّد.',
     },
     floatMismatch: {
       title: 'فرق في تسليم الدرج',
@@ -105,6 +157,48 @@ export const alerts = {
       title: 'تغيّر في دفاتر مقفلة',
       text: 'غيّرت سجلات متأخرة الدفاتر حتى {{throughDay}}: الإيراد بمقدار {{revenueMinor}} والنتيجة بمقدار {{resultMinor}}.',
     },
+  },
+  againstTakings: 'وهذا {{sharePct}} من مبيعات تلك الورديات، والمعتاد نحو {{usualPct}}، أي بزيادة {{stakeMinor}}.',
+  againstBranch: 'وهذا {{sharePct}} من مبيعات الفرع، والمعتاد نحو {{usualPct}}، أي بزيادة {{stakeMinor}}.',
+  otherProducts: 'أصناف أخرى مثله: {{products}}.',
+  alike: 'هذا أكبر التنبيهات المماثلة، وعددها {{alerts}}.',
+  earlier: 'سابقًا: {{words}}',
+  openRecords: 'عرض السجلات',
+  hideRecords: 'إخفاء السجلات',
+  showMore: 'عرض المزيد ({{records}})',
+  chooseSeveral: 'معالجة عدة تنبيهات',
+  choose: 'تحديد',
+  chooseAll: 'تحديد الكل',
+  resolveChosen: 'معالجة ({{cards}})',
+  resolveMany: 'معالجة التنبيهات ({{alerts}})',
+  confirming: {
+    title: 'بانتظار تأكيدك',
+    cashWaiting: 'نقد بانتظار التأكيد',
+    transfersWaiting: 'تحويلات بانتظار التأكيد',
+    lists: { waiting: 'بالانتظار', answered: 'تم الرد' },
+    empty: {
+      waiting:
+        'لا شيء بالانتظار. تظهر هنا التحويلات، والنقد الذي ينقله الموظفون إلى الخزنة أو البنك أو إليك أو إلى مورّد، وزبائن الآجل الجدد.',
+      answered: 'لا يوجد شيء بعد. تظهر هنا آخر ردودك، ويمكنك التراجع عنها.',
+    },
+    kinds: {
+      safe: 'نقد إلى الخزنة',
+      bank: 'نقد إلى البنك',
+      owner: 'نقد إلى المالك',
+      supplier: 'نقد إلى مورّد',
+      transfer: 'تحويل',
+      newCustomer: 'زبون آجل جديد',
+    },
+    arrived: 'وصل',
+    missing: 'لم يصل',
+    notPaid: 'لم يُدفع',
+    known: 'أعرفه',
+    confirmed: 'مؤكَّد',
+    bookTo: 'تسجيله لحساب {{name}}',
+    chooseSupplier: 'اختيار المورّد',
+    otherSupplier: 'مورّد آخر',
+    seeAccount: 'عرض الحساب',
+    takeBack: 'التراجع عن الرد',
   },
   putRight: 'أُغلق تلقائيًا بعد تصحيح الأرقام.',
   reopen: 'إعادة فتح',

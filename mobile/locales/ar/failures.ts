@@ -5,6 +5,7 @@ export const failures = {
     repeated: 'الصنف نفسه مذكور مرتين.',
     piecesNeeded: 'أدخل عدد القطع.',
     piecesUnwanted: 'هذا الصنف يباع بالوزن لا بالقطعة.',
+    onlyForPayOut: 'الوجهة للسحب فقط.',
     sameBranch: 'اختر فرعًا آخر.',
     otherBranch: 'هذا يخص فرعًا آخر.',
     lastingOwner: 'لا يمكن تغيير المالك أو إزالته.',

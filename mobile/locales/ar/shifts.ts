@@ -57,6 +57,7 @@ export const shifts = {
     late: 'المتأخر والملغى',
     cardRepaymentsMinor: 'سداد بالبطاقة',
     transferRepaymentsMinor: 'سداد بالتحويل',
+    discounts: 'فواتير بخصم',
     paymentChanges: 'تغييرات الدفع',
     cashDepositsMinor: 'عرابين نقدية',
     transferSalesMinor: 'مبيعات بالتحويل',
@@ -72,6 +73,14 @@ export const shifts = {
     deposit: 'عربون',
     depositRefund: 'ردّ عربون',
   },
+  destination: 'إلى أين؟',
+  chooseDestination: 'اختر إلى أين يذهب النقد.',
+  suppliersName: 'اسم المورّد',
+  destinations: { safe: 'الخزنة', bank: 'البنك', owner: 'المالك', supplier: 'مورّد', other: 'غير ذلك' },
+  figures: { terminalMinor: 'مجموع جهاز البطاقات', transfersMinor: 'التحويلات المستلمة' },
+  rungUp: 'المسجّل',
+  difference: 'الفارق',
+  takenOff: { emptied: 'سلال أُفرغت', removed: 'بنود حُذفت' },
   afterTheCount: 'بعد العدّ',
   varianceNow: 'الفرق الآن',
   repayments: 'السداد',
@@ -81,6 +90,7 @@ export const shifts = {
   correctFigures: 'تصحيح رصيد الافتتاح أو العدّ',
   correctHint: 'تبقى الوردية مغلقة، ويظهر تصحيحك بجانب أرقامها.',
   deposits: 'العرابين',
+  cashlessVerdict: 'البطاقات والتحويلات: {{verdict}}',
 };
 
 export const closing = {
@@ -90,6 +100,11 @@ export const closing = {
   closeQuestion: 'عددت {{amount}}. {{verdict}}. بعد الإغلاق لا يمكن تعديل الوردية ولا فواتيرها.',
   modes: { total: 'كتابة الإجمالي', pieces: 'العدّ بالفئات' },
   countHint: 'كل النقد في الدرج، ومعه رصيد الافتتاح.',
+  cashlessHints: {
+    terminalMinor: 'مدفوعات هذه الوردية في إيصال الجهاز قبل المرتجعات. اتركه فارغًا إن كان الجهاز مشتركًا مع درج آخر.',
+    transfersMinor: 'كما تظهر في رسائل البنك. اتركه فارغًا إن لم تكن تراها.',
+  },
+  againstRung: 'المسجّل: {{amount}}. {{verdict}}.',
   emptyCount: 'أدخل نتيجة العدّ. إن كان الدرج فارغًا فاكتب 0.',
   fixPieces: 'صحّح الفئات المحددة.',
   howMany: 'العدد من فئة {{value}}',

@@ -1,12 +1,16 @@
 export const alerts = {
-  empty: 'Nothing needs your attention. Low yields, cash variances and other warning signs appear here by themselves.',
+  empty:
+    'Nothing needs your attention. Low yields, cash variances, unusual patterns and other warning signs appear here by themselves.',
   nonePast: 'None yet. An alert moves here when you resolve it.',
   status: { open: 'Open', reviewed: 'Reviewed', dismissed: 'Dismissed' },
   severity: { high: 'High', low: 'Low' },
   openRecord: 'See the record',
   resolve: 'Resolve',
   markAs: 'Mark as',
-  hints: { reviewed: 'You have looked into it.', dismissed: 'It was a false alarm. Say why.' },
+  hints: {
+    reviewed: 'You have looked into it.',
+    dismissed: 'It was a false alarm, and such days will count as usual. Say why.',
+  },
   notRestocked: 'Not all the goods went back into stock.',
   otherMethod: 'The money did not go back the way it came.',
   rules: {
@@ -69,7 +73,7 @@ export const alerts = {
     cashierReturn: { title: 'Return by a cashier', text: 'A cashier refunded {{refundMinor}} ({{method}}).' },
     cashierPayOut: {
       title: 'Cash paid out',
-      text: 'A cashier took {{amountMinor}} from the drawer: {{reason}}',
+      text: '{{amountMinor}} was paid out of the drawer: {{reason}}',
       payback: 'A cashier paid {{amountMinor}} of an advance back to {{reason}}.',
     },
     oddRefund: {
@@ -82,6 +86,64 @@ export const alerts = {
         'Offline work came dated {{stampedAt}}, before this cashier joined. It was booked at the time it arrived.',
       beforeLastSync:
         'Offline work came dated {{stampedAt}}, although that phone had synced since. It was booked at that date: check that it is true.',
+    },
+    highExpenses: {
+      title: 'Expenses above the usual',
+      text: "Expenses from {{person}}'s drawer came to {{amountMinor}}.",
+    },
+    repeatedVoids: {
+      title: 'Repeated voids',
+      text: "In {{person}}'s shifts, sales that were voided or changed away from cash came to {{amountMinor}} ({{recordCount}} in all).",
+    },
+    highDiscounts: {
+      title: 'Discounts above the usual',
+      text: "Discounts in {{person}}'s shifts came to {{amountMinor}}.",
+    },
+    emptiedBaskets: {
+      title: 'Baskets emptied',
+      text: "In {{person}}'s shifts, baskets worth {{amountMinor}} were priced and then emptied ({{recordCount}} in all).",
+    },
+    removedLines: {
+      title: 'Lines removed',
+      text: "In {{person}}'s shifts, lines worth {{amountMinor}} were weighed and then removed ({{recordCount}} in all).",
+    },
+    strangersCredit: {
+      title: 'Credit to new customers',
+      text: '{{amountMinor}} that {{person}} sold on credit is still owed by customers whom staff added and you have not confirmed.',
+    },
+    transferRepayments: {
+      title: 'Debts repaid by transfer',
+      text: '{{person}} recorded repayments of {{amountMinor}} by transfer, which you have not ticked off yet.',
+    },
+    cashlessGap: {
+      title: 'Card or transfers short',
+      text: "In {{person}}'s shifts, the terminal and the transfers showed {{amountMinor}} less than was rung up, and the drawer was not over by that much.",
+    },
+    cashlessShare: {
+      title: 'Little paid in cash',
+      text: "In {{person}}'s shifts, {{amountMinor}} was rung up as card or transfer, and no total was entered to check it against.",
+    },
+    steadyShortage: {
+      title: 'Short again and again',
+      text: "{{person}}'s drawer was short by {{amountMinor}} in all, over shifts that each stayed under the limit ({{recordCount}} of them). Up to {{limitMinor}} would have passed.",
+    },
+    personalWaste: {
+      title: 'Waste above the usual',
+      text: 'Waste that {{person}} recorded would have sold for {{amountMinor}}.',
+    },
+    stockLoss: {
+      title: 'Meat missing at counts',
+      text: 'Counts found goods missing that would have sold for {{amountMinor}}. Only {{person}} had shifts since the count before.',
+      anyone:
+        'Counts found goods missing that would have sold for {{amountMinor}}. Several people worked in between; a count at each hand-over would tell their shifts apart.',
+    },
+    moneyMissing: {
+      title: 'Money did not arrive',
+      text: 'You marked {{amountMinor}} as not arrived, of the transfers and pay-outs that {{person}} recorded.',
+    },
+    moneyUnconfirmed: {
+      title: 'Money not confirmed',
+      text: 'Transfers and pay-outs of {{amountMinor}} that {{person}} recorded should have arrived by now, and are not ticked off.',
     },
     floatMismatch: {
       title: 'Hand-over differs',
@@ -110,6 +172,49 @@ export const alerts = {
       title: 'Closed books changed',
       text: 'Late records changed the books through {{throughDay}}: revenue by {{revenueMinor}}, and the result by {{resultMinor}}.',
     },
+  },
+  againstTakings: 'That is {{sharePct}} of their takings. About {{usualPct}} is usual, so this is {{stakeMinor}} more.',
+  againstBranch:
+    "That is {{sharePct}} of the branch's takings. About {{usualPct}} is usual, so this is {{stakeMinor}} more.",
+  otherProducts: 'Other products like it: {{products}}.',
+  alike: 'The largest of {{alerts}} like it.',
+  earlier: 'Earlier: {{words}}',
+  openRecords: 'See the records',
+  hideRecords: 'Hide the records',
+  showMore: 'Show more ({{records}})',
+  chooseSeveral: 'Resolve several',
+  choose: 'Choose',
+  chooseAll: 'Choose all',
+  resolveChosen: 'Resolve ({{cards}})',
+  resolveMany: 'Resolve {{alerts}} alerts',
+  confirming: {
+    title: 'To confirm',
+    cashWaiting: 'Cash waiting',
+    transfersWaiting: 'Transfers waiting',
+    lists: { waiting: 'Waiting', answered: 'Answered' },
+    empty: {
+      waiting:
+        'Nothing is waiting. Transfers, cash that staff take to the safe, the bank, you or a supplier, and new credit customers appear here.',
+      answered: 'None yet. Your latest answers are listed here, and can be taken back.',
+    },
+    kinds: {
+      safe: 'Cash to the safe',
+      bank: 'Cash to the bank',
+      owner: 'Cash to the owner',
+      supplier: 'Cash to a supplier',
+      transfer: 'Transfer',
+      newCustomer: 'New credit customer',
+    },
+    arrived: 'Arrived',
+    missing: 'Did not arrive',
+    notPaid: 'Was not paid',
+    known: 'I know them',
+    confirmed: 'Confirmed',
+    bookTo: 'Book to {{name}}',
+    chooseSupplier: 'Choose the supplier',
+    otherSupplier: 'Another supplier',
+    seeAccount: 'See the account',
+    takeBack: 'Take the answer back',
   },
   putRight: 'Closed by itself: the figures were put right.',
   reopen: 'Reopen',

@@ -5,6 +5,7 @@ export const failures = {
     repeated: 'The same item is listed twice.',
     piecesNeeded: 'Enter the number of pieces.',
     piecesUnwanted: 'This product is sold by weight, not by the piece.',
+    onlyForPayOut: 'Only a pay-out has a destination.',
     sameBranch: 'Choose a different branch.',
     otherBranch: 'That belongs to another branch.',
     lastingOwner: 'The owner cannot be changed or removed.',

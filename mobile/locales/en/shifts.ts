@@ -57,6 +57,7 @@ export const shifts = {
     late: 'Late or reversed',
     cardRepaymentsMinor: 'Repayments by card',
     transferRepaymentsMinor: 'Repayments by transfer',
+    discounts: 'Sales with a discount',
     paymentChanges: 'Payments changed',
     cashDepositsMinor: 'Cash deposits',
     transferSalesMinor: 'Sales by transfer',
@@ -72,6 +73,14 @@ export const shifts = {
     deposit: 'Deposit',
     depositRefund: 'Deposit refunded',
   },
+  destination: 'Where does it go?',
+  chooseDestination: 'Choose where the cash goes.',
+  suppliersName: "Supplier's name",
+  destinations: { safe: 'The safe', bank: 'The bank', owner: 'The owner', supplier: 'A supplier', other: 'Other' },
+  figures: { terminalMinor: "Card terminal's total", transfersMinor: 'Transfers received' },
+  rungUp: 'Rung up',
+  difference: 'Difference',
+  takenOff: { emptied: 'Baskets emptied', removed: 'Lines removed' },
   afterTheCount: 'After the count',
   varianceNow: 'Variance now',
   repayments: 'Repayments',
@@ -81,6 +90,7 @@ export const shifts = {
   correctFigures: 'Correct the float or the count',
   correctHint: 'The shift stays locked. Your correction stands beside its figures.',
   deposits: 'Deposits',
+  cashlessVerdict: 'Card and transfers: {{verdict}}',
 };
 
 export const closing = {
@@ -90,6 +100,12 @@ export const closing = {
   closeQuestion: 'You counted {{amount}}. {{verdict}}. Once closed, the shift and its sales cannot be changed.',
   modes: { total: 'Type the total', pieces: 'Notes and coins' },
   countHint: 'All the cash in the drawer, the float included.',
+  cashlessHints: {
+    terminalMinor:
+      "This shift's payments on the terminal's slip, before refunds. Leave it blank if another till shares the terminal.",
+    transfersMinor: "As the bank's messages show them. Leave it blank if you cannot see them.",
+  },
+  againstRung: 'Rung up: {{amount}}. {{verdict}}.',
   emptyCount: 'Enter the count. If the drawer is empty, enter 0.',
   fixPieces: 'Correct the marked notes and coins.',
   howMany: 'How many of {{value}}',

@@ -1,10 +1,12 @@
 import {
   DAY_COLLECTIONS,
+  hasLapsed,
   oldestAccountDay,
   oldestHeldDay,
   RECENT_COLLECTIONS,
   RECENT_COMMANDS,
   SHIFT_COLLECTIONS,
+  type Confirmation,
   type MemoryBooks,
   type SyncedCollection,
 } from '@butcher/domain';
@@ -53,6 +55,20 @@ export function outdatedRows(books: MemoryBooks, today: string): RowKey[] {
         .all('shifts')
         .flatMap(({ id, status, openedAt }) => (status === 'open' ? [] : [{ id, createdAt: openedAt }])),
     ),
+  );
+  const confirmations = books.all('confirmations');
+  const isSettled = ({ status }: Confirmation): boolean => status === 'confirmed' || status === 'withdrawn';
+  add(
+    'confirmations',
+    beyondTheRecent(
+      confirmations
+        .filter(isSettled)
+        .map(({ id, answeredAt, createdAt }) => ({ id, createdAt: answeredAt ?? createdAt })),
+    ),
+  );
+  add(
+    'confirmations',
+    confirmations.flatMap((row) => (!isSettled(row) && hasLapsed(row, today) ? [row.id] : [])),
   );
   return outdated;
 }

@@ -5,6 +5,7 @@ import {
   isOneOf,
   maySeeCollection,
   oldestAccountDay,
+  oldestAskedDay,
   oldestHeldDay,
   OPEN_COLLECTIONS,
   seesOthers,
@@ -19,7 +20,7 @@ import {
 import { sql } from 'kysely';
 import type { ServerContext } from '../context';
 import { readBooks } from '../costing/settledBooks';
-import { selectBook, type BookQuery } from '../db/bookRows';
+import { selectBook, unindexed, type BookQuery } from '../db/bookRows';
 import { runBuiltOnce } from '../db/builtOnce';
 import { newestIds, openShiftIds } from '../db/heldRows';
 import { decodeRow, jsonColumns, type Columns } from '../db/rowCodec';
@@ -39,6 +40,14 @@ const CLOSED_SHIFT_DAYS = 7;
 function standingRows(tx: Queries, actor: Actor, collection: SyncedCollection, today: string): BookQuery[] {
   const all = selectBook(tx, actor.businessId, collection);
   if (isOneOf(DAY_COLLECTIONS, collection)) return [all.where('id', '>=', oldestHeldDay(today))];
+  if (collection === 'confirmations')
+    return [
+      all.where('day', '>=', oldestAskedDay(today)).where(unindexed('status'), 'in', ['open', 'missing']),
+      all
+        .where('kind', '=', 'supplier')
+        .where('status', '=', 'open')
+        .where(unindexed('day'), '<', oldestAskedDay(today)),
+    ];
   const newest = isOneOf(COSTED_COLLECTIONS, collection)
     ? [all.where('id', 'in', newestIds(tx, actor.businessId, collection))]
     : [];

@@ -4,6 +4,7 @@ import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { problemOf } from '../http/errors';
+import { watchBranches, WATCHED_AFTER } from '../watch/watchBranches';
 import { bookInOrder, type Incoming } from './bookInOrder';
 import { decideAlike, decisionIn } from './ownersDecision';
 
@@ -24,7 +25,15 @@ export async function push(
   rawItems: unknown[],
   log: FastifyBaseLogger,
 ): Promise<PushResult[]> {
-  const book = (items: Incoming[]): Promise<PushResult[]> => bookInOrder(context, caller, items, log);
+  let isWorthALook = false;
+  async function book(items: Incoming[]): Promise<PushResult[]> {
+    const booked = await bookInOrder(context, caller, items, log);
+    isWorthALook ||= items.some(
+      (incoming, index) =>
+        'item' in incoming && booked[index]?.status !== 'rejected' && WATCHED_AFTER.has(incoming.item.type),
+    );
+    return booked;
+  }
   const results: PushResult[] = [];
   const waiting: Incoming[] = [];
   for (const [index, raw] of rawItems.entries()) {
@@ -37,5 +46,8 @@ export async function push(
       results.push(...(await decideAlike(context, caller, { incoming, decision }, book)));
     }
   }
-  return [...results, ...(await book(waiting))];
+  results.push(...(await book(waiting)));
+  // The items are booked whatever comes of this, and the next look finds all that this one would have.
+  if (isWorthALook) await watchBranches(context, caller).catch((error: unknown) => log.error(error));
+  return results;
 }

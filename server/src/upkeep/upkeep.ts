@@ -6,6 +6,7 @@ import { findBackup } from '../backups/backupList';
 import { resumeRestore } from '../backups/restoreBackup';
 import { takeBackup } from '../backups/takeBackup';
 import type { ServerContext } from '../context';
+import { watchBranches } from '../watch/watchBranches';
 import { scrubIfDue } from './scrub';
 import { sweep } from './sweep';
 
@@ -18,7 +19,7 @@ const SETTLING_MS = 5 * 60_000;
 /** Longer than an upload may stall. A newer draft may be some process's work in hand. */
 const DRAFT_IDLE_MS = 5 * 60_000;
 
-async function backUpIfDue(
+async function doTheNightsWork(
   context: ServerContext,
   { id: businessId, timeZone, createdAt }: KeptBusiness,
 ): Promise<void> {
@@ -29,6 +30,8 @@ async function backUpIfDue(
   if (await findBackup(database.queries, businessId, 'clientId', clientId)) return;
 
   await takeBackup(context, { businessId, clientId, kind: 'nightly', createdBy: null });
+  // Also once a night, since a shift may never be closed and a pay-out becomes overdue by itself.
+  await watchBranches(context, { businessId, role: 'owner', branchIds: [] });
 }
 
 /**
@@ -46,7 +49,7 @@ export function runUpkeep(
     await files.dropDrafts(id, DRAFT_IDLE_MS);
     if (!deletionRequestedAt) {
       await resumeRestore(context, id);
-      return backups ? backUpIfDue(context, business) : undefined;
+      return backups ? doTheNightsWork(context, business) : undefined;
     }
     if (now().getTime() - Date.parse(deletionRequestedAt) >= ERASED_AFTER_DAYS * DAY_MS)
       await eraseBusiness(context, id);
