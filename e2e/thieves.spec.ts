@@ -3,7 +3,8 @@ import { salePayload } from '../domain/src/testing';
 import { listed, onServer, stockProduct } from './support/apiSteps';
 import { tapAndConfirm } from './support/dialogSteps';
 import { CASHIER, expect, t, test } from './support/fixtures';
-import { seesFigure } from './support/shiftSteps';
+import { addToBasket } from './support/saleSteps';
+import { openShift, seesFigure } from './support/shiftSteps';
 
 /** Karim, as the API sees him, with a shift in which he has sold 2,000.00 of lamb for cash. */
 async function busyTill(shop, server) {
@@ -132,4 +133,28 @@ test('the owner finds the largest sum first, opens its records and resolves seve
     .poll(() => listed(shop.owner, '/alerts?status=reviewed'))
     .toMatchObject(Array(3).fill({ note: 'Asked him' }));
   expect(await listed(shop.owner, '/alerts?status=open')).toMatchObject([{ rule: 'highExpenses' }]);
+});
+
+test('what is taken off the till is counted for the shift, offline too', async ({ shop }) => {
+  await stockProduct(shop);
+  await stockProduct(shop, { name: 'Mince' });
+  const phone = await shop.cashierPhone();
+  await phone.tap(t('home.newSale'));
+  await openShift(phone, '0');
+  const remove = (name) => phone.tap(new RegExp(`^${t('till.removeLine', { product: `.?${name}.?` })}$`));
+  await addToBasket(phone, 'Lamb leg', '2');
+  await addToBasket(phone, 'Mince', '1');
+  await remove('Mince');
+  await onServer(shop.owner, 'shifts').toMatchObject([{ baskets: { removedCount: 1, removedMinor: 4000 } }]);
+
+  await phone.setOffline(true);
+  await phone.sees(t('banner.offline', { pending: 0 }));
+  await remove('Lamb leg');
+  await phone.tap(new RegExp(t('menu.shift')), 'tab');
+  await phone.tap(t('closing.start'));
+  await phone.fill(t('shifts.counted'), '0');
+  await tapAndConfirm(phone, t('closing.close'));
+  await phone.setOffline(false);
+  const baskets = { removedCount: 1, removedMinor: 4000, emptiedCount: 1, emptiedMinor: 8000 };
+  await onServer(shop.owner, 'shifts').toMatchObject([{ status: 'closed', baskets }]);
 });

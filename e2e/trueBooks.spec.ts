@@ -35,7 +35,7 @@ const retypeCost = (phone, cost) => () => phone.fill(t('batches.cost'), cost);
 
 test('10 kg is sold, then the batch is typed in @bilingual', async ({ start }) => {
   const { butcher, phone, Leg } = await start({ Leg: 40 });
-  await butcher.offline(() => butcher.sell('Leg', '10'));
+  await butcher.offline(() => butcher.sellAnyway('Leg', '10'));
   await butcher.go('/reports');
   await phone.sees(t('reports.guess', { lines: 1, amount: money('0.00') }));
   await phone.snap('report-guess');
@@ -172,7 +172,7 @@ test("a price is raised, then only the batch's note is corrected", async ({ star
 
 test('2 go out with no stock, then 20 come in at 3.30', async ({ start }) => {
   const { butcher, Egg } = await start({ Egg: 5 });
-  await butcher.offline(() => butcher.sell('Egg', '2'));
+  await butcher.offline(() => butcher.sellAnyway('Egg', '2'));
   await butcher.buy('Egg', '20', '66');
   await butcher.seesStock(Egg, pieces(18), '59.40');
   await butcher.seesProfit('6.60', '3.40');

@@ -73,6 +73,8 @@ test('with 1 kg in stock, 2 kg is refused online; offline 2 kg and then 1 kg bot
   await counter.sell(7000);
   expect(await counter.sell(2000)).toMatchObject({ failure: { code: 'NOT_ENOUGH_STOCK' } });
   counter.network(OFFLINE);
+  // This try finds the connection gone, and the till then asks whether to sell anyway.
+  expect(await counter.sell(2000)).toMatchObject({ failure: { code: 'NOT_ENOUGH_STOCK' } });
   expect([await counter.sell(2000), await counter.sell(1000)]).toEqual([{ ok: true }, { ok: true }]);
   await counter.reconnect();
   expect(counter.figures()).toMatchObject({ lambG: -2000, pending: 0 });

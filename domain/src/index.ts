@@ -11,6 +11,7 @@ export {
   type EntryDetail,
   type Statement,
 } from './accounts/statement';
+export { groupAlerts, groupOf, stakeOf, type AlertGroup } from './alerts/alertGroups';
 export { closedByItself } from './alerts/raiseAlert';
 export { type BooksView, type Collection, type RowKey, type Rows, type Write } from './books/collections';
 export { RULES, type Command, type CommandType, type Payload } from './books/commands';
@@ -34,6 +35,8 @@ export { pluSchema, saveProduct } from './catalog/productRules';
 export { confirmsName, searchable, searchIn, searchKey } from './catalog/searchKey';
 export { shortNames } from './catalog/shortNames';
 export { compareText } from './catalog/textOrder';
+export { hasLapsed, oldestAskedDay, supplierNamedIn } from './confirmations/confirmationRules';
+export { confirmationId } from './confirmations/listForOwner';
 export { openingLine, takesOpeningStock } from './firstDay/openingStock';
 export { priceChangedBy } from './firstDay/priceChange';
 export {
@@ -73,7 +76,7 @@ export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
 export { postingsOf } from './ledger/postings';
 export { Totals } from './ledger/totals';
-export { addFigures, mulDiv, sumBy } from './money/arithmetic';
+export { addFigures, mulDiv, percentOf, sumBy } from './money/arithmetic';
 export { currencyDecimals, currencyOfLocale, isCurrency, otherCurrencies, USUAL_CURRENCIES } from './money/currency';
 export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits, type TypedNumber } from './money/typedNumber';
@@ -135,7 +138,9 @@ export {
   valueDigits,
 } from './sales/scaleLabels';
 export { likelyHanded, settle, type Offer, type Settlement, type Unsettled } from './sales/tender';
+export { basketTallySchema, NO_BASKETS, tallyOfRemoval } from './shifts/baskets';
 export { cashierFigures, type CashierFigures } from './shifts/cashierFigures';
+export { cashlessChecks, cashlessVariance, type CashlessCheck } from './shifts/cashless';
 export { denominationsTotal, denominationValues } from './shifts/denominations';
 export { CASH_TERMS, cashEffect, EMPTY_SHIFT_TOTALS, exceedsVarianceLimit, expectedCash } from './shifts/expectedCash';
 export { concernsShift, salesMatchingVariance } from './shifts/likelyCauses';
@@ -209,3 +214,5 @@ export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './te
 export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
 export { timeAmongCounts, timeOnDay, type Happening } from './time/placing';
 export { clockOf, dayAt } from './time/shopClock';
+export { EVIDENCE_DAYS, type CountFinding, type Evidence } from './watch/evidence';
+export { watchBranch } from './watch/watchBranch';

@@ -4,7 +4,7 @@ import { reverseBecause, saveAndClose } from './dialogSteps';
 import { money } from './figures';
 import { t } from './fixtures';
 import type { Phone } from './phone';
-import { ringSale } from './saleSteps';
+import { addToBasket, ringSale } from './saleSteps';
 import { seesFigure } from './shiftSteps';
 
 export const SUPPLIER = 'Hill Farm';
@@ -81,6 +81,15 @@ export class Butcher {
   async sell(name: string, keys: string): Promise<void> {
     await this.go('/sale');
     await ringSale(this.phone, name, keys);
+  }
+
+  /** Offline, when the books have none. */
+  async sellAnyway(name: string, keys: string): Promise<void> {
+    await this.go('/sale');
+    await addToBasket(this.phone, name, keys);
+    await this.phone.tap(t('common.methods.cash'));
+    await this.phone.tap(t('till.sellAnyway'));
+    await this.phone.role('button', t('receipt.print')).waitFor();
   }
 
   async adjust(product: { id: string }, kind: 'count' | 'waste' | 'transfer', qty: string): Promise<void> {

@@ -19,6 +19,10 @@ export async function pressKeys(phone: Phone, keys: string): Promise<void> {
 
 export async function addToBasket(phone: Phone, name: string, keys: string): Promise<void> {
   await tile(phone, name).click();
+  // A piece raises no keypad until its line is tapped.
+  const line = phone.page.locator('[aria-live=polite]').filter({ hasText: name }).last();
+  await line.waitFor();
+  if (keys && !(await phone.role('button', '0').isVisible())) await line.click();
   await pressKeys(phone, keys);
 }
 

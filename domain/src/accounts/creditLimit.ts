@@ -15,5 +15,9 @@ export function creditRefusal(customer: Customer | undefined, creditMinor: numbe
 export function enforceCreditLimit(draft: Draft, sale: AlertSubject, refusal: Refusal | null): void {
   if (!refusal || draft.can('approve')) return;
   if (!draft.offline) refuse(refusal.code, refusal.details);
-  raiseAlert(draft, 'overCreditLimit', sale, 'high', refusal.details);
+  const { owedMinor, limitMinor } = refusal.details;
+  raiseAlert(draft, 'overCreditLimit', sale, 'high', {
+    ...refusal.details,
+    stakeMinor: Number(owedMinor) - Number(limitMinor),
+  });
 }

@@ -16,7 +16,13 @@ export function checkYields(draft: Draft, batch: SlaughterBatch): void {
 
   if (lowYield && yieldPct !== null) {
     const severe = comparePct(carcassWeightG, liveWeightG, minYieldPct - SEVERE_SHORTFALL_POINTS) <= 0;
-    raiseAlert(draft, 'lowYield', subject, severe ? 'high' : 'low', { animalType, yieldPct, limitPct: minYieldPct });
+    const stakeMinor = Math.round((batch.costMinor * (minYieldPct - yieldPct)) / minYieldPct);
+    raiseAlert(draft, 'lowYield', subject, severe ? 'high' : 'low', {
+      animalType,
+      yieldPct,
+      limitPct: minYieldPct,
+      stakeMinor,
+    });
   }
   const limitPct = batch.minCutYieldPct;
   if (lowCutYield && cutYieldPct !== null && limitPct !== null) {

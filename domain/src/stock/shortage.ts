@@ -8,7 +8,7 @@ import type { StockRecord } from './moves';
 type Counted = CostedQty & { countedQty: number };
 
 /** Drip and the scale account for less than this. */
-const LEAST_MISSING_QTY: Record<Unit, number> = { kg: 500, piece: 1 };
+const LEAST_MISSING_QTY: Record<Unit, number> = { kg: 1000, piece: 1 };
 
 export function countedLines({ collection, row }: StockRecord): Counted[] {
   if (collection === 'takes') return row.lines;

@@ -6,7 +6,7 @@ import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { importAction, starterCutsAction } from '@/components/firstDay/firstDayActions';
-import { SearchBox } from '@/components/form/TextBox';
+import { SearchRow } from '@/components/form/SearchRow';
 import { Screen } from '@/components/layout/Screen';
 import { Chips } from '@/components/ui/Chips';
 import { useShop } from '@/hooks/core/useShop';
@@ -35,15 +35,16 @@ export default function ProductList(): ReactElement {
                 onPress={() => router.navigate('/products/prices')}
               />
             )}
-            <SearchBox value={query} onChangeText={setQuery} />
-            <Chips
-              choices={[
-                { value: 'active', label: t('products.active') },
-                { value: 'archived', label: t('common.archived') },
-              ]}
-              selected={shown}
-              onPress={setShown}
-            />
+            <SearchRow value={query} onChangeText={setQuery}>
+              <Chips
+                choices={[
+                  { value: 'active', label: t('products.active') },
+                  { value: 'archived', label: t('common.archived') },
+                ]}
+                selected={shown}
+                onPress={setShown}
+              />
+            </SearchRow>
           </>
         }
         renderCard={({ id, name, unit, priceMinor, plu }) => (

@@ -1,4 +1,4 @@
-import { closedByItself, type Alert, type AlertGroup } from '@butcher/domain';
+import { closedByItself, type Alert, type AlertGroup, type AnimalType } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -16,6 +16,7 @@ import { Touchable } from '../buttons/Touchable';
 import { Fact } from '../data/Fact';
 import { RecordCard } from '../data/RecordCard';
 import { SideBySide } from '../layout/SideBySide';
+import { UsualYieldOffer } from '../slaughter/UsualYieldOffer';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
@@ -105,6 +106,7 @@ export function AlertCard({ group: { alerts, stakeMinor, severity }, onResolve, 
           {t('alerts.alike', { alerts: alerts.length })}
         </AppText>
       )}
+      {rule === 'lowYield' && status === 'open' && <UsualYieldOffer animalType={facts.animalType as AnimalType} />}
       <EarlierWords alert={alert} />
       <Fact label={t('common.note')} value={closedByItself(alert) ? t('alerts.putRight') : alert.note} />
       <Notice message={reopening.error} />

@@ -26,6 +26,7 @@ import { isolate } from '@/utils/format';
 import { useFailureText } from '../core/useFailureText';
 import { useShop } from '../core/useShop';
 import { useProducts } from '../products/useProducts';
+import { useBasketWatch } from '../shifts/useBasketWatch';
 import { useApproval, type Approving } from './useApproval';
 import { useBasket, type OpenBasket } from './useBasket';
 import { useLineAdvice, type Advice } from './useLineAdvice';
@@ -50,6 +51,7 @@ export interface Till extends OpenBasket, Approving, Paying {
 export function useTill(shiftId: string, onAskApproval: () => void): Till {
   const { t } = useTranslation();
   const { settings, formats } = useShop();
+  const { noteRemoved } = useBasketWatch();
   const { decimals } = formats;
   const failureText = useFailureText();
   const products = useProducts();
@@ -111,6 +113,7 @@ export function useTill(shiftId: string, onAskApproval: () => void): Till {
     });
 
   function remove(gone: ReadLine[]): void {
+    noteRemoved(gone, gone.length === lines.length);
     setNotice(null);
     edit((current) =>
       gone.length === current.lines.length ? null : gone.reduce((left, { id }) => removeLine(left, id), current),

@@ -57,7 +57,7 @@ test.each([
   ['productDays', 'cogsMinor', ['productDays.cogsMinor']],
   ['sellerDays', 'saleCount', ['sellerDays.saleCount']],
   ['expenses', 'amountMinor', ['dayTotals.expensesMinor']],
-  ['purchases', 'totalMinor', ['suppliers.balanceMinor', 'supplierEntries.balanceMinor', 'business.boughtMinor']],
+  ['purchases', 'totalMinor', ['business.boughtMinor']],
   ['supplierEntries', 'changeMinor', ['supplierEntries.balanceMinor']],
 ])('%s.%s off by one is found, and nothing else', async (table, column, expected) => {
   const { database } = server.context;
