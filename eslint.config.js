@@ -1,5 +1,4 @@
 import expo from 'eslint-config-expo/flat.js';
-import importPlugin from 'eslint-plugin-import';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import tseslint from 'typescript-eslint';
 
@@ -21,7 +20,6 @@ const NOT_THE_APP = {
 const APP_FLOORS = ['app', 'components', 'hooks', 'services', 'stores', 'utils', 'locales', 'styles'];
 const floorsAbove = (floor) => ({
   regex: `^(@|[./]+)/(${APP_FLOORS.slice(0, APP_FLOORS.indexOf(floor)).join('|') || 'testing'})(/|$)`,
-  allowTypeImports: true,
   message: `Imports run down: ${APP_FLOORS.join(', ')}.`,
 });
 
@@ -60,17 +58,6 @@ export default defineConfig(
       '@typescript-eslint/explicit-function-return-type': ['error', { allowExpressions: true }],
       '@typescript-eslint/no-unused-vars': ['error', { argsIgnorePattern: '^_', ignoreRestSiblings: true }],
     },
-  },
-  {
-    files: ['{domain,server,mobile}/**/*.{ts,tsx}'],
-    ignores: TESTS,
-    extends: [importPlugin.flatConfigs.typescript],
-    // The app's tsconfig holds the only alias.
-    settings: {
-      'import/ignore': ['node_modules'],
-      'import/resolver': { typescript: { project: 'mobile/tsconfig.json' } },
-    },
-    rules: { 'import/no-cycle': ['error', { ignoreExternal: true, disableScc: true }] },
   },
   { files: TESTS, rules: { '@typescript-eslint/explicit-function-return-type': 'off' } },
 

@@ -23,7 +23,14 @@ export { MemoryBooks } from './books/memoryBooks';
 export { idsNamedBy, rowMadeBy, rowsNamedBy, shiftOf } from './books/namedRows';
 export { businessSetupSchema, openingBooks, type BusinessSetup } from './books/openingBooks';
 export { REFUSALS, type Refusal } from './books/refusal';
-export { KEPT_BY_RESTORE, recreation, ROLLBACK_COUNTS, SET_ASIDE_BY_RESTORE, setAsideId } from './books/restoring';
+export {
+  KEPT_BY_RESTORE,
+  recreation,
+  ROLLBACK_COUNTS,
+  SET_ASIDE_BY_RESTORE,
+  setAsideId,
+  type BackupDetail,
+} from './books/restoring';
 export { type Rule } from './books/rule';
 export { timeOrderedId } from './books/timeOrderedId';
 export { Turns } from './books/turns';

@@ -1,5 +1,5 @@
 import { create } from 'zustand';
-import type { SyncState } from '@/services/sync/syncEngine';
+import type { SyncState } from './syncState';
 
 /** The signed-in user's view of the books and their queue, as the sync engine last published them. */
 export const useBooksStore = create<{ books: SyncState | null }>(() => ({ books: null }));

@@ -1,7 +1,7 @@
 import type { Actor, Approver, Role, SignedIn } from '@butcher/domain';
 import { create } from 'zustand';
 import type { Language } from '@/locales';
-import type { Ending } from '@/services/sync/syncLoop';
+import type { Ending } from './syncState';
 
 export interface PinLock {
   salt: string;

@@ -1,7 +1,8 @@
 import type { Actor, CommandType, Payload } from '@butcher/domain';
 import { productPayload, salePayload } from '@butcher/domain/testing';
 import { RequestFailure, type KeyValueStore, type SyncApi } from '../../mobile/services/sync/surroundings';
-import { SyncEngine, type SyncState } from '../../mobile/services/sync/syncEngine';
+import { SyncEngine } from '../../mobile/services/sync/syncEngine';
+import type { SyncState } from '../../mobile/stores/syncState';
 
 export interface Day {
   actor: Actor;

@@ -1,7 +1,7 @@
 import type { Actor, Collection, CommandType, Payload, Rows, SignedIn } from '@butcher/domain';
 import type { KeyValueStore, Surroundings } from '../../mobile/services/sync/surroundings';
-import { SyncEngine, type SaveResult, type SyncState } from '../../mobile/services/sync/syncEngine';
-import type { Ending } from '../../mobile/services/sync/syncLoop';
+import { SyncEngine, type SaveResult } from '../../mobile/services/sync/syncEngine';
+import type { Ending, SyncState } from '../../mobile/stores/syncState';
 import { signIn } from '../../server/src/auth/signIn';
 import type { World } from './world';
 

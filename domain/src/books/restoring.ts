@@ -1,4 +1,4 @@
-import type { SetAside } from '../models';
+import type { Backup, SetAside } from '../models';
 import type { BooksView, Collection, RowKey } from './collections';
 import type { Command } from './commands';
 
@@ -99,4 +99,9 @@ export function recreation(books: BooksView, { record, at }: SetAside): { comman
       return { command: { type: 'supplier.save', payload: { id, name, phone, archived, openingBalanceMinor } }, at };
     }
   }
+}
+
+export interface BackupDetail extends Backup {
+  /** Records of each kind that were added or changed after the backup. */
+  changedSince: Record<CountedCollection, number>;
 }

@@ -1,5 +1,8 @@
-import type { Write } from '../books/collections';
-import type { CountedCollection } from '../books/restoring';
+import type { Branch } from './business';
+import type { Order } from './order';
+import type { Customer, Party } from './party';
+import type { Product } from './product';
+import type { Shift } from './shift';
 
 export type BackupKind = 'manual' | 'nightly' | 'beforeRestore';
 
@@ -20,16 +23,20 @@ export interface Backup {
   createdBy: string | null;
 }
 
-export interface BackupDetail extends Backup {
-  /** Records of each kind that were added or changed after the backup. */
-  changedSince: Record<CountedCollection, number>;
+interface Nameable {
+  shifts: Shift;
+  customers: Customer;
+  suppliers: Party;
+  products: Product;
+  branches: Branch;
+  orders: Order;
 }
 
 /** A record that a restore removed, held in case a phone's queue still names it. */
 export interface SetAside {
   /** `<collection>:<id>` */
   id: string;
-  record: Extract<Write, { collection: 'shifts' | 'customers' | 'suppliers' | 'products' | 'branches' | 'orders' }>;
+  record: { [Name in keyof Nameable]: { collection: Name; row: Nameable[Name] } }[keyof Nameable];
   /** When the restore ran. */
   at: string;
 }

@@ -4,9 +4,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CrashBoundary } from '@/components/layout/CrashBoundary';
-import { Icon, type IconName } from '@/components/ui/Icon';
+import { Icon } from '@/components/ui/Icon';
 import { useIsSideways } from '@/hooks/core/useIsSideways';
 import { color, font, fontSize, size } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 
 // Taller than the default, since Cairo's line would be clipped.
 const BAR_HEIGHT = { upright: 60, sideways: size.target + StyleSheet.hairlineWidth };

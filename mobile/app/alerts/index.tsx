@@ -4,13 +4,14 @@ import { useTranslation } from 'react-i18next';
 import { AlertCard } from '@/components/alerts/AlertCard';
 import { ConfirmationsRow } from '@/components/alerts/ConfirmationsRow';
 import { ResolveAlertDialog } from '@/components/alerts/ResolveAlertDialog';
-import { ActionButton, type Action } from '@/components/buttons/ActionButton';
+import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
 import { BranchFilter } from '@/components/form/FilterBox';
 import { Screen } from '@/components/layout/Screen';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { Chips } from '@/components/ui/Chips';
 import { useAlerts } from '@/hooks/alerts/useAlerts';
+import type { Action } from '@/utils/screenParts';
 
 const STATUSES = ['open', 'reviewed', 'dismissed'] as const;
 

@@ -2,7 +2,6 @@ import { hasOwnStock, searchIn } from '@butcher/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '@/components/buttons/ActionButton';
 import { CardList } from '@/components/data/CardList';
 import { SearchRow } from '@/components/form/SearchRow';
 import { StockCard } from '@/components/inventory/StockCard';
@@ -13,6 +12,7 @@ import type { EmptyStateProps } from '@/components/ui/EmptyState';
 import { useShop } from '@/hooks/core/useShop';
 import { useStockedProducts } from '@/hooks/products/useProducts';
 import { i18n } from '@/locales';
+import type { Action } from '@/utils/screenParts';
 
 function noProducts(mayAdd: boolean): EmptyStateProps {
   return {

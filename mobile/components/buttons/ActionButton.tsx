@@ -3,8 +3,9 @@ import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'r
 import { IconButton } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
 import { color, radius, size, space, tones } from '@/styles/tokens';
+import type { Action } from '@/utils/screenParts';
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Touchable } from './Touchable';
 
 const KINDS = {
@@ -13,12 +14,6 @@ const KINDS = {
   quiet: { ground: tones.neutral.tint, ink: color.text },
   danger: { ground: tones.danger.tint, ink: tones.danger.ink },
 };
-
-export interface Action {
-  label: string;
-  onPress(): void;
-  icon?: IconName;
-}
 
 export interface ActionButtonProps extends Action {
   kind?: keyof typeof KINDS;

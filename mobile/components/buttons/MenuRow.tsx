@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { color, radius, space, tones } from '@/styles/tokens';
+import type { Action } from '@/utils/screenParts';
 import { ListRow } from '../data/ListRow';
 import { Icon } from '../ui/Icon';
 import { Pill, type PillProps } from '../ui/Pill';
-import type { Action } from './ActionButton';
 
 export function MenuRow({
   label,

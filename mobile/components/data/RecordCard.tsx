@@ -1,11 +1,12 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { radius, size, space, type Tone } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 import { Touchable } from '../buttons/Touchable';
 import { OutlinedCard } from '../layout/OutlinedCard';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Pill, type PillProps } from '../ui/Pill';
 
 type Maybe<Item> = Item | false | null | undefined;

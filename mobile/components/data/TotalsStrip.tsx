@@ -1,14 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { color, radius, space, type Tone } from '@/styles/tokens';
+import { color, radius, space } from '@/styles/tokens';
+import type { Total } from '@/utils/screenParts';
 import { Row } from '../layout/Row';
 import { AppText } from '../ui/AppText';
-
-export interface Total {
-  label: string;
-  value: string;
-  tone?: Tone;
-}
 
 export function TotalsStrip({ totals }: { totals: Total[] }): ReactElement {
   return (

@@ -1,8 +1,9 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { size, space, tones } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 
 export interface CentredMessageProps {
   message: string;

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { useRows, useTable } from '@/hooks/core/useBooks';
 import { useShop } from '@/hooks/core/useShop';
 import { useProducts } from '@/hooks/products/useProducts';
-import type { Action } from '../buttons/ActionButton';
+import type { Action } from '@/utils/screenParts';
 import { MenuRow } from '../buttons/MenuRow';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';

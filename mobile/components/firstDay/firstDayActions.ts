@@ -1,7 +1,7 @@
 import type { ImportKind } from '@butcher/domain';
 import { router } from 'expo-router';
 import { i18n } from '@/locales';
-import type { Action } from '../buttons/ActionButton';
+import type { Action } from '@/utils/screenParts';
 
 export function importAction(kind: ImportKind): Required<Action> {
   return {

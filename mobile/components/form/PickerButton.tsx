@@ -2,9 +2,10 @@ import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { color } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { inputBox, type LabelledProps } from './Labelled';
 
 interface PickerButtonProps extends Pick<LabelledProps, 'label' | 'error'> {

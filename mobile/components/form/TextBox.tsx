@@ -6,9 +6,10 @@ import { TextInput as PaperInput } from 'react-native-paper';
 import useLatestCallback from 'use-latest-callback';
 import { noteUse } from '@/services/core/idleLock';
 import { color, fontSize, size, space } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 import { Row } from '../layout/Row';
 import { AppText, direction, TEXT_GROWTH } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Labelled, type LabelledProps } from './Labelled';
 
 export type TextBoxProps = LabelledProps &

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { color, radius, space } from '@/styles/tokens';
-import type { Action } from '../buttons/ActionButton';
+import type { Action } from '@/utils/screenParts';
 import { Touchable } from '../buttons/Touchable';
 import { AppText } from '../ui/AppText';
 import { Icon } from '../ui/Icon';

@@ -14,8 +14,9 @@ import { historyCache } from '@/services/core/historyCache';
 import { noteUse } from '@/services/core/idleLock';
 import { paperTheme } from '@/styles/paperTheme';
 import { color } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 import { direction } from '../ui/AppText';
-import { Icon, type IconName } from '../ui/Icon';
+import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { BannerForVoiceOver } from './SyncBanner';
 

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { useShop } from '@/hooks/core/useShop';
 import { usePartyChoices } from '@/hooks/parties/usePartyChoices';
 import { color, radius, space } from '@/styles/tokens';
-import type { Action } from '../buttons/ActionButton';
+import type { Action } from '@/utils/screenParts';
 import { Touchable } from '../buttons/Touchable';
 import { PickDialog } from '../dialogs/PickDialog';
 import { Row } from '../layout/Row';

@@ -1,9 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { color, size, space } from '@/styles/tokens';
-import { ActionButton, type Action } from '../buttons/ActionButton';
+import type { Action, IconName } from '@/utils/screenParts';
+import { ActionButton } from '../buttons/ActionButton';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 export interface EmptyStateProps {
   icon: IconName;

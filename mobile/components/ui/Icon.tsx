@@ -1,10 +1,8 @@
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons';
-import type { ComponentProps, ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { I18nManager, StyleSheet } from 'react-native';
 import { color as colors, size as sizes } from '@/styles/tokens';
-
-/** Write a name out in full, in quotes: the web build keeps only the icons that it finds so. */
-export type IconName = ComponentProps<typeof MaterialCommunityIcons>['name'];
+import type { IconName } from '@/utils/screenParts';
 
 const POINTING = /^(chevron|arrow)-(left|right)$|^logout$/;
 

@@ -3,9 +3,10 @@ import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useSpoken } from '@/hooks/core/useSpoken';
 import { radius, space, tones, type Tone } from '@/styles/tokens';
+import type { IconName } from '@/utils/screenParts';
 import { Row } from '../layout/Row';
 import { AppText } from './AppText';
-import { Icon, type IconName } from './Icon';
+import { Icon } from './Icon';
 
 const ICONS: Partial<Record<Tone, IconName>> = {
   danger: 'alert-circle-outline',

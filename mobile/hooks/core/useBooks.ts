@@ -1,10 +1,8 @@
 import type { Rows, SyncedCollection } from '@butcher/domain';
 import { NavigationContext } from '@react-navigation/native';
 import { useCallback, useContext, useMemo, useSyncExternalStore } from 'react';
-import type { QueuedCommand } from '@/services/sync/commandQueue';
-import type { Tables } from '@/services/sync/liveView';
-import type { SyncState } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
+import type { QueuedCommand, SyncState, Tables } from '@/stores/syncState';
 
 const NO_ROWS = { rows: new Map() };
 

@@ -3,8 +3,8 @@ import { useFocusEffect } from 'expo-router';
 import { useCallback } from 'react';
 import useLatestCallback from 'use-latest-callback';
 import { failureOf } from '@/services/core/http';
-import type { SyncState } from '@/services/sync/syncEngine';
 import { useBooksStore } from '@/stores/booksStore';
+import type { SyncState } from '@/stores/syncState';
 
 interface ServerQuery {
   isEnabled: boolean;

@@ -17,9 +17,9 @@ import {
   type ReadLine,
 } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '@/components/buttons/ActionButton';
 import type { Tone } from '@/styles/tokens';
 import { isolate } from '@/utils/format';
+import type { Action } from '@/utils/screenParts';
 import { useBooks, useTable } from '../core/useBooks';
 import { useFailureText } from '../core/useFailureText';
 import { usePersonName, useShop } from '../core/useShop';

@@ -1,8 +1,8 @@
 import { gramsOf, searchIn, sumBy, type Sale, type Shift, type ShiftTotals } from '@butcher/domain';
 import { useMemo } from 'react';
-import type { Total } from '@/components/data/TotalsStrip';
 import { i18n } from '@/locales';
 import type { Formats } from '@/utils/format';
+import type { Total } from '@/utils/screenParts';
 import { onceKnown } from '@/utils/unknownFigure';
 import { useRows, useTable } from '../core/useBooks';
 import { newestFirst, type PagedRows } from '../core/useHistory';

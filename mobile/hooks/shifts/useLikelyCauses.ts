@@ -1,7 +1,7 @@
 import { concernsShift, salesMatchingVariance, type Shift } from '@butcher/domain';
 import { router } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import type { Action } from '@/components/buttons/ActionButton';
+import type { Action } from '@/utils/screenParts';
 import { useBooks, useRows } from '../core/useBooks';
 import { useAllRecords } from '../core/useRecords';
 import { useShop } from '../core/useShop';

@@ -1,7 +1,7 @@
 import { isCounted, settledVariance, sumBy, type Shift } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
-import type { Total } from '@/components/data/TotalsStrip';
 import { signed } from '@/utils/format';
+import type { Total } from '@/utils/screenParts';
 import { varianceVerdict } from '@/utils/shiftWording';
 import { onceKnown } from '@/utils/unknownFigure';
 import { useRows } from '../core/useBooks';

@@ -1,8 +1,8 @@
 import { parseCommand, saleCode, sumBy, type Command } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { i18n } from '@/locales';
-import type { Tables } from '@/services/sync/liveView';
 import type { Failure } from '@/services/sync/syncEngine';
+import type { Tables } from '@/stores/syncState';
 import { categoryName } from '@/utils/expenseCategories';
 import { isolate, type Formats } from '@/utils/format';
 import { useBooks } from '../core/useBooks';

@@ -1,7 +1,7 @@
 import type { Problem } from '@butcher/domain';
 import { useMemo } from 'react';
-import type { SyncState } from '@/services/sync/syncEngine';
 import { usePhotoStore } from '@/stores/photoStore';
+import type { SyncState } from '@/stores/syncState';
 import { useBooks } from '../core/useBooks';
 
 /** A shorter backlog is gone before a progress bar could be read. */

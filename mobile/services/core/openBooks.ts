@@ -11,11 +11,12 @@ import {
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
+import type { SyncState } from '@/stores/syncState';
 import { newId } from '../device/newId';
 import { isDueMark } from '../photos/photoUploads';
 import { keepPhotos, type RunningPhotos } from '../photos/userPhotos';
 import type { KeyValueStore, Surroundings } from '../sync/surroundings';
-import { SyncEngine, type SaveResult, type SyncListener, type SyncState } from '../sync/syncEngine';
+import { SyncEngine, type SaveResult, type SyncListener } from '../sync/syncEngine';
 import { isDraftKey, keepDrafts } from './drafts';
 import { request, type Connection } from './http';
 import { watchNetwork } from './network';

@@ -1,13 +1,13 @@
 import type { SignedIn } from '@butcher/domain';
 import { usePhotoStore } from '@/stores/photoStore';
 import { useSessionStore } from '@/stores/sessionStore';
+import type { SyncState } from '@/stores/syncState';
 import { isDraftKey } from '../core/drafts';
 import { request, type Connection } from '../core/http';
 import { newId } from '../device/newId';
 import { photoShelf } from '../device/photoShelf';
 import { shrinkPicture } from '../device/pictures';
 import type { KeyValueStore } from '../sync/surroundings';
-import type { SyncState } from '../sync/syncEngine';
 import { PhotoUploads } from './photoUploads';
 
 /** Longer than other requests: this is a few hundred kilobytes over a bad connection. */

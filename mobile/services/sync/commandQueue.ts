@@ -1,22 +1,11 @@
-import type { Command, Problem, Write } from '@butcher/domain';
+import type { Write } from '@butcher/domain';
+import type { QueuedCommand } from '../../stores/syncState';
 import { withNewerFields } from './olderRows';
 import { readStored } from './storedJson';
 import type { KeyValueStore } from './surroundings';
 
 const QUEUE_FORMAT = 2;
 const PREFIX = 'queue/';
-
-export interface QueuedCommand {
-  format: number;
-  seq: number;
-  clientId: string;
-  at: string;
-  command: Command;
-  /** Rows from the server's history that the command names and the local copy lacks. */
-  lookedUp?: Write[];
-  /** Set once the server has refused it. `kept`: the server holds it for the owner. */
-  rejection?: { error: Problem; kept: boolean };
-}
 
 const keyOf = (item: QueuedCommand): string => `${PREFIX}${item.seq}`;
 

@@ -1,5 +1,5 @@
 import { LIMITS, type Problem, type PullPage, type PushItem, type PushResult } from '@butcher/domain';
-import type { QueuedCommand } from './commandQueue';
+import type { QueuedCommand } from '../../stores/syncState';
 import type { PhoneBooks } from './phoneBooks';
 import { RequestFailure, type Surroundings } from './surroundings';
 

@@ -11,13 +11,9 @@ import {
   type Collection,
   type Outcome,
   type Rows,
-  type SyncedCollection,
   type Write,
 } from '@butcher/domain';
-import type { QueuedCommand } from './commandQueue';
-
-/** The wrapper is new whenever the rows change, which tells React without copying them. */
-export type Tables = { [C in SyncedCollection]: { rows: ReadonlyMap<string, Rows[C]> } };
+import type { QueuedCommand, Tables } from '../../stores/syncState';
 
 type Entry = Pick<QueuedCommand, 'clientId' | 'at' | 'command' | 'lookedUp'>;
 

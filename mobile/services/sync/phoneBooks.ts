@@ -1,6 +1,7 @@
 import type { Actor, PullPage } from '@butcher/domain';
+import type { Tables } from '../../stores/syncState';
 import { CommandQueue } from './commandQueue';
-import { LiveView, type Tables } from './liveView';
+import { LiveView } from './liveView';
 import { LocalCopy } from './localCopy';
 import { SteadyClock } from './steadyClock';
 import type { Surroundings } from './surroundings';

@@ -9,12 +9,11 @@ import {
   type Payload,
   type Write,
 } from '@butcher/domain';
-import type { QueuedCommand } from './commandQueue';
+import type { Ending, QueuedCommand, SyncState } from '../../stores/syncState';
 import { Exchange } from './exchange';
-import type { Tables } from './liveView';
 import { PhoneBooks } from './phoneBooks';
 import { RequestFailure, type Surroundings } from './surroundings';
-import { endingOf, SyncLoop, type Ending } from './syncLoop';
+import { endingOf, SyncLoop } from './syncLoop';
 
 /** How long a form waits for the server before its command counts as done. */
 const WAIT_MS = 1000;
@@ -27,22 +26,6 @@ export interface Failure {
 }
 
 export type SaveResult = { ok: true } | { ok: false; failure: Failure };
-
-export interface SyncState {
-  actor: Actor;
-  tables: Tables;
-  queue: QueuedCommand[];
-  /** By `seq`, the commands that the server has booked and the next pull will bring. It is changed in place. */
-  acknowledged: ReadonlySet<number>;
-  pendingCount: number;
-  /** This phone's, and those on the server that the user may see. */
-  rejectedCount: number;
-  reachable: boolean;
-  storageFailing: boolean;
-  /** Saved items that the disk has spoilt. */
-  damagedCount: number;
-  syncedAt: string | null;
-}
 
 export interface SyncListener {
   onChange(state: SyncState): void;

@@ -1,4 +1,5 @@
 import { Turns } from '@butcher/domain';
+import type { Ending } from '../../stores/syncState';
 import type { Exchange } from './exchange';
 import { RequestFailure, type Surroundings } from './surroundings';
 
@@ -6,9 +7,7 @@ const POLL_MS = 15_000;
 const FIRST_RETRY_MS = 1000;
 const LONGEST_RETRY_MS = 30_000;
 
-const ENDINGS = ['UNAUTHENTICATED', 'MEMBER_REMOVED', 'BUSINESS_DISABLED'] as const;
-/** Why the server will no longer talk to this sign-in. */
-export type Ending = (typeof ENDINGS)[number];
+const ENDINGS = ['UNAUTHENTICATED', 'MEMBER_REMOVED', 'BUSINESS_DISABLED'] satisfies Ending[];
 
 export function endingOf(error: unknown): Ending | undefined {
   return ENDINGS.find((code) => error instanceof RequestFailure && error.code === code);

@@ -8,7 +8,8 @@ import { costNextSlice, openCorrections } from '../costing/costNextSlice';
 import { settleCosts } from '../costing/settledBooks';
 import { LockedBooks } from '../db/lockedBooks';
 import { isOutage } from '../db/outage';
-import { LATER, PushRun, type Submission } from './pushRun';
+import { LATER, PushRun } from './pushRun';
+import type { Submission } from './rejections';
 
 /** An item to decide on, or the answer to one that could not be read. */
 export type Incoming = Submission | PushResult;

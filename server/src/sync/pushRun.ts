@@ -2,7 +2,6 @@ import {
   can,
   decide,
   type Outcome,
-  type ParsedCommand,
   type Payload,
   type Problem,
   type PushItem,
@@ -18,14 +17,7 @@ import { problemOf } from '../http/errors';
 import { bringBackNamed } from './bringBack';
 import { CommandLog } from './commandLog';
 import { preload } from './preload';
-import { discard, RejectionShelf, retryOf } from './rejections';
-
-export interface Submission {
-  item: PushItem;
-  parsed: ParsedCommand;
-  /** Of a kept item that the owner retries. Any other is the caller's. */
-  author?: Caller;
-}
+import { discard, RejectionShelf, retryOf, type Submission } from './rejections';
 
 /** The item, and those after it, must wait for a transaction of their own. */
 export const LATER = 'later';

@@ -1,7 +1,14 @@
-import { DAY_MS, parseCommand, type Member, type Problem, type PushItem, type Rejection } from '@butcher/domain';
-import { currentMembership } from '../auth/caller';
+import {
+  DAY_MS,
+  parseCommand,
+  type Member,
+  type ParsedCommand,
+  type Problem,
+  type PushItem,
+  type Rejection,
+} from '@butcher/domain';
+import { currentMembership, type Caller } from '../auth/caller';
 import type { LockedBooks } from '../db/lockedBooks';
-import type { Submission } from './pushRun';
 
 export const MAX_OPEN_REJECTIONS = 10_000;
 export const MAX_DISCARDED = 20_000;
@@ -107,4 +114,11 @@ export async function discard(books: LockedBooks, ids: string[], note: string | 
     if (row?.status === 'open')
       books.commit([{ collection: 'rejections', row: { ...row, status: 'discarded', note } }]);
   }
+}
+
+export interface Submission {
+  item: PushItem;
+  parsed: ParsedCommand;
+  /** Of a kept item that the owner retries. Any other is the caller's. */
+  author?: Caller;
 }
