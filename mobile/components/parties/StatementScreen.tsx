@@ -40,7 +40,7 @@ function StatementSheet({ worded, ref }: { worded: WordedStatement; ref: Ref<Vie
       <Headline label={closing.label} value={closing.amount} />
       <Fact bold label={t('statement.opening')} value={opening} />
       {lines.slice(0, MOST_DRAWN).map(({ id, day, title, detail, change, balance }) => (
-        <Row key={id} style={styles.line}>
+        <Row key={id} wrap style={styles.line}>
           <View style={styles.words}>
             <AppText size="small" bold>
               {title}
@@ -116,6 +116,6 @@ const styles = StyleSheet.create({
   // It reaches into the screen's padding, so that the image has a white margin of its own.
   sheet: { gap: space.sm, marginHorizontal: -space.lg, padding: space.lg, backgroundColor: color.surface },
   line: { alignItems: 'flex-start', paddingTop: space.sm, borderTopWidth: 1, borderTopColor: color.border },
-  words: { flex: 1 },
-  figures: { alignItems: 'flex-end', maxWidth: '55%' },
+  words: { flexGrow: 1, flexBasis: '50%', flexShrink: 1 },
+  figures: { alignItems: 'flex-end', marginStart: 'auto' },
 });

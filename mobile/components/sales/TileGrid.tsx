@@ -42,12 +42,15 @@ const Tile = memo(function Tile({ product, name, priceMinor, columns, compact, o
   const stockId = stockIdOf(product);
   const qty = useRow('stockLevels', stockId && stockLevelId(branch.id, stockId))?.qty ?? 0;
   const look = category ? categoryLook(category) : null;
-  const stock = stockId && (qty === 0 ? t('till.outOfStock') : formats.qty(qty, unit));
+  const [price, stock] = [formats.amount(priceMinor), stockId && formats.roughQty(qty, unit)];
+  const exactStock = stockId && (qty === 0 ? t('till.outOfStock') : formats.qty(qty, unit));
+  // What is shown stands in it word for word, for voice control. A screen reader also gets what was shortened.
+  const spoken = [...new Set([product.name, name, price, stock, exactStock])].filter(Boolean).join(', ');
   const stockTone = qty <= 0 ? 'danger' : isLowStock(product, qty) ? 'warning' : 'neutral';
   return (
     <View style={[styles.cell, { width: `${100 / columns}%` }]}>
       <Touchable
-        aria-label={[product.name, formats.price(priceMinor, unit), stock].filter(Boolean).join(', ')}
+        aria-label={spoken}
         onPress={() => onPick(product)}
         style={[styles.tile, compact && styles.compact, look && { backgroundColor: look.tint }]}
       >
@@ -59,11 +62,11 @@ const Tile = memo(function Tile({ product, name, priceMinor, columns, compact, o
         </View>
         <View style={styles.figures}>
           <AppText size="caption" bold tone={priceMinor === product.priceMinor ? 'brand' : 'success'}>
-            {formats.amount(priceMinor)}
+            {price}
           </AppText>
           {stock && (
             <AppText size="caption" tone={stockTone} numberOfLines={1} style={styles.stock}>
-              {formats.roughQty(qty, unit)}
+              {stock}
             </AppText>
           )}
         </View>
