@@ -15,7 +15,7 @@ export function balanceAfterPaying(party: Party, paidMinor: number): number {
 }
 
 /** Kept apart, because one party's advance does not settle another's debt. */
-export function totalBalances(parties: Party[]): { debtMinor: number; advanceMinor: number } {
+export function totalBalances(parties: Pick<Party, 'balanceMinor'>[]): { debtMinor: number; advanceMinor: number } {
   return {
     debtMinor: sumBy(parties, (party) => Math.max(party.balanceMinor, 0)),
     advanceMinor: sumBy(parties, (party) => Math.max(-party.balanceMinor, 0)),

@@ -1,4 +1,4 @@
-import type { DayTotals, Order, Party, ProductDay, SellerDay, ShiftTotals } from '../models';
+import type { DayTotals, Order, Party, ProductDay, SellerDay, ShiftTotals, TakingsTotal } from '../models';
 import type { Figures } from '../money/arithmetic';
 import { totalIdsOf } from '../reports/dailyTotals';
 import type { Account, Cause, Posting } from './postings';
@@ -10,15 +10,30 @@ const isRevenue = (account: Account): boolean =>
 const WEIGHT_IN: Cause[] = ['batch', 'purchase', 'transferIn'];
 
 function sellerFigures({ account, amountMinor, weightG = 0, occasion }: Posting): Figures<SellerDay> | null {
-  if (isRevenue(account))
+  if (isRevenue(account) || account === 'vatCollected')
     return { revenueMinor: -amountMinor, soldG: weightG, refundsMinor: occasion.cause === 'return' ? amountMinor : 0 };
   return account === 'tally' && occasion.cause === 'sale' ? { saleCount: 1 } : null;
 }
 
-function stockFigures({ occasion: { cause }, weightG = 0, guessedMinor = null }: Posting): Figures<DayTotals> | null {
-  if (WEIGHT_IN.includes(cause)) return { receivedG: weightG };
-  const guess = guessedMinor === null ? null : { guessCount: 1, guessedCostMinor: guessedMinor };
-  return cause === 'waste' ? { wastedG: -weightG, ...guess } : guess;
+function stockFigures({ occasion, amountMinor, weightG = 0, guessedMinor = null }: Posting): Figures<DayTotals> {
+  const figures: Figures<DayTotals> = { stockChangeMinor: amountMinor };
+  if (WEIGHT_IN.includes(occasion.cause)) return { ...figures, receivedG: weightG };
+  if (occasion.cause === 'waste') figures.wastedG = -weightG;
+  return guessedMinor === null ? figures : { ...figures, guessCount: 1, guessedCostMinor: guessedMinor };
+}
+
+const TAKEN_IN: Partial<Record<Account, TakingsTotal>> = {
+  drawer: 'cashTakingsMinor',
+  card: 'cardTakingsMinor',
+  transfer: 'transferTakingsMinor',
+  customers: 'creditTakingsMinor',
+  deposits: 'depositTakingsMinor',
+};
+
+/** Repayments, deposits and expenses go through the same accounts, and are not takings. */
+function takingsFigures({ account, amountMinor, occasion: { cause } }: Posting): Figures<DayTotals> | null {
+  const total = TAKEN_IN[account];
+  return total && (cause === 'sale' || cause === 'void' || cause === 'return') ? { [total]: amountMinor } : null;
 }
 
 function dayFigures(posting: Posting): Figures<DayTotals> | null {
@@ -33,7 +48,9 @@ function dayFigures(posting: Posting): Figures<DayTotals> | null {
     case 'expenses':
       return { expensesMinor: amountMinor };
     case 'vatCollected':
-      return { vatCollectedMinor: -amountMinor };
+      return { vatCollectedMinor: -amountMinor, refundsMinor: posting.occasion.cause === 'return' ? amountMinor : 0 };
+    case 'deposits':
+      return { depositChangeMinor: -amountMinor, ...takingsFigures(posting) };
     case 'vatPaid':
       return { vatPaidMinor: amountMinor };
     case 'countCorrections':
@@ -43,7 +60,7 @@ function dayFigures(posting: Posting): Figures<DayTotals> | null {
     case 'cashVariance':
       return { cashVarianceMinor: -amountMinor };
     default:
-      return sellerFigures(posting);
+      return takingsFigures(posting) ?? sellerFigures(posting);
   }
 }
 

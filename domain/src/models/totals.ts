@@ -1,11 +1,16 @@
+import type { TenderMethod } from './sale';
+
+/** What was paid by one method, with VAT and less refunds. */
+export type TakingsTotal = `${TenderMethod}TakingsMinor`;
+
 /** One branch's day. Corrections and variance are signed with gains positive. */
-export interface DayTotals {
+export interface DayTotals extends Record<TakingsTotal, number> {
   /** `<day>:<branchId>` */
   id: string;
   branchId: string;
   day: string;
   revenueMinor: number;
-  /** Already taken off the revenue. */
+  /** With their VAT, and already taken off the revenue. */
   refundsMinor: number;
   cogsMinor: number;
   vatCollectedMinor: number;
@@ -15,6 +20,9 @@ export interface DayTotals {
   countCorrectionMinor: number;
   costCorrectionMinor: number;
   cashVarianceMinor: number;
+  /** By how much the stock, live animals included, and the deposits held grew. Their sum up to a day is the balance. */
+  stockChangeMinor: number;
+  depositChangeMinor: number;
   saleCount: number;
   soldG: number;
   wastedG: number;
@@ -37,7 +45,7 @@ export interface ProductDay {
   cogsMinor: number;
 }
 
-/** One person's own sales in a branch, which is all that a cashier's Home may show. */
+/** One person's own sales in a branch, which is all that a cashier's Home may show. They include VAT, as the till does. */
 export interface SellerDay {
   /** `<day>:<branchId>:<userId>` */
   id: string;

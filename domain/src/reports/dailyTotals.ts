@@ -1,4 +1,11 @@
-import type { DayTotals, ProductDay, SellerDay } from '../models';
+import {
+  TENDER_METHODS,
+  type DayTotals,
+  type ProductDay,
+  type SellerDay,
+  type TakingsTotal,
+  type TenderMethod,
+} from '../models';
 
 export interface BranchDay {
   branchId: string;
@@ -18,6 +25,10 @@ export function sellerDayId(place: BranchDay, userId: string): string {
   return `${dayTotalsId(place)}:${userId}`;
 }
 
+export const takingsTotal = (method: TenderMethod): TakingsTotal => `${method}TakingsMinor`;
+
+export const TAKINGS_TOTALS = TENDER_METHODS.map(takingsTotal);
+
 export function blankDayTotals(id: string): DayTotals {
   const [day = '', branchId = ''] = id.split(':');
   return {
@@ -34,6 +45,13 @@ export function blankDayTotals(id: string): DayTotals {
     countCorrectionMinor: 0,
     costCorrectionMinor: 0,
     cashVarianceMinor: 0,
+    stockChangeMinor: 0,
+    depositChangeMinor: 0,
+    cashTakingsMinor: 0,
+    cardTakingsMinor: 0,
+    transferTakingsMinor: 0,
+    creditTakingsMinor: 0,
+    depositTakingsMinor: 0,
     saleCount: 0,
     soldG: 0,
     wastedG: 0,

@@ -1,5 +1,16 @@
-import type { DayTotals, Product, ProductDay, SlaughterBatch } from '../models';
+import type { totalBalances } from '../accounts/balances';
+import {
+  TENDER_METHODS,
+  type DayTotals,
+  type Product,
+  type ProductDay,
+  type SlaughterBatch,
+  type TakingsTotal,
+  type Tender,
+} from '../models';
 import { percentOf, sumBy } from '../money/arithmetic';
+import { takingsTotal, type BranchDay } from './dailyTotals';
+import type { DayRange } from './periods';
 
 /** The daily totals that a report adds up. */
 export const REPORTED_TOTALS = [
@@ -14,6 +25,8 @@ export const REPORTED_TOTALS = [
   'soldG',
   'guessCount',
   'guessedCostMinor',
+  'vatCollectedMinor',
+  'vatPaidMinor',
 ] as const;
 type ReportedTotals = Pick<DayTotals, (typeof REPORTED_TOTALS)[number]>;
 
@@ -26,11 +39,14 @@ export const REPORTED_BATCH_FIELDS = [
   'liveWeightG',
   'carcassWeightG',
   'costMinor',
+  'minYieldPct',
 ] as const;
 type ReportedBatch = Pick<SlaughterBatch, (typeof REPORTED_BATCH_FIELDS)[number]>;
 
 type ProductSales = Pick<ProductDay, 'productId' | 'qty' | 'revenueMinor' | 'cogsMinor'> &
-  Pick<Product, 'name' | 'unit'>;
+  Pick<Product, 'name' | 'unit' | 'category'>;
+
+type Margin = Pick<ProfitFigures, 'revenueMinor' | 'cogsMinor' | 'grossProfitMinor'>;
 
 export interface ProfitFigures {
   revenueMinor: number;
@@ -47,13 +63,24 @@ export interface ProfitFigures {
   /** Lines whose goods have not come in yet, and the cost that is guessed for them meanwhile. */
   guessCount: number;
   guessedCostMinor: number;
+  /** None of it is in the figures above. What is due is negative if more was paid than collected. */
+  vatCollectedMinor: number;
+  vatPaidMinor: number;
+  vatDueMinor: number;
 }
 
-/** Both days are included, and a null branch means all of them. */
-export interface ReportScope {
-  from: string;
-  to: string;
+/** A null branch means all of them. */
+export interface ReportScope extends DayRange {
   branchId: string | null;
+}
+
+/** What the shop has and owes at the end of a day. Debts are the whole business's, since an account has no branch. */
+export interface ShopWorth {
+  stockMinor: number;
+  animalsMinor: number;
+  customers: ReturnType<typeof totalBalances>;
+  suppliers: ReturnType<typeof totalBalances>;
+  depositsMinor: number;
 }
 
 export interface ProfitLoss extends ReportScope, ProfitFigures {
@@ -65,6 +92,28 @@ export interface ProfitLoss extends ReportScope, ProfitFigures {
   products: (ProductSales & { grossProfitMinor: number })[];
   /** Newest first, without the voided ones. */
   batches: (ReportedBatch & { yieldPct: number })[];
+  /** Those with records, largest revenue first. */
+  branches: (ProfitFigures & { branchId: string })[];
+  /** The period before, or null if nothing was recorded in it. */
+  previous: (DayRange & ProfitFigures) | null;
+  /** Largest first, without VAT. */
+  expenses: { category: string; amountMinor: number }[];
+  /** Less refunds and with VAT, for each method that was used. */
+  takings: Tender[];
+  /** Largest gross profit first. */
+  categories: (Margin & Pick<Product, 'category'>)[];
+  atEnd: ShopWorth;
+}
+
+export type BranchDayTotals = ReportedTotals & BranchDay & Pick<DayTotals, TakingsTotal>;
+
+/** What a report is made from. */
+export interface ReportSources extends Pick<ProfitLoss, 'expenses' | 'atEnd'> {
+  /** Oldest first. */
+  totals: BranchDayTotals[];
+  earlier: (DayRange & { totals: ReportedTotals[] }) | null;
+  products: ProductSales[];
+  batches: ReportedBatch[];
 }
 
 export function profitFigures(days: ReportedTotals[]): ProfitFigures {
@@ -89,26 +138,61 @@ export function profitFigures(days: ReportedTotals[]): ProfitFigures {
     soldG: sum('soldG'),
     guessCount: sum('guessCount'),
     guessedCostMinor: sum('guessedCostMinor'),
+    vatCollectedMinor: sum('vatCollectedMinor'),
+    vatPaidMinor: sum('vatPaidMinor'),
+    vatDueMinor: sum('vatCollectedMinor') - sum('vatPaidMinor'),
   };
 }
 
-export function profitLoss(
-  scope: ReportScope,
-  days: (ReportedTotals & { day: string })[],
-  products: ProductSales[],
-  batches: ReportedBatch[],
-): ProfitLoss {
-  const whole = profitFigures(days);
+/** What customers paid or were charged, less refunds. */
+export function takingsOf(figures: Pick<DayTotals, 'revenueMinor' | 'vatCollectedMinor'>): number {
+  return figures.revenueMinor + figures.vatCollectedMinor;
+}
+
+function groupedBy<Item, Key>(items: Item[], keyOf: (item: Item) => Key): [Key, Item[]][] {
+  const groups = new Map<Key, Item[]>();
+  for (const item of items) {
+    const group = groups.get(keyOf(item));
+    if (group) group.push(item);
+    else groups.set(keyOf(item), [item]);
+  }
+  return [...groups];
+}
+
+function marginOf(products: ProductSales[]): Margin {
+  const revenueMinor = sumBy(products, (product) => product.revenueMinor);
+  const cogsMinor = sumBy(products, (product) => product.cogsMinor);
+  return { revenueMinor, cogsMinor, grossProfitMinor: revenueMinor - cogsMinor };
+}
+
+const largestRevenueFirst = (a: Margin, b: Margin): number => b.revenueMinor - a.revenueMinor;
+
+export const largestProfitFirst = (a: Margin, b: Margin): number => b.grossProfitMinor - a.grossProfitMinor;
+
+export function profitLoss(scope: ReportScope, sources: ReportSources): ProfitLoss {
+  const { totals, earlier, batches, expenses, atEnd } = sources;
+  const whole = profitFigures(totals);
+  // A product whose only sales were voided leaves a row of zeros.
+  const sold = sources.products.filter(({ qty, revenueMinor, cogsMinor }) => qty || revenueMinor || cogsMinor);
   return {
     ...scope,
     ...whole,
-    roundingMinor: whole.revenueMinor - sumBy(products, (product) => product.revenueMinor),
-    days: days.map((totals) => ({ day: totals.day, ...profitFigures([totals]) })),
-    products: products
-      // A product whose only sales were voided leaves a row of zeros.
-      .filter(({ qty, revenueMinor, cogsMinor }) => qty !== 0 || revenueMinor !== 0 || cogsMinor !== 0)
-      .map((product) => ({ ...product, grossProfitMinor: product.revenueMinor - product.cogsMinor }))
-      .sort((a, b) => b.revenueMinor - a.revenueMinor),
+    roundingMinor: whole.revenueMinor - marginOf(sold).revenueMinor,
+    days: groupedBy(totals, ({ day }) => day).map(([day, own]) => ({ day, ...profitFigures(own) })),
+    products: sold.map((product) => ({ ...product, ...marginOf([product]) })).sort(largestRevenueFirst),
     batches: batches.map((batch) => ({ ...batch, yieldPct: percentOf(batch.carcassWeightG, batch.liveWeightG) })),
+    branches: groupedBy(totals, ({ branchId }) => branchId)
+      .map(([branchId, own]) => ({ branchId, ...profitFigures(own) }))
+      .sort(largestRevenueFirst),
+    previous: earlier?.totals.length ? { from: earlier.from, to: earlier.to, ...profitFigures(earlier.totals) } : null,
+    expenses,
+    takings: TENDER_METHODS.map((method) => ({
+      method,
+      amountMinor: sumBy(totals, (day) => day[takingsTotal(method)]),
+    })).filter(({ amountMinor }) => amountMinor !== 0),
+    categories: groupedBy(sold, ({ category }) => category)
+      .map(([category, own]) => ({ category, ...marginOf(own) }))
+      .sort(largestProfitFirst),
+    atEnd,
   };
 }

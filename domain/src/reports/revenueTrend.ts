@@ -1,4 +1,5 @@
-import { addDays, DAY_MS } from '../time/businessDay';
+import { addDays } from '../time/businessDay';
+import { daysBetween, firstOfMonth } from './periods';
 import type { ProfitLoss } from './profitLoss';
 
 const MOST_DAILY_POINTS = 92;
@@ -8,9 +9,6 @@ export interface RevenueTrend {
   /** Oldest first, with quiet steps as zero. A month goes by its first day. */
   points: { day: string; revenueMinor: number }[];
 }
-
-const firstOfMonth = (day: string): string => `${day.slice(0, 8)}01`;
-const daysBetween = (first: string, last: string): number => (Date.parse(last) - Date.parse(first)) / DAY_MS;
 
 /** Runs from the first day with records to the last, since the range asked for may reach far past the shop's life. */
 export function revenueTrend({ days }: Pick<ProfitLoss, 'days'>): RevenueTrend {

@@ -101,6 +101,9 @@ const ROUTES = {
   'POST /files': [ANY_MEMBER, () => ({ payload: photoForm(testId()) })],
   'GET /files/:id': [ITS_AUTHOR, cashiersPhoto],
   'GET /reports/cashiers': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
+  'GET /exports/workbook': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
+  'GET /exports/journal': [OUR_OWNER, ({ branchId }) => ({ query: { ...YEAR, branchId } })],
+  'GET /exports/progress': [ANY_OWNER],
   'POST /backups': [ANY_OWNER],
   'POST /imports/preview': [ANY_OWNER, () => ({ payload: importForm('Name\nSami', { kind: 'customers' }) })],
   'POST /imports': [

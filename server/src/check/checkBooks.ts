@@ -1,4 +1,4 @@
-import { postingsOf, REPORTED_TOTALS, type Totals, type Write } from '@butcher/domain';
+import { postingsOf, REPORTED_TOTALS, TAKINGS_TOTALS, type Totals, type Write } from '@butcher/domain';
 import { sql } from 'kysely';
 import { readBooks } from '../costing/settledBooks';
 import { ACCOUNTS } from '../db/accountTables';
@@ -9,6 +9,12 @@ import { checkShifts } from './checkShifts';
 import { walkRecords } from './walkRecords';
 
 const MONEY_RECORDS = ['expenses', 'drawerMoves', 'supplierEntries', 'customerEntries', 'deposits'] as const;
+
+const DAY_FIGURES = [
+  ...REPORTED_TOTALS,
+  ...TAKINGS_TOTALS,
+  ...(['refundsMinor', 'wastedG', 'receivedG', 'stockChangeMinor', 'depositChangeMinor'] as const),
+];
 
 /** A balance is what the records post, and also what the lines of the account add up to. */
 async function checkBalances(audit: Audit, totals: Totals): Promise<void> {
@@ -42,11 +48,7 @@ export function checkBusiness(
     await checkBalances(audit, totals);
     await audit.compareAll('orders', ['heldMinor'], totals.orders);
     await checkShifts(audit, totals);
-    await audit.compareAll(
-      'dayTotals',
-      [...REPORTED_TOTALS, 'refundsMinor', 'wastedG', 'receivedG', 'vatCollectedMinor', 'vatPaidMinor'],
-      totals.dayTotals,
-    );
+    await audit.compareAll('dayTotals', DAY_FIGURES, totals.dayTotals);
     await audit.compareAll('productDays', ['qty', 'revenueMinor', 'cogsMinor'], totals.productDays);
     await audit.compareAll('sellerDays', ['revenueMinor', 'refundsMinor', 'saleCount', 'soldG'], totals.sellerDays);
     await checkMeatIsAccountedFor(audit);

@@ -4,6 +4,7 @@ import { SCHEMA } from '../db/migrate';
 import { DROPPED_BY_TIMELINES } from '../db/migrations/003-timelines';
 import type { Columns } from '../db/rowCodec';
 import type { Queries } from '../db/schema';
+import { addTakings } from './addTakings';
 import { nameMembers } from './nameMembers';
 import { toTimelines } from './toTimelines';
 import { toTrade } from './toTrade';
@@ -19,6 +20,7 @@ const UPGRADES: Upgrade[] = [
   { to: '003-timelines', dropped: DROPPED_BY_TIMELINES, rebuild: toTimelines },
   { to: '005-team', rebuild: nameMembers },
   { to: '006-trade', rebuild: toTrade },
+  { to: '008-takings', rebuild: addTakings },
 ];
 
 const upgradesAfter = (format: string): Upgrade[] => UPGRADES.filter(({ to }) => to > format);
