@@ -95,10 +95,11 @@ test("each list's filters and search narrow it, and widen it again", async ({ sh
     await phone.sees(t('shifts.empty'));
 
     await phone.tap(t('cashiers.title'));
-    await expect(phone.role('heading', OWNER_NAME)).toBeVisible();
+    const rowOf = (person) => phone.role('button', new RegExp(`^${person} Sold`));
+    await expect(rowOf(OWNER_NAME)).toBeVisible();
     await narrow(phone, t('common.branch'), BRANCH);
-    await expect(phone.role('heading', CASHIER_NAME)).toBeVisible();
-    await expect(phone.role('heading', OWNER_NAME)).toBeHidden();
+    await expect(rowOf(CASHIER_NAME)).toBeVisible();
+    await expect(rowOf(OWNER_NAME)).toBeHidden();
   });
 
   await test.step('expenses, which fill in by themselves when the connection is back', async () => {

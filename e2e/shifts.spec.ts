@@ -3,6 +3,7 @@ import { salePayload } from '../domain/src/testing';
 import { listed, stockProduct } from './support/apiSteps';
 import { tapAndConfirm } from './support/dialogSteps';
 import { CASHIER, expect, t, test, CASHIER_NAME } from './support/fixtures';
+import { choosePeriod } from './support/reportSteps';
 import { addToBasket } from './support/saleSteps';
 import { moveCash, openShift, seesFigure } from './support/shiftSteps';
 
@@ -252,7 +253,7 @@ test('the owner counts an uncounted shift, closes a forgotten one and sees a ste
   await expect.poll(async () => (await till.shifts()).filter((shift) => shift.varianceMinor === null)).toEqual([]);
 
   await owner.open('/shifts/cashiers');
-  await owner.page.getByLabel(t('common.from')).fill(daysAgo(12).at.slice(0, 10));
+  await choosePeriod(owner, { from: daysAgo(12).at.slice(0, 10) });
   await owner.sees(t('cashiers.steadilyShort'));
   await seesFigure(owner, t('shifts.variance'), t('shifts.shortBy', { amount: '14.00' }));
   await owner

@@ -12,6 +12,7 @@ import {
 import { addInPlace, saveAndClose } from './support/dialogSteps';
 import { kg, money } from './support/figures';
 import { expect, OWNER, t, test } from './support/fixtures';
+import { chooseBranch, choosePreset } from './support/reportSteps';
 import { openTill, ringSale, tile } from './support/saleSteps';
 import { pickRiyal } from './support/setupSteps';
 import { openShift, seesFigure } from './support/shiftSteps';
@@ -314,9 +315,9 @@ test('a week in two branches, in Arabic, from an empty server through the screen
     await owner.snap('week-backups');
 
     await openFromMore(owner, t('menu.reports'));
-    await owner.tap(t('common.thisWeek'), 'radio');
+    await choosePreset(owner, t('common.thisWeek'));
     for (const [branch, figures] of REPORTS) {
-      await owner.tap(branch ?? t('common.allBranches'), 'radio');
+      await chooseBranch(owner, branch ?? t('common.allBranches'));
       for (const [index, line] of REPORT_LINES.entries()) await seesFigure(owner, t(`reports.${line}`), figures[index]);
     }
     await owner.snap('week-report');

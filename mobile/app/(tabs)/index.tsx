@@ -6,14 +6,16 @@ import { MenuRow } from '@/components/buttons/MenuRow';
 import { Headline } from '@/components/data/Headline';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { FirstDayChecklist } from '@/components/firstDay/FirstDayChecklist';
+import { OwnersOverview } from '@/components/home/OwnersOverview';
 import { ShortcutTile } from '@/components/home/ShortcutTile';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { OrdersDue } from '@/components/orders/OrdersDue';
 import type { PillProps } from '@/components/ui/Pill';
-import { useOpenShift, useShop } from '@/hooks/core/useShop';
+import { useOpenShift, usePersonName, useShop } from '@/hooks/core/useShop';
 import { useHomeFigures } from '@/hooks/home/useHomeFigures';
+import { isolate } from '@/utils/format';
 
 const countPill = (count: number, tone: PillProps['tone']): PillProps => ({
   label: String(count),
@@ -25,9 +27,16 @@ export default function Home(): ReactElement {
   const { branch, can, formats } = useShop();
   const shift = useOpenShift();
   const figures = useHomeFigures();
-  const shiftPill: PillProps = shift
-    ? { label: t('home.shiftOpen', { time: formats.time(shift.openedAt) }), tone: 'success' }
-    : { label: t('home.noShift'), tone: 'neutral' };
+  const personName = usePersonName();
+  const others = figures.othersOnShift.map(({ cashierId }) => isolate(personName(cashierId)));
+  const shiftPills: (PillProps | false)[] = [
+    !!shift && { label: t('home.shiftOpen', { time: formats.time(shift.openedAt) }), tone: 'success' },
+    others.length > 0 && {
+      label: t('overview.onShift', { names: others.join(t('reports.between')) }),
+      tone: 'success',
+    },
+    !shift && others.length === 0 && { label: t('home.noShift'), tone: 'neutral' },
+  ];
 
   return (
     <Screen
@@ -45,7 +54,7 @@ export default function Home(): ReactElement {
             label: t('home.afterRefunds', { amount: formats.amount(figures.refundsMinor) }),
             tone: 'info',
           },
-          shiftPill,
+          ...shiftPills,
         ]}
       />
       <TotalsStrip
@@ -82,6 +91,7 @@ export default function Home(): ReactElement {
           />
         )}
       </Section>
+      {can('seeReports') && <OwnersOverview />}
       <Row wrap>
         {can('handleStock') && (
           <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.navigate('/batches/create')} />

@@ -16,6 +16,8 @@ const OWNERS_PAGES = [
   ['thresholds.title', '/settings/thresholds', 'tune-variant'],
   ['settings.yields', '/settings/yields', 'cow'],
   ['settings.scaleLabels', '/settings/scale-labels', 'barcode'],
+  ['vatSettings.title', '/settings/vat', 'percent-outline'],
+  ['monthEnd.title', '/month-end', 'calendar-check-outline'],
   ['settings.backups', '/settings/backups', 'backup-restore'],
 ] as const;
 

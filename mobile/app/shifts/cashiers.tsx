@@ -1,32 +1,32 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
-import { CardList } from '@/components/data/CardList';
-import { BranchFilter } from '@/components/form/FilterBox';
-import { Screen } from '@/components/layout/Screen';
-import { CashierCard } from '@/components/shifts/CashierCard';
-import { usePeriod } from '@/hooks/core/usePeriod';
+import { Screen, Spinner } from '@/components/layout/Screen';
+import { CashierTable } from '@/components/reports/CashierTable';
+import { ScopePickers } from '@/components/reports/ScopePickers';
+import { EmptyState } from '@/components/ui/EmptyState';
+import { useReportScope } from '@/hooks/reports/useReportScope';
 import { useCashierFigures } from '@/hooks/shifts/useCashierFigures';
 
 export default function CashierList(): ReactElement {
   const { t } = useTranslation();
-  const period = usePeriod('thisMonth');
-  const [branchId, setBranchId] = useState<string>();
-  const cashiers = useCashierFigures(period.range, branchId);
+  const chosen = useReportScope('thisMonth');
+  const { rows, loading, error, reload } = useCashierFigures(chosen.period.range, chosen.scope.branchId ?? undefined);
   return (
-    <Screen fixed title={t('cashiers.title')}>
-      <CardList
-        items={cashiers}
-        keyOf={({ cashierId }) => cashierId}
-        header={
-          <>
-            <PeriodPicker period={period} />
-            <BranchFilter value={branchId} onChange={setBranchId} />
-          </>
-        }
-        renderCard={(figures) => <CashierCard figures={figures} />}
-        empty={{ icon: 'chart-line', message: t('cashiers.empty') }}
-      />
+    <Screen title={t('cashiers.title')}>
+      <ScopePickers {...chosen} />
+      {error ? (
+        <EmptyState
+          icon="alert-circle-outline"
+          message={error}
+          action={{ label: t('common.retry'), onPress: reload }}
+        />
+      ) : loading ? (
+        <Spinner />
+      ) : rows.length === 0 ? (
+        <EmptyState icon="chart-line" message={t('cashiers.empty')} />
+      ) : (
+        <CashierTable cashiers={rows} />
+      )}
     </Screen>
   );
 }

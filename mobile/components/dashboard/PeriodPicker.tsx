@@ -1,20 +1,32 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { Period } from '@/hooks/core/usePeriod';
+import type { Period, Preset } from '@/hooks/core/usePeriod';
+import { i18n } from '@/locales';
 import { DayBox } from '../form/DayBox';
 import { Row } from '../layout/Row';
 import { Section } from '../layout/Section';
 import { Chips } from '../ui/Chips';
 import { Notice } from '../ui/Notice';
 
-const PRESETS = ['today', 'thisWeek', 'thisMonth'] as const;
+/** As many as fit on one line above a list. */
+const USUAL_PRESETS: readonly Preset[] = ['today', 'thisWeek', 'thisMonth'];
 
-export function PeriodPicker({ period: { preset, typed, error, choose } }: { period: Period }): ReactElement {
+export function presetName(preset: Preset): string {
+  return preset === 'yesterday' || preset === 'lastMonth' ? i18n.t(`reports.${preset}`) : i18n.t(`common.${preset}`);
+}
+
+interface PeriodPickerProps {
+  period: Period;
+  presets?: readonly Preset[];
+}
+
+export function PeriodPicker({ period, presets = USUAL_PRESETS }: PeriodPickerProps): ReactElement {
+  const { preset, typed, error, choose } = period;
   const { t } = useTranslation();
   return (
     <Section>
       <Chips
-        choices={PRESETS.map((value) => ({ value, label: t(`common.${value}`) }))}
+        choices={presets.map((value) => ({ value, label: presetName(value) }))}
         selected={preset}
         onPress={choose}
       />

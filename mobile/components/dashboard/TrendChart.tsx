@@ -1,3 +1,4 @@
+import { roundScale } from '@butcher/domain';
 import { lazy, Suspense, useState, type ComponentProps, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { LineChart as LoadedChart } from 'react-native-chart-kit';
@@ -12,7 +13,6 @@ const LineChart = lazy<ComponentType<ComponentProps<typeof LoadedChart>>>(() =>
 );
 
 const HEIGHT = 180;
-const MAX_LABELS = 4;
 /** A label is centred on its point, so one further along than this would be cut off by the edge. */
 const LAST_LABEL_AT = 0.88;
 const DIGIT_WIDTH = 0.55 * fontSize.caption;
@@ -38,18 +38,35 @@ interface TrendChartProps {
   fromZero?: boolean;
 }
 
+/** One of how many labels there is room for. Past a few it is whole weeks, so that days show the same weekday. */
+function labelStep(labels: string[], room: number): number {
+  const labelWidth = DIGIT_WIDTH * Math.max(...labels.map((label) => label.length));
+  const step = Math.ceil((labelWidth * labels.length) / room);
+  return step <= 4 ? step : 7 * Math.ceil(step / 7);
+}
+
 /** Time runs left to right in both languages. */
 export function TrendChart({ description, points, formatValue, fromZero }: TrendChartProps): ReactElement {
   const [width, setWidth] = useState(0);
-  const labelEvery = Math.ceil(points.length / MAX_LABELS);
-  const data = {
-    labels: points.map(({ label }, index) =>
-      index % labelEvery === 0 && index / points.length < LAST_LABEL_AT ? label : '',
-    ),
-    datasets: [{ data: points.map(({ value }) => value) }],
-  };
+  const values = points.map(({ value }) => value);
+  const { least, most, steps } = roundScale(fromZero ? [0, ...values] : values);
+  const scaleText = (value: number): string => formatValue(value).replace(/\.0+(?!\d)/, '');
+  const marks = Array.from({ length: steps + 1 }, (_, step) => scaleText(least + (step * (most - least)) / steps));
   // chart-kit reads `paddingRight` as the room for the scale on the left, and cuts off what does not fit.
-  const scaleRoom = space.lg + DIGIT_WIDTH * Math.max(0, ...points.map(({ value }) => formatValue(value).length));
+  const scaleRoom = space.xl + DIGIT_WIDTH * Math.max(...marks.map((mark) => mark.length));
+  const named = points.filter(({ label }) => label);
+  const every = labelStep(
+    named.map(({ label }) => label),
+    width - scaleRoom,
+  );
+  const labelled = new Set(named.filter((_point, index) => index % every === 0));
+  const data = {
+    labels: points.map((point, index) =>
+      labelled.has(point) && index / points.length < LAST_LABEL_AT ? point.label : '',
+    ),
+    // chart-kit's axis runs from the least value to the greatest, so an unseen line gives it round ends.
+    datasets: [{ data: values }, { data: [least, most], withDots: false, color: () => 'transparent' }],
+  };
   return (
     <View
       accessible
@@ -67,11 +84,11 @@ export function TrendChart({ description, points, formatValue, fromZero }: Trend
             height={HEIGHT}
             chartConfig={CONFIG}
             style={{ paddingRight: scaleRoom }}
-            fromZero={fromZero}
+            segments={steps}
             withShadow={false}
             withVerticalLines={false}
             withDots={points.length <= 31}
-            formatYLabel={(value) => formatValue(Number(value))}
+            formatYLabel={(value) => scaleText(Number(value))}
           />
         )}
       </Suspense>

@@ -11,10 +11,9 @@ interface BranchChipsProps {
 }
 
 /** Archived branches stay, since their past is still part of the books. */
-export function BranchChips({ branchId, onChange }: BranchChipsProps): ReactElement | null {
+export function BranchChips({ branchId, onChange }: BranchChipsProps): ReactElement {
   const { t } = useTranslation();
   const branches = [...useRows('branches')].sort((a, b) => compareText(a.name, b.name));
-  if (branches.length < 2) return null;
   return (
     <Chips
       choices={[

@@ -1,39 +1,53 @@
-import type { ReactElement, RefObject } from 'react';
+import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import type { View } from 'react-native';
 import { useSave } from '@/hooks/core/useSave';
+import { useExport } from '@/hooks/reports/useExport';
+import type { Picture } from '@/hooks/reports/usePicture';
+import type { ChosenScope } from '@/hooks/reports/useReportScope';
 import { shareDocument } from '@/services/device/documents';
-import { sharePicture } from '@/services/device/viewPicture';
 import { reportDocument } from '@/utils/reportDocument';
 import type { WordedReport } from '@/utils/reportWording';
 import { ActionButton } from '../buttons/ActionButton';
-import { SideBySide } from '../layout/SideBySide';
+import { Row } from '../layout/Row';
 import { Notice } from '../ui/Notice';
+import { ExportStatus } from './ExportStatus';
 
-export function ShareReport({ report, sheet }: { report: WordedReport; sheet: RefObject<View | null> }): ReactElement {
+interface ShareReportProps {
+  report: WordedReport;
+  picture: Picture;
+  chosen: ChosenScope;
+}
+
+export function ShareReport({ report, picture, chosen }: ShareReportProps): ReactElement {
   const { t } = useTranslation();
   const [image, pdf] = [useSave(), useSave()];
+  const exporting = useExport(chosen.scope);
+  // With large text, three buttons under each other would leave no room for the report.
+  const look = { grow: 1, kind: 'secondary', icon: 'share-variant', fixedText: true } as const;
   return (
     <>
       <Notice message={image.error ?? pdf.error} />
-      <SideBySide>
+      <ExportStatus exporting={exporting} period={chosen.period} />
+      <Row>
         <ActionButton
-          grow={1}
-          kind="secondary"
-          icon="image-outline"
+          {...look}
           label={t('reports.shareImage')}
           busy={image.busy}
-          onPress={() => image.run(() => sharePicture(sheet, report.fileName))}
+          onPress={() => image.run(() => picture.share(report.fileName))}
         />
         <ActionButton
-          grow={1}
-          kind="secondary"
-          icon="file-document-outline"
+          {...look}
           label={t('reports.sharePdf')}
           busy={pdf.busy}
           onPress={() => pdf.run(() => shareDocument(reportDocument(report)))}
         />
-      </SideBySide>
+        <ActionButton
+          {...look}
+          label={t('reports.shareWorkbook')}
+          busy={exporting.making !== null}
+          onPress={() => exporting.share('workbook')}
+        />
+      </Row>
     </>
   );
 }

@@ -2,10 +2,10 @@ import type { CashierFigures } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { dayLabels } from '@/utils/chartLabels';
 import { varianceVerdict } from '@/utils/shiftWording';
 import { TrendChart } from '../dashboard/TrendChart';
 import { Fact } from '../data/Fact';
-import { TotalsStrip } from '../data/TotalsStrip';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -15,8 +15,9 @@ export function CashierCard({ figures }: { figures: CashierFigures }): ReactElem
   const { formats } = useShop();
   const name = usePersonName()(figures.cashierId);
   const verdict = varianceVerdict(figures.varianceMinor, formats);
-  const points = figures.trend.map(({ day, runningVarianceMinor }) => ({
-    label: `${Number(day.slice(8))}/${Number(day.slice(5, 7))}`,
+  const labels = dayLabels(figures.trend.map(({ day }) => day));
+  const points = figures.trend.map(({ runningVarianceMinor }, index) => ({
+    label: labels[index] ?? '',
     value: runningVarianceMinor,
   }));
   return (
@@ -28,13 +29,6 @@ export function CashierCard({ figures }: { figures: CashierFigures }): ReactElem
         value={t('cashiers.outOf', { part: figures.shortCount, whole: figures.countedCount })}
       />
       <Fact label={t('menu.sales')} value={formats.amount(figures.takingsMinor)} />
-      <TotalsStrip
-        totals={[
-          { label: t('cashiers.voidRate'), value: formats.percent(figures.voidPct) },
-          { label: t('cashiers.returnRate'), value: formats.percent(figures.returnPct) },
-          { label: t('cashiers.discountRate'), value: formats.percent(figures.discountPct) },
-        ]}
-      />
       {points.length > 0 && (
         <>
           <AppText size="small" bold>

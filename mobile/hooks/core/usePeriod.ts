@@ -1,14 +1,12 @@
-import { addDays, fields } from '@butcher/domain';
+import { addDays, DayRange, fields, firstOfMonth } from '@butcher/domain';
 import { useState } from 'react';
 import { i18n } from '@/locales';
 import { useToday } from './useShop';
 
-export interface DayRange {
-  from: string;
-  to: string;
-}
+export type { DayRange };
 
-export type Preset = 'today' | 'thisWeek' | 'thisMonth';
+export const PRESETS = ['today', 'yesterday', 'thisWeek', 'thisMonth', 'lastMonth'] as const;
+export type Preset = (typeof PRESETS)[number];
 
 export interface Period {
   /** Both days included. While `error` is set it is the last range that was valid. */
@@ -23,10 +21,15 @@ const SATURDAY = 6;
 
 function presetRange(preset: Preset, today: string): DayRange {
   const daysIntoWeek = (new Date(today).getUTCDay() + 7 - SATURDAY) % 7;
+  const yesterday = addDays(today, -1);
+  const lastMonthEnd = addDays(firstOfMonth(today), -1);
   return {
-    from: { today, thisWeek: addDays(today, -daysIntoWeek), thisMonth: `${today.slice(0, 8)}01` }[preset],
-    to: today,
-  };
+    today: { from: today, to: today },
+    yesterday: { from: yesterday, to: yesterday },
+    thisWeek: { from: addDays(today, -daysIntoWeek), to: today },
+    thisMonth: { from: firstOfMonth(today), to: today },
+    lastMonth: { from: firstOfMonth(lastMonthEnd), to: lastMonthEnd },
+  }[preset];
 }
 
 function faultOf({ from, to }: DayRange): string | undefined {

@@ -1,11 +1,11 @@
-import { dayTotalsId, sellerDayId } from '@butcher/domain';
+import { dayTotalsId, sellerDayId, takingsOf, type Shift } from '@butcher/domain';
 import { useRow, useRows } from '../core/useBooks';
 import { useShop, useToday } from '../core/useShop';
 import { useStockedProducts } from '../products/useProducts';
 import { useBlindCount } from '../shifts/useBlindCount';
 
 interface HomeFigures {
-  /** Null while a blind count hides it, since it would give the expected cash away. */
+  /** With VAT, as at the till. Null while a blind count hides it, since it would give the expected cash away. */
   revenueMinor: number | null;
   /** Already taken off the revenue. */
   refundsMinor: number;
@@ -14,6 +14,8 @@ interface HomeFigures {
   productCount: number;
   lowStockCount: number;
   openAlertCount: number;
+  /** The other people's open shifts in this branch, as far as this user may see them. */
+  othersOnShift: Shift[];
 }
 
 /** An owner's totals are the branch's, and a cashier's are their own. */
@@ -24,11 +26,15 @@ export function useHomeFigures(): HomeFigures {
     can('seeReports') ? 'dayTotals' : 'sellerDays',
     can('seeReports') ? dayTotalsId(place) : sellerDayId(place, actor.userId),
   );
-  const { revenueMinor = 0, refundsMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
+  const revenueMinor = takings ? takingsOf({ vatCollectedMinor: 0, ...takings }) : 0;
+  const { refundsMinor = 0, soldG = 0, saleCount = 0 } = takings ?? {};
   const stocked = useStockedProducts();
-  const openAlertCount = useRows('alerts').filter((alert) => alert.status === 'open').length;
+  const openAlertCount = useRows('alerts').filter(
+    ({ status, branchId }) => status === 'open' && branchId === branch.id,
+  ).length;
   const isBlind = useBlindCount();
-  const hidden = useRows('shifts').some(
+  const shifts = useRows('shifts');
+  const hidden = shifts.some(
     (shift) =>
       shift.cashierId === actor.userId && isBlind(shift) && (shift.status === 'open' || shift.day === place.day),
   );
@@ -40,5 +46,8 @@ export function useHomeFigures(): HomeFigures {
     productCount: stocked.length,
     lowStockCount: stocked.filter(({ low }) => low).length,
     openAlertCount,
+    othersOnShift: shifts.filter(
+      ({ status, branchId, cashierId }) => status === 'open' && branchId === branch.id && cashierId !== actor.userId,
+    ),
   };
 }

@@ -11,10 +11,12 @@ import { useFailureText } from '../core/useFailureText';
 const MOST_KEPT_CHARACTERS = 250_000;
 
 interface ShownReport {
-  /** Null while the first answer is on its way, and after a failure with no earlier report. */
+  /** Always of the branch and days asked for. Null while the first answer is on its way, or none is at hand. */
   shown: DatedReport | null;
-  /** The server did not answer, so `shown` is an earlier report, perhaps of other days. */
+  /** The server did not answer, so `shown` is from earlier. */
   stale: boolean;
+  /** The branch and days of the report that this phone has kept. */
+  kept: ReportScope | null;
   /** This phone holds records that the server has not seen. */
   unsent: boolean;
   error: string | null;
@@ -27,6 +29,9 @@ export function useReport(scope: ReportScope): ShownReport {
   const reachable = useIsReachable();
   const unsent = useBooks((books) => (books?.pendingCount ?? 0) > 0);
   const [last, keepLast] = useDraft<DatedReport>('lastReport');
+  // One that an earlier release kept lacks half of the figures.
+  const kept = last?.report.atEnd ? last.report : null;
+  const fits = kept?.from === scope.from && kept.to === scope.to && kept.branchId === scope.branchId;
   const { data, error, refetch } = useQuery({ queryKey: ['report', scope], queryFn: () => fetchReport(scope) });
 
   const dayTotals = useTable('dayTotals');
@@ -38,7 +43,8 @@ export function useReport(scope: ReportScope): ShownReport {
 
   const stale = error !== null || !reachable;
   return {
-    shown: data ?? (stale ? last : null),
+    shown: data ?? (stale && fits ? last : null),
+    kept,
     stale,
     unsent,
     error: error && failureText(failureOf(error)),
