@@ -13,12 +13,16 @@ import {
   type WorthLine,
 } from '@butcher/domain';
 import { t } from '@/locales';
-import type { DatedReport } from '@/services/entities/reports';
 import type { Tone } from '@/styles/tokens';
 import { dayLabels, monthLabels, weekdayName } from './chartLabels';
 import { categoryName } from './expenseCategories';
 import { isolate, leftToRight, signed, type Formats } from './format';
 import { categoryLook } from './productCategories';
+
+export interface DatedReport {
+  report: ProfitLoss;
+  madeAt: string;
+}
 
 export interface WordedFigure {
   label: string;

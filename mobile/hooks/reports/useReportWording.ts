@@ -1,6 +1,5 @@
 import { useMemo } from 'react';
-import type { DatedReport } from '@/services/entities/reports';
-import { wordReport, type WordedReport } from '@/utils/reportWording';
+import { wordReport, type DatedReport, type WordedReport } from '@/utils/reportWording';
 import { useRows } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 

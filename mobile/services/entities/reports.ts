@@ -1,13 +1,9 @@
 import type { CashierFigures, ProfitLoss, ReportScope, SupplierYield } from '@butcher/domain';
+import type { DatedReport } from '@/utils/reportWording';
 import { request } from '../core/http';
 import { shopTime, syncNow } from '../core/openBooks';
 import { shareBytes } from '../device/serverFiles';
 import { fetchPage, type Filters } from './history';
-
-export interface DatedReport {
-  report: ProfitLoss;
-  madeAt: string;
-}
 
 /** axios leaves a null branch out of the query, which asks for all of them. */
 export async function fetchReport(scope: ReportScope): Promise<DatedReport> {
