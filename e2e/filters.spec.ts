@@ -12,7 +12,7 @@ const dayOf = (at) => businessDay(at, 'Asia/Riyadh', 0);
 async function lists(phone, names, shown) {
   for (const name of names) {
     // A filter's own button is named "Supplier: Wadi Farm".
-    const cards = phone.page.getByRole('button', { name: new RegExp(`^(?!\\w+: ).*${name}`) });
+    const cards = phone.page.getByRole('button', { name: new RegExp(`^(?!\\w+: |.*${t('cashiers.title')}).*${name}`) });
     await expect(cards, name).toHaveCount(shown.includes(name) ? 1 : 0);
   }
 }

@@ -133,7 +133,7 @@ async function dayOffline(cashier) {
   await ringSale(cashier, LEG, '1.25');
   await ringSale(cashier, MINCE, '1.5');
   await sellOnCredit(cashier, LEG, '0.5', () => card(cashier, GRILL).click());
-  await expect(tile(cashier, LEG)).toContainText(kg('4.75'));
+  await expect(tile(cashier, LEG)).toHaveAccessibleName(new RegExp(kg('4.75')));
   await seesExpectedCash(cashier, '405.00');
 
   await openFromMore(cashier, t('menu.sales'));

@@ -4,7 +4,9 @@ import { CommandQueue } from '../mobile/services/sync/commandQueue';
 import { LiveView } from '../mobile/services/sync/liveView';
 import { LocalCopy } from '../mobile/services/sync/localCopy';
 import copySample from './samples/copy-format-1.json';
+import newCopySample from './samples/copy-format-2.json';
 import queueSample from './samples/queue-format-1.json';
+import newQueueSample from './samples/queue-format-2.json';
 
 // The samples are what phones in shops hold. When one stops opening, the code needs a migration: never edit a sample.
 const storeOf = (values) => ({
@@ -32,6 +34,17 @@ test('a copy and a queue of format 1 open, and show the books that their cashier
     queue.items,
   );
   expect([...tables.shifts.rows.values()].map(expectedCash)).toEqual([15_300]);
+});
+
+test('a copy and a queue of format 2 open', async () => {
+  const { books, pointer } = await LocalCopy.open(storeOf(newCopySample));
+  const { items } = await CommandQueue.open(storeOf(newQueueSample), pointer.settledSeq);
+  expect(items.map(({ command }) => command.type)).toEqual(['sale.record', 'order.save', 'order.deposit']);
+
+  const [{ userId, role, branchIds }] = books.members();
+  const { tables } = new LiveView(books, { businessId: books.all('business')[0].id, userId, role, branchIds }, items);
+  // A float of 100.00, sales of 40.00 and 20.00, and a deposit of 50.00.
+  expect([...tables.shifts.rows.values()].map(expectedCash)).toEqual([21_000]);
 });
 
 test('a queue written by a newer app is left untouched', async () => {

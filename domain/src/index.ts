@@ -81,7 +81,7 @@ export { importTotalMinor } from './imports/importTotal';
 export { reportClosedChange } from './ledger/closedPeriod';
 export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
-export { postingsOf } from './ledger/postings';
+export { postingsOf, type Account, type Posting, type UnitOf } from './ledger/postings';
 export { Totals } from './ledger/totals';
 export { addFigures, mulDiv, percentOf, sumBy } from './money/arithmetic';
 export { currencyDecimals, currencyOfLocale, isCurrency, otherCurrencies, USUAL_CURRENCIES } from './money/currency';
@@ -89,15 +89,22 @@ export { amountFor, gramsOf, perUnit, QTY_DECIMALS } from './money/quantity';
 export { decimalText, readTypedNumber, westernDigits, type TypedNumber } from './money/typedNumber';
 export { netCost, vatIn, vatRateOf, withoutVat } from './money/vat';
 export { orderDays, type OrderDay } from './orders/promisedStock';
-export { blankDayTotals, dayTotalsId, sellerDayId, totalIdsOf } from './reports/dailyTotals';
+export { blankDayTotals, dayTotalsId, sellerDayId, TAKINGS_TOTALS, totalIdsOf } from './reports/dailyTotals';
+export { daysBetween, firstOfMonth, periodBefore, weekBefore, type DayRange } from './reports/periods';
 export {
+  largestProfitFirst,
   profitLoss,
   REPORTED_BATCH_FIELDS,
   REPORTED_TOTALS,
+  takingsOf,
+  type BranchDayTotals,
   type ProfitLoss,
   type ReportScope,
+  type ShopWorth,
 } from './reports/profitLoss';
 export { revenueTrend } from './reports/revenueTrend';
+export { roundScale } from './reports/roundScale';
+export { profitLines, vatLines, worthLines, type ProfitLine, type VatLine, type WorthLine } from './reports/statement';
 export { approve, approvedTerms, type Approval } from './sales/approval';
 export {
   addLine,
@@ -156,6 +163,7 @@ export {
   amendedFigure,
   cashTakings,
   countVariance,
+  isCashIn,
   isCounted,
   lastCount,
   leftInDrawer,
@@ -183,7 +191,7 @@ export { bookCosts, settleLevel, type TimelineEnd } from './stock/bookCosts';
 export { costTimelines, CostWalk, type PlacedMove } from './stock/costWalk';
 export { holdingAfter, isSettled, NOTHING_HELD, passesCostOn, unwalked, type Holding } from './stock/holding';
 export { isLowStock, stockLevelId, stockLevelOf } from './stock/levels';
-export { collectionBehind, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
+export { collectionBehind, isStockRecord, movesOf, STOCK_RECORDS, type StockRecord } from './stock/moves';
 export { undoingOf } from './stock/moveStock';
 export { AFTER_ALL, byPosition, momentAt, momentOf, positionIn } from './stock/position';
 export { bookedQty, countedMinor } from './stock/shortage';

@@ -155,7 +155,7 @@ test('screens and dialogs keep clear of the notch and the home bar', async () =>
   ));
   // In the tabs the bar takes the bottom edge. No list of edges means all four.
   expect(screen.UNSAFE_getAllByType(SafeAreaView).map(({ props }) => props.edges)).toEqual([
-    ['top', 'left', 'right'],
+    { top: 'additive', left: 'additive', right: 'additive', bottom: 'off' },
     undefined,
   ]);
   const card = screen.UNSAFE_getByType(Popup).findAllByType(View).at(-1);

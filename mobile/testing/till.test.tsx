@@ -1,6 +1,7 @@
 import { can, stockLevelId } from '@butcher/domain';
 import { act, fireEvent, render, screen } from '@testing-library/react-native';
 import { AppState, TextInput } from 'react-native';
+import { SafeAreaInsetsContext } from 'react-native-safe-area-context';
 import { TillScreen } from '@/components/sales/TillScreen';
 import { StageContext } from '@/hooks/core/useShop';
 import { startTranslations } from '@/locales';
@@ -36,7 +37,9 @@ async function openTill() {
   };
   render(
     <StageContext value={{ name: 'ready', shop }}>
-      <TillScreen shiftId={counter.till.id} />
+      <SafeAreaInsetsContext value={{ top: 0, bottom: 0, left: 0, right: 0 }}>
+        <TillScreen shiftId={counter.till.id} />
+      </SafeAreaInsetsContext>
     </StageContext>,
   );
   await act(async () => {});

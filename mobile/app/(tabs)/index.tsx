@@ -69,13 +69,6 @@ export default function Home(): ReactElement {
       <FirstDayChecklist />
       <Section>
         <OrdersDue />
-        {can('manageProducts') && figures.productCount === 0 && (
-          <MenuRow
-            icon="tag-plus-outline"
-            label={t('home.firstProduct')}
-            onPress={() => router.navigate('/products/create')}
-          />
-        )}
         <MenuRow
           icon="trending-down"
           label={t('home.lowStock')}

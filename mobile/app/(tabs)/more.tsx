@@ -43,6 +43,7 @@ const GROUPS = [
     'rarely',
     [
       ['products', '/products', 'tag-outline'],
+      ['monthEnd', '/month-end', 'calendar-check-outline'],
       ['queue', '/queue', 'cloud-sync-outline'],
       ['phone', '/settings/phone', 'account-switch-outline'],
       ['settings', '/settings', 'cog-outline'],

@@ -11,7 +11,6 @@ interface HomeFigures {
   refundsMinor: number;
   soldG: number;
   saleCount: number;
-  productCount: number;
   lowStockCount: number;
   openAlertCount: number;
   /** The other people's open shifts in this branch, as far as this user may see them. */
@@ -43,7 +42,6 @@ export function useHomeFigures(): HomeFigures {
     refundsMinor: hidden ? 0 : refundsMinor,
     soldG,
     saleCount,
-    productCount: stocked.length,
     lowStockCount: stocked.filter(({ low }) => low).length,
     openAlertCount,
     othersOnShift: shifts.filter(

@@ -63,7 +63,6 @@ export const home = {
   openAlerts: 'تنبيهات مفتوحة',
   newSale: 'بيع جديد',
   slaughter: 'ذبح',
-  firstProduct: 'ابدأ بإضافة الأصناف التي تبيعها.',
   afterRefunds: 'بعد مرتجعات بمبلغ {{amount}}',
 };
 
@@ -97,6 +96,7 @@ export const menu = {
   selling: 'البيع',
   stock: 'اللحوم والمخزون',
   account: 'الحساب',
+  monthEnd: 'نهاية الشهر',
 };
 
 export const banner = {

@@ -63,7 +63,6 @@ export const home = {
   openAlerts: 'Open alerts',
   newSale: 'New sale',
   slaughter: 'Slaughter',
-  firstProduct: 'Start by adding the products that you sell.',
   afterRefunds: 'After refunds of {{amount}}',
 };
 
@@ -97,6 +96,7 @@ export const menu = {
   selling: 'Selling',
   stock: 'Meat and stock',
   account: 'Account',
+  monthEnd: 'Month end',
 };
 
 export const banner = {
