@@ -1,5 +1,5 @@
 import { addLine, fillAnimal } from './support/batchSteps';
-import { openFromMore } from './support/daySteps';
+import { goToTab, openFromMore } from './support/daySteps';
 import { tapAndConfirm } from './support/dialogSteps';
 import { money } from './support/figures';
 import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
@@ -16,13 +16,15 @@ test("a butcher's day, from an empty server through the screens alone @bilingual
     await owner.fill(t('auth.branchName'), BRANCH);
     await pickRiyal(owner);
     await owner.tap(t('auth.create'));
-    await owner.tap(t('home.firstProduct'));
+    await openFromMore(owner, t('menu.products'));
+    await owner.tap(t('products.add'));
     await owner.fill(t('common.name'), LAMB);
     await owner.fill(t('products.price.kg'), '40');
     await owner.tap(t('common.save'));
   });
 
   await test.step('saves a batch from a new supplier, and invites a cashier', async () => {
+    await goToTab(owner, t('home.title'));
     await owner.tap(t('home.slaughter'));
     await fillAnimal(owner, { supplier: 'Wadi Farm', animal: 'sheep', liveKg: '100', carcassKg: '50', cost: '600' });
     await addLine(owner, 'cuts', LAMB, '20');

@@ -114,7 +114,7 @@ for (const { whenEmpty, withLines, ...size } of SIZES)
     ]);
     const { stockLevels } = (await shop.owner.pull()).changes;
     const left = ({ id }) => stockLevels.find(({ productId }) => productId === id)?.qty;
-    expect([cuts[7], kofta, fee, spice].map(left)).toEqual([13_000, undefined, undefined, 40]);
+    expect([cuts[7], kofta, fee, spice].map(left)).toEqual([13_000, 0, 0, 40]);
   });
 
 test.describe('at the shipped timing', () => {

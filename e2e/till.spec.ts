@@ -278,7 +278,7 @@ test('with 300 products, offline, the till fits every screen, keeps its tiles st
   const phone = await shop.cashierPhone();
   const { page } = phone;
   await openTill(phone);
-  const firstTile = page.getByRole('button', { name: /, [\d,.]+ \// }).first();
+  const firstTile = page.getByRole('button', { name: /, [\d,]+\.\d\d, / }).first();
   const firstName = (await firstTile.getAttribute('aria-label'))?.split(', ')[0] ?? '';
 
   await phone.tap(t('common.search'));
@@ -345,6 +345,7 @@ test('switching language in the middle of a sale mirrors the till, but not its d
   await phone.tap('العربية', 'radio');
   await phone.role('heading', 'الإعدادات').waitFor();
   await phone.open('/sale');
+  await phone.text(LAMB).click();
   await pressKeys(phone, '38');
   await phone.sees('49.52');
   const leftOf = async (name) => (await phone.role('button', name).boundingBox())!.x;

@@ -155,6 +155,7 @@ test('"Not enough stock" goes by the stock now, whatever the date', () => {
   expect(waste(3, '2027-01-07T08:00:00Z')).toBeNull();
   expect(waste(1, '2027-01-09T08:00:00Z')).toBe('INVALID');
   expect(shop.books.all('dayTotals')).toMatchObject([
+    { day: '2027-01-06', stockChangeMinor: 3000 },
     { day: '2027-01-08', countCorrectionMinor: 0 },
     { day: '2027-01-07', wasteMinor: 3000 },
   ]);

@@ -33,7 +33,8 @@ function secretsIn(answers) {
 async function readEverything(client, ids, filters) {
   const answers = [];
   for (const [path, { get }] of Object.entries(server.api.swagger().paths)) {
-    if (!get || path === '/openapi.json') continue;
+    // The exports are files, which `routeAccess.test.ts` shows to be the owner's alone.
+    if (!get || /^\/(openapi|exports\/(workbook|journal))/.test(path)) continue;
     const taken = filters.filter(([name]) => get.parameters?.some((parameter) => parameter.name === name));
     const queries = ['', ...taken.map(([name, value]) => `&${name}=${value}`)];
     const urls = path.includes('{id}')
