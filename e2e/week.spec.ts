@@ -132,7 +132,7 @@ async function dayOffline(cashier) {
   await ringSale(cashier, LEG, '2');
   await ringSale(cashier, LEG, '1.25');
   await ringSale(cashier, MINCE, '1.5');
-  await sellOnCredit(cashier, LEG, '0.5', () => card(cashier, GRILL).click());
+  await sellOnCredit(cashier, LEG, '0.5', () => card(cashier, `^${GRILL}`).click());
   await expect(tile(cashier, LEG)).toHaveAccessibleName(new RegExp(kg('4.75')));
   await seesExpectedCash(cashier, '405.00');
 
@@ -155,7 +155,7 @@ async function dayOffline(cashier) {
   await seesExpectedCash(cashier, '310.00');
 
   await openFromMore(cashier, t('menu.customers'));
-  await card(cashier, GRILL).click();
+  await card(cashier, `^${GRILL}`).click();
   await cashier.sees(money('210.00'));
   await cashier.tap(t('parties.customer.pay'));
   await cashier.fill(t('common.amount'), '١٠٠');
@@ -289,7 +289,7 @@ test('a week in two branches, in Arabic, from an empty server through the screen
     await seesFigure(owner, t('inventory.value'), money('503.00'));
     await owner.snap('week-inventory');
     await openFromMore(owner, t('menu.customers'));
-    await expect(card(owner, GRILL)).toContainText('110.00');
+    await expect(card(owner, `^${GRILL}`)).toContainText('110.00');
     await openFromMore(owner, t('menu.shifts'));
     await card(owner, `بائع ${MARKET}`).waitFor();
     await owner.snap('week-shifts');

@@ -41,9 +41,3 @@ export async function unlockAs(phone: Phone, { name, pin }: Employee): Promise<v
   await phone.tap(new RegExp(`^${name}`));
   await typePin(phone, pin);
 }
-
-export async function switchTo(phone: Phone, person: Employee): Promise<void> {
-  await switcher(phone).click();
-  await unlockAs(phone, person);
-  await switcher(phone, person.name).waitFor();
-}

@@ -4,7 +4,7 @@ import { westernDigits } from '../money/typedNumber';
 import { isOnSale } from './productKinds';
 
 /** As a scanner or a person gives it: without spaces, in Western digits and capitals. */
-export function plainCode(typed: string): string {
+function plainCode(typed: string): string {
   return westernDigits(typed)
     .replace(/[\s\p{Cf}-]/gu, '')
     .toUpperCase();

@@ -81,7 +81,7 @@ const PieceRow = memo(function PieceRow({ valueMinor, typed, pieces, error, onTy
 /** A row for each note and coin. Values that were added stay for the next count. */
 export function PieceCounter({ closing: { draft, typePieces, count } }: { closing: ShiftClose }): ReactElement {
   const { t } = useTranslation();
-  const { formats, business } = useShop();
+  const { business } = useShop();
   const [added, setAdded] = useDraft<number[]>('addedDenominations');
   const [adding, setAdding] = useState(false);
 
