@@ -1,7 +1,9 @@
 import { searchable } from '@butcher/domain';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { FlatList, StyleSheet } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
+import { useAfterKey } from '@/hooks/core/useAfterKey';
 import { useDismissal } from '@/hooks/core/useDismissal';
 import { color } from '@/styles/tokens';
 import { ActionButton } from '../buttons/ActionButton';
@@ -25,6 +27,55 @@ export interface PickDialogProps {
   onClose(): void;
 }
 
+const Matches = memo(function Matches({
+  options,
+  query,
+  detailOf,
+  emptyMessage,
+  onPick,
+}: Pick<PickDialogProps, 'options' | 'detailOf' | 'emptyMessage' | 'onPick'> & { query: string }): ReactElement {
+  const { t } = useTranslation();
+  const search = useMemo(
+    () => searchable(options, ({ label, note = '' }) => `${label} ${note} ${note.replace(/\D/g, '')}`),
+    [options],
+  );
+  return (
+    <FlatList
+      data={search(query)}
+      initialNumToRender={8}
+      windowSize={3}
+      keyExtractor={(option) => option.value}
+      keyboardShouldPersistTaps="handled"
+      ListEmptyComponent={
+        <AppText tone="neutral" centred>
+          {options.length > 0 ? t('common.noMatches') : emptyMessage}
+        </AppText>
+      }
+      renderItem={({ item }) => (
+        <ListRow
+          label={item.label}
+          note={item.note}
+          trailing={
+            <AppText size="small" tone="neutral" maxFontSizeMultiplier={1}>
+              {detailOf?.(item.value) ?? item.detail}
+            </AppText>
+          }
+          onPress={() => onPick(item.value)}
+          style={styles.option}
+        />
+      )}
+    />
+  );
+});
+
+/** It holds its own text, so that a key draws this box first and the rest of the dialog after. */
+function Search({ onSearch }: { onSearch(query: string): void }): ReactElement {
+  const [typed, setTyped] = useState('');
+  const query = useAfterKey(typed);
+  useEffect(() => onSearch(query), [onSearch, query]);
+  return <SearchBox value={typed} onChangeText={setTyped} />;
+}
+
 export function PickDialog({
   title,
   options,
@@ -37,18 +88,13 @@ export function PickDialog({
   const { t } = useTranslation();
   const [query, setQuery] = useState('');
   const name = query.trim();
-  // The letter is drawn first, and the list gives way to the next one.
-  const deferredQuery = useDeferredValue(query);
-  const search = useMemo(
-    () => searchable(options, ({ label, note = '' }) => `${label} ${note} ${note.replace(/\D/g, '')}`),
-    [options],
-  );
   const { dismissal, dismiss } = useDismissal();
   const closeThen = (action: () => void) => async () => {
     await dismiss();
     onClose();
     action();
   };
+  const pick = useLatestCallback((value: string) => void closeThen(() => onPick(value))());
   const footer = (
     <Row>
       <ActionButton kind="quiet" grow={onAdd ? undefined : 1} label={t('common.cancel')} onPress={onClose} />
@@ -65,32 +111,8 @@ export function PickDialog({
   );
   return (
     <Popup fixed dismissal={dismissal} title={title} onClose={onClose} footer={footer}>
-      <SearchBox value={query} onChangeText={setQuery} />
-      <FlatList
-        data={search(deferredQuery)}
-        initialNumToRender={8}
-        windowSize={3}
-        keyExtractor={(option) => option.value}
-        keyboardShouldPersistTaps="handled"
-        ListEmptyComponent={
-          <AppText tone="neutral" centred>
-            {options.length > 0 ? t('common.noMatches') : emptyMessage}
-          </AppText>
-        }
-        renderItem={({ item }) => (
-          <ListRow
-            label={item.label}
-            note={item.note}
-            trailing={
-              <AppText size="small" tone="neutral" maxFontSizeMultiplier={1}>
-                {detailOf?.(item.value) ?? item.detail}
-              </AppText>
-            }
-            onPress={closeThen(() => onPick(item.value))}
-            style={styles.option}
-          />
-        )}
-      />
+      <Search onSearch={setQuery} />
+      <Matches {...{ options, detailOf, emptyMessage }} query={query} onPick={pick} />
     </Popup>
   );
 }

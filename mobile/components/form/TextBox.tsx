@@ -52,7 +52,8 @@ const Box = memo(function Box({
         contentStyle={[styles.input, styles[direction().dir], input.multiline && styles.multiline]}
         // Paper's own affix hides while the field is empty, which is when the unit matters most.
         render={({ onLayout: _forFloatingLabel, ...props }) => (
-          <Row style={styles.parts}>
+          // In a browser this is a form of its own. Otherwise autofill reads every field on the screen at each key.
+          <Row role="form" style={styles.parts}>
             {icon && <Icon name={icon} color={color.secondary} />}
             <Input {...props} />
             {suffix && (

@@ -5,6 +5,7 @@ import { useRow } from '@/hooks/core/useBooks';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
 import type { LineLists, TypedLine } from '@/hooks/slaughter/cutLines';
 import { useFocusLine } from '@/hooks/slaughter/useFocusLine';
+import { skippedOffScreen } from '@/styles/longForm';
 import { color, space } from '@/styles/tokens';
 import { Row } from '../layout/Row';
 import { LineInputs } from '../slaughter/LineInputs';
@@ -54,7 +55,12 @@ export function StockSheet<Typed extends { lines: TypedLine[] }>({
 }
 
 const styles = StyleSheet.create({
-  row: { paddingVertical: space.xs, borderBottomWidth: StyleSheet.hairlineWidth, borderColor: color.border },
+  row: {
+    ...skippedOffScreen(48),
+    paddingVertical: space.xs,
+    borderBottomWidth: StyleSheet.hairlineWidth,
+    borderColor: color.border,
+  },
   name: { flex: 1 },
   inputs: { width: '52%' },
 });

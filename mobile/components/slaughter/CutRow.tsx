@@ -3,6 +3,7 @@ import { memo, type ComponentType, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { useRow } from '@/hooks/core/useBooks';
+import { skippedOffScreen } from '@/styles/longForm';
 import { color, space } from '@/styles/tokens';
 import { IconAction } from '../buttons/ActionButton';
 import { OutlinedCard } from '../layout/OutlinedCard';
@@ -27,23 +28,25 @@ export const CutRow = memo(function CutRow(props: CutRowProps): ReactElement | n
   if (!product) return null;
   const { name } = product;
   return (
-    <OutlinedCard>
-      <View style={styles.row}>
-        <Row>
-          <View style={styles.name}>
-            <AppText bold>{name}</AppText>
-            <Note product={product} />
-          </View>
-          <IconAction
-            icon="delete-outline"
-            tint={color.secondary}
-            label={t('cutEditor.remove', { name })}
-            onPress={() => remove(index)}
-          />
-        </Row>
-        <LineInputs {...props} product={product} />
-      </View>
-    </OutlinedCard>
+    <View style={styles.frame}>
+      <OutlinedCard>
+        <View style={styles.row}>
+          <Row>
+            <View style={styles.name}>
+              <AppText bold>{name}</AppText>
+              <Note product={product} />
+            </View>
+            <IconAction
+              icon="delete-outline"
+              tint={color.secondary}
+              label={t('cutEditor.remove', { name })}
+              onPress={() => remove(index)}
+            />
+          </Row>
+          <LineInputs {...props} product={product} />
+        </View>
+      </OutlinedCard>
+    </View>
   );
 });
 
@@ -54,5 +57,6 @@ const styles = StyleSheet.create({
     paddingTop: space.xs,
     paddingBottom: space.md,
   },
+  frame: skippedOffScreen(118),
   name: { flex: 1 },
 });

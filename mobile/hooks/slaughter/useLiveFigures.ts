@@ -19,8 +19,9 @@ import {
   type Settings,
   type SlaughterBatch,
 } from '@butcher/domain';
-import { useDeferredValue, useMemo } from 'react';
+import { useMemo } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
+import { useAfterKey } from '../core/useAfterKey';
 import { useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { billTotal } from './animalBill';
@@ -57,9 +58,11 @@ function liveMargins(
   };
 }
 
-/** One key changes every cut's share, so the figures are drawn after the key is, and give way to the next. */
+const PAUSE_MS = 100;
+
+/** One key changes every cut's share, so the figures wait for a pause in the typing, and give way to the next key. */
 function useTypedSoFar<Typed extends FieldValues>(control: Control<Typed>): Typed {
-  return useDeferredValue(useWatch({ control })) as Typed;
+  return useAfterKey(useWatch({ control }) as Typed, PAUSE_MS);
 }
 
 export interface LiveBatch extends LiveMargins {
