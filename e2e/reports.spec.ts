@@ -3,6 +3,7 @@ import { productPayload, salePayload, testId } from '@butcher/domain/testing';
 import { readFile } from 'node:fs/promises';
 import { BRANCH, expect, t, test } from './support/fixtures';
 import { chooseBranch, choosePeriod, choosePreset } from './support/reportSteps';
+import { money } from './support/figures';
 
 const today = () => businessDay(new Date().toISOString(), 'Asia/Riyadh', 0);
 
@@ -46,8 +47,7 @@ test('Acceptance 10: revenue 500, cost of goods 300 and expenses 50 show a net o
   await chooseBranch(phone, t('common.allBranches'));
   await shows(phone, 'netProfit', '130.00');
   await shows(phone, 'result', '110.00');
-  for (const amount of ['130.00', '110.00'])
-    await expect(phone.text(t('units.money', { amount, currency: 'SAR' }))).toBeInViewport();
+  for (const amount of ['130.00', '110.00']) await expect(phone.text(money(amount))).toBeInViewport();
 
   await phone.tap(new RegExp(`^${t('reports.period')}: `));
   await setDay(phone, 'from', addDays(today(), 2));

@@ -345,7 +345,6 @@ test('switching language in the middle of a sale mirrors the till, but not its d
   await phone.tap('العربية', 'radio');
   await phone.role('heading', 'الإعدادات').waitFor();
   await phone.open('/sale');
-  await phone.text(LAMB).click();
   await pressKeys(phone, '38');
   await phone.sees('49.52');
   const leftOf = async (name) => (await phone.role('button', name).boundingBox())!.x;

@@ -13,7 +13,7 @@ export interface TypedAnimal {
 
 /** Fills the top of the batch form, adding the supplier in place. */
 export async function fillAnimal(phone: Phone, typed: TypedAnimal): Promise<void> {
-  await phone.tap(`${t('batches.supplier')}: ${t('common.choose')}`);
+  await phone.tap(new RegExp(`^${t('batches.supplier')}: `));
   await addInPlace(phone, typed.supplier);
   await phone.tap(t('common.save'));
   await phone.role('button', `${t('batches.supplier')}: ${typed.supplier}`).waitFor();

@@ -1,5 +1,5 @@
 import type { Collection, Rows } from '../books/collections';
-import type { Actor } from '../models';
+import { STANDING, type Actor } from '../models';
 import { can } from '../team/permissions';
 import { defaultSettings } from '../team/settingsRules';
 import { BRANCH_WIDE_FOR_CASHIER, CASHIER_SEES } from './cashierSees';
@@ -31,10 +31,16 @@ export function visibleRow<C extends Collection>(actor: Actor, collection: C, ro
 
 const NO_COSTS = { valueMinor: 0, avgCostMinor: 0, hasAverage: true, lastPosition: null };
 
+const NOT_ON_A_RECEIPT = { ...STANDING, earlierPayments: [], late: false, orderId: null, approvedBy: null };
+
 const BLANKS: { [C in Collection]?: (row: Rows[C], actor: Actor) => Rows[C] } = {
   settings: (row) => ({ ...defaultSettings(row.id, ''), ...row }),
   stockLevels: (row, actor) => (can(actor, 'seeCosts') ? row : { ...row, ...NO_COSTS }),
-  sales: (row) => ({ ...row, lines: row.lines.map((line) => ({ ...line, unitCostMinor: 0, costMinor: 0 })) }),
+  sales: (row) => ({
+    ...NOT_ON_A_RECEIPT,
+    ...row,
+    lines: row.lines.map((line) => ({ ...line, unitCostMinor: 0, costMinor: 0 })),
+  }),
 };
 
 /** Fills in what the rules need of a row that came without it. Hidden costs count as zero. */

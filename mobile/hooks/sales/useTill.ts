@@ -61,7 +61,8 @@ export function useTill(shiftId: string, onAskApproval: () => void): Till {
   const paying = usePaying(shiftId, open, approving, onAskApproval);
   const { obstacle, remark } = useLineAdvice(open, approving, onAskApproval);
   const [notice, setNotice] = useState<Advice | null>(null);
-  const [keypadOfId, setKeypadOfId] = useState<string | null>(null);
+  // A restart may have come in the middle of a weight.
+  const [keypadOfId, setKeypadOfId] = useState(basket && !basket.overwrite ? basket.id : null);
   const [reviewedLines, setReviewedLines] = useState<Basket['lines'] | null>(null);
   const tables = (): Tables | undefined => useBooksStore.getState().books?.tables;
   const customerOf = ({ customerId }: Basket): Customer | undefined => tables()?.customers.rows.get(customerId ?? '');
