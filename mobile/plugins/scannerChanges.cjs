@@ -5,8 +5,11 @@ const HANDLED = ['keyboard', 'keyboardHidden', 'navigation'];
 
 function handleScannerChanges(manifest) {
   const activity = AndroidConfig.Manifest.getMainActivityOrThrow(manifest).$;
-  activity['android:configChanges'] = [...new Set([...activity['android:configChanges'].split('|'), ...HANDLED])].join('|');
+  activity['android:configChanges'] = [...new Set([...activity['android:configChanges'].split('|'), ...HANDLED])].join(
+    '|',
+  );
   return manifest;
 }
 
-module.exports = (config) => withAndroidManifest(config, (mod) => ({ ...mod, modResults: handleScannerChanges(mod.modResults) }));
+module.exports = (config) =>
+  withAndroidManifest(config, (mod) => ({ ...mod, modResults: handleScannerChanges(mod.modResults) }));

@@ -1,7 +1,8 @@
 const { withXcodeProject } = require('expo/config-plugins');
 
 const NAME = 'Check the Xcode version';
-const MESSAGE = 'Build with Xcode 26. Expo SDK 55 has no scene life cycle, so an app built with Xcode 27 stops at launch.';
+const MESSAGE =
+  'Build with Xcode 26. Expo SDK 55 has no scene life cycle, so an app built with Xcode 27 stops at launch.';
 const SCRIPT = `if [ $XCODE_VERSION_MAJOR -ge 2700 ]; then echo 'error: ${MESSAGE}'; exit 1; fi`;
 
 module.exports = (config) =>

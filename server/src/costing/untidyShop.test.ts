@@ -193,7 +193,14 @@ async function booksOf(shop) {
       return [qty, valueMinor, avgCostMinor];
     });
     const sold = body.products.map(({ productId: _id, ...figures }) => figures);
-    branches.push({ ...body, branchId: null, branches: body.branches.length, products: sold, batches: body.batches.length, stock });
+    branches.push({
+      ...body,
+      branchId: null,
+      branches: body.branches.length,
+      products: sold,
+      batches: body.batches.length,
+      stock,
+    });
   }
   const balances = [...(await rowsOf(shop, 'suppliers')), ...(await rowsOf(shop, 'customers'))].map(
     (party) => party.balanceMinor,
