@@ -52,11 +52,13 @@ test("a butcher's day, from an empty server through the screens alone @bilingual
     await pressKeys(cashier, '30');
     await cashier.tap(t('common.methods.cash'));
     await cashier.sees(t('failures.DISCOUNT_TOO_HIGH', { product: LAMB, limitPct: '5%', lowestPriceMinor: '38.00' }));
-    await cashier.tap(new RegExp(t('till.removeLine', { product: `.?${LAMB}.?` })));
   });
 
   await test.step('sells twice offline, reconnects and voids one', async () => {
     await cashier.setOffline(true);
+    // Removed online, the line's tally could still be in the queue.
+    await cashier.sees(t('banner.offline', { pending: 0 }));
+    await cashier.tap(new RegExp(t('till.removeLine', { product: `.?${LAMB}.?` })));
     await ringSale(cashier, LAMB, '2');
     await ringSale(cashier, LAMB, '1');
     await cashier.sees(t('banner.offline', { pending: 2 }));
