@@ -49,7 +49,7 @@ test('Acceptance 10: revenue 500, cost of goods 300 and expenses 50 show a net o
   await shows(phone, 'result', '110.00');
   for (const amount of ['130.00', '110.00']) await expect(phone.text(money(amount))).toBeInViewport();
 
-  await phone.tap(new RegExp(`^${t('reports.period')}: `));
+  await phone.tap(new RegExp(`^${t('periods.title')}: `));
   await setDay(phone, 'from', addDays(today(), 2));
   await phone.sees(t('common.reversedRange'));
   await expect(phone.role('button', t('common.done'))).toBeDisabled();
@@ -85,7 +85,7 @@ test('offline, the last report shows with its time, and a fresh one replaces it 
   await shows(phone, 'netProfit', '150.00');
   await phone.snap('report-offline');
 
-  await choosePreset(phone, t('reports.lastMonth'));
+  await choosePreset(phone, t('periods.lastMonth'));
   await phone.sees(t('failures.NO_CONNECTION'));
   await expect(phone.text(t('reports.netProfit'))).toBeHidden();
   await phone.tap(t('reports.showKept'));

@@ -315,7 +315,7 @@ test('a week in two branches, in Arabic, from an empty server through the screen
     await owner.snap('week-backups');
 
     await openFromMore(owner, t('menu.reports'));
-    await choosePreset(owner, t('common.thisWeek'));
+    await choosePreset(owner, t('periods.thisWeek'));
     for (const [branch, figures] of REPORTS) {
       await chooseBranch(owner, branch ?? t('common.allBranches'));
       for (const [index, line] of REPORT_LINES.entries()) await seesFigure(owner, t(`reports.${line}`), figures[index]);

@@ -6,7 +6,8 @@ import { ConfirmationsRow } from '@/components/alerts/ConfirmationsRow';
 import { ResolveAlertDialog } from '@/components/alerts/ResolveAlertDialog';
 import { ActionButton } from '@/components/buttons/ActionButton';
 import { byId, CardList } from '@/components/data/CardList';
-import { BranchFilter } from '@/components/form/FilterBox';
+import { BranchFilter } from '@/components/filters/ChoiceFilter';
+import { FilterLine } from '@/components/filters/FilterLine';
 import { Screen } from '@/components/layout/Screen';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { Chips } from '@/components/ui/Chips';
@@ -57,12 +58,14 @@ export default function AlertList(): ReactElement {
         header={
           <>
             <ConfirmationsRow />
-            <Chips
-              choices={STATUSES.map((value) => ({ value, label: t(`alerts.status.${value}`) }))}
-              selected={status}
-              onPress={setStatus}
-            />
-            <BranchFilter value={branchId} onChange={setBranchId} />
+            <FilterLine>
+              <Chips
+                choices={STATUSES.map((value) => ({ value, label: t(`alerts.status.${value}`) }))}
+                selected={status}
+                onPress={setStatus}
+              />
+              <BranchFilter value={branchId} onChange={setBranchId} />
+            </FilterLine>
           </>
         }
         renderCard={(group) => (

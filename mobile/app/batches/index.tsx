@@ -8,24 +8,24 @@ import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { Screen } from '@/components/layout/Screen';
 import { SideBySide } from '@/components/layout/SideBySide';
 import { BatchCard } from '@/components/slaughter/BatchCard';
-import { BatchFilterBoxes, DatesFilter, type BatchFilters } from '@/components/slaughter/BatchFilterBoxes';
+import { BatchFilterLine, type BatchFilters } from '@/components/slaughter/BatchFilterLine';
 import { usePendingIds } from '@/hooks/core/useBooks';
+import { useOptionalPeriod } from '@/hooks/core/usePeriod';
 import { useRecords } from '@/hooks/core/useRecords';
 import { useShop } from '@/hooks/core/useShop';
-import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
 
 export default function BatchList(): ReactElement {
   const { t } = useTranslation();
   const { branch, formats, can } = useShop();
   const pendingIds = usePendingIds();
-  const dates = useOptionalPeriod();
+  const period = useOptionalPeriod();
   const [filtering, setFiltering] = useState(false);
 
   const [chosen, setChosen] = useState<BatchFilters>({});
-  const batches = useRecords('batches', { branchId: branch.id, ...chosen, ...dates.range });
+  const batches = useRecords('batches', { branchId: branch.id, ...chosen, ...period.limits });
   const standing = batches.rows.filter(({ status }) => status === 'completed');
   const { carcassWeightG, costMinor } = pooledDressing(standing);
-  const filtered = dates.dated || Object.values(chosen).some(Boolean);
+  const filtered = period.dated || Object.values(chosen).some(Boolean);
 
   const filter = { icon: 'filter-variant', label: t('common.filter'), onPress: () => setFiltering(true) } as const;
   const header = (
@@ -48,12 +48,7 @@ export default function BatchList(): ReactElement {
           onPress={() => router.navigate('/conversions')}
         />
       </SideBySide>
-      {filtering && (
-        <>
-          <BatchFilterBoxes chosen={chosen} onChange={setChosen} />
-          <DatesFilter {...dates} />
-        </>
-      )}
+      {filtering && <BatchFilterLine period={period} chosen={chosen} onChange={setChosen} />}
       {standing.length > 0 && (
         <TotalsStrip
           totals={[

@@ -1,17 +1,18 @@
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { CardList } from '@/components/data/CardList';
+import { FilterLine } from '@/components/filters/FilterLine';
+import { PeriodFilter } from '@/components/filters/PeriodFilter';
 import { Screen } from '@/components/layout/Screen';
-import { DatesFilter } from '@/components/slaughter/BatchFilterBoxes';
 import { SupplierYieldCard } from '@/components/slaughter/SupplierYieldCard';
 import { AppText } from '@/components/ui/AppText';
-import { useOptionalPeriod } from '@/hooks/slaughter/useOptionalPeriod';
+import { useOptionalPeriod } from '@/hooks/core/usePeriod';
 import { useSupplierYields } from '@/hooks/slaughter/useSupplierYields';
 
 export default function SupplierYields(): ReactElement {
   const { t } = useTranslation();
-  const dates = useOptionalPeriod();
-  const yields = useSupplierYields(dates.range);
+  const period = useOptionalPeriod();
+  const yields = useSupplierYields(period.limits);
   return (
     <Screen fixed title={t('supplierYields.title')}>
       <CardList
@@ -22,13 +23,15 @@ export default function SupplierYields(): ReactElement {
             <AppText size="small" tone="neutral">
               {t('supplierYields.intro')}
             </AppText>
-            <DatesFilter {...dates} />
+            <FilterLine>
+              <PeriodFilter period={period} />
+            </FilterLine>
           </>
         }
         renderCard={(row) => (
           <SupplierYieldCard
             row={row}
-            range={dates.range}
+            range={period.limits}
             rivals={yields.rows.filter(({ animalType }) => animalType === row.animalType)}
           />
         )}

@@ -7,14 +7,14 @@ import { ConversionOutcome } from '@/components/slaughter/ConversionOutcome';
 import { CutEditor } from '@/components/slaughter/CutEditor';
 import { DayAndBranch } from '@/components/slaughter/DayAndBranch';
 import { LiveMargin, MarginsContext } from '@/components/slaughter/Margins';
-import { announce } from '@/components/ui/Notice';
+import { announceSaved } from '@/components/ui/Notice';
 import { useConversionForm } from '@/hooks/slaughter/useConversionForm';
 import { useLiveConversion } from '@/hooks/slaughter/useLiveFigures';
 
 export default function NewConversion(): ReactElement {
   const { t } = useTranslation();
   const form = useConversionForm((id) => {
-    announce(t('common.saved'));
+    announceSaved();
     router.replace(`/conversions/${id}`);
   });
   const { margins, total, lossG, hasBothSides } = useLiveConversion(form.control);

@@ -2,10 +2,11 @@ import { sumBy } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
+import { FilterLine } from '@/components/filters/FilterLine';
+import { PeriodFilter } from '@/components/filters/PeriodFilter';
 import { Screen } from '@/components/layout/Screen';
 import { reversedPill } from '@/components/records/Reversal';
 import { pendingPill } from '@/components/ui/Pill';
@@ -32,7 +33,9 @@ export default function ExpenseList(): ReactElement {
         header={
           <>
             <TotalsStrip totals={onceKnown(expenses, [{ label: branch.name, value: formats.money(totalMinor) }])} />
-            <PeriodPicker period={period} />
+            <FilterLine>
+              <PeriodFilter period={period} />
+            </FilterLine>
           </>
         }
         renderCard={({ id, category, amountMinor, createdAt, shiftId, note, voidReason }) => (

@@ -2,9 +2,10 @@ import { FLOW_COLUMNS, type StockFlow } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { CardList } from '@/components/data/CardList';
 import { RecordCard } from '@/components/data/RecordCard';
+import { FilterLine } from '@/components/filters/FilterLine';
+import { PeriodFilter } from '@/components/filters/PeriodFilter';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { AppText } from '@/components/ui/AppText';
@@ -57,7 +58,9 @@ export default function WhereTheMeatWent(): ReactElement {
         keyOf={({ productId }) => productId}
         header={
           <>
-            <PeriodPicker period={period} />
+            <FilterLine>
+              <PeriodFilter period={period} />
+            </FilterLine>
             <AppText size="small" tone="neutral">
               {t('flow.hint', { branch: isolate(useShop().branch.name) })}
             </AppText>

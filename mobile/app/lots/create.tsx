@@ -1,4 +1,3 @@
-import { ANIMAL_TYPES } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
@@ -6,10 +5,11 @@ import { useTranslation } from 'react-i18next';
 import { DraftScreen, SaveFault } from '@/components/form/DraftScreen';
 import { ChoiceField, DayField } from '@/components/form/fields';
 import { PartyField } from '@/components/parties/PartyField';
+import { animalChoices } from '@/components/slaughter/animalChoices';
 import { BillFields } from '@/components/slaughter/BillFields';
 import { HeadAndWeight } from '@/components/slaughter/LotSheets';
 import { AppText } from '@/components/ui/AppText';
-import { announce } from '@/components/ui/Notice';
+import { announceSaved } from '@/components/ui/Notice';
 import { useShop } from '@/hooks/core/useShop';
 import { billTotal } from '@/hooks/slaughter/animalBill';
 import { gramsSoFar, numberSoFar } from '@/hooks/slaughter/cutLines';
@@ -19,7 +19,7 @@ export default function NewLot(): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
   const form = useLotForm((id) => {
-    announce(t('common.saved'));
+    announceSaved();
     router.replace(`/lots/${id}`);
   });
   const { control } = form;
@@ -30,13 +30,7 @@ export default function NewLot(): ReactElement {
       <AppText tone="neutral">{t('lots.hint')}</AppText>
       <PartyField kind="supplier" control={control} name="supplierId" />
       <DayField control={control} name="day" label={t('common.date')} required />
-      <ChoiceField
-        required
-        control={control}
-        name="animalType"
-        label={t('batches.animal')}
-        choices={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
-      />
+      <ChoiceField required control={control} name="animalType" label={t('batches.animal')} choices={animalChoices()} />
       <HeadAndWeight control={control} />
       <BillFields
         control={control}

@@ -1,10 +1,11 @@
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Fact } from '@/components/data/Fact';
+import { ChoiceFilter } from '@/components/filters/ChoiceFilter';
+import { FilterLine } from '@/components/filters/FilterLine';
 import { starterCutsAction } from '@/components/firstDay/firstDayActions';
 import { PercentChange } from '@/components/firstDay/PercentChange';
 import { TableScreen } from '@/components/firstDay/TableScreen';
-import { FilterBox } from '@/components/form/FilterBox';
 import { leaveSaved } from '@/components/form/FormScreen';
 import { useShop } from '@/hooks/core/useShop';
 import { usePriceList } from '@/hooks/firstDay/usePriceList';
@@ -37,12 +38,14 @@ export default function PriceList(): ReactElement {
       header={
         products.length > 0 && (
           <>
-            <FilterBox
-              label={t('imports.fields.category')}
-              options={categoriesOf(products).map((value) => ({ value, label: nameOf(value) }))}
-              value={category}
-              onChange={(picked = ALL) => setCategory(picked)}
-            />
+            <FilterLine>
+              <ChoiceFilter
+                label={t('imports.fields.category')}
+                options={categoriesOf(products).map((value) => ({ value, label: nameOf(value) }))}
+                value={category}
+                onChange={(picked = ALL) => setCategory(picked)}
+              />
+            </FilterLine>
             <PercentChange group={nameOf(category)} onChange={(pct) => changeBy(shown, pct)} />
           </>
         )

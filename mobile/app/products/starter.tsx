@@ -1,18 +1,17 @@
-import { ANIMAL_TYPES } from '@butcher/domain';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { TableScreen } from '@/components/firstDay/TableScreen';
 import { Labelled } from '@/components/form/Labelled';
+import { animalChoices } from '@/components/slaughter/animalChoices';
 import { Chips } from '@/components/ui/Chips';
-import { announce } from '@/components/ui/Notice';
+import { announceSaved } from '@/components/ui/Notice';
 import { useShop } from '@/hooks/core/useShop';
 import { useStarterCuts } from '@/hooks/firstDay/useStarterCuts';
-import { i18n } from '@/locales';
 
 /** Nothing can be sold until it is in stock, so that comes next. */
 function goOnToStock(): void {
-  announce(i18n.t('common.saved'));
+  announceSaved();
   router.replace('/inventory/opening');
 }
 
@@ -37,11 +36,7 @@ export default function StarterCuts(): ReactElement {
       })}
       header={
         <Labelled label={t('starterCuts.animals')} hint={t('starterCuts.hint')}>
-          <Chips
-            choices={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
-            selected={animals}
-            onPress={toggle}
-          />
+          <Chips choices={animalChoices()} selected={animals} onPress={toggle} />
         </Labelled>
       }
       empty={{ icon: 'cow', message: t('starterCuts.empty') }}

@@ -10,7 +10,7 @@ import { Popup } from '@/components/dialogs/Popup';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
 import { AppText } from '@/components/ui/AppText';
-import { announce } from '@/components/ui/Notice';
+import { announceSaved } from '@/components/ui/Notice';
 import { useShop } from '@/hooks/core/useShop';
 import { withdrawOwnKeys } from '@/services/core/approvers';
 import { forgetPerson, personWith } from '@/services/core/people';
@@ -86,7 +86,7 @@ export default function ThisPhone(): ReactElement {
               chooseOwnPin(pin);
               close();
               if (dialog === 'pinBeforeAdding') addPerson();
-              else announce(t('common.saved'));
+              else announceSaved();
             }}
           />
         </Popup>

@@ -3,12 +3,12 @@ import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ConfirmationsRow } from '@/components/alerts/ConfirmationsRow';
 import { MenuRow } from '@/components/buttons/MenuRow';
-import { PeriodPicker } from '@/components/dashboard/PeriodPicker';
 import { byId, CardList } from '@/components/data/CardList';
 import { TotalsStrip } from '@/components/data/TotalsStrip';
-import { BranchFilter, FilterBox } from '@/components/form/FilterBox';
+import { BranchFilter, ChoiceFilter } from '@/components/filters/ChoiceFilter';
+import { FilterLine } from '@/components/filters/FilterLine';
+import { PeriodFilter } from '@/components/filters/PeriodFilter';
 import { Screen } from '@/components/layout/Screen';
-import { SideBySide } from '@/components/layout/SideBySide';
 import { ShiftCard } from '@/components/shifts/ShiftCard';
 import { useRows } from '@/hooks/core/useBooks';
 import { usePeriod } from '@/hooks/core/usePeriod';
@@ -32,19 +32,11 @@ export default function ShiftList(): ReactElement {
     <>
       <TotalsStrip totals={totals} />
       {filtering && (
-        <>
-          <PeriodPicker period={period} />
-          <SideBySide>
-            <BranchFilter grow value={branchId} onChange={setBranchId} />
-            <FilterBox
-              grow
-              label={t('common.roles.cashier')}
-              options={people}
-              value={cashierId}
-              onChange={setCashierId}
-            />
-          </SideBySide>
-        </>
+        <FilterLine>
+          <PeriodFilter period={period} />
+          <BranchFilter value={branchId} onChange={setBranchId} />
+          <ChoiceFilter label={t('common.roles.cashier')} options={people} value={cashierId} onChange={setCashierId} />
+        </FilterLine>
       )}
       {can('review') && <ConfirmationsRow />}
       {can('seeReports') && (

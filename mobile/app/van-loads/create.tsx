@@ -6,7 +6,7 @@ import { ChoiceField, DayField, TextField } from '@/components/form/fields';
 import { OnHand } from '@/components/inventory/OnHand';
 import { StockSheet } from '@/components/inventory/StockSheet';
 import { SideBySide } from '@/components/layout/SideBySide';
-import { announce } from '@/components/ui/Notice';
+import { announceSaved } from '@/components/ui/Notice';
 import { useOtherBranches } from '@/hooks/inventory/useAdjustmentForm';
 import { useVanForm } from '@/hooks/inventory/useVanForm';
 
@@ -14,7 +14,7 @@ export default function NewVanLoad(): ReactElement {
   const { t } = useTranslation();
   const branches = useOtherBranches();
   const form = useVanForm((id) => {
-    announce(t('common.saved'));
+    announceSaved();
     router.replace(`/van-loads/${id}`);
   });
   const { control } = form;

@@ -16,6 +16,8 @@ interface RecordCardProps {
   /** The card's main figure, at the end of the title's line. */
   figure?: string;
   figureTone?: Tone;
+  /** What the figure is to be read against. */
+  figureNote?: Maybe<string>;
   pills?: Maybe<PillProps>[];
   facts?: Maybe<{ icon: IconName; text: string }>[];
   onPress?(): void;
@@ -26,6 +28,7 @@ export function RecordCard({
   title,
   figure,
   figureTone = 'brand',
+  figureNote,
   pills = [],
   facts = [],
   onPress,
@@ -39,6 +42,11 @@ export function RecordCard({
           <AppText bold typed numberOfLines={2} style={styles.title}>
             {title}
           </AppText>
+          {figureNote && (
+            <AppText size="small" tone="neutral">
+              {figureNote}
+            </AppText>
+          )}
           {figure !== undefined && (
             <AppText bold tone={figureTone} style={styles.figure}>
               {figure}
@@ -71,7 +79,7 @@ const styles = StyleSheet.create({
   content: { paddingHorizontal: space.md, paddingVertical: space.xs, borderRadius: radius.card },
   // A figure or pill that would squeeze the words beside it moves under them.
   line: { justifyContent: 'flex-end', rowGap: 0 },
-  title: { flexGrow: 1, flexBasis: '50%', minWidth: 0 },
+  title: { flexGrow: 1, flexBasis: '40%', minWidth: 0 },
   figure: { maxWidth: '100%' },
   facts: { flexGrow: 1, flexBasis: '60%', rowGap: 0, columnGap: space.md },
   fact: { gap: space.xs, maxWidth: '100%' },

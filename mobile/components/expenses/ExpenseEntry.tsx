@@ -2,11 +2,10 @@ import type { Shift } from '@butcher/domain';
 import type { ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { usePersonName, useShop } from '@/hooks/core/useShop';
+import { useShop } from '@/hooks/core/useShop';
 import { OTHER_CATEGORY, useExpenseForm } from '@/hooks/expenses/useExpenseForm';
-import { useOpenDrawers } from '@/hooks/shifts/useOpenDrawers';
+import { useDrawerChoices, useOpenDrawers } from '@/hooks/shifts/useOpenDrawers';
 import { categoryName, EXPENSE_CATEGORIES } from '@/utils/expenseCategories';
-import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
 import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
 import { FormScreen, leaveSaved } from '../form/FormScreen';
@@ -17,7 +16,7 @@ import { Notice } from '../ui/Notice';
 export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const personName = usePersonName();
+  const drawers = useDrawerChoices();
   const open = useOpenDrawers();
   const form = useExpenseForm(shift ? [shift] : open, shift, leaveSaved);
   const { control } = form;
@@ -49,13 +48,7 @@ export function ExpenseEntry({ shift }: { shift?: Shift }): ReactElement {
           name="drawer"
           label={t('expenses.paidFrom')}
           required
-          choices={[
-            { value: NO_DRAWER, label: t('expenses.noDrawer') },
-            ...open.map(({ id, cashierId }) => ({
-              value: id,
-              label: t('expenses.drawerOf', { name: isolate(personName(cashierId)) }),
-            })),
-          ]}
+          choices={[{ value: NO_DRAWER, label: t('expenses.noDrawer') }, ...drawers]}
         />
       )}
       <TextField control={control} name="note" label={t('common.note')} multiline />

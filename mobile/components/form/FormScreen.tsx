@@ -3,16 +3,15 @@ import { useState, type ReactElement } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { SavingForm } from '@/hooks/core/useSavingForm';
-import { i18n } from '@/locales';
 import { ActionButton } from '../buttons/ActionButton';
 import { DiscardDialog } from '../dialogs/DiscardDialog';
 import { goBack, Screen, type ScreenProps } from '../layout/Screen';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 import { FormActions } from './FormActions';
 
 /** What most forms do once saved. */
 export function leaveSaved(): void {
-  announce(i18n.t('common.saved'));
+  announceSaved();
   goBack();
 }
 

@@ -1,7 +1,6 @@
 import { useRef } from 'react';
-import { useTranslation } from 'react-i18next';
 import type { FormProgress } from '@/hooks/core/useSavingForm';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 import { leaveSaved } from './FormScreen';
 
 interface Another {
@@ -12,12 +11,11 @@ interface Another {
 
 /** Lets a form for new records either leave once saved, or go on to the next. */
 export function useAnother(onAnother: (savedId: string) => void): Another {
-  const { t } = useTranslation();
   const wanted = useRef(false);
   return {
     onSaved(id) {
       if (!wanted.current) return leaveSaved();
-      announce(t('common.saved'));
+      announceSaved();
       onAnother(id);
     },
     saveWith: (form) => async () => {

@@ -10,7 +10,7 @@ import { FormSheet } from '../dialogs/FormSheet';
 import { ChoiceField, DayField, NumberField, TextField } from '../form/fields';
 import { PhotoField } from '../photos/PhotoField';
 import { AppText } from '../ui/AppText';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 
 interface AdjustmentSheetProps {
   kind: AdjustmentKind;
@@ -27,7 +27,7 @@ export function AdjustmentSheet({
   const { formats, can } = useShop();
   const branches = useOtherBranches();
   const form = useAdjustmentForm(kind, product, () => {
-    announce(t('common.saved'));
+    announceSaved();
     onClose();
   });
   const { control } = form;

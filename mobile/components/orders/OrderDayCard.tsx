@@ -18,7 +18,7 @@ export function OrderDayCard({ day, promised }: OrderDay): ReactElement {
   return (
     <View style={styles.day}>
       <AppText role="heading" aria-level={2} size="large" bold>
-        {day === today ? t('common.today') : formats.day(day)}
+        {day === today ? t('periods.today') : formats.day(day)}
       </AppText>
       {promised.map(({ productId, qty, totalQty }) => {
         const { name = '', unit = 'kg' } = products.get(productId) ?? {};

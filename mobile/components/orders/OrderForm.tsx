@@ -12,14 +12,14 @@ import { Labelled } from '../form/Labelled';
 import { PartyField } from '../parties/PartyField';
 import { ProductChooser } from '../products/ProductChooser';
 import { ProductLine } from '../products/ProductLine';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 
 export function OrderForm({ order, customerId = '' }: { order?: Order; customerId?: string }): ReactElement {
   const { t } = useTranslation();
   const products = useTable('products').rows;
   const form = useOrderForm(order, customerId, (id) => {
     if (order) return leaveSaved();
-    announce(t('common.saved'));
+    announceSaved();
     router.replace(`/orders/${id}`);
   });
   const { control } = form;

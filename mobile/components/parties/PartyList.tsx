@@ -1,8 +1,9 @@
 import { searchable, totalBalances, type Customer, type Party } from '@butcher/domain';
 import { router } from 'expo-router';
-import { useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { useAfterKey } from '@/hooks/core/useAfterKey';
 import { useShop } from '@/hooks/core/useShop';
 import { useParties, type PartyOrder } from '@/hooks/parties/useParties';
 import type { PartyKind } from '@/hooks/parties/usePartyForm';
@@ -53,7 +54,7 @@ export function PartyList({ kind, actions }: { kind: PartyKind } & Pick<ScreenPr
     () => searchable(parties, ({ name, phone }) => `${name} ${phone ?? ''} ${phone?.replace(/\D/g, '') ?? ''}`),
     [parties],
   );
-  const found = search(useDeferredValue(query));
+  const found = search(useAfterKey(query));
   const { debtMinor, advanceMinor } = totalBalances(parties);
 
   return (

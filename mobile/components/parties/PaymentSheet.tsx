@@ -11,7 +11,7 @@ import { ChoiceField, DayField, NumberField, SelectField } from '../form/fields'
 import { OpenShiftDialog } from '../shifts/OpenShiftDialog';
 import { AppText } from '../ui/AppText';
 import type { Choice } from '../ui/Chips';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 import { balanceWords } from './balanceWords';
 
 interface PaymentSheetProps {
@@ -28,7 +28,7 @@ export function PaymentSheet({ kind, party, shift, onClose }: PaymentSheetProps)
   const branches = useTable('branches');
   const personName = usePersonName();
   const { form, balanceAfterMinor, drawers, needsShift } = usePaymentForm(kind, party, shift, () => {
-    announce(t('common.saved'));
+    announceSaved();
     onClose();
   });
   const [openingShift, setOpeningShift] = useState(needsShift);

@@ -14,9 +14,10 @@ import { color, space } from '@/styles/tokens';
 import { isolate } from '@/utils/format';
 import { statementDocument, wordStatement, type WordedStatement } from '@/utils/statementWording';
 import { ActionButton } from '../buttons/ActionButton';
-import { PeriodPicker } from '../dashboard/PeriodPicker';
 import { Fact } from '../data/Fact';
 import { Headline } from '../data/Headline';
+import { FilterLine } from '../filters/FilterLine';
+import { PeriodFilter } from '../filters/PeriodFilter';
 import { Row } from '../layout/Row';
 import { Screen, Spinner } from '../layout/Screen';
 import { SideBySide } from '../layout/SideBySide';
@@ -99,7 +100,9 @@ export function StatementScreen({ kind, party }: { kind: PartyKind; party: Party
   );
   return (
     <Screen title={t('statement.title')} footer={footer}>
-      <PeriodPicker period={period} />
+      <FilterLine>
+        <PeriodFilter period={period} />
+      </FilterLine>
       <Notice tone="warning" message={worded && fromPhone && t('statement.fromPhone')} />
       {worded ? (
         <StatementSheet ref={sheet} worded={worded} />

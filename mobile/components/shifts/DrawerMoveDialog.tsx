@@ -11,7 +11,7 @@ import { typedNumber } from '@/utils/formFields';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, NumberField, TextField } from '../form/fields';
 import { AppText } from '../ui/AppText';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 
 interface DrawerMoveDialogProps {
   shiftId: string;
@@ -47,7 +47,7 @@ export function DrawerMoveDialog({ shiftId, direction, lookedUp, onClose }: Draw
       return saveCommand('drawer.move', { ...move, reason: reason || t(`shifts.destinations.${to}`) }, lookedUp);
     },
     onSaved() {
-      announce(t('common.saved'));
+      announceSaved();
       onClose();
     },
   });

@@ -1,6 +1,7 @@
 import type { Shift } from '@butcher/domain';
-import { memo, useDeferredValue, type ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useAfterKey } from '@/hooks/core/useAfterKey';
 import { useLikelyCauses } from '@/hooks/shifts/useLikelyCauses';
 import { MenuRow } from '../buttons/MenuRow';
 import { Section } from '../layout/Section';
@@ -29,5 +30,5 @@ const Causes = memo(function Causes({ shift, varianceMinor }: LikelyCausesProps)
 
 /** Each key of the count changes the variance, so the shift's sales are searched after the key is drawn. */
 export function LikelyCauses({ shift, varianceMinor }: LikelyCausesProps): ReactElement {
-  return <Causes shift={shift} varianceMinor={useDeferredValue(varianceMinor)} />;
+  return <Causes shift={shift} varianceMinor={useAfterKey(varianceMinor)} />;
 }

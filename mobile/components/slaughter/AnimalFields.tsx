@@ -1,4 +1,3 @@
-import { ANIMAL_TYPES } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useWatch } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
@@ -12,6 +11,7 @@ import { Labelled } from '../form/Labelled';
 import { SideBySide } from '../layout/SideBySide';
 import { PartyField } from '../parties/PartyField';
 import { Chips } from '../ui/Chips';
+import { animalChoices } from './animalChoices';
 import { LiveBill, LiveDressing, WeightFault } from './LiveBatch';
 
 /** The supplier, or one of the lots in the pen. A shop without a pen is not asked. */
@@ -62,11 +62,7 @@ export function AnimalFields({ form, correcting }: { form: BatchForm; correcting
       <Source form={form} lotId={lotId} />
       {!lotId && (
         <Labelled label={t('batches.animal')} required>
-          <Chips
-            choices={ANIMAL_TYPES.map((value) => ({ value, label: t(`common.animals.${value}`) }))}
-            selected={animalType}
-            onPress={form.chooseAnimal}
-          />
+          <Chips choices={animalChoices()} selected={animalType} onPress={form.chooseAnimal} />
         </Labelled>
       )}
       <SideBySide>

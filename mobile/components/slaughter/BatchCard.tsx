@@ -34,14 +34,11 @@ export function BatchCard({ batch, pending }: { batch: SlaughterBatch; pending: 
       title={batchTitle(batch)}
       figure={formats.percent(figures.yieldPct ?? 0)}
       figureTone={batch.status === 'voided' ? 'neutral' : figures.lowYield ? 'danger' : 'brand'}
+      figureNote={usual && i18n.t('batches.usually', { percent: formats.percent(usual.yieldPct) })}
       pills={[pill]}
       facts={[
         { icon: 'calendar', text: formats.day(batch.day) },
         supplier && { icon: 'truck-outline', text: supplier.name },
-        usual && {
-          icon: 'scale-balance',
-          text: i18n.t('batches.usually', { percent: formats.percent(usual.yieldPct) }),
-        },
         { icon: 'cash', text: formats.price(figures.costPerCarcassKgMinor ?? 0, 'kg') },
       ]}
       onPress={() => router.navigate(`/batches/${batch.id}`)}

@@ -7,7 +7,7 @@ import { useBatchForm } from '@/hooks/slaughter/useBatchForm';
 import { DraftScreen } from '../form/DraftScreen';
 import { TextField } from '../form/fields';
 import { PhotoField } from '../photos/PhotoField';
-import { announce, Notice } from '../ui/Notice';
+import { announceSaved, Notice } from '../ui/Notice';
 import { AnimalFields } from './AnimalFields';
 import { CutEditor } from './CutEditor';
 import { DayAndBranch } from './DayAndBranch';
@@ -21,7 +21,7 @@ export function BatchEntry({ replacing, lotId }: { replacing?: SlaughterBatch; l
   const [replaced] = useState(replacing);
   const correcting = replaced?.status === 'completed';
   const form = useBatchForm(replaced, lotId, (id) => {
-    announce(t('common.saved'));
+    announceSaved();
     // The page underneath is the replaced batch's, and gives way too.
     if (replaced) router.dismissTo(`/batches/${id}`);
     else router.replace(`/batches/${id}`);

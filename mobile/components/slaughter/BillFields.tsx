@@ -1,10 +1,9 @@
 import type { ReactElement } from 'react';
 import { useWatch, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { usePersonName, useShop } from '@/hooks/core/useShop';
-import { useOpenDrawers } from '@/hooks/shifts/useOpenDrawers';
+import { useShop } from '@/hooks/core/useShop';
+import { useDrawerChoices } from '@/hooks/shifts/useOpenDrawers';
 import { BY_TRANSFER, PAY_LATER, type CostBasis, type TypedBill } from '@/hooks/slaughter/animalBill';
-import { isolate } from '@/utils/format';
 import { NO_DRAWER } from '@/utils/formFields';
 import { ChoiceField, NumberField } from '../form/fields';
 import { VatField } from '../form/VatField';
@@ -24,8 +23,7 @@ export function BillFields<Typed extends TypedBill>(props: BillFieldsProps<Typed
   const { bases, correcting, totalMinor, onNext } = props;
   const control = props.control as unknown as Control<TypedBill>;
   const { formats, can } = useShop();
-  const personName = usePersonName();
-  const drawers = useOpenDrawers();
+  const drawers = useDrawerChoices();
   const basis = useWatch({ control, name: 'costBasis' });
   return (
     <>
@@ -56,10 +54,7 @@ export function BillFields<Typed extends TypedBill>(props: BillFieldsProps<Typed
           choices={[
             { value: PAY_LATER, label: t('bill.later') },
             { value: NO_DRAWER, label: t(drawers.length > 0 ? 'bill.ownCash' : 'common.methods.cash') },
-            ...drawers.map(({ id, cashierId }) => ({
-              value: id,
-              label: t('expenses.drawerOf', { name: isolate(personName(cashierId)) }),
-            })),
+            ...drawers,
             { value: BY_TRANSFER, label: t('common.methods.transfer') },
           ]}
         />

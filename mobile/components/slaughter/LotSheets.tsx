@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { useShop } from '@/hooks/core/useShop';
 import { useProducts } from '@/hooks/products/useProducts';
 import { useLotCorrection, useSellAliveForm } from '@/hooks/slaughter/useLotForms';
-import { i18n } from '@/locales';
 import { FormSheet } from '../dialogs/FormSheet';
 import { DayField, NumberField, SelectField, TextField } from '../form/fields';
 import { VatField } from '../form/VatField';
 import { SideBySide } from '../layout/SideBySide';
 import { NewProductDialog } from '../products/ProductForm';
 import { AppText } from '../ui/AppText';
-import { announce } from '../ui/Notice';
+import { announceSaved } from '../ui/Notice';
 
 interface LotSheetProps {
   lot: Lot;
@@ -20,7 +19,7 @@ interface LotSheetProps {
 }
 
 const closeSaved = (onClose: () => void) => (): void => {
-  announce(i18n.t('common.saved'));
+  announceSaved();
   onClose();
 };
 

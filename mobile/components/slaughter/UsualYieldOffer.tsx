@@ -7,7 +7,7 @@ import { saveCommand } from '@/services/core/openBooks';
 import { freshRow } from '@/services/entities/freshRow';
 import { ActionButton } from '../buttons/ActionButton';
 import { AppText } from '../ui/AppText';
-import { announce, Notice } from '../ui/Notice';
+import { announceSaved, Notice } from '../ui/Notice';
 
 /** The shop's one minimum marks most healthy sheep and goats, so a low yield offers the animal's own until one is set. */
 export function UsualYieldOffer({ animalType }: { animalType: AnimalType }): ReactElement | null {
@@ -28,7 +28,7 @@ export function UsualYieldOffer({ animalType }: { animalType: AnimalType }): Rea
       const { minYieldPctByAnimal } = await freshRow('settings', settings);
       return saveCommand('settings.update', { minYieldPctByAnimal: { ...minYieldPctByAnimal, [animalType]: fromPct } });
     });
-    if (saved) announce(t('common.saved'));
+    if (saved) announceSaved();
   }
 
   return (

@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import Toast from 'react-native-toast-message';
 import { useSpoken } from '@/hooks/core/useSpoken';
+import { i18n } from '@/locales';
 import { radius, space, tones, type Tone } from '@/styles/tokens';
 import type { IconName } from '@/utils/screenParts';
 import { Row } from '../layout/Row';
@@ -38,6 +39,8 @@ export function Notice({
 export function announce(message: string): void {
   Toast.show({ type: 'notice', text1: message, visibilityTime: 2000 });
 }
+
+export const announceSaved = (): void => announce(i18n.t('common.saved'));
 
 const styles = StyleSheet.create({
   notice: { borderRadius: radius.card, padding: space.md },

@@ -37,7 +37,7 @@ function faultOf({ from, to }: DayRange): string | undefined {
   return from > to ? i18n.t('common.reversedRange') : undefined;
 }
 
-/** The state of a `PeriodPicker`. A week starts on Saturday. */
+/** The state of a `PeriodFilter`. A week starts on Saturday. */
 export function usePeriod(initial: Preset): Period {
   const today = useToday();
   const [{ choice, valid }, setState] = useState<Record<'choice' | 'valid', Preset | DayRange>>({
@@ -52,5 +52,28 @@ export function usePeriod(initial: Preset): Period {
     preset: typeof choice === 'string' ? choice : null,
     error: faultOf(rangeOf(choice)),
     choose: (next) => setState({ choice: next, valid: faultOf(rangeOf(next)) ? valid : next }),
+  };
+}
+
+export interface OptionalPeriod extends Period {
+  dated: boolean;
+  /** Empty while any date will do. */
+  limits: Partial<DayRange>;
+  chooseAnyDate(): void;
+}
+
+/** For records so few that their list starts with all of them. */
+export function useOptionalPeriod(): OptionalPeriod {
+  const period = usePeriod('thisMonth');
+  const [dated, setDated] = useState(false);
+  return {
+    ...period,
+    dated,
+    limits: dated ? period.range : {},
+    choose(choice) {
+      period.choose(choice);
+      setDated(true);
+    },
+    chooseAnyDate: () => setDated(false),
   };
 }

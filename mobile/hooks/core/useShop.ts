@@ -13,6 +13,7 @@ import { useTranslation } from 'react-i18next';
 import { shopTime } from '@/services/core/openBooks';
 import { useSessionStore } from '@/stores/sessionStore';
 import type { Formats } from '@/utils/format';
+import { openShiftOf } from '@/utils/openShift';
 import { useBooks, useRows } from './useBooks';
 
 export interface Shop {
@@ -52,9 +53,7 @@ export function useToday(): string {
 /** The user's own open shift in this branch. */
 export function useOpenShift(): Shift | undefined {
   const { actor, branch } = useShop();
-  return useRows('shifts').find(
-    (shift) => shift.status === 'open' && shift.cashierId === actor.userId && shift.branchId === branch.id,
-  );
+  return openShiftOf(useRows('shifts'), actor.userId, branch.id);
 }
 
 /** Someone who is not in this user's books may still be known to the phone, as an approver is. */

@@ -3,6 +3,7 @@ import { useRow, useRows } from '../core/useBooks';
 import { useShop, useToday } from '../core/useShop';
 import { useStockedProducts } from '../products/useProducts';
 import { useBlindCount } from '../shifts/useBlindCount';
+import { useOpenDrawers } from '../shifts/useOpenDrawers';
 
 interface HomeFigures {
   /** With VAT, as at the till. Null while a blind count hides it, since it would give the expected cash away. */
@@ -33,6 +34,7 @@ export function useHomeFigures(): HomeFigures {
   ).length;
   const isBlind = useBlindCount();
   const shifts = useRows('shifts');
+  const drawers = useOpenDrawers();
   const hidden = shifts.some(
     (shift) =>
       shift.cashierId === actor.userId && isBlind(shift) && (shift.status === 'open' || shift.day === place.day),
@@ -44,8 +46,6 @@ export function useHomeFigures(): HomeFigures {
     saleCount,
     lowStockCount: stocked.filter(({ low }) => low).length,
     openAlertCount,
-    othersOnShift: shifts.filter(
-      ({ status, branchId, cashierId }) => status === 'open' && branchId === branch.id && cashierId !== actor.userId,
-    ),
+    othersOnShift: drawers.filter(({ cashierId }) => cashierId !== actor.userId),
   };
 }

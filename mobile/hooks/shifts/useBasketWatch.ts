@@ -10,6 +10,7 @@ import { useMemo } from 'react';
 import { saveCommand } from '@/services/core/openBooks';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
+import { openShiftOf } from '@/utils/openShift';
 import { useShop } from '../core/useShop';
 
 const draftName = (shiftId: string): string => `takenOff/${shiftId}`;
@@ -30,10 +31,7 @@ export function useBasketWatch(): { noteRemoved(lines: ReadLine[], emptied: bool
       // The books are read at the tap, so that the till is not redrawn for this.
       noteRemoved(lines, emptied) {
         const { books } = useBooksStore.getState();
-        const shift = [...(books?.tables.shifts.rows.values() ?? [])].find(
-          ({ status, cashierId, branchId }) =>
-            status === 'open' && cashierId === actor.userId && branchId === branch.id,
-        );
+        const shift = openShiftOf(books?.tables.shifts.rows.values() ?? [], actor.userId, branch.id);
         const tally = tallyOfRemoval(lines, emptied);
         if (!shift || !tally) return;
         const baskets = addFigures(unsentBaskets(shift.id) ?? NO_BASKETS, tally);

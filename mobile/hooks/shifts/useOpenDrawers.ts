@@ -1,7 +1,9 @@
 import type { Shift } from '@butcher/domain';
 import { useMemo } from 'react';
+import { useTranslation } from 'react-i18next';
+import { isolate } from '@/utils/format';
 import { useRows } from '../core/useBooks';
-import { useShop } from '../core/useShop';
+import { usePersonName, useShop } from '../core/useShop';
 
 /** The open shifts of the active branch. */
 export function useOpenDrawers(): Shift[] {
@@ -11,4 +13,14 @@ export function useOpenDrawers(): Shift[] {
     () => shifts.filter((shift) => shift.status === 'open' && shift.branchId === branchId),
     [shifts, branchId],
   );
+}
+
+/** Those drawers, as places that a payment can come from. */
+export function useDrawerChoices(): { value: string; label: string }[] {
+  const { t } = useTranslation();
+  const personName = usePersonName();
+  return useOpenDrawers().map(({ id, cashierId }) => ({
+    value: id,
+    label: t('expenses.drawerOf', { name: isolate(personName(cashierId)) }),
+  }));
 }

@@ -24,7 +24,7 @@ export function useShiftList(filters: ShiftFilters, filtering: boolean): { shift
   return {
     shifts: { ...matching, rows },
     totals: onceKnown(matching, [
-      { label: t(filtering ? 'menu.shifts' : 'common.thisMonth'), value: String(matching.rows.length) },
+      { label: t(filtering ? 'menu.shifts' : 'periods.thisMonth'), value: String(matching.rows.length) },
       { label: t('shifts.toCount'), value: String(rows.filter((shift) => !isCounted(shift)).length) },
       {
         label: t('shifts.variance'),

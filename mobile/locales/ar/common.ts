@@ -41,9 +41,6 @@ export const common = {
   goHome: 'إلى الرئيسية',
   crashed: 'توقفت هذه الشاشة عن العمل. كل ما حفظته سليم.',
   formerMember: 'موظف سابق',
-  today: 'اليوم',
-  thisWeek: 'هذا الأسبوع',
-  thisMonth: 'هذا الشهر',
   from: 'من',
   to: 'إلى',
   impossibleDay: 'أدخل تاريخًا صحيحًا في الحقلين.',
@@ -54,6 +51,7 @@ export const common = {
   saveAnyway: 'حفظ كما هو',
   askOwnerToAdd: 'لا يوجد ما تختاره. اطلب من المالك إضافته.',
   saveAndAdd: 'حفظ وإضافة آخر',
+  status: 'الحالة',
 };
 
 export const units = {
@@ -89,4 +87,14 @@ export const fieldErrors = {
   atMost: 'الحد الأقصى {{limit}}.',
   futureDay: 'اختر اليوم أو يومًا سابقًا.',
   ancientDay: 'تحقق من السنة.',
+};
+
+export const periods = {
+  title: 'الفترة',
+  anyDate: 'كل التواريخ',
+  today: 'اليوم',
+  yesterday: 'أمس',
+  thisWeek: 'هذا الأسبوع',
+  thisMonth: 'هذا الشهر',
+  lastMonth: 'الشهر الماضي',
 };

@@ -41,10 +41,6 @@ export const reports = {
   sharePdf: 'PDF',
   guess:
     'خرجت بضاعة قبل تسجيل ورودها (عدد الأسطر: {{lines}})، فتكلفتها {{amount}} تقديرية. سجّل الوارد ليُصحَّح ذلك تلقائيًا.',
-  yesterday: 'أمس',
-  lastMonth: 'الشهر الماضي',
-  period: 'الفترة',
-  chosenDays: 'أيام محددة',
   oneDay: '{{weekday}}، {{day}}',
   between: '، ',
   weekdays: 'الأحد,الاثنين,الثلاثاء,الأربعاء,الخميس,الجمعة,السبت',

@@ -51,19 +51,13 @@ export const batches = {
   voidedBecause: 'أُلغيت: {{reason}}',
   reenter: 'إعادة الإدخال',
   reenterHint: 'عُبّئ النموذج من الذبيحة الملغاة. قطعياتها خارج المخزون حتى تحفظه.',
-  filters: {
-    status: 'الحالة',
-
-    standing: 'غير ملغاة',
-    anyDate: 'كل التواريخ',
-    chosenDates: 'فترة محددة',
-  },
   usualYield: 'نسبة التصافي المعتادة عندك',
   usually: 'المعتاد {{percent}}',
   share: '{{share}} من الذبيحة',
   shareBeside: '{{share}} من الذبيحة، والمعتاد {{usual}}',
   usualRange: '{{animal}}: التصافي المعتاد من {{from}} إلى {{to}}.',
   useUsualRange: 'نبّهني تحت {{from}} فقط',
+  standing: 'غير ملغاة',
 };
 
 export const cutEditor = {

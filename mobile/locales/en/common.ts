@@ -41,9 +41,6 @@ export const common = {
   goHome: 'Go to Home',
   crashed: 'This screen stopped working. Everything you saved is safe.',
   formerMember: 'Former member',
-  today: 'Today',
-  thisWeek: 'This week',
-  thisMonth: 'This month',
   from: 'From',
   to: 'To',
   impossibleDay: 'Enter a real date in both fields.',
@@ -54,6 +51,7 @@ export const common = {
   saveAnyway: 'Save anyway',
   askOwnerToAdd: 'There is none to choose. Ask the owner to add it.',
   saveAndAdd: 'Save and add another',
+  status: 'Status',
 };
 
 export const units = {
@@ -85,4 +83,14 @@ export const fieldErrors = {
   atMost: 'Enter at most {{limit}}.',
   futureDay: 'Choose today or an earlier day.',
   ancientDay: 'Check the year.',
+};
+
+export const periods = {
+  title: 'Period',
+  anyDate: 'Any date',
+  today: 'Today',
+  yesterday: 'Yesterday',
+  thisWeek: 'This week',
+  thisMonth: 'This month',
+  lastMonth: 'Last month',
 };

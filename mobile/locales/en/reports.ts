@@ -37,10 +37,6 @@ export const reports = {
   sharePdf: 'PDF',
   guess:
     'Some goods went out before they were entered (lines: {{lines}}), so their cost of {{amount}} is a guess. Enter the delivery and this corrects itself.',
-  yesterday: 'Yesterday',
-  lastMonth: 'Last month',
-  period: 'Period',
-  chosenDays: 'Chosen days',
   oneDay: '{{weekday}}, {{day}}',
   between: ' · ',
   weekdays: 'Sunday,Monday,Tuesday,Wednesday,Thursday,Friday,Saturday',

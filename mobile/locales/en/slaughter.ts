@@ -47,19 +47,13 @@ export const batches = {
   voidedBecause: 'Voided: {{reason}}',
   reenter: 'Enter again',
   reenterHint: 'Filled in from the voided batch. Its cuts are out of stock until you save this.',
-  filters: {
-    status: 'Status',
-
-    standing: 'Not voided',
-    anyDate: 'Any date',
-    chosenDates: 'Chosen dates',
-  },
   usualYield: 'Your usual yield',
   usually: 'Usually {{percent}}',
   share: '{{share}} of the carcass',
   shareBeside: '{{share}} of the carcass, usually {{usual}}',
   usualRange: '{{animal}}: {{from}} to {{to}} is a usual yield.',
   useUsualRange: 'Alert only under {{from}}',
+  standing: 'Not voided',
 };
 
 export const cutEditor = {

@@ -12,6 +12,7 @@ import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
 import type { SyncState } from '@/stores/syncState';
+import { openShiftOf } from '@/utils/openShift';
 import { newId } from '../device/newId';
 import { isDueMark } from '../photos/photoUploads';
 import { keepPhotos, type RunningPhotos } from '../photos/userPhotos';
@@ -128,9 +129,7 @@ async function letGo(userId: string): Promise<void> {
 /** Whether someone on this phone has a drawer of their own open in the branch. */
 export function hasOpenShift(userId: string, branchId: string): boolean {
   const shifts = opened.get(userId)?.latest()?.tables.shifts.rows.values() ?? [];
-  return [...shifts].some(
-    (shift) => shift.status === 'open' && shift.cashierId === userId && shift.branchId === branchId,
-  );
+  return !!openShiftOf(shifts, userId, branchId);
 }
 
 /** The one way in which the app changes the books. `lookedUp` is any row it names that came from the history. */
