@@ -1,8 +1,8 @@
 import { randomUUID } from 'node:crypto';
-import { addProduct, listed, stockProduct } from './support/apiSteps';
+import { addProduct, listed, onServer, stockProduct } from './support/apiSteps';
 import { addLine } from './support/batchSteps';
 import { Butcher, SUPPLIER } from './support/butcher';
-import { saveAndClose } from './support/dialogSteps';
+import { saveAndClose, snapSheet } from './support/dialogSteps';
 import { kg, money } from './support/figures';
 import { test, expect, t } from './support/fixtures';
 import { openTill } from './support/saleSteps';
@@ -168,4 +168,75 @@ test('25 cuts are counted blind and offline while a till sells, and some go in t
     .last();
   await expect(row.getByRole('group')).toHaveText([/0/, /12\.5/, /0/, /0/, /1/, /8\.5/, /3/]);
   await phone.snap('flow');
+});
+
+test('a lot is moved to the right supplier and day, and a late purchase goes between two count sheets', async ({
+  shop,
+  server,
+}) => {
+  await shop.owner.run('settings.update', { vatPct: 15, taxNumber: '300012345600003' });
+  for (const name of [SUPPLIER, 'Wadi Farm']) await shop.owner.run('supplier.save', { id: randomUUID(), name });
+  const leg = await stockProduct(shop, { name: 'Leg' }, { qty: 10_000, costMinor: 30_000 });
+  const butcher = new Butcher(await shop.ownerPhone());
+  const { phone } = butcher;
+  const calendar = new ShopCalendar(server, [phone]);
+  const setDay = (day) => phone.page.getByLabel(t('common.date'), { exact: true }).last().fill(day);
+  for (const countedQty of [10_000, 30_000]) {
+    const lines = [{ productId: leg.id, countedQty }];
+    await shop.owner.run('stock.take', { id: randomUUID(), branchId: shop.branchId, lines });
+    await calendar.pass(1);
+  }
+
+  await butcher.go('/purchases');
+  await phone.tap(t('purchases.add'));
+  await butcher.pick(t('purchases.supplier'), SUPPLIER);
+  await setDay('2030-03-02');
+  await phone.tap(t('purchases.addLine'));
+  await phone.page.getByRole('dialog').getByText('Leg', { exact: true }).click();
+  await phone.fill(t('inventory.qty'), '20');
+  await phone.fill(t('purchases.cost'), '690');
+  await phone.fill(t('tax.included'), '90');
+  await phone.tap(t('common.save'));
+  await phone.sees('2 Mar 2030');
+  await phone.tap(t('dating.after'));
+  await phone.sees('3 Mar 2030');
+  await phone.tap(t('dating.before'));
+  await phone.tap(/690\.00/);
+  await seesFigure(phone, t('tax.included'), money('90.00'));
+  await expect
+    .poll(() => listed(shop.owner, '/takes'))
+    .toMatchObject([{ lines: [{ qty: 0 }] }, { lines: [{ qty: 0 }] }]);
+  await butcher.seesStock(leg, kg('30'), '900.00');
+
+  await butcher.go('/lots/create');
+  await butcher.pick(t('purchases.supplier'), SUPPLIER);
+  await phone.fill(t('batches.headCount'), '10');
+  await phone.fill(t('batches.liveWeight'), '500');
+  await phone.fill(t('bill.cost.total'), '11500');
+  await phone.fill(t('tax.included'), '1500');
+  await phone.tap(t('common.save'));
+  await seesFigure(phone, t('lots.perHead'), money('1,000.00'));
+  const lotPage = butcher.route();
+  await phone.tap(t('lots.slaughter'));
+  await typeDown(phone, ['1', '50', '28']);
+  await addLine(phone, 'cuts', 'Leg', '20');
+  await butcher.saveBatch();
+
+  await butcher.go(lotPage);
+  await phone.tap(t('lots.correct'));
+  await phone.fill(t('batches.correctReason'), 'Wrong farm');
+  await butcher.pick(t('purchases.supplier'), 'Wadi Farm');
+  await setDay('2030-03-03');
+  await snapSheet(phone, 'lot-correction');
+  await saveAndClose(phone);
+  await phone.sees(t('lots.fromTo', { from: SUPPLIER, to: 'Wadi Farm' }));
+  await onServer(shop.owner, 'suppliers').toEqual(
+    expect.arrayContaining([
+      expect.objectContaining({ name: SUPPLIER, balanceMinor: 69_000 }),
+      expect.objectContaining({ name: 'Wadi Farm', balanceMinor: 1_150_000 }),
+    ]),
+  );
+  await butcher.go('/batches');
+  await expect(phone.role('button', /Wadi Farm/)).toBeVisible();
+  expect(await server.check()).toBe(0);
 });

@@ -5,7 +5,7 @@ import { closeShift, goToTab, seesExpectedCash } from './support/daySteps';
 import { addInPlace, saveAndClose } from './support/dialogSteps';
 import { kg, money } from './support/figures';
 import { test, expect, t } from './support/fixtures';
-import { addToBasket, openTill, pressKeys, seesTotal } from './support/saleSteps';
+import { addToBasket, openTill, pressKeys, seesTotal, chooseCustomer } from './support/saleSteps';
 import { seesFigure } from './support/shiftSteps';
 import { MOVING_CLOCK, ShopCalendar } from './support/shopCalendar';
 
@@ -13,12 +13,6 @@ const [LEG, GRILL] = ['فخذ', 'مطعم الريف'];
 const sold = (phone) => phone.role('button', t('receipt.print')).waitFor();
 
 test.use({ locale: 'ar-SA', serverStart: MOVING_CLOCK });
-
-async function chooseCustomer(phone, typed, name) {
-  await phone.tap(t('till.chooseCustomer'));
-  await phone.fill(t('common.search'), typed);
-  await phone.page.getByRole('dialog').getByText(name, { exact: true }).click();
-}
 
 test("a restaurant's month: its price, its limit, its payments and its statement", async ({ shop, server }) => {
   test.slow();

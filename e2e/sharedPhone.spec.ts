@@ -7,7 +7,7 @@ import { money } from './support/figures';
 import { BRANCH, CASHIER, expect, OWNER, t, test } from './support/fixtures';
 import { choosePin, hireByCode, joinWith, switcher, typePin, unlockAs } from './support/peopleSteps';
 import { addLine } from './support/batchSteps';
-import { addToBasket, openTill, pressKeys, ringSale, seesTotal } from './support/saleSteps';
+import { addToBasket, openTill, pressKeys, ringSale, seesTotal, chooseCustomer } from './support/saleSteps';
 import { openShift, seesFigure } from './support/shiftSteps';
 
 const [AMAL, SAMI, NADIA] = [
@@ -259,4 +259,23 @@ test('a manager closes a forgotten shift, and as a cashier again sees no cost', 
   await shop.owner.run('member.invite', { id, role: 'cashier', branchIds: [shop.branchId] });
   await reconnect(phone);
   await expect(phone.text(t('inventory.value'))).toBeHidden();
+});
+
+test("a manager's PIN lets a sale pass the customer's credit limit", async ({ shop, newPhone }) => {
+  await stockProduct(shop);
+  await shop.owner.run('customer.save', { id: randomUUID(), name: 'Huda', creditLimitMinor: 5000 });
+  const { phone } = await counterPhone(shop, newPhone, [AMAL, NADIA]);
+  await openFromMore(phone, t('menu.phone'));
+  await phone.sees(t('people.approves'));
+  await phone.open();
+  await unlockAs(phone, AMAL);
+  await openTill(phone);
+  await addToBasket(phone, LAMB, '2');
+  await chooseCustomer(phone, 'hu', 'Huda');
+  await phone.tap(t('common.methods.credit'));
+  await phone.snap('over-limit');
+  await phone.tap(t('approval.ask'));
+  await typePin(phone, NADIA.pin);
+  await expect.poll(() => salesOnServer(shop)).toMatchObject([{ method: 'credit', approvedBy: expect.any(String) }]);
+  expect(await listed(shop.owner, '/alerts?rule=overCreditLimit')).toEqual([]);
 });

@@ -227,7 +227,7 @@ export { nameFromEmail } from './team/memberName';
 export { can, worksIn, type Permission } from './team/permissions';
 export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './team/settingsRules';
 export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
-export { timeAmongCounts, timeOnDay, type Happening } from './time/placing';
+export { timeAmongCounts, timeOnDay, type Happening, type PastCount } from './time/placing';
 export { clockOf, dayAt } from './time/shopClock';
 export { EVIDENCE_DAYS, type CountFinding, type Evidence } from './watch/evidence';
 export { watchBranch } from './watch/watchBranch';

@@ -48,3 +48,9 @@ export async function scan(phone: Phone, code: string, end: 'Enter' | 'Tab' = 'E
   await phone.page.keyboard.type(code);
   await phone.page.keyboard.press(end);
 }
+
+export async function chooseCustomer(phone: Phone, typed: string, name: string): Promise<void> {
+  await phone.tap(t('till.chooseCustomer'));
+  await phone.fill(t('common.search'), typed);
+  await phone.page.getByRole('dialog').getByText(name, { exact: true }).click();
+}

@@ -18,7 +18,7 @@ function sentenceName({ rule, refType, facts }: Alert): string {
   if (rule === 'cashVariance') return Number(facts.varianceMinor) < 0 ? 'short' : 'over';
   if (rule === 'outsideShift') return facts.event === 'late' ? refType : String(facts.event);
   if (rule === 'manyVoids' && facts.cashChangeCount) return 'withChanges';
-  if (rule === 'cashierPayOut' && refType === 'payback') return 'payback';
+  if (rule === 'cashierPayOut' && (refType === 'payback' || refType === 'deposit')) return refType;
   if (rule === 'depositUsedTwice' && !facts.amountMinor) return 'noDeposit';
   if (rule === 'stockShortage' && Number(facts.productCount) > 1) return 'several';
   if (rule === 'stockLoss' && !facts.userId) return 'anyone';

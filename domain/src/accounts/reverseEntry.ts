@@ -33,9 +33,10 @@ function requireUntouched(draft: Draft, { id, branchId, headCount, voidReason }:
   if (!voidReason && stockLevelOf(draft, branchId, id).qty !== headCount) refuse('LOT_IN_USE');
 }
 
-function requireUnused(draft: Draft, { orderId, kind, amountMinor, voidReason }: Deposit): void {
+function requireUnused(draft: Draft, { orderId, kind, amountMinor, overpaidMinor, voidReason }: Deposit): void {
   const { heldMinor } = draft.require('orders', orderId);
-  if (!voidReason && kind === 'taken' && amountMinor > heldMinor) refuse('EXCEEDS_DEPOSIT', { heldMinor });
+  if (!voidReason && kind === 'taken' && amountMinor + overpaidMinor > heldMinor)
+    refuse('EXCEEDS_DEPOSIT', { heldMinor });
 }
 
 export function reverse(draft: Draft, refId: string, reason: string): void {

@@ -34,6 +34,7 @@ export const REFUSALS = {
   ORDER_CLOSED: 'The order was already collected or cancelled',
   EXCEEDS_DEPOSIT: "That is more than is left of the order's deposits",
   NOT_ENOUGH_HEAD: 'The lot has fewer animals left',
+  BEFORE_LOT: 'The lot was bought on a later day',
   LOT_IN_USE: 'Animals have already left this lot',
   VAT_CHANGED: 'The VAT rate has changed',
   PERIOD_CLOSED: 'The books are closed for that day',

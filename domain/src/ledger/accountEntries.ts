@@ -32,8 +32,9 @@ export function listInAccounts(
 ): void {
   const undone = record === 'undone';
   const entryOf = (changeMinor: number): LedgerEntry => ledgerEntry(draft.circumstances.newId(), changeMinor, details);
+  const ofBill = undone ? 'reversal' : record === 'changed' ? 'correction' : 'purchase';
   for (const [supplierId, { balanceMinor = 0 }] of totals.suppliers.changes())
-    draft.put('supplierEntries', { ...entryOf(balanceMinor), supplierId, kind: undone ? 'reversal' : 'purchase' });
+    draft.put('supplierEntries', { ...entryOf(balanceMinor), supplierId, kind: ofBill });
   for (const [customerId, { balanceMinor = 0 }] of totals.customers.changes()) {
     const ofSale = balanceMinor > 0 && !undone ? 'credit' : record === 'entered' ? 'refund' : 'reversal';
     const kind = record === 'deposit' ? record : ofSale;

@@ -201,8 +201,8 @@ function ofDeposit(deposit: models.Deposit): Posting[] {
   const held: Side = { account: 'deposits', orderId };
   const customer: Side = { account: 'customers', partyId };
   if (!method) return pair(occasion, amountMinor, held, customer);
-  if (kind === 'taken') return pair(occasion, amountMinor, { account: method }, held);
-  return [...pair(occasion, amountMinor, held, { account: method }), ...pair(occasion, overpaidMinor, customer, held)];
+  const paid = pair(occasion, kind === 'taken' ? amountMinor : -amountMinor, { account: method }, held);
+  return overpaidMinor ? [...paid, ...pair(occasion, overpaidMinor, customer, held)] : paid;
 }
 
 /** An entry that names a record only repeats what that record posts. */

@@ -57,10 +57,13 @@ export function enterRecord(draft: Draft, given: BookedRecord, inPlaceOf?: Stock
 export function undoRecord(draft: Draft, record: BookedRecord, voidReason: string): void {
   const { row } = record;
   if (row.voidReason) refuse('ALREADY_VOIDED');
-  if (!draft.offline || record.collection !== 'sales') requireOpenDay(draft, row.day);
+  const moves = isStockRecord(record) ? movesOf(record) : [];
+  // A count sheet's lines may be of the day before its own.
+  if (!draft.offline || record.collection !== 'sales')
+    for (const { day } of [row, ...moves]) requireOpenDay(draft, day);
   const { createdBy: voidedBy, createdAt: voidedAt } = draft.stamp;
   const undone = { ...row, voidReason, voidedBy, voidedAt, ...('status' in row && { status: 'voided' }) };
-  const movements = isStockRecord(record) ? withdrawMovements(draft, movesOf(record), voidReason) : [];
+  const movements = withdrawMovements(draft, moves, voidReason);
   const totals = post(draft, [{ ...record, row: undone } as BookedRecord, ...movements]);
 
   // On the record's own day, so that the balance of every day since is right too.

@@ -11,8 +11,10 @@ export interface Lot extends Stamp, Voidable {
   liveWeightG: number;
   costMinor: number;
   vatMinor: number;
-  amendments: (Amendment<LotFigure, number> & { id: string })[];
+  amendments: LotAmendment[];
 }
 
 export const LOT_FIGURES = ['headCount', 'liveWeightG', 'costMinor', 'vatMinor'] as const;
 export type LotFigure = (typeof LOT_FIGURES)[number];
+
+export type LotAmendment = { id: string } & (Amendment<LotFigure, number> | Amendment<'supplierId' | 'day', string>);

@@ -26,6 +26,6 @@ export interface Deposit extends Stamp, Voidable {
   kind: 'taken' | 'refunded' | 'advanced';
   method: PaymentMethod | null;
   amountMinor: number;
-  /** The part of a refund that another phone had already paid. The customer owes it. */
+  /** What the customer owes by it: a refund that another phone had already paid, or what a used deposit turned out to lack. */
   overpaidMinor: number;
 }

@@ -33,13 +33,13 @@ export interface LedgerEntry extends Stamp, Voidable {
   date: string;
   method: PaymentMethod | null;
   shiftId: string | null;
-  /** Why an opening balance was corrected. */
+  /** Why an opening balance or a lot was corrected. */
   note: string | null;
 }
 
 export interface SupplierEntry extends LedgerEntry {
   supplierId: string;
-  kind: 'opening' | 'purchase' | 'payment' | 'reversal';
+  kind: 'opening' | 'purchase' | 'correction' | 'payment' | 'reversal';
 }
 
 export interface CustomerEntry extends LedgerEntry {

@@ -23,9 +23,8 @@ export const saveOrder = defineRule({
     draft.require('customers', given.customerId);
     for (const { productId } of given.lines) claimProduct(draft, productId);
     if (before && before.branchId !== given.branchId) refuseField('branchId', 'onlyWhenCreating');
-    // A deposit is one customer's money.
-    if (before && before.customerId !== given.customerId && (before.heldMinor !== 0 || before.saleId))
-      refuseField('customerId', 'onlyWhenCreating');
+    // An offline till may have taken this customer's deposit, or handed them the goods.
+    if (before && before.customerId !== given.customerId) refuseField('customerId', 'onlyWhenCreating');
     if (before && before.status !== 'open' && !draft.offline) refuse('ORDER_CLOSED');
     const fresh = { status: 'open', saleId: null, cancelReason: null, heldMinor: 0, ...draft.stamp } as const;
     draft.put('orders', { ...(before ?? fresh), ...given, note: keptUnlessGiven(note, before?.note) ?? '' });

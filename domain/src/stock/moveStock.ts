@@ -58,6 +58,10 @@ function addMovement(draft: Draft, move: Move, position: string): StockMovement 
   return movement;
 }
 
+/** Animals come before all else of their instant, since whatever takes them may have been typed first. */
+const momentFor = (draft: Draft, { kind, createdAt }: Move): string =>
+  momentAt(createdAt, kind === 'livestock' ? 0 : draft.circumstances.arrival);
+
 /** Puts one record's moves on their timelines, and returns them with their costs. */
 export function addMovements(draft: Draft, moves: Move[], inPlaceOf?: StockMovement): StockMovement[] {
   // The server has already read the products that a sale names.
@@ -73,9 +77,7 @@ export function addMovements(draft: Draft, moves: Move[], inPlaceOf?: StockMovem
       shares ??= sharesOfCost(sentMinor, moves.slice(line, end < 0 ? undefined : end));
     }
     const costMinor = shares?.get(move.id);
-    const time = move.createdAt;
-    const moment =
-      inPlaceOf?.createdAt === time ? momentOf(inPlaceOf.position) : momentAt(time, draft.circumstances.arrival);
+    const moment = inPlaceOf?.createdAt === move.createdAt ? momentOf(inPlaceOf.position) : momentFor(draft, move);
     movements.push(
       addMovement(draft, costMinor === undefined ? move : { ...move, costMinor }, positionIn(moment, line)),
     );
@@ -83,8 +85,10 @@ export function addMovements(draft: Draft, moves: Move[], inPlaceOf?: StockMovem
   return movements;
 }
 
-/** Changes the quantity and cost of goods that came in, where they stand on their timeline. Returns the row to post. */
-export function restateMovement(draft: Draft, was: Move, { qty, costMinor }: Move): RowChange {
+/** Changes the head, cost or time of a lot's arrival. Returns the row to post. */
+export function restateArrival(draft: Draft, was: Move, is: Move): RowChange {
+  const { qty, costMinor, createdAt, day } = is;
+  const position = positionIn(momentFor(draft, is), 0);
   const before = draft.get('movements', was.id) ?? unwalked(was, '');
   const level = stockLevelOf(draft, was.branchId, was.productId);
   const leftQty = level.qty + qty - before.qty;
@@ -94,7 +98,7 @@ export function restateMovement(draft: Draft, was: Move, { qty, costMinor }: Mov
     avgCostMinor: unitCost(costMinor, qty, draft.unitOf(was.productId)),
   };
   draft.put('stockLevels', levelHolding(level, estimate, AFTER_ALL));
-  return { collection: 'movements', row: { ...before, qty, costMinor, stale: true }, before };
+  return { collection: 'movements', row: { ...before, qty, costMinor, createdAt, day, position, stale: true }, before };
 }
 
 function takeFromLevel(draft: Draft, move: Move): void {

@@ -19,8 +19,12 @@ test.each([
   expect(timeOnDay('delivery', day, { timeZone, dayStartHour })).toBe(start);
 });
 
-const count = (day, time) => ({ day: `2027-01-0${day}`, createdAt: `2027-01-0${day}T${time}:00.000Z` });
-const COUNTS = [count(7, '10:00'), count(5, '15:05'), count(5, '15:00')];
+const count = (day, time, productId = 'leg', branchId = 'main') => ({
+  branchId,
+  productId,
+  createdAt: `2027-01-0${day}T${time}:00.000Z`,
+});
+const COUNTS = [count(7, '10:00'), count(5, '15:05', 'ribs'), count(5, '15:00'), count(7, '10:00')];
 
 test.each([
   ['2027-01-05T01:00:00.000Z', [true], '2027-01-05T01:00:00.000Z'],
@@ -32,4 +36,17 @@ test.each([
   const left = [...answers];
   expect(await timeAmongCounts(time, COUNTS, async () => left.shift())).toBe(placed);
   expect(left).toEqual([]);
+});
+
+test.each([
+  ['another branch', count(5, '15:10', 'ribs', 'north'), '2027-01-05T15:09:59.999Z'],
+  ['the same product again', count(5, '15:10'), '2027-01-05T15:09:59.999Z'],
+  ['another product, hours later', count(5, '19:00', 'ribs'), '2027-01-05T18:59:59.999Z'],
+])('a count of %s on the same day gets a question of its own', async (_, later, placed) => {
+  const time = await timeAmongCounts(
+    '2027-01-05T20:00:00.000Z',
+    [count(5, '15:00'), later],
+    async (asked) => asked === later,
+  );
+  expect(time).toBe(placed);
 });

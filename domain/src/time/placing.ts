@@ -16,18 +16,37 @@ export function timeOnDay(happening: Happening, day: string, clock: ShopClock, d
   return deliveryTimes.reduce((latest, time) => (time > latest ? time : latest), shiftedBy(start, AFTER_OPENING_MS));
 }
 
-/**
- * Moves a time to the right side of later counts. They are asked about a day at a time, oldest first, since a count of
- * many products is many records, and a count includes whatever an earlier one did.
- */
-export async function timeAmongCounts<Count extends { createdAt: string; day: string }>(
+export interface PastCount {
+  branchId: string;
+  productId: string;
+  createdAt: string;
+}
+
+/** After a longer pause, goods may have come or gone between two products' counts. */
+const LONGEST_PAUSE_MS = 30 * 60_000;
+
+/** Counts that were made in one go, oldest first. A round counts each product of one branch once. */
+function inRounds(counts: PastCount[]): [PastCount, ...PastCount[]][] {
+  const rounds: [PastCount, ...PastCount[]][] = [];
+  for (const count of [...counts].sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1))) {
+    const { branchId, productId, createdAt } = count;
+    const round = rounds.findLast(([first]) => first.branchId === branchId);
+    const joins =
+      round?.some((other) => shiftedBy(other.createdAt, LONGEST_PAUSE_MS) >= createdAt) &&
+      !round.some((other) => other.productId === productId && other.createdAt !== createdAt);
+    if (joins) round?.push(count);
+    else rounds.push([count]);
+  }
+  return rounds;
+}
+
+/** Moves a time to the right side of later counts. They are asked about oldest first, since a count includes whatever an earlier one did. */
+export async function timeAmongCounts(
   time: string,
-  counts: Count[],
-  isIncludedIn: (count: Count) => Promise<boolean>,
+  counts: PastCount[],
+  isIncludedIn: (count: PastCount) => Promise<boolean>,
 ): Promise<string> {
-  const inOrder = [...counts].sort((a, b) => (a.createdAt < b.createdAt ? -1 : 1));
-  for (const day of new Set(inOrder.map((count) => count.day))) {
-    const [first, ...others] = inOrder.filter((count) => count.day === day) as [Count, ...Count[]];
+  for (const [first, ...others] of inRounds(counts)) {
     if (await isIncludedIn(first)) return time < first.createdAt ? time : shiftedBy(first.createdAt, -1);
     const { createdAt: lastAt } = others.at(-1) ?? first;
     if (time <= lastAt) time = shiftedBy(lastAt, 1);

@@ -1,4 +1,4 @@
-import { perUnit, type CostedQty } from '@butcher/domain';
+import { netCost, perUnit, sumBy, type Purchase } from '@butcher/domain';
 import { useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -15,7 +15,8 @@ import { usePendingIds, useRow } from '@/hooks/core/useBooks';
 import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
 
-function BoughtLine({ productId, qty, costMinor }: CostedQty): ReactElement {
+function BoughtLine({ line }: { line: Purchase['lines'][number] }): ReactElement {
+  const { productId, qty, costMinor } = line;
   const { formats } = useShop();
   const { name = '', unit = 'kg' } = useRow('products', productId) ?? {};
   return (
@@ -24,7 +25,7 @@ function BoughtLine({ productId, qty, costMinor }: CostedQty): ReactElement {
       figure={formats.amount(costMinor)}
       facts={[
         { icon: 'scale', text: formats.qty(qty, unit) },
-        { icon: 'tag-outline', text: formats.price(perUnit(costMinor, qty, unit), unit) },
+        { icon: 'tag-outline', text: formats.price(perUnit(netCost(line), qty, unit), unit) },
       ]}
     />
   );
@@ -42,6 +43,7 @@ export default function PurchasePage(): ReactElement {
   if (!purchase) return <Screen title={t('purchases.one')} source={found} />;
 
   const { voidReason } = purchase;
+  const vatMinor = sumBy(purchase.lines, (line) => line.vatMinor ?? 0);
   return (
     <Screen title={t(purchase.supplierId ? 'purchases.one' : 'purchases.opening')}>
       <Headline
@@ -54,11 +56,12 @@ export default function PurchasePage(): ReactElement {
         <SupplierFact supplierId={purchase.supplierId} />
         <Fact label={t('common.branch')} value={branch?.name} />
         <Fact label={t('common.date')} value={formats.dateTime(purchase.createdAt)} />
+        <Fact label={t('tax.included')} value={vatMinor ? formats.money(vatMinor) : null} />
         <UndoneFacts record={purchase} />
       </Section>
       <Section title={t('purchases.goods')}>
         {purchase.lines.map((line, index) => (
-          <BoughtLine key={index} {...line} />
+          <BoughtLine key={index} line={line} />
         ))}
       </Section>
       <ReverseButton record={purchase} lookedUp={found.lookedUp} subject={t('purchases.reverseHint')} />

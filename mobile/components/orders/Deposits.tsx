@@ -9,10 +9,12 @@ import { paymentSlip } from '@/utils/receipt';
 import { RecordCard } from '../data/RecordCard';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, NumberField } from '../form/fields';
+import { Row } from '../layout/Row';
 import { ReverseButton, reversedPill } from '../records/Reversal';
 import { Printable } from '../sales/ReceiptActions';
 import { OpenShiftDialog } from '../shifts/OpenShiftDialog';
 import type { Choice } from '../ui/Chips';
+import { CorrectDepositButton } from './DepositCorrection';
 
 export function DepositDialog({
   order,
@@ -74,14 +76,18 @@ export function DepositCards({ order }: { order: Order }): ReactElement[] {
           ]}
         >
           {can('correctAnything') && (
-            <ReverseButton
-              kind="quiet"
-              record={deposit}
-              lookedUp={[
-                { collection: 'deposits', row: deposit },
-                { collection: 'orders', row: order },
-              ]}
-            />
+            <Row>
+              <CorrectDepositButton order={order} deposit={deposit} />
+              <ReverseButton
+                grow={1}
+                kind="quiet"
+                record={deposit}
+                lookedUp={[
+                  { collection: 'deposits', row: deposit },
+                  { collection: 'orders', row: order },
+                ]}
+              />
+            </Row>
           )}
         </RecordCard>
       </Printable>

@@ -7,7 +7,7 @@ import { useTable } from '@/hooks/core/useBooks';
 import { useOrderForm } from '@/hooks/orders/useOrderForm';
 import { useBooksStore } from '@/stores/booksStore';
 import { DayField, NumberField, TextField } from '../form/fields';
-import { FormScreen, leaveSaved } from '../form/FormScreen';
+import { FormScreen } from '../form/FormScreen';
 import { Labelled } from '../form/Labelled';
 import { PartyField } from '../parties/PartyField';
 import { ProductChooser } from '../products/ProductChooser';
@@ -18,9 +18,10 @@ export function OrderForm({ order, customerId = '' }: { order?: Order; customerI
   const { t } = useTranslation();
   const products = useTable('products').rows;
   const form = useOrderForm(order, customerId, (id) => {
-    if (order) return leaveSaved();
     announceSaved();
-    router.replace(`/orders/${id}`);
+    // An edit lies on its order's page, which shows whichever order now stands.
+    if (order) router.dismissTo(`/orders/${id}`);
+    else router.replace(`/orders/${id}`);
   });
   const { control } = form;
   const { fields: lines, append, remove } = useFieldArray({ control, name: 'lines' });

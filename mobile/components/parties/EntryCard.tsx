@@ -19,7 +19,7 @@ export function EntryCard({ entry, pending }: { entry: PartyEntry; pending: bool
   const day = formats.day(entry.date);
   const correctable = can('correctAnything') && !voidReason && method !== null;
   // A cashier's refund may be of a colleague's sale, which is not theirs to open.
-  const linked = kind === 'purchase' || kind === 'credit' || (kind === 'refund' && can('seeEverything'));
+  const linked = ['purchase', 'correction', 'credit'].includes(kind) || (kind === 'refund' && can('seeEverything'));
   const open = linked ? () => router.navigate(`/records/${refId}`) : undefined;
 
   return (

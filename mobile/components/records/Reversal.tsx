@@ -15,17 +15,23 @@ export function reversedPill(voidReason: string | null | undefined): PillProps |
 }
 
 type ReverseButtonProps = Omit<ComponentProps<typeof ReverseDialog>, 'refId' | 'onClose'> &
-  Pick<ActionButtonProps, 'kind'> & { record: { id: string; voidReason: string | null; createdBy: string } };
+  Pick<ActionButtonProps, 'kind' | 'grow'> & { record: { id: string; voidReason: string | null; createdBy: string } };
 
 /** The books show the reversal before the server answers, so the dialog outlasts the button, to show a refusal. */
-export function ReverseButton({ record, kind = 'danger', ...dialog }: ReverseButtonProps): ReactElement {
+export function ReverseButton({ record, kind = 'danger', grow, ...dialog }: ReverseButtonProps): ReactElement {
   const { t } = useTranslation();
   const mayUndo = useMayUndo(record);
   const [asking, setAsking] = useState(false);
   return (
     <>
       {mayUndo && !record.voidReason && (
-        <ActionButton kind={kind} icon="undo" label={t('reversal.reverse')} onPress={() => setAsking(true)} />
+        <ActionButton
+          kind={kind}
+          grow={grow}
+          icon="undo"
+          label={t('reversal.reverse')}
+          onPress={() => setAsking(true)}
+        />
       )}
       {asking && <ReverseDialog {...dialog} refId={record.id} onClose={() => setAsking(false)} />}
     </>

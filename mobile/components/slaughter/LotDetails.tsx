@@ -3,7 +3,7 @@ import {
   perUnit,
   stockLevelId,
   type Lot,
-  type LotFigure,
+  type LotAmendment,
   type Product,
   type StockLevel,
   type Write,
@@ -11,7 +11,7 @@ import {
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { usePendingIds, useRow } from '@/hooks/core/useBooks';
+import { usePendingIds, useRow, useTable } from '@/hooks/core/useBooks';
 import { useMayUndo, useShop } from '@/hooks/core/useShop';
 import { useMovements } from '@/hooks/inventory/useMovements';
 import { isolate } from '@/utils/format';
@@ -35,8 +35,16 @@ import { LotCorrectionSheet, SellAliveSheet } from './LotSheets';
 function LotFacts({ lot, level }: { lot: Lot; level: StockLevel | undefined }): ReactElement {
   const { t } = useTranslation();
   const { formats } = useShop();
-  const inWords = (field: LotFigure, figure: number): string =>
-    field === 'headCount' ? String(figure) : field === 'liveWeightG' ? formats.weight(figure) : formats.amount(figure);
+  const suppliers = useTable('suppliers').rows;
+  function inWords(field: LotAmendment['field'], value: string | number): string {
+    if (typeof value === 'string')
+      return field === 'day' ? formats.day(value) : isolate(suppliers.get(value)?.name ?? '');
+    return field === 'headCount'
+      ? String(value)
+      : field === 'liveWeightG'
+        ? formats.weight(value)
+        : formats.amount(value);
+  }
   return (
     <Section card>
       <SupplierFact supplierId={lot.supplierId} />

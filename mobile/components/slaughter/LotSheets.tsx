@@ -9,6 +9,7 @@ import { FormSheet } from '../dialogs/FormSheet';
 import { DayField, NumberField, SelectField, TextField } from '../form/fields';
 import { VatField } from '../form/VatField';
 import { SideBySide } from '../layout/SideBySide';
+import { PartyField } from '../parties/PartyField';
 import { NewProductDialog } from '../products/ProductForm';
 import { AppText } from '../ui/AppText';
 import { announceSaved } from '../ui/Notice';
@@ -60,6 +61,8 @@ export function LotCorrectionSheet({ lot, onClose }: LotSheetProps): ReactElemen
   return (
     <FormSheet form={form} title={t('lots.correct')} onClose={onClose}>
       <AppText tone="neutral">{t('lots.correctHint')}</AppText>
+      <PartyField kind="supplier" control={control} name="supplierId" />
+      <DayField control={control} name="day" label={t('common.date')} required />
       <HeadAndWeight control={control} />
       <NumberField required control={control} name="costMinor" label={t('batches.cost')} suffix={formats.currency} />
       <VatField control={control} name="vatMinor" />

@@ -1,4 +1,12 @@
-import { clockOf, dayAt, stockLevelId, timeAmongCounts, timeOnDay, type Happening } from '@butcher/domain';
+import {
+  clockOf,
+  dayAt,
+  stockLevelId,
+  timeAmongCounts,
+  timeOnDay,
+  type Happening,
+  type PastCount,
+} from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import type { z } from 'zod';
 import { shopTime } from '@/services/core/openBooks';
@@ -26,8 +34,6 @@ interface Dating {
   timeOf(record: Dated, ask: Ask): Promise<string | undefined>;
 }
 
-type Count = { createdAt: string; day: string; productId: string };
-
 /** Turns the day on a form into a time, and asks where that is on the wrong side of a count. */
 export function useDating(): Dating {
   const { t } = useTranslation();
@@ -35,25 +41,34 @@ export function useDating(): Dating {
   const today = useToday();
   const clock = clockOf(business, settings);
 
-  async function countsOf({ day, branchIds = [], productIds = [] }: Dated): Promise<Count[]> {
+  async function countsOf({ day, branchIds = [], productIds = [] }: Dated): Promise<PastCount[]> {
     const levelIds = branchIds.flatMap((branchId) => productIds.map((productId) => stockLevelId(branchId, productId)));
     const levels = useBooksStore.getState().books?.tables.stockLevels.rows;
     // A level knows its last count even where the phone no longer holds the record.
-    const latest = levelIds.flatMap((id): Count[] => {
-      const { lastCountAt: createdAt, productId = '' } = levels?.get(id) ?? {};
-      const countDay = createdAt && dayAt(createdAt, clock);
-      return createdAt && countDay && countDay >= day ? [{ createdAt, day: countDay, productId }] : [];
+    const latest = levelIds.flatMap((id): PastCount[] => {
+      const level = levels?.get(id);
+      return level?.lastCountAt && dayAt(level.lastCountAt, clock) >= day
+        ? [{ ...level, createdAt: level.lastCountAt }]
+        : [];
     });
     if (latest.length === 0) return [];
     const counts = await countsSince(day);
     return [...latest, ...counts.filter((count) => levelIds.includes(stockLevelId(count.branchId, count.productId)))];
   }
 
-  function isIncluded({ createdAt, productId }: Count, ask: Ask): Promise<boolean> {
-    const product = isolate(useBooksStore.getState().books?.tables.products.rows.get(productId)?.name ?? '');
+  function isIncluded(
+    { createdAt, productId, branchId }: PastCount,
+    { branchIds = [] }: Dated,
+    ask: Ask,
+  ): Promise<boolean> {
+    const { products, branches } = useBooksStore.getState().books?.tables ?? {};
     return ask({
       title: t('dating.counted'),
-      message: t('dating.question', { product, time: formats.dateTime(createdAt) }),
+      message: t(branchIds.length > 1 ? 'dating.questionInBranch' : 'dating.question', {
+        product: isolate(products?.rows.get(productId)?.name ?? ''),
+        branch: isolate(branches?.rows.get(branchId)?.name ?? ''),
+        time: formats.dateTime(createdAt),
+      }),
       answers: [
         { label: t('dating.before'), value: true },
         { label: t('dating.after'), value: false },
@@ -67,7 +82,7 @@ export function useDating(): Dating {
     const now = shopTime();
     const deliveries = happening === 'move' && day < today ? await deliveryTimes(branchId, day) : [];
     const usual = record.at ?? (day < today ? timeOnDay(happening, day, clock, deliveries) : now);
-    const time = await timeAmongCounts(usual, await countsOf(record), (count) => isIncluded(count, ask));
+    const time = await timeAmongCounts(usual, await countsOf(record), (count) => isIncluded(count, record, ask));
     return time < now ? time : undefined;
   }
 

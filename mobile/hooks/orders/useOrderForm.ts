@@ -13,6 +13,7 @@ export type TypedOrder = Record<'customerId' | 'dueDay' | 'note', string> & {
   lines: { productId: string; unit: Unit; qty: string }[];
 };
 
+/** An order keeps its customer, so choosing another takes a new order and cancels the old. */
 export function useOrderForm(
   order: Order | undefined,
   customerId: string,
@@ -23,7 +24,8 @@ export function useOrderForm(
   const today = useToday();
   const products = useTable('products').rows;
   const newId = useNewId();
-  const { id = newId, branchId = branch.id } = order ?? {};
+  const customers = useTable('customers').rows;
+  const idFor = (chosenId: string): string => (order?.customerId === chosenId ? order.id : newId);
   const [byWeight, byPiece] = UNITS.map((unit) =>
     z.object({ productId: fields.id, unit: z.literal(unit), qty: typedQty(unit) }),
   );
@@ -33,7 +35,7 @@ export function useOrderForm(
   });
   return useSavingForm({
     schema: z.object({
-      customerId: fields.id,
+      customerId: fields.id.refine((id) => !order?.heldMinor || id === order.customerId, t('orders.holdsDeposit')),
       dueDay: fields.day.refine((day) => day >= today || day === order?.dueDay, t('orders.pastDay')),
       lines: linesOf(z.discriminatedUnion('unit', [byWeight!, byPiece!])),
       note: fields.note,
@@ -44,7 +46,13 @@ export function useOrderForm(
       lines: lines ?? [],
       note: order?.note ?? '',
     },
-    save: (values) => saveCommand('order.save', { id, branchId, ...values }),
-    onSaved: () => onSaved(id),
+    async save(values) {
+      const id = idFor(values.customerId);
+      const saved = await saveCommand('order.save', { id, branchId: order?.branchId ?? branch.id, ...values });
+      if (!saved.ok || !order || id === order.id) return saved;
+      const reason = t('orders.givenTo', { name: customers.get(values.customerId)?.name ?? '' });
+      return saveCommand('order.cancel', { id: order.id, reason });
+    },
+    onSaved: (values) => onSaved(idFor(values.customerId)),
   });
 }

@@ -1,4 +1,4 @@
-import { fields, linesOf, perUnit, sumBy, UNITS, type Unit } from '@butcher/domain';
+import { fields, linesOf, netCost, perUnit, sumBy, UNITS, type Unit } from '@butcher/domain';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
@@ -14,7 +14,7 @@ export type TypedPurchase = { id: string; day: string; supplierId: string | null
 
 interface PurchaseEntry {
   form: DraftForm<TypedPurchase>;
-  /** Each line's cost per kilogram or piece, once both its figures can be read. */
+  /** Each line's cost per kilogram or piece without its VAT, once both its figures can be read. */
   unitCostsMinor: (number | undefined)[];
   totalMinor: number;
 }
@@ -63,7 +63,7 @@ export function usePurchaseForm(supplierId: string | null, onSaved: () => void):
     form,
     unitCostsMinor: lines.map((typed) => {
       const { data } = line.safeParse(typed);
-      return data && perUnit(data.costMinor, data.qty, data.unit);
+      return data && perUnit(netCost(data), data.qty, data.unit);
     }),
     totalMinor: sumBy(lines, (typed) => cost.safeParse(typed.costMinor).data ?? 0),
   };

@@ -14,10 +14,12 @@ import {
   withoutVat,
   type BatchFigures,
   type CutMargin,
+  type Lot,
   type Margin,
   type Refusal,
   type Settings,
   type SlaughterBatch,
+  type StockLevel,
 } from '@butcher/domain';
 import { useMemo } from 'react';
 import { useWatch, type Control, type FieldValues } from 'react-hook-form';
@@ -65,6 +67,13 @@ function useTypedSoFar<Typed extends FieldValues>(control: Control<Typed>): Type
   return useAfterKey(useWatch({ control }) as Typed, PAUSE_MS);
 }
 
+/** The last head takes what is left of the lot's cost. */
+function costOfHead(lot: Lot, left: StockLevel | undefined, headCount: number): number {
+  return left && left.qty >= headCount && left.qty > 0
+    ? mulDiv(left.valueMinor, headCount, left.qty)
+    : mulDiv(netCost(lot), headCount, lot.headCount);
+}
+
 export interface LiveBatch extends LiveMargins {
   figures: BatchFigures;
   /** With its VAT. Null until it can be worked out. */
@@ -78,6 +87,7 @@ export interface LiveBatch extends LiveMargins {
 export function useLiveBatch(control: Control<TypedBatch>, replaced: SlaughterBatch | undefined): LiveBatch {
   const { settings, formats } = useShop();
   const lots = useTable('lots');
+  const levels = useTable('stockLevels');
   const products = useTable('products');
   const typed = useTypedSoFar(control);
   return useMemo(() => {
@@ -88,7 +98,7 @@ export function useLiveBatch(control: Control<TypedBatch>, replaced: SlaughterBa
     const lot = lots.rows.get(typed.lotId);
     const typedMinor = typed.lotId ? null : numberSoFar(typed.costMinor, formats.decimals);
     const billMinor = typedMinor === null ? null : billTotal(typed.costBasis, typedMinor, weights);
-    const costMinor = lot ? mulDiv(netCost(lot), headCount, lot.headCount) : billMinor;
+    const costMinor = lot ? costOfHead(lot, levels.rows.get(stockLevelId(lot.branchId, lot.id)), headCount) : billMinor;
     const batch = {
       ...weights,
       animalType: typed.animalType,
@@ -105,7 +115,7 @@ export function useLiveBatch(control: Control<TypedBatch>, replaced: SlaughterBa
       hasCuts: goods.length > 0,
       faults: batch.liveWeightG > 0 && batch.carcassWeightG > 0 ? weightFaults(batch) : [],
     };
-  }, [typed, products, lots, settings, formats, replaced]);
+  }, [typed, products, lots, levels, settings, formats, replaced]);
 }
 
 export interface LiveConversion extends LiveMargins {

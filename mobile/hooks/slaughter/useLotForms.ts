@@ -1,7 +1,7 @@
 import { ANIMAL_TYPES, fields, type AnimalType, type Lot, type LotFigure } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
-import { saveCommand } from '@/services/core/openBooks';
+import { saveCommand, shopTime } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
 import { qtyText } from '@/utils/format';
 import { typedNumber, typedQty, typedVat } from '@/utils/formFields';
@@ -61,21 +61,28 @@ export function useLotForm(onSaved: (id: string) => void): DraftForm<TypedLot> {
   });
 }
 
-export function useLotCorrection(lot: Lot, onSaved: () => void): SavingForm<Record<LotFigure | 'reason', string>> {
+export function useLotCorrection(
+  lot: Lot,
+  onSaved: () => void,
+): SavingForm<Record<LotFigure | 'supplierId' | 'day' | 'reason', string>> {
   const { formats } = useShop();
+  const { daySchema, timeOf } = useDating();
   const id = useNewId();
   return useSavingForm({
-    schema: figuresSchema(formats.decimals).extend({ reason: fields.reason }),
+    schema: figuresSchema(formats.decimals).extend({ supplierId: fields.id, day: daySchema, reason: fields.reason }),
     defaults: {
+      supplierId: lot.supplierId,
+      day: lot.day,
       headCount: String(lot.headCount),
       liveWeightG: qtyText(lot.liveWeightG, 'kg'),
       costMinor: formats.amountText(lot.costMinor),
       vatMinor: lot.vatMinor ? formats.amountText(lot.vatMinor) : '',
       reason: '',
     },
-    async save({ reason, ...figures }, ask, wasEdited) {
+    async save({ reason, day, ...figures }, ask, wasEdited) {
       await doubtHeadWeight({ ...lot, ...figures }, formats, ask);
-      const correction = { ...editedOnly(figures, wasEdited), id, lotId: lot.id, reason };
+      const happenedAt = day === lot.day ? null : ((await timeOf({ happening: 'delivery', day }, ask)) ?? shopTime());
+      const correction = { ...editedOnly(figures, wasEdited), happenedAt, id, lotId: lot.id, reason };
       return saveCommand('livestock.correct', correction, [{ collection: 'lots', row: lot }]);
     },
     onSaved,

@@ -66,7 +66,8 @@ export const alerts = {
     cashierPayOut: {
       title: 'سحب من الدرج',
       text: 'صُرف {{amountMinor}} من الدرج: {{reason}}',
-      payback: 'ردّ كاشير {{amountMinor}} من الدفعة المقدمة إلى {{reason}}.',
+      payback: 'ردّ موظف {{amountMinor}} من الدفعة المقدمة إلى {{reason}}.',
+      deposit: 'ردّ موظف {{amountMinor}} من عربون إلى {{reason}} ({{method}}).',
     },
     oddRefund: {
       title: 'مبلغ مردود يخالف الدفاتر',

@@ -52,6 +52,7 @@ export const common = {
   askOwnerToAdd: 'لا يوجد ما تختاره. اطلب من المالك إضافته.',
   saveAndAdd: 'حفظ وإضافة آخر',
   status: 'الحالة',
+  correct: 'تصحيح',
 };
 
 export const units = {

@@ -50,6 +50,7 @@ export const dating = {
   question: 'جُرد {{product}} في {{time}}. هل شمل ذلك الجرد هذه العملية؟',
   before: 'نعم، حدثت قبل الجرد',
   after: 'لا، حدثت بعده',
+  questionInBranch: 'جُرد {{product}} في {{branch}} في {{time}}. هل كانت هذه العملية قد حدثت؟',
 };
 
 export const effect = {

@@ -19,6 +19,7 @@ export const parties = {
     reversal: 'إلغاء قيد',
     payback: 'ردّ دفعة مقدمة',
     deposit: 'من عربون طلبية',
+    correction: 'تصحيح فاتورة',
   },
   supplier: {
     add: 'إضافة مورد',
@@ -116,6 +117,11 @@ export const orders = {
   cancel: 'إلغاء الطلبية',
   cancelHint: 'يبقى عربونها محفوظًا حتى تردّه.',
   reopen: 'إعادة فتح الطلبية',
+  givenTo: 'سُجّلت بدلًا منها طلبية باسم {{name}}',
+  holdsDeposit: 'على هذه الطلبية عربون. ردّه قبل تغيير العميل.',
+  correctDeposit: 'تصحيح العربون',
+  correctDepositHint: 'يبقى وقته ودرجه كما هما. إذا خُصم من البيع أكثر مما دُفع، يُقيَّد الباقي على العميل.',
+  sameDeposit: 'غيّر المبلغ أو طريقة الدفع.',
 };
 
 export const regulars = {

@@ -25,7 +25,7 @@ export const queue = {
   directions: { in: 'إيداع', out: 'سحب' },
   commands: {
     branch: { save: 'حفظ فرع' },
-    member: { invite: 'دعوة كاشير', remove: 'إزالة كاشير' },
+    member: { invite: 'دعوة موظف', remove: 'إزالة موظف' },
     settings: { update: 'تغيير الإعدادات' },
     product: { save: 'حفظ صنف', delete: 'حذف صنف' },
     supplier: { save: 'حفظ مورد', pay: 'دفعة لمورد' },

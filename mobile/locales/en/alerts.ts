@@ -74,7 +74,8 @@ export const alerts = {
     cashierPayOut: {
       title: 'Cash paid out',
       text: '{{amountMinor}} was paid out of the drawer: {{reason}}',
-      payback: 'A cashier paid {{amountMinor}} of an advance back to {{reason}}.',
+      payback: 'Staff paid {{amountMinor}} of an advance back to {{reason}}.',
+      deposit: 'Staff gave {{amountMinor}} of a deposit back to {{reason}} ({{method}}).',
     },
     oddRefund: {
       title: 'Refund differs from the books',

@@ -52,6 +52,7 @@ export const common = {
   askOwnerToAdd: 'There is none to choose. Ask the owner to add it.',
   saveAndAdd: 'Save and add another',
   status: 'Status',
+  correct: 'Correct',
 };
 
 export const units = {

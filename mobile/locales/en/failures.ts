@@ -80,4 +80,5 @@ export const failures = {
   BEYOND_STOCK_OFFLINE: 'Offline, and the books have only {{availableQty}} of {{product}}.',
   UNTRUSTED_SERVER:
     'This phone does not trust the server’s certificate. Check the address and the phone’s date. The server needs a current certificate from a public authority, such as Let’s Encrypt.',
+  BEFORE_LOT: 'These animals were bought on {{lotDay}}, after this date. Change the date, or correct the lot’s.',
 };

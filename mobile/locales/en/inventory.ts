@@ -55,6 +55,7 @@ export const dating = {
   question: '{{product}} was counted on {{time}}. Did that count already include this?',
   before: 'Yes, this came before the count',
   after: 'No, this came after it',
+  questionInBranch: '{{product}} was counted in {{branch}} on {{time}}. Had this already happened?',
 };
 
 export const effect = {

@@ -19,6 +19,7 @@ export const parties = {
     reversal: 'Reversal',
     payback: 'Advance paid back',
     deposit: "From an order's deposit",
+    correction: 'Bill corrected',
   },
   supplier: {
     add: 'Add supplier',
@@ -116,6 +117,12 @@ export const orders = {
   cancel: 'Cancel the order',
   cancelHint: 'Its deposit stays held until you give it back.',
   reopen: 'Reopen the order',
+  givenTo: 'Taken for {{name}} instead',
+  holdsDeposit: 'This order holds a deposit. Give it back before changing the customer.',
+  correctDeposit: 'Correct deposit',
+  correctDepositHint:
+    'It keeps its time and its drawer. If more came off the sale than was paid, the customer owes the rest.',
+  sameDeposit: 'Change the amount or the method.',
 };
 
 export const regulars = {

@@ -26,7 +26,7 @@ export const queue = {
   directions: { in: 'Paid in', out: 'Paid out' },
   commands: {
     branch: { save: 'Branch saved' },
-    member: { invite: 'Cashier invited', remove: 'Cashier removed' },
+    member: { invite: 'Staff member invited', remove: 'Staff member removed' },
     settings: { update: 'Settings changed' },
     product: { save: 'Product saved', delete: 'Product deleted' },
     supplier: { save: 'Supplier saved', pay: 'Supplier payment' },

@@ -43,7 +43,7 @@ export const safety = {
   restored: 'Restored. To undo it, restore the newest backup marked "Before a restore".',
   deleteTitle: 'Delete account',
   ownerWarning:
-    'This closes {{name}} at once, for you and every cashier, and wipes it from your phones. It cannot be undone.',
+    'This closes {{name}} at once, for you and all your staff, and wipes it from your phones. It cannot be undone.',
   ownerErasure:
     'After {{days}} days the server erases all its records, photos and backups. Share any report that you must keep first.',
   cashierWarning: 'This removes you from {{name}} at once and erases your e-mail address. It cannot be undone.',

@@ -159,7 +159,8 @@ export const lots = {
   needsPieces: 'Choose a product that is sold by the piece.',
   died: 'Died',
   correct: 'Correct lot',
-  correctHint: 'A new cost reaches the supplier’s account and every batch and sale from this lot.',
+  correctHint:
+    'The change reaches the supplier’s account and every batch and sale from this lot. A payment is corrected on the supplier’s page.',
   fromTo: '{{from}} became {{to}}',
   head: '{{amount}} head',
   putOnSale: 'Put on sale alive',

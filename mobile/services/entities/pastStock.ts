@@ -1,4 +1,4 @@
-import type { Adjustment, ListPage, Rows } from '@butcher/domain';
+import type { ListPage, PastCount, Rows } from '@butcher/domain';
 import { useBooksStore } from '@/stores/booksStore';
 import { request } from '../core/http';
 import { HISTORY_PATHS, type Filters } from './history';
@@ -7,7 +7,7 @@ import { HISTORY_PATHS, type Filters } from './history';
 const WAIT_MS = 3000;
 const LARGEST_PAGE = 500;
 
-type Listed = 'adjustments' | 'batches' | 'purchases';
+type Listed = 'adjustments' | 'takes' | 'batches' | 'purchases';
 
 /** The server's records that match, if it answers, and all of this phone's. None that was undone. */
 async function knownRecords<C extends Listed>(collection: C, filters: Record<string, string>): Promise<Rows[C][]> {
@@ -33,8 +33,14 @@ export async function deliveryTimes(branchId: string, day: string): Promise<stri
   return deliveries.flat().flatMap((row) => (row.branchId === branchId && row.day === day ? [row.createdAt] : []));
 }
 
-export async function countsSince(day: string): Promise<Adjustment[]> {
-  return (await knownRecords('adjustments', { kind: 'count', from: day })).filter(
-    (row) => row.kind === 'count' && row.day >= day,
+/** Both single counts and the lines of count sheets. */
+export async function countsSince(day: string): Promise<PastCount[]> {
+  const [singles, sheets] = await Promise.all([
+    knownRecords('adjustments', { kind: 'count', from: day }),
+    knownRecords('takes', { from: day }),
+  ]);
+  const onSheets = sheets.flatMap(({ branchId, lines }) =>
+    lines.map((line) => ({ ...line, branchId, createdAt: line.countedAt })),
   );
+  return [...singles.filter(({ kind }) => kind === 'count'), ...onSheets].filter((count) => count.day >= day);
 }

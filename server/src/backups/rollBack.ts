@@ -36,6 +36,8 @@ async function rememberForQueues(
 
   if (after || !isOneOf(SET_ASIDE_BY_RESTORE, table)) return;
   const record = { collection: table, row: decodeRow(table, before) } as SetAside['record'];
+  // A lot's hidden product means nothing without its lot.
+  if (record.collection === 'products' && record.row.isLot) return;
   books.commit([{ collection: 'setAside', row: { id: setAsideId([table, record.row.id]), record, at: now } }]);
 }
 

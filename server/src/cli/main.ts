@@ -17,6 +17,7 @@ Settings are environment variables:
   TLS_CERT_FILE, TLS_KEY_FILE  serve HTTPS
   TRUST_PROXY                  the addresses of a proxy that ends HTTPS
   SMTP_URL, MAIL_FROM          send mail; without them, sign-in codes are printed
+  SIGN_UP                      who may set up a business: open, or e-mail addresses
   LOG_LEVEL                    error, warn or info (warn)`;
 
 program.name('butcher-shop').description("The server of a butcher's shop").version(version);

@@ -29,12 +29,15 @@ export async function endOfNext(books: LockedBooks, from: string, count: number)
 /** The first stale position of each timeline that has one before `end`. */
 export async function staleTimelines(books: LockedBooks, end: string): Promise<(Place & { position: string })[]> {
   const stale = await selectMovements(books)
-    .select(['branchId', 'productId', 'position'])
+    .select(['branchId', 'productId', 'position', 'kind'])
     .where(IS_STALE)
     .where('position', '<', end)
     .orderBy('position', 'desc')
     .execute();
   const first = new Map(stale.map((row) => [`${row.branchId}:${row.productId}`, row]));
+  // A lot's arrival may have moved to after its first animals left, so its timeline is walked from the start.
+  for (const row of stale)
+    if (row.kind === 'livestock') first.set(`${row.branchId}:${row.productId}`, { ...row, position: '' });
   return [...first.values()] as (Place & { position: string })[];
 }
 

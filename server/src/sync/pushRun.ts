@@ -16,6 +16,7 @@ import type { LockedBooks } from '../db/lockedBooks';
 import { problemOf } from '../http/errors';
 import { bringBackNamed } from './bringBack';
 import { CommandLog } from './commandLog';
+import { followUpsOf } from './followUps';
 import { preload } from './preload';
 import { discard, RejectionShelf, retryOf, type Submission } from './rejections';
 
@@ -127,6 +128,8 @@ export class PushRun {
         ? [{ collection: 'rejections', row: { ...rejection, status: 'retried' } }]
         : [];
     this.books.commit([...outcome.writes, ...settled]);
+    const followUps = command ? await followUpsOf(this.books, command) : [];
+    if (followUps.length > 0) this.books.commit(followUps);
     this.log.noteApplied(clientId, author.userId);
     this.correcting ||= opensCorrection(outcome);
     return null;

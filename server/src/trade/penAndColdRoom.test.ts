@@ -1,6 +1,6 @@
-import { batchFigures, sumBy } from '@butcher/domain';
+import { batchFigures, businessDay, sumBy } from '@butcher/domain';
 import { productPayload, salePayload, testId } from '@butcher/domain/testing';
-import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
+import { afterAll, afterEach, beforeAll, beforeEach, describe, expect, test } from 'vitest';
 import { bookDifferences } from '../testing/bookDifferences';
 import { TestServer } from '../testing/testServer';
 import { openTradingShop } from '../testing/tradingShop';
@@ -176,4 +176,98 @@ test("each cut in a van keeps its own cost, also when one's bill is put right", 
     bought([[leg, 10_000]], { costMinor: 30_000, replacesId: batch, voidReason: 'Mistyped' }),
   );
   expect(await inNorth()).toEqual([15_000, 5000]);
+});
+
+describe('a lot of ten sheep for 10,000', () => {
+  const ago = (hours) => new Date(server.time - hours * 3_600_000).toISOString();
+  const dayOf = (time) => businessDay(time, 'Asia/Riyadh', 0);
+  const buy = (extra) =>
+    shop.book('livestock.buy', {
+      ...{ supplierId: shop.supplierId, animalType: 'sheep', headCount: 10, liveWeightG: 500_000 },
+      ...{ costMinor: 1_000_000, ...extra },
+    });
+  const statementOf = async (supplierId) =>
+    (await shop.owner.get(`/suppliers/${supplierId}/statement?from=2026-01-01&to=${dayOf(ago(0))}`)).body.lines.map(
+      ({ day, kind, changeMinor }) => [day, kind, changeMinor],
+    );
+  let leg;
+  beforeEach(async () => void (leg = await addProduct({ name: 'Leg' })));
+
+  test('typed after a count, gives way to a batch that the count included', async () => {
+    const slaughteredAt = ago(0);
+    minutesPass(1);
+    await shop.book('stock.take', { lines: [{ productId: leg.id, countedQty: 20_000 }] });
+    minutesPass(1);
+    const lotId = await buy();
+    minutesPass(1);
+    await shop.book('batch.record', sheep(1, [[leg, 20_000]], { lotId, happenedAt: slaughteredAt }));
+    expect(await shop.level(leg.id)).toMatchObject({ qty: 20_000, valueMinor: 100_000 });
+    expect(await shop.level(lotId)).toMatchObject({ qty: 9, valueMinor: 900_000 });
+    expect([(await shop.report()).netProfitMinor, await shop.openAlerts('negativeStock')]).toEqual([0, []]);
+  });
+
+  test('refuses a death on a day before it was bought', async () => {
+    const productId = await buy();
+    expect(await shop.attempt('stock.waste', { productId, qty: 1, happenedAt: ago(48) })).toBe('BEFORE_LOT');
+  });
+
+  test('is there in time for a batch that was typed first and is corrected to come from it', async () => {
+    const happenedAt = ago(30);
+    const replacesId = await shop.book('batch.record', bought([[leg, 20_000]], { happenedAt }));
+    const lotId = await buy({ happenedAt });
+    await shop.book('batch.record', sheep(1, [[leg, 20_000]], { lotId, replacesId, voidReason: 'From the pen' }));
+    expect([(await shop.level(leg.id)).valueMinor, await shop.openAlerts('negativeStock')]).toEqual([100_000, []]);
+  });
+
+  test('shows a corrected cost as a correction, and moves with its batches to the right supplier and day', async () => {
+    const [today, earlier] = [dayOf(ago(0)), dayOf(ago(72))];
+    const lotId = await buy();
+    const batchId = await shop.book('batch.record', sheep(1, [[leg, 20_000]], { lotId }));
+    minutesPass(1);
+    await shop.book('livestock.correct', { lotId, costMinor: 1_100_000 });
+    minutesPass(1);
+    const supplierId = await shop.book('supplier.save', { name: 'Wadi Farm' });
+    await shop.book('livestock.correct', { lotId, supplierId, happenedAt: ago(72) });
+
+    expect(await statementOf(shop.supplierId)).toEqual([
+      [today, 'purchase', 1_000_000],
+      [today, 'correction', 100_000],
+      [today, 'reversal', -1_100_000],
+    ]);
+    expect(await statementOf(supplierId)).toEqual([[earlier, 'purchase', 1_100_000]]);
+    expect(await shop.row('batches', batchId)).toMatchObject({ supplierId, costMinor: 110_000 });
+    expect(await shop.attempt('stock.waste', { productId: lotId, qty: 1, happenedAt: ago(48) })).toBe('applied');
+  });
+
+  test('keeps its head and cost when its date is moved past its first batch, and back', async () => {
+    const lotId = await buy({ happenedAt: ago(72) });
+    await shop.book('batch.record', sheep(1, [[leg, 20_000]], { lotId, happenedAt: ago(48) }));
+    for (const [hours, alerts] of [
+      [24, 1],
+      [96, 0],
+    ]) {
+      await shop.book('livestock.correct', { lotId, happenedAt: ago(hours) });
+      expect(await shop.level(lotId)).toMatchObject({ qty: 9, valueMinor: 900_000 });
+      expect((await shop.level(leg.id)).valueMinor).toBe(100_000);
+      expect(await shop.openAlerts('negativeStock')).toHaveLength(alerts);
+    }
+  });
+
+  test('is not brought back as a product by a queued death, once a restore has removed it', async () => {
+    const backup = await shop.owner.post('/backups', {});
+    const productId = await buy();
+    await shop.owner.post(`/backups/${backup.body.id}/restore`, {});
+    expect(await shop.attempt('stock.waste', { productId, qty: 1 }, shop.owner, OFFLINE)).toBe('NOT_FOUND');
+    expect(await shop.row('products', productId)).toBeUndefined();
+  });
+});
+
+test('a count sheet cannot be reversed while the day of one of its lines is closed', async () => {
+  const throughDay = businessDay(new Date(server.time).toISOString(), 'Asia/Riyadh', 0);
+  server.time = Date.parse(`${throughDay}T20:50:00Z`);
+  const countedAt = new Date(server.time).toISOString();
+  minutesPass(20);
+  const refId = await shop.book('stock.take', { lines: [{ productId: shop.lamb.id, countedQty: 900_000, countedAt }] });
+  await shop.owner.run('books.close', { throughDay });
+  expect(await shop.attempt('entry.reverse', { refId })).toBe('PERIOD_CLOSED');
 });

@@ -80,6 +80,7 @@ test('payments go to the oldest sale first, and each statement ends at the balan
 
 describe('an order with a deposit of 1,000, from a customer who owes 300', () => {
   let orderId;
+  let depositId;
   const inDrawer = () => ({ orderId, shiftId: shop.shift.id });
   const order = () => shop.row('orders', orderId);
   function collecting(grams) {
@@ -95,7 +96,7 @@ describe('an order with a deposit of 1,000, from a customer who owes 300', () =>
     await setTerms({ openingBalanceMinor: 30_000 });
     const lines = [{ productId: shop.lamb.id, qty: 30_000 }];
     orderId = await shop.book('order.save', { customerId: shop.customerId, dueDay: '2027-05-16', lines }, shop.cashier);
-    await shop.book('order.deposit', { ...inDrawer(), amountMinor: 100_000, method: 'cash' }, shop.cashier);
+    depositId = await shop.book('order.deposit', { ...inDrawer(), amountMinor: 100_000, method: 'cash' }, shop.cashier);
   });
 
   test('is in the drawer, and neither revenue nor a repayment', async () => {
@@ -124,6 +125,7 @@ describe('an order with a deposit of 1,000, from a customer who owes 300', () =>
     expect([await shop.drawerMinor(), (await customer()).balanceMinor, (await order()).heldMinor]).toEqual([
       85_000, 25_000, 0,
     ]);
+    expect(await shop.openAlerts('cashierPayOut')).toMatchObject([{ facts: { amountMinor: 15_000, method: 'cash' } }]);
   });
 
   test('is used once when two offline phones collect it, and the owner is told', async () => {
@@ -135,6 +137,42 @@ describe('an order with a deposit of 1,000, from a customer who owes 300', () =>
     expect(await shop.openAlerts('depositUsedTwice')).toMatchObject([{ facts: { amountMinor: 100_000 } }]);
   });
 
+  test('stays collected when the first of two such sales is voided', async () => {
+    const id = await shop.book('sale.record', collecting(30_000), shop.cashier, OFFLINE);
+    const second = await shop.book('sale.record', collecting(30_000), shop.cashier, OFFLINE);
+    await shop.book('sale.void', { id }, shop.cashier);
+    expect(await order()).toMatchObject({ status: 'collected', saleId: second, heldMinor: 100_000 });
+    await shop.book('sale.void', { id: second }, shop.cashier);
+    expect([(await order()).status, (await customer()).balanceMinor]).toEqual(['open', 30_000]);
+  });
+
+  test('can be corrected after the collection, and what was never paid is then owed', async () => {
+    await shop.book('sale.record', collecting(30_000), shop.cashier);
+    const correction = (replacesId, amountMinor, method) => ({
+      ...inDrawer(),
+      replacesId,
+      amountMinor,
+      method,
+      voidReason: 'Mistyped',
+    });
+    const figures = async () => [await shop.drawerMinor(), (await customer()).balanceMinor, (await order()).heldMinor];
+    expect(await shop.attempt('order.deposit', correction(depositId, 100_000, 'card'), shop.cashier)).toBe('FORBIDDEN');
+
+    const byCard = await shop.book('order.deposit', correction(depositId, 100_000, 'card'));
+    expect(await figures()).toEqual([20_000, 30_000, 0]);
+    const less = await shop.book('order.deposit', correction(byCard, 60_000, 'cash'));
+    expect(await figures()).toEqual([80_000, 70_000, 0]);
+    await shop.book('order.deposit', correction(less, 110_000, 'cash'));
+    expect(await figures()).toEqual([130_000, 30_000, 10_000]);
+    expect(await shop.attempt('order.deposit', correction(less, 1, 'cash'))).toBe('ALREADY_VOIDED');
+  });
+
+  test('keeps its customer even with the deposit given back, since an offline till may be serving them', async () => {
+    await shop.book('order.release', { orderId, amountMinor: 100_000 });
+    const customerId = await shop.book('customer.save', { name: 'Another' });
+    expect(await shop.attempt('order.save', { ...(await order()), customerId })).toBe('INVALID');
+  });
+
   test('becomes an advance when the goods come back', async () => {
     const sale = collecting(30_000);
     await shop.book('sale.record', sale, shop.cashier);
@@ -142,4 +180,20 @@ describe('an order with a deposit of 1,000, from a customer who owes 300', () =>
     await shop.book('sale.return', { saleId: sale.id, shiftId: shop.shift.id, lines }, shop.cashier);
     expect([await shop.drawerMinor(), (await customer()).balanceMinor]).toEqual([100_000, -70_000]);
   });
+});
+
+test('a newer sale that came back leaves the debt as old as it was', async () => {
+  const owingSince = async () => (await customer()).owingSince;
+  await trySale(saleTo([[shop.lamb, 2500]]));
+  const firstDay = await owingSince();
+  server.time += 2 * DAY_MS;
+  const newer = saleTo([[shop.lamb, 2500]]);
+  await trySale(newer);
+  const lines = [{ saleLineId: newer.lines[0].id, qty: 2500, restock: true }];
+  const refId = await shop.book('sale.return', { saleId: newer.id, shiftId: shop.shift.id, lines }, shop.cashier);
+  expect(await owingSince()).toBe(firstDay);
+
+  await shop.book('entry.reverse', { refId });
+  await shop.book('customer.repay', { customerId: shop.customerId, amountMinor: 10_000, method: 'cash' });
+  expect(await owingSince()).toBe((await shop.row('sales', newer.id)).day);
 });
