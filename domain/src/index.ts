@@ -36,9 +36,9 @@ export { timeOrderedId } from './books/timeOrderedId';
 export { Turns } from './books/turns';
 export { Worksheet } from './books/worksheet';
 export { barcodeKey, barcodeSchema, productWithBarcode } from './catalog/barcodes';
-export { withRetiredValue } from './catalog/pastTerms';
 export { hasOwnStock, isOnSale, priceFor, PRODUCT_DEFAULTS, stockIdOf } from './catalog/productKinds';
 export { pluSchema, saveProduct } from './catalog/productRules';
+export { retiredOfCustomer, retiredOfProduct, retiredOfSettings, retireTerms, type Term } from './catalog/retiredTerms';
 export { confirmsName, searchable, searchIn, searchKey } from './catalog/searchKey';
 export { shortNames } from './catalog/shortNames';
 export { compareText } from './catalog/textOrder';
@@ -78,7 +78,7 @@ export {
   type RowFault,
 } from './imports/importContract';
 export { importTotalMinor } from './imports/importTotal';
-export { reportClosedChange } from './ledger/closedPeriod';
+export { CLOSED_FIGURES, reportClosedChange } from './ledger/closedPeriod';
 export { addToCorrection } from './ledger/corrections';
 export { post } from './ledger/post';
 export { postingsOf, type Account, type Posting, type UnitOf } from './ledger/postings';
@@ -129,7 +129,6 @@ export {
   pricedFor,
   quotedTo,
   readLine,
-  requote,
   type BasketLine,
   type LineFault,
   type ReadLine,
@@ -225,7 +224,7 @@ export {
 export { maySeeCollection, seesOthers, visibleRow, withHiddenAsBlank } from './sync/visibility';
 export { nameFromEmail } from './team/memberName';
 export { can, worksIn, type Permission } from './team/permissions';
-export { SALE_TERM_SETTINGS, scaleLabelLayoutSchema, settingsSchema } from './team/settingsRules';
+export { scaleLabelLayoutSchema, settingsSchema } from './team/settingsRules';
 export { addDays, businessDay, DAY_MS, isTimeZone, wallClock } from './time/businessDay';
 export { timeAmongCounts, timeOnDay, type Happening, type PastCount } from './time/placing';
 export { clockOf, dayAt } from './time/shopClock';

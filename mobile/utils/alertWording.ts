@@ -1,16 +1,17 @@
-import type {
-  Alert,
-  AlertRecord,
-  AlertRule,
-  AnimalType,
-  Facts,
-  Product,
-  ShiftTerm,
-  TenderMethod,
+import {
+  CLOSED_FIGURES,
+  type Alert,
+  type AlertRecord,
+  type AlertRule,
+  type AnimalType,
+  type Facts,
+  type Product,
+  type ShiftTerm,
+  type TenderMethod,
 } from '@butcher/domain';
 import type { Href } from 'expo-router';
 import { t, tKey } from '@/locales';
-import { isolate, type Formats } from './format';
+import { isolate, signed, type Formats } from './format';
 import { wordFacts } from './wording';
 
 /** Which of a rule's sentences fits. */
@@ -50,6 +51,9 @@ export function alertSentence(
     !!facts.usualPct &&
       !!facts.takingsMinor &&
       tKey(OF_THE_BRANCH.includes(rule) ? 'alerts.againstBranch' : 'alerts.againstTakings', values),
+    ...(rule === 'closedPeriodChanged' ? CLOSED_FIGURES : []).map(
+      (name) => !!facts[name] && t(`alerts.changedBy.${name}`, { amount: signed(Number(facts[name]), formats.amount) }),
+    ),
     !!facts.otherCount && t('alerts.otherProducts', { products: facts.otherCount }),
     rule === 'staleTerms' && Number(facts.recordCount) > 1 && t('alerts.andMore', { sales: facts.recordCount }),
     facts.restocked === false && t('alerts.notRestocked'),
@@ -87,6 +91,7 @@ export function alertLink(alert: Alert, record?: AlertRecord): Href {
     sale: `/sales/${refId}`,
     return: `/sales/${facts.saleId}`,
     adjustment: `/adjustments/${refId}`,
+    purchase: `/purchases/${refId}`,
     conversion: `/conversions/${refId}`,
     expense: `/expenses/${refId}`,
     repayment: `/customers/${facts.customerId}`,

@@ -145,9 +145,10 @@ function countSection(shift: Shift, formats: Formats): ShiftSection {
     { label: t('shifts.counted'), value: formats.amount(shift.countedCashMinor ?? 0), bold: true },
     verdictLine(t('shifts.variance'), shift.varianceMinor ?? 0, formats),
   ];
-  if (shift.toSafeMinor > 0)
+  const toSafeMinor = amendedFigure(shift, 'toSafeMinor') ?? 0;
+  if (toSafeMinor > 0)
     lines.push(
-      { label: t('handOver.toSafe'), value: formats.amount(shift.toSafeMinor) },
+      { label: t('handOver.toSafe'), value: formats.amount(toSafeMinor) },
       { label: t('handOver.leftInDrawer'), value: formats.amount(leftInDrawer(shift) ?? 0) },
     );
   if (firstVarianceMinor !== null) lines.push(verdictLine(t('shifts.firstCount'), firstVarianceMinor, formats));

@@ -5,8 +5,7 @@ import { fields, keptUnlessGiven } from '../books/fields';
 import { LIMITS } from '../books/limits';
 import { required, requireDistinct } from '../books/refusal';
 import { defineRule } from '../books/rule';
-import { ownPriceTerm, retireTerm } from '../catalog/pastTerms';
-import { priceFor } from '../catalog/productKinds';
+import { retiredOfCustomer, retireTerms } from '../catalog/retiredTerms';
 import { ledgerEntry } from '../ledger/accountEntries';
 import { enterRecord } from '../ledger/records';
 import type { Customer, Party } from '../models';
@@ -43,20 +42,9 @@ function termsOf(draft: Draft, { id, creditLimitMinor, prices }: z.output<typeof
 
   const productIds = prices.map(({ productId }) => productId);
   requireDistinct('prices', productIds);
-  const touched = [...new Set([...productIds, ...(before?.prices.map(({ productId }) => productId) ?? [])])];
-  draft.books.willRead(
-    touched.flatMap((productId): RowKey[] => [
-      ['products', productId],
-      ['pastTerms', ownPriceTerm(id, productId)],
-    ]),
-  );
-  for (const productId of touched) {
-    const product = productIds.includes(productId)
-      ? draft.require('products', productId)
-      : draft.get('products', productId);
-    if (before && product && priceFor(product, before) !== priceFor(product, terms))
-      retireTerm(draft, ownPriceTerm(id, productId), priceFor(product, before));
-  }
+  draft.books.willRead(productIds.map((productId): RowKey => ['products', productId]));
+  for (const productId of productIds) draft.require('products', productId);
+  if (before) retireTerms(draft, retiredOfCustomer(draft.books, before, terms), draft.circumstances.arrivedAt);
   return terms;
 }
 

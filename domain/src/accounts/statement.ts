@@ -38,7 +38,7 @@ export function statementOf(
 ): Statement {
   const openingMinor = closingMinor - sumBy(entries, (entry) => entry.changeMinor);
   const placeOf = ({ day, createdAt, kind }: SupplierEntry | CustomerEntry): string =>
-    `${day} ${createdAt} ${kind === 'reversal' ? 1 : 0}`;
+    `${day} ${kind === 'opening' ? 0 : 1} ${createdAt} ${kind === 'reversal' ? 1 : 0}`;
   let balanceMinor = openingMinor;
   const lines = [...entries]
     .sort((a, b) => Number(placeOf(a) > placeOf(b)) - Number(placeOf(a) < placeOf(b)))

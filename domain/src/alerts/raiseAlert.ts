@@ -14,6 +14,7 @@ const REF_TYPES = {
   sales: 'sale',
   returns: 'return',
   batches: 'batch',
+  purchases: 'purchase',
   conversions: 'conversion',
   adjustments: 'adjustment',
   expenses: 'expense',

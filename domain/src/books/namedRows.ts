@@ -53,6 +53,12 @@ export function idsNamedBy({ payload }: Command): string[] {
   return ids;
 }
 
-export function shiftOf(command: Command): string | undefined {
-  return [rowMadeBy(command), ...rowsNamedBy(command)].find((key) => key?.[0] === 'shifts')?.[1];
+/** A void or a changed payment names only its sale. */
+export function shiftOf(
+  command: Command,
+  saleWith: (id: string) => { shiftId: string } | undefined,
+): string | undefined {
+  const keys = [rowMadeBy(command), ...rowsNamedBy(command)];
+  const [shiftId, saleId] = ['shifts', 'sales'].map((wanted) => keys.find((key) => key?.[0] === wanted)?.[1]);
+  return shiftId ?? (saleId && saleWith(saleId)?.shiftId);
 }

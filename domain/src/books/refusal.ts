@@ -30,6 +30,7 @@ export const REFUSALS = {
   PLU_IN_USE: 'Another product on sale has that scale item number',
   BARCODE_IN_USE: 'Another product on sale has that barcode',
   NOT_STOCKED: 'This product has no stock of its own',
+  ALREADY_STOCKED: 'This product has had stock in this branch',
   CREDIT_LIMIT: "That would pass the customer's credit limit",
   ORDER_CLOSED: 'The order was already collected or cancelled',
   EXCEEDS_DEPOSIT: "That is more than is left of the order's deposits",

@@ -13,10 +13,6 @@ export function withRetiredValue(terms: PastTerms | undefined, id: string, value
   return { id, values: [...stillHonoured(terms, now).filter((past) => past.value !== value), { value, until: now }] };
 }
 
-export function retireTerm(draft: Draft, id: string, value: number): void {
-  draft.put('pastTerms', withRetiredValue(draft.get('pastTerms', id), id, value, draft.circumstances.arrivedAt));
-}
-
 /** The earlier values on which this command may still rest: none, unless it happened offline. */
 export function earlierTerms(draft: Draft, id: string): number[] {
   if (!draft.offline) return [];

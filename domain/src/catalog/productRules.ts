@@ -6,8 +6,8 @@ import { defineRule } from '../books/rule';
 import { CATEGORIES, UNITS, type Product } from '../models';
 import { barcodeSchema, productWithBarcode } from './barcodes';
 import { claimProduct } from './claimProduct';
-import { onSaleTerm, retireTerm, vatTerm } from './pastTerms';
 import { hasOwnStock, isOnSale, PRODUCT_DEFAULTS } from './productKinds';
+import { retiredOfProduct, retireTerms } from './retiredTerms';
 
 export const pluSchema = z
   .string()
@@ -77,9 +77,7 @@ export const saveProduct = defineRule({
       deleted: false,
     };
     if (before?.used && before.unit !== product.unit) refuse('PRODUCT_IN_USE', { productId: id });
-    if (before && before.priceMinor !== product.priceMinor) retireTerm(draft, id, before.priceMinor);
-    if (before?.archived === false && product.archived) retireTerm(draft, onSaleTerm(id), 1);
-    if (before && before.vatPct !== product.vatPct) retireTerm(draft, vatTerm(id), before.vatPct ?? -1);
+    if (before) retireTerms(draft, retiredOfProduct(before, product), draft.circumstances.arrivedAt);
     requireFreeCodes(draft, product, before);
     requireSoundSource(draft, product, before);
     draft.put('products', product);
@@ -94,7 +92,8 @@ export const deleteProduct = defineRule({
     const product = draft.require('products', id);
     if (product.deleted) refuse('NOT_FOUND', { collection: 'products', id });
     if (product.used) refuse('PRODUCT_IN_USE', { productId: id });
-    if (!product.archived) retireTerm(draft, onSaleTerm(id), 1);
-    draft.put('products', { ...product, deleted: true });
+    const deleted = { ...product, deleted: true };
+    retireTerms(draft, retiredOfProduct(product, deleted), draft.circumstances.arrivedAt);
+    draft.put('products', deleted);
   },
 });

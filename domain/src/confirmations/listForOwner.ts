@@ -2,6 +2,7 @@ import type { Collection } from '../books/collections';
 import type { Draft } from '../books/draft';
 import type { AlertRefType, Confirmation, Stamp, Tender } from '../models';
 import { tenderedBy } from '../sales/pricing';
+import { amendedFigure } from '../shifts/shiftFigures';
 
 type Claim = Pick<Confirmation, 'kind' | 'refType' | 'amountMinor'> & Partial<Confirmation>;
 type Claimed = Stamp & { id: string; voidReason?: string | null };
@@ -90,9 +91,20 @@ export function listForOwner(draft: Draft): void {
         reason,
       });
   }
-  for (const { id, branchId, toSafeMinor: amountMinor } of draft.changedRows('shifts')) {
-    if (amountMinor > 0 && !draft.books.get('shifts', id)?.toSafeMinor)
-      list(draft, true, { id, ...draft.stamp }, { kind: 'safe', refType: 'shift', amountMinor, branchId, shiftId: id });
+  for (const shift of draft.changedRows('shifts')) {
+    const { id, branchId } = shift;
+    const before = draft.books.get('shifts', id);
+    const [amountMinor, wasMinor] = [shift, before].map((row) => (row && amendedFigure(row, 'toSafeMinor')) ?? 0) as [
+      number,
+      number,
+    ];
+    if (amountMinor !== wasMinor)
+      list(
+        draft,
+        false,
+        { id, ...draft.stamp },
+        { kind: 'safe', refType: 'shift', amountMinor, branchId, shiftId: id },
+      );
   }
   for (const { id } of draft.changedRows('customers')) {
     if (isNew('customers', { id }))

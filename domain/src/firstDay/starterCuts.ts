@@ -1,5 +1,6 @@
 import type { Command, Payload } from '../books/commands';
-import type { AnimalType, CATEGORIES, Unit } from '../models';
+import { LIMITS } from '../books/limits';
+import type { AnimalType, CATEGORIES, CutList, Unit } from '../models';
 
 /** By the keys of their names. By-products are what is not part of the carcass. */
 const USUAL = {
@@ -57,11 +58,16 @@ export function starterCutsOf(animal: AnimalType): StarterCut[] {
 /** One that has no price is on the shop's list already. */
 export type ChosenCut = StarterCut & { id: string; name: string; priceMinor?: number };
 
-/** The new products, then a cut list for each animal that has gained one. */
-export function starterCommands(chosen: ChosenCut[]): RepeatableCommand[] {
+/** The new products, then a cut list for each animal that has gained one. The cuts that it has already stay first. */
+export function starterCommands(chosen: ChosenCut[], lists: ReadonlyMap<string, CutList>): RepeatableCommand[] {
   const added = chosen.filter(({ priceMinor }) => priceMinor !== undefined);
-  const cutsOf = (animal: AnimalType): Payload<'cutList.save'>['cuts'] =>
-    chosen.filter((cut) => cut.animal === animal).map(({ id, byProduct }) => ({ productId: id, byProduct }));
+  function cutsOf(animal: AnimalType): Payload<'cutList.save'>['cuts'] {
+    const kept = lists.get(animal)?.cuts ?? [];
+    const joining = chosen.filter(
+      (cut) => cut.animal === animal && !kept.some(({ productId }) => productId === cut.id),
+    );
+    return [...kept, ...joining.map(({ id, byProduct }) => ({ productId: id, byProduct }))].slice(0, LIMITS.lines);
+  }
   return [
     ...added.map(({ id, name, unit, priceMinor, category }): RepeatableCommand => ({
       type: 'product.save',

@@ -82,6 +82,7 @@ export type RowFault =
   | 'variablePrice'
   | 'component'
   | 'repeated'
+  | 'namesakes'
   | 'notAnEntry'
   | 'extraCells'
   | 'noColumn'
@@ -109,6 +110,7 @@ export type ImportNote =
   | 'pluLeftOut'
   | 'archived'
   | 'accountInUse'
+  | 'openingClosed'
   | 'phoneAsNumber';
 
 export type ImportAction = 'add' | 'change' | 'same';

@@ -1,11 +1,13 @@
 import { z } from 'zod';
 import { alertId } from '../alerts/raiseAlert';
+import type { Rows } from '../books/collections';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
 import { refuse, refuseField } from '../books/refusal';
 import { defineRule } from '../books/rule';
 import type { Worksheet } from '../books/worksheet';
-import type { Stamp } from '../models';
+import type { DayTotals, Facts, LedgerEntry, Stamp } from '../models';
+import { sumBy } from '../money/arithmetic';
 import { profitFigures } from '../reports/profitLoss';
 
 export const closeBooks = defineRule({
@@ -24,25 +26,56 @@ export function requireOpenDay({ settings: { closedThroughDay: throughDay } }: D
   if (throughDay && day <= throughDay) refuse('PERIOD_CLOSED', { throughDay });
 }
 
+/** The figures of closed days that the accountant has been given. */
+export const CLOSED_FIGURES = [
+  'revenueMinor',
+  'resultMinor',
+  'vatDueMinor',
+  'stockMinor',
+  'depositsMinor',
+  'customersMinor',
+  'suppliersMinor',
+] as const;
+type ClosedFigures = Record<(typeof CLOSED_FIGURES)[number], number>;
+
+function figuresOf(days: DayTotals[], customers: LedgerEntry[], suppliers: LedgerEntry[]): ClosedFigures {
+  const { revenueMinor, resultMinor, vatDueMinor } = profitFigures(days);
+  return {
+    ...{ revenueMinor, resultMinor, vatDueMinor },
+    stockMinor: sumBy(days, (day) => day.stockChangeMinor),
+    depositsMinor: sumBy(days, (day) => day.depositChangeMinor),
+    customersMinor: sumBy(customers, (entry) => entry.changeMinor),
+    suppliersMinor: sumBy(suppliers, (entry) => entry.changeMinor),
+  };
+}
+
 /** What must still go into a closed period, such as a till's late sale, adds up in one alert. */
 export function reportClosedChange(sheet: Worksheet, businessId: string, stamp: Omit<Stamp, 'createdBy'>): void {
   const throughDay = sheet.require('settings', businessId).closedThroughDay;
-  const after = throughDay ? sheet.changedRows('dayTotals').filter(({ day }) => day <= throughDay) : [];
-  if (!throughDay || !after[0]) return;
-  const [now, before] = [after, after.flatMap(({ id }) => sheet.books.get('dayTotals', id) ?? [])].map(profitFigures);
-  const revenueMinor = (now?.revenueMinor ?? 0) - (before?.revenueMinor ?? 0);
-  const resultMinor = (now?.resultMinor ?? 0) - (before?.resultMinor ?? 0);
-  if (!revenueMinor && !resultMinor) return;
+  if (!throughDay) return;
+  const closedRows = <C extends 'dayTotals' | 'customerEntries' | 'supplierEntries'>(collection: C): Rows[C][] =>
+    sheet.changedRows(collection).filter(({ day }) => day <= throughDay);
+  // An account's line is never changed, only added.
+  const [days, ...entries] = [
+    closedRows('dayTotals'),
+    closedRows('customerEntries'),
+    closedRows('supplierEntries'),
+  ] as const;
+  const now = figuresOf(days, ...entries);
+  const before = figuresOf(
+    days.flatMap(({ id }) => sheet.books.get('dayTotals', id) ?? []),
+    [],
+    [],
+  );
+  if (CLOSED_FIGURES.every((name) => now[name] === before[name])) return;
 
   const id = alertId(throughDay, 'closedPeriodChanged');
   const earlier = sheet.get('alerts', id);
-  const facts = {
-    throughDay,
-    revenueMinor: revenueMinor + Number(earlier?.facts.revenueMinor ?? 0),
-    resultMinor: resultMinor + Number(earlier?.facts.resultMinor ?? 0),
-  };
-  const { branchId, note, createdAt, day } = earlier ?? { ...stamp, branchId: after[0].branchId, note: null };
-  const status = facts.revenueMinor || facts.resultMinor ? 'open' : 'dismissed';
+  const facts: Facts = { throughDay };
+  for (const name of CLOSED_FIGURES) facts[name] = now[name] - before[name] + Number(earlier?.facts[name] ?? 0);
+  // A payment on account belongs to no branch.
+  const { branchId, note, createdAt, day } = earlier ?? { ...stamp, branchId: days[0]?.branchId ?? '', note: null };
+  const status = CLOSED_FIGURES.some((name) => facts[name]) ? 'open' : 'dismissed';
   const about = { rule: 'closedPeriodChanged', refType: 'period', refId: throughDay, severity: 'high' } as const;
   sheet.put('alerts', {
     id,

@@ -37,6 +37,7 @@ export const RECORD_RULES = [
   'depositUsedTwice',
   'lowCutShare',
   'stockShortage',
+  'openingStockTwice',
   'closedPeriodChanged',
 ] as const;
 
@@ -49,6 +50,7 @@ export type AlertRefType =
   | 'sale'
   | 'return'
   | 'adjustment'
+  | 'purchase'
   | 'conversion'
   | 'expense'
   | 'repayment'

@@ -86,7 +86,7 @@ export interface BasketTally {
 
 /** One made after the count stands beside the shift's figures. An earlier one is already in them. */
 export type ShiftAmendment = Amendment<
-  'openingFloatMinor' | 'countedCashMinor' | 'terminalMinor' | 'transfersMinor',
+  'openingFloatMinor' | 'countedCashMinor' | 'toSafeMinor' | 'terminalMinor' | 'transfersMinor',
   number
 > & {
   id: string;

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { creditRefusal, enforceCreditLimit } from '../accounts/creditLimit';
-import { raiseAlert } from '../alerts/raiseAlert';
+import { keepAlertTrue, raiseAlert } from '../alerts/raiseAlert';
 import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
 import { LIMITS } from '../books/limits';
@@ -14,20 +14,29 @@ import type { Sale } from '../models';
 import { sumBy } from '../money/arithmetic';
 import { reopenOrderOf } from '../orders/collecting';
 import { checkVoidCount } from '../shifts/shiftAlerts';
+import { isLateFor } from '../shifts/shiftFigures';
 import { largestMethod, tenderedBy } from './pricing';
 import { checkTenders, requireCustomer, tendersSchema } from './saleTerms';
 
 /** A sale may be changed by its seller or the owner while its shift is open, and offline also later. */
-function amend(draft: Draft, saleId: string, lateEvent: string, change: (sale: Sale) => void): void {
+function amend(
+  draft: Draft,
+  saleId: string,
+  lateEvent: 'lateVoid' | 'lateRetender',
+  change: (sale: Sale) => void,
+): void {
   const sale = draft.require('sales', saleId);
   const { branchId, shiftId } = sale;
   draft.demandOwn(sale);
   if (sale.status === 'voided') refuse('ALREADY_VOIDED');
-  if (sale.lines.some((line) => line.returnedQty > 0)) refuse('HAS_RETURNS');
-  const late = draft.get('shifts', shiftId)?.status !== 'open';
-  if (late && !draft.offline) refuse('SHIFT_CLOSED');
+  // An offline till has changed the payment all the same, and a return since then leaves that true.
+  const outranksReturns = draft.offline && lateEvent === 'lateRetender';
+  if (sale.lines.some((line) => line.returnedQty > 0) && !outranksReturns) refuse('HAS_RETURNS');
+  const shift = draft.get('shifts', shiftId);
+  if (shift?.status !== 'open' && !draft.offline) refuse('SHIFT_CLOSED');
 
   draft.notBefore(sale.createdAt);
+  const late = isLateFor(shift, draft.stamp.createdAt);
   change(sale);
   checkVoidCount(draft, shiftId);
   const facts = { shiftId, event: lateEvent, amountMinor: sale.totalMinor };
@@ -71,7 +80,11 @@ export const retenderSale = defineRule({
       const customer = customerId ? draft.require('customers', customerId) : undefined;
       const alreadyOwedMinor = customerId === sale.customerId ? tenderedBy(sale.tenders, 'credit') : 0;
       const overLimit = creditRefusal(customer, tenderedBy(tenders, 'credit') - alreadyOwedMinor);
-      enforceCreditLimit(draft, { branchId: sale.branchId, refType: 'sale', refId: saleId }, overLimit);
+      const subject = { branchId: sale.branchId, refType: 'sale', refId: saleId } as const;
+      const withoutSale = customer && { ...customer, balanceMinor: customer.balanceMinor - alreadyOwedMinor };
+      if (!creditRefusal(withoutSale, tenderedBy(tenders, 'credit')))
+        keepAlertTrue(draft, 'overCreditLimit', subject, 'high', null, draft.stamp);
+      enforceCreditLimit(draft, subject, overLimit);
 
       const { createdBy: changedBy, createdAt: changedAt } = draft.stamp;
       const tookCash = tenderedBy(tenders, 'cash') < tenderedBy(sale.tenders, 'cash');

@@ -1,4 +1,6 @@
 import { z } from 'zod';
+import { closedAsPutRight, findAlert } from '../alerts/raiseAlert';
+import type { Draft } from '../books/draft';
 import { fields } from '../books/fields';
 import { LIMITS } from '../books/limits';
 import { refuse } from '../books/refusal';
@@ -7,10 +9,29 @@ import { post } from '../ledger/post';
 import type { Shift } from '../models';
 import { addFigures } from '../money/arithmetic';
 import { basketTallySchema } from './baskets';
+import { correctShift } from './correctShift';
 import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
 import { checkVoidCount } from './shiftAlerts';
-import { isCounted } from './shiftFigures';
+import { amendedFigure, isCounted } from './shiftFigures';
+
+/**
+ * A cashier who was offline kept selling after someone else had counted their drawer, and then counted it too. That
+ * count takes the place of the first only if the owner retries it, or any shortage could be overwritten.
+ */
+function bookLaterCount(draft: Draft, shift: Shift, countedMinor: number, note: string | null | undefined): void {
+  const { retriedBy, clientId: id } = draft.circumstances;
+  if (!retriedBy || shift.closedBy === draft.actor.userId || draft.stamp.createdAt <= (shift.closedAt ?? ''))
+    refuse('SHIFT_CLOSED');
+  const countedCashMinor = countedMinor + (amendedFigure(shift, 'toSafeMinor') ?? 0);
+  correctShift.apply(draft, { id, shiftId: shift.id, countedCashMinor, reason: note ?? '' });
+}
+
+/** The shift was counted before the next one opened, and only the news of that came late. */
+function closeUncountedAlert(draft: Draft, { id: refId }: Shift): void {
+  const { before } = findAlert(draft, 'outsideShift', { refType: 'shift', refId });
+  if (before?.status === 'open') draft.put('alerts', closedAsPutRight(before));
+}
 
 export const closeShift = defineRule({
   schema: z.object({
@@ -36,7 +57,7 @@ export const closeShift = defineRule({
     const shift = draft.require('shifts', id);
     if (shift.cashierId !== draft.actor.userId) draft.demand('closeAnyShift');
     draft.requireBranch(shift.branchId);
-    if (isCounted(shift)) refuse('SHIFT_CLOSED');
+    if (isCounted(shift)) return bookLaterCount(draft, shift, countedCashMinor, closeNote);
     if (denominations?.length && denominationsTotal(denominations) !== countedCashMinor)
       refuse('AMOUNT_MISMATCH', { field: 'denominations' });
 
@@ -72,6 +93,7 @@ export const closeShift = defineRule({
     };
     post(draft, [{ collection: 'shifts', row }]);
 
+    if (shift.closedAt && closedAt <= shift.closedAt) closeUncountedAlert(draft, shift);
     checkVoidCount(draft, id);
   },
 });

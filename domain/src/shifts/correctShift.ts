@@ -8,7 +8,7 @@ import { post } from '../ledger/post';
 import type { ShiftAmendment } from '../models';
 import { amendedFigure, isCounted } from './shiftFigures';
 
-const FIGURES = ['openingFloatMinor', 'countedCashMinor', 'terminalMinor', 'transfersMinor'] as const;
+const FIGURES = ['openingFloatMinor', 'countedCashMinor', 'toSafeMinor', 'terminalMinor', 'transfersMinor'] as const;
 
 export const correctShift = defineRule({
   schema: z.object({
@@ -16,6 +16,7 @@ export const correctShift = defineRule({
     shiftId: fields.id,
     openingFloatMinor: fields.money.optional(),
     countedCashMinor: fields.money.optional(),
+    toSafeMinor: fields.money.optional(),
     terminalMinor: fields.money.optional(),
     transfersMinor: fields.money.optional(),
     reason: fields.reason,
@@ -45,6 +46,8 @@ export const correctShift = defineRule({
       transfersMinor: shift.transfersMinor ?? figures.transfersMinor ?? null,
       amendments: [...shift.amendments, ...amendments],
     };
+    if (figures.toSafeMinor && figures.toSafeMinor > (amendedFigure(row, 'countedCashMinor') ?? 0))
+      refuse('AMOUNT_MISMATCH', { field: 'toSafeMinor' });
     post(draft, [{ collection: 'shifts', row }]);
   },
 });

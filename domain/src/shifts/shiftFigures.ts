@@ -31,7 +31,13 @@ export function amendedFigure(shift: Shift, field: ShiftAmendment['field']): num
   return shift.amendments.findLast((amendment) => amendment.field === field)?.to ?? shift[field];
 }
 
-const EFFECT_ON_CASH = { countedCashMinor: 1, openingFloatMinor: -1, terminalMinor: 0, transfersMinor: 0 };
+const EFFECT_ON_CASH = {
+  countedCashMinor: 1,
+  openingFloatMinor: -1,
+  toSafeMinor: 0,
+  terminalMinor: 0,
+  transfersMinor: 0,
+};
 
 /**
  * The variance once late cash and the owner's corrections are allowed for. A sale that arrives late was already in
@@ -51,11 +57,16 @@ export function countVariance(shift: Shift, countedCashMinor: number): number {
 /** What the count left in the drawer, or null before the count. */
 export function leftInDrawer(shift: Shift): number | null {
   const countedMinor = amendedFigure(shift, 'countedCashMinor');
-  return countedMinor === null ? null : Math.max(countedMinor - shift.toSafeMinor, 0);
+  return countedMinor === null ? null : Math.max(countedMinor - (amendedFigure(shift, 'toSafeMinor') ?? 0), 0);
 }
 
 /** What the latest of a branch's counts left, which is what the drawer holds unless someone has emptied it. */
 export function lastCount(shifts: Shift[]): number | null {
   const counted = shifts.filter(isCounted).sort((a, b) => compareText(b.openedAt, a.openedAt));
   return counted[0] ? leftInDrawer(counted[0]) : null;
+}
+
+/** A shift that a later opening closed uncounted was still running until then, whenever its records arrive. */
+export function isLateFor(shift: Shift | undefined, time: string): boolean {
+  return !shift || isCounted(shift) || (shift.closedAt !== null && time >= shift.closedAt);
 }

@@ -1,7 +1,7 @@
 import { z } from 'zod';
 import { fields } from '../books/fields';
 import { defineRule } from '../books/rule';
-import { retireTerm } from '../catalog/pastTerms';
+import { retiredOfSettings, retireTerms } from '../catalog/retiredTerms';
 import { ANIMAL_TYPES, type Settings } from '../models';
 import { currencyDecimals } from '../money/currency';
 import { clockOf, clockUntilTomorrow } from '../time/shopClock';
@@ -58,17 +58,13 @@ export const settingsSchema = z.object({
   taxNumber: fields.phone.transform((text) => text || null).nullable(),
 });
 
-export const SALE_TERM_SETTINGS = ['maxDiscountPct', 'cashStepMinor', 'vatPct'] as const;
-
 export const updateSettings = defineRule({
   schema: settingsSchema.partial(),
   needs: 'manageBusiness',
   connectedOnly: true,
   apply(draft, changes) {
     const settings = { ...draft.settings, ...changes };
-    for (const term of SALE_TERM_SETTINGS) {
-      if (settings[term] !== draft.settings[term]) retireTerm(draft, term, draft.settings[term] ?? 0);
-    }
+    retireTerms(draft, retiredOfSettings(draft.settings, settings), draft.circumstances.arrivedAt);
     if (settings.dayStartHour !== draft.settings.dayStartHour)
       settings.earlierClock = clockUntilTomorrow(draft.clock, clockOf(draft.business, settings), draft.stamp.createdAt);
     draft.put('settings', settings);

@@ -3,7 +3,7 @@ import { percentOf } from '../money/arithmetic';
 import { usualPrice, type Evidence } from './evidence';
 import { mostExplained, normOf } from './norm';
 import type { Pattern } from './patterns';
-import { amountOf, casesIn, marksOf, takingsOf, type Spell } from './spells';
+import { amountOf, casesIn, marksOf, takingsOverSpells, type Spell } from './spells';
 
 /** A run of one person's days, held against what is usual. */
 export interface Finding {
@@ -20,7 +20,7 @@ export function judgeOf(pattern: Pattern, evidence: Evidence, usual: Spell[], us
   const norm = pattern.defaults && normOf(usual, userId, pattern.defaults, usualPrice(evidence));
   return (run) => {
     const records = marksOf(run);
-    const [amountMinor, takingsMinor] = [amountOf(records), takingsOf(run)];
+    const [amountMinor, takingsMinor] = [amountOf(records), takingsOverSpells(run)];
     const explainedMinor = norm ? mostExplained(norm, run) : 0;
     const limitMinor = pattern.limit?.(run, evidence, explainedMinor) ?? explainedMinor;
     if (amountMinor <= limitMinor) return null;

@@ -1,5 +1,5 @@
 import { sumBy } from '../money/arithmetic';
-import { amountOf, marksOf, takingsOf, type Spell } from './spells';
+import { amountOf, marksOf, takingsOverSpells, type Spell } from './spells';
 
 /** What an honest shop is taken to be like until its own records say otherwise. Prices are `usualPrice`s. */
 export interface Defaults {
@@ -76,7 +76,7 @@ export function normOf(usual: Spell[], userId: string, defaults: Defaults, price
 
 /** The most that these days' takings explain: the usual share, and what chance adds to it. */
 export function mostExplained({ share, scatterMinor, graceMinor }: Norm, run: Spell[]): number {
-  const takingsMinor = takingsOf(run);
+  const takingsMinor = takingsOverSpells(run);
   const swings = SWINGS_ALLOWED[run.length > 1 ? 'longer' : 'oneDay'];
   const chanceMinor = Math.max(swings * Math.sqrt(scatterMinor * takingsMinor), LEAST_MARGIN * takingsMinor);
   return Math.round(share * takingsMinor + chanceMinor + graceMinor);

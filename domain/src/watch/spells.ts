@@ -20,7 +20,7 @@ export interface Spell {
 export const marksOf = (spells: Spell[]): Mark[] => spells.flatMap(({ marks }) => marks);
 export const amountOf = (marks: AlertRecord[]): number => sumBy(marks, ({ amountMinor }) => amountMinor);
 export const casesIn = (marks: AlertRecord[]): number => sumBy(marks, ({ count = 1 }) => count);
-export const takingsOf = (spells: Spell[]): number => sumBy(spells, ({ takingsMinor }) => takingsMinor);
+export const takingsOverSpells = (spells: Spell[]): number => sumBy(spells, ({ takingsMinor }) => takingsMinor);
 export const takingsIn = (shift: Shift): number => shiftTakings(settledTotals(shift));
 
 /** Half a shift is not judged, since the ice is bought before the takings come in. One that is never closed is. */

@@ -13,6 +13,7 @@ import { AppText } from '../ui/AppText';
 const LABELS = {
   openingFloatMinor: 'shifts.float',
   countedCashMinor: 'shifts.counted',
+  toSafeMinor: 'handOver.toSafe',
   terminalMinor: 'shifts.figures.terminalMinor',
   transfersMinor: 'shifts.figures.transfersMinor',
 } as const;
@@ -29,6 +30,7 @@ function CorrectionDialog({ shift, onClose }: { shift: Shift; onClose(): void })
       {isCounted(shift) && <AppText tone="neutral">{t('shifts.correctHint')}</AppText>}
       <NumberField {...money} name="openingFloatMinor" label={labelOf('openingFloatMinor')} />
       {isCounted(shift) && <NumberField {...money} name="countedCashMinor" label={labelOf('countedCashMinor')} />}
+      {isCounted(shift) && <NumberField {...money} name="toSafeMinor" label={labelOf('toSafeMinor')} />}
       {isCounted(shift) &&
         cashlessChecks(shift).map(
           ({ field, rungMinor }) =>

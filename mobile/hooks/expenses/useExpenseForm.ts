@@ -2,7 +2,9 @@ import { fields, type Shift } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
+import { categoryTypedAs } from '@/utils/expenseCategories';
 import { NO_DRAWER, typedNumber, typedVat } from '@/utils/formFields';
+import { useRows } from '../core/useBooks';
 import { useDating } from '../core/useDating';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -22,6 +24,7 @@ export function useExpenseForm(
   const { branch, formats } = useShop();
   const { today, daySchema, timeOf } = useDating();
   const id = useNewId();
+  const earlier = useRows('expenses').map(({ category }) => category);
   const schema = z
     .object({
       amountMinor: typedNumber(formats.decimals, fields.positiveMoney),
@@ -65,7 +68,7 @@ export function useExpenseForm(
           id,
           branchId: shift?.branchId ?? branch.id,
           shiftId: shift?.id,
-          category: category === OTHER_CATEGORY ? ownCategory : category,
+          category: category === OTHER_CATEGORY ? categoryTypedAs(ownCategory, earlier) : category,
           amountMinor,
           vatMinor,
           note,

@@ -62,6 +62,7 @@ export function useOpeningStock(onSaved: () => void): OpeningStock {
           branchId: branch.id,
           lines: lines.splice(0, LIMITS.lines),
           happenedAt,
+          opening: true,
         });
       return result;
     },

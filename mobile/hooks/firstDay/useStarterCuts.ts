@@ -15,6 +15,7 @@ import { LANGUAGES, type Language } from '@/locales';
 import { saveTogether } from '@/services/core/saveTogether';
 import { newId } from '@/services/device/newId';
 import { typedNumber } from '@/utils/formFields';
+import { useTable } from '../core/useBooks';
 import { useShop } from '../core/useShop';
 import { useProducts } from '../products/useProducts';
 import { useTypedTable, type TypedCells, type TypedTable } from './useTypedTable';
@@ -35,6 +36,7 @@ export function useStarterCuts(onSaved: () => void): StarterCuts {
   const { t } = useTranslation();
   const { formats } = useShop();
   const products = useProducts();
+  const cutLists = useTable('cutLists');
   const byName = useMemo(
     () => new Map(products.filter(({ archived }) => !archived).map((product) => [searchKey(product.name), product])),
     [products],
@@ -66,6 +68,7 @@ export function useStarterCuts(onSaved: () => void): StarterCuts {
             },
           ];
         }),
+        cutLists.rows,
       ),
     nothingTyped: t('starterCuts.nothingTyped'),
     save: saveTogether,

@@ -6,8 +6,8 @@ import {
   MAX_LINE_QTY,
   pricedFor,
   priceRefusal,
+  quotedTo,
   removeLine,
-  requote,
   stockIdOf,
   stockLevelId,
   vatIn,
@@ -93,7 +93,7 @@ export function useLineAdvice(
       return {
         tone: 'warning',
         message: failureText({ code: 'PRICE_CHANGED', details: { productId, priceMinor: product.priceMinor } }),
-        action: change(t('till.useNewPrice'), line, (quoted) => requote(quoted, product)),
+        action: change(t('till.useNewPrice'), line, (quoted) => quotedTo(customer, quoted, listed, formats.decimals)),
       };
     if (line.fault) return wordFault(line, line.fault);
     const limitPct = approval || can('approve') ? 100 : settings.maxDiscountPct;

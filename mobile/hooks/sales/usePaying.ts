@@ -15,6 +15,7 @@ import {
 import { useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import Toast from 'react-native-toast-message';
+import { dropKeyOf } from '@/services/core/approvers';
 import { useBooksStore } from '@/stores/booksStore';
 import { useFailureText } from '../core/useFailureText';
 import { useShop } from '../core/useShop';
@@ -117,6 +118,7 @@ export function usePaying(
       else if (changeMinor > 0)
         Toast.show({ type: 'notice', text1: t('till.changeDue', { amount: formats.amount(changeMinor) }) });
     });
+    if (given && result?.ok === false && result.failure.code === 'APPROVAL_INVALID') dropKeyOf(given.userId);
     // The connection may have turned out to be gone.
     return !!result && (result.ok || holdFor(unvouchedShortage()));
   }

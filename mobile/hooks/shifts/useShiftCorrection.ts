@@ -1,4 +1,5 @@
 import { amendedFigure, fields, type CashlessCheck, type Shift, type ShiftAmendment } from '@butcher/domain';
+import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
 import { blankOr, typedNumber } from '@/utils/formFields';
@@ -10,6 +11,7 @@ export function useShiftCorrection(
   shift: Shift,
   onSaved: () => void,
 ): SavingForm<Record<ShiftAmendment['field'] | 'reason', string>> {
+  const { t } = useTranslation();
   const { formats } = useShop();
   const id = useNewId();
   const money = typedNumber(formats.decimals, fields.money);
@@ -19,16 +21,23 @@ export function useShiftCorrection(
     return minor === null ? '' : formats.amountText(minor);
   };
   return useSavingForm({
-    schema: z.object({
-      openingFloatMinor: money,
-      countedCashMinor: money,
-      terminalMinor: total,
-      transfersMinor: total,
-      reason: fields.reason,
-    }),
+    schema: z
+      .object({
+        openingFloatMinor: money,
+        countedCashMinor: money,
+        toSafeMinor: money,
+        terminalMinor: total,
+        transfersMinor: total,
+        reason: fields.reason,
+      })
+      .refine(({ toSafeMinor, countedCashMinor }) => toSafeMinor <= countedCashMinor, {
+        path: ['toSafeMinor'],
+        message: t('handOver.moreThanCounted'),
+      }),
     defaults: {
       openingFloatMinor: formats.amountText(amendedFigure(shift, 'openingFloatMinor') ?? 0),
       countedCashMinor: formats.amountText(amendedFigure(shift, 'countedCashMinor') ?? 0),
+      toSafeMinor: formats.amountText(amendedFigure(shift, 'toSafeMinor') ?? 0),
       terminalMinor: typedTotal('terminalMinor'),
       transfersMinor: typedTotal('transfersMinor'),
       reason: '',

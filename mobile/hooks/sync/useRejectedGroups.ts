@@ -1,6 +1,6 @@
-import { parseCommand, shiftOf, sumBy, type Rejection } from '@butcher/domain';
+import { parseCommand, shiftOf, sumBy, type Rejection, type Sale } from '@butcher/domain';
 import { useMemo } from 'react';
-import { useRows } from '../core/useBooks';
+import { useRows, useTable } from '../core/useBooks';
 
 /** Rejected items that the owner can decide on together. */
 export interface RejectedGroup {
@@ -16,12 +16,12 @@ interface Described {
   soldMinor: number;
 }
 
-function describe(row: Rejection): Described {
+function describe(row: Rejection, sales: ReadonlyMap<string, Sale>): Described {
   const parsed = parseCommand(row.type, row.payload);
   if (!parsed.ok) return { row, soldMinor: 0 };
   const { command } = parsed;
   const soldMinor = command.type === 'sale.record' ? sumBy(command.payload.tenders, (tender) => tender.amountMinor) : 0;
-  return { row, shiftId: shiftOf(command), soldMinor };
+  return { row, shiftId: shiftOf(command, (id) => sales.get(id)), soldMinor };
 }
 
 function groupBy(items: Described[], keyOf: (item: Described) => string | undefined): Described[][] {
@@ -42,8 +42,9 @@ function asGroup(scope: RejectedGroup['scope'], items: Described[]): RejectedGro
 /** Each person's whole queue, followed by its shifts if it has several. */
 export function useRejectedGroups(): RejectedGroup[] {
   const rejections = useRows('rejections');
+  const sales = useTable('sales');
   return useMemo(() => {
-    const items = rejections.map(describe).sort((a, b) => (a.row.at < b.row.at ? -1 : 1));
+    const items = rejections.map((row) => describe(row, sales.rows)).sort((a, b) => (a.row.at < b.row.at ? -1 : 1));
     return groupBy(items, ({ row }) => row.createdBy).flatMap((queue) => {
       const shifts = groupBy(queue, ({ shiftId }) => shiftId);
       return [
@@ -51,5 +52,5 @@ export function useRejectedGroups(): RejectedGroup[] {
         ...(shifts.length > 1 ? shifts.flatMap((shift) => asGroup('shift', shift)) : []),
       ];
     });
-  }, [rejections]);
+  }, [rejections, sales]);
 }

@@ -156,7 +156,11 @@ export const alerts = {
     },
     closedPeriodChanged: {
       title: 'تغيّر في دفاتر مقفلة',
-      text: 'غيّرت سجلات متأخرة الدفاتر حتى {{throughDay}}: الإيراد بمقدار {{revenueMinor}} والنتيجة بمقدار {{resultMinor}}.',
+      text: 'غيّرت سجلات متأخرة الدفاتر حتى {{throughDay}}.',
+    },
+    openingStockTwice: {
+      title: 'قد يكون المخزون الافتتاحي مكررًا',
+      text: 'وصل مخزون افتتاحي بقيمة {{amountMinor}} من هاتف كان بلا اتصال، وكان لـ{{product}} مخزون من قبل. ألغِ القيد إن كان اللحم نفسه.',
     },
   },
   againstTakings: 'وهذا {{sharePct}} من مبيعات تلك الورديات، والمعتاد نحو {{usualPct}}، أي بزيادة {{stakeMinor}}.',
@@ -204,4 +208,13 @@ export const alerts = {
   putRight: 'أُغلق تلقائيًا بعد تصحيح الأرقام.',
   reopen: 'إعادة فتح',
   andMore: 'عدد الفواتير المماثلة: {{sales}}.',
+  changedBy: {
+    revenueMinor: 'الإيراد: {{amount}}.',
+    resultMinor: 'النتيجة: {{amount}}.',
+    vatDueMinor: 'الضريبة المستحقة: {{amount}}.',
+    stockMinor: 'المخزون: {{amount}}.',
+    depositsMinor: 'العرابين المحفوظة: {{amount}}.',
+    customersMinor: 'ديون العملاء: {{amount}}.',
+    suppliersMinor: 'مستحقات الموردين: {{amount}}.',
+  },
 };

@@ -171,7 +171,11 @@ export const alerts = {
     },
     closedPeriodChanged: {
       title: 'Closed books changed',
-      text: 'Late records changed the books through {{throughDay}}: revenue by {{revenueMinor}}, and the result by {{resultMinor}}.',
+      text: 'Late records changed the books through {{throughDay}}.',
+    },
+    openingStockTwice: {
+      title: 'Opening stock may be doubled',
+      text: 'Opening stock worth {{amountMinor}} came from an offline phone, but {{product}} already had stock. Reverse it if it is the same meat.',
     },
   },
   againstTakings: 'That is {{sharePct}} of their takings. About {{usualPct}} is usual, so this is {{stakeMinor}} more.',
@@ -220,4 +224,13 @@ export const alerts = {
   putRight: 'Closed by itself: the figures were put right.',
   reopen: 'Reopen',
   andMore: 'Sales like it: {{sales}} in all.',
+  changedBy: {
+    revenueMinor: 'Revenue: {{amount}}.',
+    resultMinor: 'Result: {{amount}}.',
+    vatDueMinor: 'VAT due: {{amount}}.',
+    stockMinor: 'Stock: {{amount}}.',
+    depositsMinor: 'Deposits held: {{amount}}.',
+    customersMinor: 'Owed by customers: {{amount}}.',
+    suppliersMinor: 'Owed to suppliers: {{amount}}.',
+  },
 };

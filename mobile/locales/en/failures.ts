@@ -81,4 +81,5 @@ export const failures = {
   UNTRUSTED_SERVER:
     'This phone does not trust the server’s certificate. Check the address and the phone’s date. The server needs a current certificate from a public authority, such as Let’s Encrypt.',
   BEFORE_LOT: 'These animals were bought on {{lotDay}}, after this date. Change the date, or correct the lot’s.',
+  ALREADY_STOCKED: '{{product}} has had stock since this list opened. Count it instead.',
 };

@@ -198,6 +198,7 @@ export const imports = {
       'It has more cells than there are headings, perhaps from a comma in a name or number. Save the file as .xlsx.',
     noColumn: '{{field}}: pick its column.',
     refused: '{{field}}: the books did not accept it. Import the file again, or enter it by hand.',
+    namesakes: 'Several people have this name. Add the phone number to the row.',
   },
   notes: {
     negativeStock: 'Its stock is below zero in the file, so none is added.',
@@ -209,6 +210,7 @@ export const imports = {
     archived: 'It is archived, and stays so.',
     accountInUse: 'This account already has entries, so its debt is left as it is.',
     phoneAsNumber: 'The phone was saved as a number, so a first 0 may be missing.',
+    openingClosed: 'Its opening debt is in closed books, so it stays as it is.',
   },
   fileFaults: {
     unreadable:

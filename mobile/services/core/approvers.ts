@@ -3,7 +3,7 @@ import { currentLanguage } from '@/locales';
 import { useSessionStore, type PinLock } from '@/stores/sessionStore';
 import { RequestFailure } from '../sync/surroundings';
 import { failureOf, request } from './http';
-import { changePerson, personWith, savePerson } from './people';
+import { changePerson, forgetPerson, personWith, savePerson } from './people';
 
 const fetchKey = (token: string): Promise<Approver> =>
   request(
@@ -59,4 +59,10 @@ export function keepKeyInStep(actor: Actor, reachable: boolean): void {
 export async function withdrawOwnKeys(): Promise<void> {
   await request({ method: 'POST', url: '/approval-keys/withdrawal', data: {} });
   changePerson(useSessionStore.getState().session?.userId, { approver: null });
+}
+
+/** For a key that the server no longer takes. Someone who is signed in here gets a new one at their next sync. */
+export function dropKeyOf(userId: string): void {
+  if (personWith(userId)?.session) changePerson(userId, { approver: null });
+  else void forgetPerson(userId);
 }

@@ -11,7 +11,7 @@ import {
 import { AppState } from 'react-native';
 import { useBooksStore } from '@/stores/booksStore';
 import { useDraftStore } from '@/stores/draftStore';
-import type { SyncState } from '@/stores/syncState';
+import type { Ending, SyncState } from '@/stores/syncState';
 import { openShiftOf } from '@/utils/openShift';
 import { newId } from '../device/newId';
 import { isDueMark } from '../photos/photoUploads';
@@ -107,12 +107,18 @@ export function showBooks(userId: string | null, branchId: string | null = null)
   });
 }
 
-/** Removes the books from the device, all but unsent work. Half-typed forms stay for someone who did not choose to go. */
-export function closeBooks(userId: string, { keepingDrafts }: { keepingDrafts: boolean }): Promise<void> {
+/**
+ * Removes the books from the device, all but unsent work. Drafts stay for someone who did not choose to go, and for
+ * someone whose shift is open, since its baskets and a count that was handed in are among them.
+ */
+export function closeBooks(userId: string, ending: Ending | null): Promise<void> {
   return turns.take(async () => {
-    const closing = opened.get(userId)?.engine;
+    const closing = opened.get(userId);
+    const shifts = [...(closing?.latest()?.tables.shifts.rows.values() ?? [])];
+    const isInShift = shifts.some(({ status, cashierId }) => status === 'open' && cashierId === userId);
+    const keepingDrafts = ending ? ending === 'UNAUTHENTICATED' : isInShift;
     await letGo(userId);
-    await closing?.keepOnlyUnsent((key) => isDueMark(key) || (keepingDrafts && isDraftKey(key)));
+    await closing?.engine.keepOnlyUnsent((key) => isDueMark(key) || (keepingDrafts && isDraftKey(key)));
   });
 }
 

@@ -104,7 +104,7 @@ async function leave(userId: string, ending: Ending | null): Promise<void> {
   if (wasInFront) useSessionStore.setState({ ending });
   const locking = wasInFront && lockPhone();
   await stopHandingIn(userId);
-  await Promise.all([forgetting, locking, closeBooks(userId, { keepingDrafts: ending === 'UNAUTHENTICATED' })]);
+  await Promise.all([forgetting, locking, closeBooks(userId, ending)]);
 }
 
 async function enterCachedSessions(): Promise<void> {

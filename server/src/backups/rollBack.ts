@@ -1,11 +1,14 @@
 import {
   isOneOf,
   KEPT_BY_RESTORE,
-  SALE_TERM_SETTINGS,
+  retiredOfCustomer,
+  retiredOfProduct,
+  retiredOfSettings,
+  retireTerms,
   SET_ASIDE_BY_RESTORE,
   setAsideId,
-  withRetiredValue,
   type SetAside,
+  type Term,
 } from '@butcher/domain';
 import { TableRows, type BusinessTable, type Replaced } from '../db/businessTables';
 import type { Database } from '../db/database';
@@ -19,6 +22,19 @@ import type { ReportProgress } from './jobQueue';
 
 const NOT_ROLLED_BACK: BusinessTable[] = [...KEPT_BY_RESTORE, 'photos'];
 
+function retiredBy(
+  books: LockedBooks,
+  table: 'settings' | 'products' | 'customers',
+  before: Replaced[0],
+  after: Replaced[0],
+): Term[] {
+  // An older backup's row lacks the newer columns.
+  const restored = { ...before, ...after };
+  if (table === 'settings') return retiredOfSettings(decodeRow(table, before), decodeRow(table, restored));
+  if (table === 'products') return retiredOfProduct(decodeRow(table, before), decodeRow(table, restored));
+  return retiredOfCustomer(books, decodeRow(table, before), decodeRow(table, restored));
+}
+
 /** Phones that are offline keep selling on the terms and records from before the restore, and those sales must be booked. */
 async function rememberForQueues(
   books: LockedBooks,
@@ -26,15 +42,13 @@ async function rememberForQueues(
   [before, after]: Replaced,
   now: string,
 ): Promise<void> {
-  async function retire(id: string, column: string): Promise<void> {
-    if (!after || before[column] === after[column]) return;
-    const terms = await books.consult(() => books.get('pastTerms', id));
-    books.commit([{ collection: 'pastTerms', row: withRetiredValue(terms, id, Number(before[column]), now) }]);
+  if (after) {
+    if (!isOneOf(['settings', 'products', 'customers'] as const, table)) return;
+    const sheet = await books.workOut((fresh) => retireTerms(fresh, retiredBy(books, table, before, after), now));
+    if (sheet.writes().length > 0) books.commit(sheet.writes());
+    return;
   }
-  if (table === 'settings') for (const term of SALE_TERM_SETTINGS) await retire(term, term);
-  if (table === 'products') await retire(String(before.id), 'priceMinor');
-
-  if (after || !isOneOf(SET_ASIDE_BY_RESTORE, table)) return;
+  if (!isOneOf(SET_ASIDE_BY_RESTORE, table)) return;
   const record = { collection: table, row: decodeRow(table, before) } as SetAside['record'];
   // A lot's hidden product means nothing without its lot.
   if (record.collection === 'products' && record.row.isLot) return;

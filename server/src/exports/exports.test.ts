@@ -7,6 +7,7 @@ import { tradeRandomMonth } from '../testing/randomMonth';
 import { TestServer } from '../testing/testServer';
 import { PeriodBooks } from './periodBooks';
 import { requireWorkbookFits } from './workbookSize';
+import { openTradingShop } from '../testing/tradingShop';
 
 let server;
 beforeAll(async () => void (server = await TestServer.start()));
@@ -264,4 +265,14 @@ describe.each([
       expect(balanceOf('equity:between branches')).toBe(0);
     }
   });
+});
+
+test('a pay-out that the owner books to a supplier is one payment', async () => {
+  const shop = await openTradingShop(server);
+  const payOut = { shiftId: shop.shift.id, direction: 'out', amountMinor: 30_000, destination: 'supplier' };
+  const refId = await shop.book('drawer.move', payOut, shop.cashier);
+  await shop.owner.run('confirmation.book', { refId, supplierId: shop.supplierId });
+  const { day } = await shop.row('drawerMoves', refId);
+  const { sheets } = await workbookOf(shop.owner, { from: day, to: day });
+  expect(sheets.Payments.slice(1)).toEqual([expect.arrayContaining(['Hill Farm', 300])]);
 });

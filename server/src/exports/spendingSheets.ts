@@ -116,9 +116,12 @@ interface Payment {
 
 /** Money that moved other than by a sale, a return or an expense. */
 export function paymentsSheet(maker: SheetMaker): Sheet {
+  // A pay-out that the owner has booked to a supplier is two records under one id.
+  const listedIds = new Set<string>();
+  const isFirstOf = (id: string): boolean => !listedIds.has(id) && !!listedIds.add(id);
   function paymentsOf({ collection, row }: PostedRecord): Payment[] {
     if ('voidReason' in row && row.voidReason) return [];
-    if (collection === 'supplierEntries' && row.kind === 'payment' && row.method) {
+    if (collection === 'supplierEntries' && row.kind === 'payment' && row.method && isFirstOf(row.id)) {
       const name = maker.nameIn('suppliers', row.supplierId);
       return [{ day: row.day, kind: row.kind, name, method: row.method, inMinor: row.changeMinor }];
     }
@@ -130,7 +133,7 @@ export function paymentsSheet(maker: SheetMaker): Sheet {
       const inMinor = row.kind === 'taken' ? row.amountMinor : -row.amountMinor;
       return [{ ...row, kind: row.kind, name: maker.nameIn('customers', row.customerId), method: row.method, inMinor }];
     }
-    if (collection === 'drawerMoves' && (row.kind === 'payIn' || row.kind === 'payOut')) {
+    if (collection === 'drawerMoves' && (row.kind === 'payIn' || row.kind === 'payOut') && isFirstOf(row.id)) {
       const inMinor = isCashIn(row) ? row.amountMinor : -row.amountMinor;
       return [{ ...row, kind: row.kind, name: row.reason, method: 'cash', inMinor }];
     }

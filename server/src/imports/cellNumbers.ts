@@ -25,7 +25,7 @@ const TWO_WAYS = /^[1-9]\d{0,2}[.,]\d{3}$/;
 /** All that a spreadsheet keeps of a number. Beyond it is the noise of binary fractions. */
 const SIGNIFICANT_DIGITS = 15;
 
-export function plainText(number: number): string {
+export function asWritten(number: number): string {
   return String(Number(number.toPrecision(SIGNIFICANT_DIGITS)));
 }
 
@@ -37,8 +37,9 @@ export function splitNumber(text: string): WrittenNumber | undefined {
   const [, before = '', digits, after = ''] = WRITTEN.exec(plain) ?? [];
   // "~40" and "40?" are not amounts that anyone is sure of.
   if (!digits || /[^\p{L}\p{M}\p{Sc} ./()'+−–-]/u.test(before + after)) return undefined;
+  // "500/-" only says that there are no coins.
   const negative =
-    /[-−–]/.test(before) || /^[-−–]$/.test(after.trim()) || (before.includes('(') && after.includes(')'));
+    /[-−–]/.test(before + after.replace(/\/ ?[-−–]/, '')) || (before.includes('(') && after.includes(')'));
   return { negative, digits, words: wordsOf(`${before} ${after}`) };
 }
 

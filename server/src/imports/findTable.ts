@@ -11,14 +11,17 @@ import { columnsOf, headingReader, type Heading } from './headings';
 import { TOP_ROWS, type Cell, type Sheet, type SheetRow } from './readSheets';
 import { kindNamed } from './vocabulary';
 
+export const MEASURED = ['price', 'cost', 'stock', 'lowStock'] as const;
+
 /** The list inside a file, and how its columns are to be read. */
 export interface SheetTable extends Pick<
   ImportPreview,
   'columns' | 'headings' | 'sheets' | 'sheet' | 'stores' | 'store'
 > {
   rows: SheetRow[];
-  /** The unit that the price's heading names. */
-  unit?: Unit;
+  /** The units that these columns' headings name. */
+  units: Partial<Record<(typeof MEASURED)[number], Unit>>;
+  costHasVat: boolean;
   /** In a CSV file, a row with more cells than this has had one split in two. */
   width: number;
 }
@@ -102,7 +105,8 @@ export function findTable(sheets: Sheet[], choices: ImportChoices, currency: str
     sheet: sheet.name,
     stores,
     store,
-    unit: headings[columns.price ?? -1]?.unit,
+    units: Object.fromEntries(MEASURED.map((field) => [field, headings[columns[field] ?? -1]?.unit])),
+    costHasVat: !!headings[columns.cost ?? -1]?.hasVat,
     width: sheet.separator === ',' && titles.length > 0 ? titles.length : Infinity,
   };
 }

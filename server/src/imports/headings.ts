@@ -36,7 +36,8 @@ const NAME_SPELLINGS: Record<ImportKind, string> = {
     'supplier name, vendor name, اسم المورد, name, full name, الاسم, supplier, suppliers, vendor, المورد, الموردون',
 };
 
-const FILLERS = wordsOf('per in incl including vat لكل شامل الضريبة');
+const INCLUDING = wordsOf('incl including شامل');
+const FILLERS = [...INCLUDING, ...wordsOf('per in vat لكل الضريبة')];
 
 export interface Heading {
   field: ImportField;
@@ -46,6 +47,8 @@ export interface Heading {
   store?: string;
   /** As in "Price per kg". */
   unit?: Unit;
+  /** As in "Cost incl. VAT". */
+  hasVat?: boolean;
 }
 
 /** Makes a function that says which field a heading names, if any. */
@@ -61,7 +64,8 @@ export function headingReader(kind: ImportKind, currency: string): (title: strin
     const bare = words.filter((word) => !ignored.has(word) && !unitNamed(word));
     const exact = known.get(words.join(''));
     const heading = exact ?? known.get(bare.join(''));
-    return exact ?? (heading && { ...heading, unit: words.map(unitNamed).find(Boolean) });
+    const hasVat = words.some((word) => INCLUDING.includes(word));
+    return exact ?? (heading && { ...heading, unit: words.map(unitNamed).find(Boolean), hasVat });
   }
 
   return (title) => {

@@ -229,3 +229,47 @@ test('opening stock also covers what was sold offline before it, and gives that 
   await owner.pull();
   expect(await rows('stockLevels')).toMatchObject([{ qty: 8000, valueMinor: 24_000 }]);
 });
+
+test.each([
+  ['500.00- SAR', -50_000],
+  ['500 SAR-', -50_000],
+  ['٥٠٠٫٠٠ ر.س.-', -50_000],
+  ['500/-', 50_000],
+])('the debt "%s" is %i', async (cell, openingBalanceMinor) => {
+  const shop = await openShop();
+  expect((await shop.preview(`Name,Balance\nHuda,${cell}`, 'customers')).rows).toMatchObject([{ openingBalanceMinor }]);
+});
+
+test('a debt is not given to one of two namesakes, to an account that has been used, or in closed books', async () => {
+  const { owner, preview } = await openShop();
+  const add = (name, phone) => owner.run('customer.save', { id: testId(), name, phone, openingBalanceMinor: 10_000 });
+  const [, , { id: customerId }] = [
+    await add('Ahmed', '0501111111'),
+    await add('Ahmed', '0502222222'),
+    await add('Huda'),
+    await add('Omar'),
+  ];
+  const { id: refId } = await owner.run('customer.repay', {
+    id: testId(),
+    customerId,
+    amountMinor: 100,
+    method: 'card',
+  });
+  await owner.run('entry.reverse', { id: testId(), refId, reason: 'Typed twice' });
+  await owner.run('books.close', { throughDay: (await owner.pull()).changes.customers[0].openingDay });
+  const planned = await preview('Name,Balance\nAhmed,70\nHuda,70\nOmar,70', 'customers');
+  expect(faultsOf(planned)).toEqual(['2 name namesakes']);
+  expect(planned.rows).toMatchObject([
+    { action: 'same', notes: ['accountInUse'] },
+    { action: 'same', notes: ['openingClosed'] },
+  ]);
+});
+
+test('what headings say of units and VAT counts, and a category keeps its first spelling', async () => {
+  const { owner, preview } = await openShop();
+  await owner.run('settings.update', { vatPct: 15 });
+  expect(
+    (await preview('Name,Price,Stock (pcs),Cost incl VAT,Category\nEggs,60,10,46,Dairy\nMilk,5,1,,dairy')).rows,
+  ).toMatchObject([{ unit: 'piece', openingQty: 10, costMinor: 4000, category: 'Dairy' }, { category: 'Dairy' }]);
+  expect(faultsOf(await preview('Name,Price,Unit,Cost per kg\nHead,30,piece,12'))).toEqual(['2 cost otherUnit']);
+});

@@ -42,6 +42,9 @@ export class PartyPlanner {
     private readonly businessId: string,
     private readonly kind: ImportKind,
     parties: Party[],
+    /** Accounts with more than an opening balance. */
+    private readonly usedIds: Set<string>,
+    private readonly closedThroughDay: string | null,
   ) {
     this.byId = new Map(parties.map((party) => [party.id, party]));
     for (const party of parties) enter(this.known, nameKey(party.name), phoneKey(party.phone), party);
@@ -55,6 +58,8 @@ export class PartyPlanner {
 
     const firstRow = samePerson(this.firstRows, ...keys);
     if (firstRow) row.fail('name', 'repeated', firstRow);
+    const namesakes = this.known.get(keys[0]);
+    if (!keys[1] && namesakes && namesakes.size > 1 && !namesakes.has('')) row.fail('name', 'namesakes');
     const newId = importedId(this.businessId, this.kind, keys.join(' '));
     const present = [samePerson(this.known, ...keys), this.byId.get(newId)].find(
       (party) => party && !this.matchedIds.has(party.id),
@@ -64,14 +69,15 @@ export class PartyPlanner {
     this.matchedIds.add(id);
 
     // The file's figure may already include what has since been recorded here, which would then count twice.
-    const isInUse = !!present && present.balanceMinor !== present.openingBalanceMinor;
+    const isClosed = !!present?.openingDay && present.openingDay <= (this.closedThroughDay ?? '');
+    const whyKept = this.usedIds.has(id) ? 'accountInUse' : isClosed && 'openingClosed';
     const values: ImportedPartyValues = {
       phone: present?.phone && phoneKey(present.phone) === keys[1] ? present.phone : phone,
-      openingBalanceMinor: isInUse ? undefined : debtMinor,
+      openingBalanceMinor: whyKept ? undefined : debtMinor,
     };
     const before = replacedValues(present, values);
     const notes: (ImportNote | false | undefined)[] = [
-      isInUse && debtMinor !== undefined && debtMinor !== present.openingBalanceMinor && 'accountInUse',
+      debtMinor !== undefined && debtMinor !== present?.openingBalanceMinor && whyKept,
       row.isNumberCell('phone') && 'phoneAsNumber',
       present?.archived && 'archived',
     ];

@@ -4,10 +4,12 @@ import {
   type ImportChoices,
   type ImportKind,
   type ImportPreview,
+  type Settings,
 } from '@butcher/domain';
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import { readBooks } from '../costing/settledBooks';
-import { findRow, findRows, findRowsBy } from '../db/bookRows';
+import { ACCOUNTS } from '../db/accountTables';
+import { findRow, findRows, findRowsBy, selectBook } from '../db/bookRows';
 import type { Database } from '../db/database';
 import type { Queries } from '../db/schema';
 import { HttpProblem } from '../http/errors';
@@ -40,6 +42,17 @@ async function numberStyleOf({ rows, columns }: SheetTable, { decimalMark }: Imp
   return { seenMarks, decimalMark };
 }
 
+async function usedAccountIds(tx: Queries, businessId: string, kind: 'customers' | 'suppliers'): Promise<Set<string>> {
+  const [, entries, column] = kind === 'suppliers' ? ACCOUNTS[0] : ACCOUNTS[1];
+  const used = await selectBook(tx, businessId, entries)
+    .clearSelect()
+    .select(column)
+    .distinct()
+    .where('kind', '!=', 'opening')
+    .execute();
+  return new Set(used.map((row) => String(row[column])));
+}
+
 async function plannerFor(
   tx: Queries,
   businessId: string,
@@ -47,9 +60,13 @@ async function plannerFor(
   branchId: string,
   table: SheetTable,
 ): Promise<ProductPlanner | PartyPlanner> {
-  if (kind !== 'products') return new PartyPlanner(businessId, kind, await findRows(tx, businessId, kind));
+  const [settings] = (await findRows(tx, businessId, 'settings')) as [Settings];
+  if (kind !== 'products') {
+    const [parties, usedIds] = [await findRows(tx, businessId, kind), await usedAccountIds(tx, businessId, kind)];
+    return new PartyPlanner(businessId, kind, parties, usedIds, settings.closedThroughDay);
+  }
   const levels = await findRowsBy(tx, businessId, 'stockLevels', 'branchId', [branchId]);
-  return new ProductPlanner(businessId, await findRows(tx, businessId, 'products'), levels, table.unit);
+  return new ProductPlanner(businessId, await findRows(tx, businessId, 'products'), levels, table, settings);
 }
 
 /** What importing the sheets would do. It changes nothing. */
@@ -71,7 +88,7 @@ export async function previewImport(
   const reading = { table, style, decimals: currencyDecimals(currency), currencyWords: currencyWords(currency) };
   const planner = await readBooks(database, businessId, (tx) => plannerFor(tx, businessId, kind, branch.id, table));
 
-  const { rows: sheetRows, unit, width, ...layout } = table;
+  const { rows: sheetRows, units, costHasVat, width, ...layout } = table;
   const preview: ImportPreview = { ...layout, rows: [], problems: [] };
   const [missing] = missingColumns(kind, table.columns);
   await forEachRow(sheetRows, (sheetRow) => {

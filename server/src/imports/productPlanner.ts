@@ -5,13 +5,17 @@ import {
   LIMITS,
   saveProduct,
   takesOpeningStock,
+  vatIn,
+  vatRateOf,
   type ImportedProduct,
   type ImportedProductValues,
   type ImportNote,
   type Product,
+  type Settings,
   type StockLevel,
   type Unit,
 } from '@butcher/domain';
+import { MEASURED, type SheetTable } from './findTable';
 import { actionFor, importedId, nameKey, replacedValues } from './matching';
 import { isVariantOf, productName, statedCategory, statedPrice, statedUnit } from './readProduct';
 import type { RowReader } from './rowReader';
@@ -26,18 +30,22 @@ export class ProductPlanner {
   /** The product on sale that has each barcode and scale item number. */
   private readonly holders: Record<Code, Map<string, string>> = { barcode: new Map(), plu: new Map() };
   private readonly firstRows = new Map<string, number>();
+  /** Each category as it was first spelt. */
+  private readonly categories = new Map<string, string>();
   private lastNamedRow: RowReader | undefined;
 
   constructor(
     private readonly businessId: string,
     products: Product[],
     levels: StockLevel[],
-    private readonly headingUnit: Unit | undefined,
+    private readonly table: Pick<SheetTable, 'units' | 'costHasVat'>,
+    private readonly settings: Settings,
   ) {
     this.levels = new Map(levels.map((level) => [level.productId, level]));
     for (const product of products.filter(({ deleted, isLot }) => !deleted && !isLot)) {
       const key = nameKey(product.name);
       this.byId.set(product.id, product);
+      this.asFirstSpelt(product.category ?? undefined);
       if (!product.archived || !this.byName.has(key)) this.byName.set(key, product);
       if (!product.archived && product.barcode) this.holders.barcode.set(barcodeKey(product.barcode), product.id);
       if (!product.archived && product.plu) this.holders.plu.set(product.plu, product.id);
@@ -56,11 +64,12 @@ export class ProductPlanner {
     const priceMinor = statedPrice(row) ?? present?.priceMinor ?? row.fail('price', 'empty');
     const unit = statedUnit(row, item) ?? present?.unit ?? this.unitOfUnmarked(row);
     if (present?.used && present.unit !== unit) row.fail('unit', 'unitInUse');
+    this.requireHeadingsFit(row, unit);
     const lowStockQty =
       row.qty('lowStock', unit, fields.qtyOrZero) ?? (present && present.unit !== unit ? 0 : undefined);
     const stocked = present?.used ? undefined : (row.yesOrNo('stocked') ?? item.yesOrNo('stocked'));
-    const category = statedCategory(item);
-    const [stockQty = 0, costMinor] = [row.qty('stock', unit, fields.signedQty), row.roundedMoney('cost')];
+    const category = this.asFirstSpelt(statedCategory(item));
+    const [stockQty = 0, costMinor] = [row.qty('stock', unit, fields.signedQty), this.costOf(row, present)];
     if (amountFor(stockQty, costMinor ?? 0, unit) > LIMITS.moneyMinor) row.fail('cost', 'tooLarge');
     const [typedBarcode, typedPlu] = [row.digits('barcode'), row.digits('plu')];
 
@@ -96,7 +105,27 @@ export class ProductPlanner {
 
   /** A butcher's list with no units at all is by the kilogram. A gap in a column of units could be either. */
   private unitOfUnmarked(row: RowReader): Unit {
-    return this.headingUnit ?? (row.hasColumn('unit') ? row.fail('unit', 'empty') : 'kg');
+    const named = MEASURED.map((field) => this.table.units[field]).find(Boolean);
+    return named ?? (row.hasColumn('unit') ? row.fail('unit', 'empty') : 'kg');
+  }
+
+  /** Ten under "Stock (pcs)" are not ten kilograms. A unit beside the figure outranks the heading's. */
+  private requireHeadingsFit(row: RowReader, unit: Unit): void {
+    for (const field of ['cost', 'stock', 'lowStock'] as const)
+      if (row.raw(field) && (row.unitBeside(field) ?? this.table.units[field] ?? unit) !== unit)
+        row.fail(field, 'otherUnit');
+  }
+
+  /** Stock carries no VAT. */
+  private costOf(row: RowReader, present: Product | undefined): number | undefined {
+    const costMinor = row.roundedMoney('cost');
+    if (!costMinor || !this.table.costHasVat) return costMinor;
+    return costMinor - vatIn(costMinor, vatRateOf(present ?? { vatPct: null }, this.settings));
+  }
+
+  private asFirstSpelt(category: string | undefined): string | undefined {
+    if (category && !this.categories.has(nameKey(category))) this.categories.set(nameKey(category), category);
+    return category && this.categories.get(nameKey(category));
   }
 
   private whyNoStock(id: string, qty: number, keepsStock: boolean): ImportNote | undefined {

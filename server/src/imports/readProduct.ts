@@ -1,4 +1,5 @@
 import { fields, type Unit } from '@butcher/domain';
+import { MEASURED } from './findTable';
 import type { RowReader } from './rowReader';
 import { categoryNamed, unitNamed } from './vocabulary';
 
@@ -20,7 +21,7 @@ export function statedUnit(row: RowReader, item: RowReader): Unit | undefined {
   const word = item.raw('unit');
   const byWeight = item.hasColumn('byWeight') ? (item.yesOrNo('byWeight') ? 'kg' : 'piece') : undefined;
   let unit = word ? (unitNamed(word) ?? item.fail('unit', 'unknownWord')) : byWeight;
-  for (const field of ['price', 'cost', 'stock', 'lowStock'] as const) {
+  for (const field of MEASURED) {
     const beside = row.unitBeside(field);
     if (unit && beside && beside !== unit) row.fail(field, 'otherUnit');
     unit ??= beside;

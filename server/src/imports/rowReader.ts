@@ -8,7 +8,7 @@ import {
   type Unit,
 } from '@butcher/domain';
 import type { z } from 'zod';
-import { plainText, readWrittenNumber, splitNumber, type NumberStyle } from './cellNumbers';
+import { asWritten, readWrittenNumber, splitNumber, type NumberStyle } from './cellNumbers';
 import type { SheetTable } from './findTable';
 import type { Cell, SheetRow } from './readSheets';
 import { answerNamed, namesTotal, unitNamed } from './vocabulary';
@@ -59,7 +59,7 @@ export class RowReader {
   /** Empty for a cell that is blank or holds a dash. */
   raw(field: ImportField): string {
     const cell = this.cell(field);
-    const text = typeof cell === 'number' ? plainText(cell) : cell;
+    const text = typeof cell === 'number' ? asWritten(cell) : cell;
     // Joiners stay, since they are part of Persian words and of emoji.
     const tidy = text
       .replace(/(?![\u200C\u200D])\p{Cf}/gu, '')
@@ -113,7 +113,7 @@ export class RowReader {
   roundedMoney(field: ImportField): number | undefined {
     const cell = this.cell(field);
     if (typeof cell !== 'number' || cell < 0) return this.money(field);
-    const minor = Math.round(Number(plainText(cell * 10 ** this.reading.decimals)));
+    const minor = Math.round(Number(asWritten(cell * 10 ** this.reading.decimals)));
     return fields.money.safeParse(minor).data ?? this.fail(field, 'tooLarge');
   }
 

@@ -2,6 +2,7 @@ import {
   idsNamedBy,
   parseCommand,
   rowMadeBy,
+  rowsNamedBy,
   shiftOf,
   type Command,
   type Payload,
@@ -56,6 +57,17 @@ async function* openRejections(tx: Queries, businessId: string, authorId: string
   }
 }
 
+async function shiftIdOf(
+  queries: Queries,
+  businessId: string,
+  command: Command | null | undefined,
+): Promise<string | undefined> {
+  if (!command) return undefined;
+  const saleId = rowsNamedBy(command).find(([collection]) => collection === 'sales')?.[1];
+  const sale = saleId ? await findRow(queries, businessId, 'sales', saleId) : undefined;
+  return shiftOf(command, () => sale);
+}
+
 /**
  * Books the owner's decision on a kept item. It then covers, a page at a time, the items in its scope and those that
  * name a record which one of them creates. The answer is the decision's alone: an item that still fails stays open.
@@ -73,18 +85,18 @@ export async function decideAlike(
   const results = await book([incoming]);
   if (!chosen || results[0]?.status !== 'applied' || (!scope && madeIds.size === 0)) return results;
 
-  const chosenCommand = commandOf(chosen);
-  const shiftId = scope === 'shift' && chosenCommand && shiftOf(chosenCommand);
-  function isCovered(rejection: Rejection): boolean {
+  const shiftId = scope === 'shift' && (await shiftIdOf(queries, businessId, commandOf(chosen)));
+  async function isCovered(rejection: Rejection): Promise<boolean> {
     if (scope === 'queue' || rejection.id === chosen?.id) return true;
     const command = commandOf(rejection);
-    return !!command && (shiftOf(command) === shiftId || idsNamedBy(command).some((id) => madeIds.has(id)));
+    if (command && idsNamedBy(command).some((id) => madeIds.has(id))) return true;
+    return !!shiftId && (await shiftIdOf(queries, businessId, command)) === shiftId;
   }
 
   for await (const page of openRejections(queries, businessId, scope ? chosen.createdBy : null)) {
     const covered: Rejection[] = [];
     for (const rejection of page) {
-      if (!isCovered(rejection)) continue;
+      if (!(await isCovered(rejection))) continue;
       covered.push(rejection);
       if (scope !== 'queue') for (const id of await idMadeBy(queries, businessId, rejection)) madeIds.add(id);
     }

@@ -128,7 +128,7 @@ export class PushRun {
         ? [{ collection: 'rejections', row: { ...rejection, status: 'retried' } }]
         : [];
     this.books.commit([...outcome.writes, ...settled]);
-    const followUps = command ? await followUpsOf(this.books, command) : [];
+    const followUps = command ? await followUpsOf(this.books, command, outcome.writes) : [];
     if (followUps.length > 0) this.books.commit(followUps);
     this.log.noteApplied(clientId, author.userId);
     this.correcting ||= opensCorrection(outcome);

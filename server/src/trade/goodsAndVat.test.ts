@@ -141,3 +141,40 @@ test("closed books refuse dating and correcting, and one alert adds up a till's 
   await shop.book('books.close', { throughDay: null });
   expect(await undo()).toBe('applied');
 });
+
+test('a late purchase and repayment that leave a closed result alone still tell the owner', async () => {
+  await shop.owner.run('settings.update', { vatPct: 15 });
+  const late = { ...OFFLINE, at: new Date(server.time).toISOString() };
+  const throughDay = (await shop.row('shifts', shop.shift.id)).day;
+  server.time += DAY_MS;
+  await shop.book('books.close', { throughDay });
+  await shop.book(
+    'customer.repay',
+    { customerId: shop.customerId, amountMinor: 5000, method: 'card' },
+    shop.owner,
+    late,
+  );
+  expect(await shop.openAlerts('closedPeriodChanged')).toMatchObject([{ facts: { customersMinor: -5000 } }]);
+  const lines = [{ productId: shop.lamb.id, qty: 20_000, costMinor: 115_000, vatMinor: 15_000 }];
+  await shop.book('purchase.record', { supplierId: shop.supplierId, lines }, shop.owner, late);
+  expect(await shop.openAlerts('closedPeriodChanged')).toMatchObject([
+    {
+      facts: {
+        resultMinor: 0,
+        vatDueMinor: -15_000,
+        stockMinor: 100_000,
+        customersMinor: -5000,
+        suppliersMinor: 115_000,
+      },
+    },
+  ]);
+});
+
+test('opening stock for a stocked product is refused, and offline is put to the owner', async () => {
+  const opening = { opening: true, lines: [{ productId: shop.lamb.id, qty: 20_000, costMinor: 60_000 }] };
+  expect(await shop.attempt('purchase.record', opening)).toBe('ALREADY_STOCKED');
+  const refId = await shop.book('purchase.record', opening, shop.owner, OFFLINE);
+  expect(await shop.openAlerts('openingStockTwice')).toMatchObject([{ refId, facts: { amountMinor: 60_000 } }]);
+  await shop.book('entry.reverse', { refId });
+  expect(await shop.openAlerts('openingStockTwice')).toEqual([]);
+});

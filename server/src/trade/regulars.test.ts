@@ -197,3 +197,26 @@ test('a newer sale that came back leaves the debt as old as it was', async () =>
   await shop.book('customer.repay', { customerId: shop.customerId, amountMinor: 10_000, method: 'cash' });
   expect(await owingSince()).toBe((await shop.row('sales', newer.id)).day);
 });
+
+test("an offline sale on a customer's price and a product's VAT rate outlives a restore to before them", async () => {
+  await shop.owner.run('settings.update', { vatPct: 15 });
+  const backup = await shop.owner.post('/backups', {});
+  await setTerms({ prices: [{ productId: shop.lamb.id, priceMinor: 3500 }] });
+  await shop.book('product.save', { id: shop.lamb.id, vatPct: 5 });
+  const sale = saleTo([[{ ...shop.lamb, priceMinor: 3500 }, 2000]]);
+  sale.lines[0].vatPct = 5;
+  await shop.owner.post(`/backups/${backup.body.id}/restore`, {});
+  expect([await trySale(sale), await trySale(sale, OFFLINE)]).toEqual(['PRICE_CHANGED', 'applied']);
+});
+
+test('an opening debt comes before a payment that is dated to before the account was added', async () => {
+  const date = (await shop.row('shifts', shop.shift.id)).day;
+  server.time += 2 * DAY_MS;
+  const supplierId = await shop.book('supplier.save', { name: 'Old Farm', openingBalanceMinor: 100_000 });
+  await shop.book('supplier.pay', { supplierId, amountMinor: 40_000, method: 'cash', date });
+  const period = `from=${date}&to=${date}`;
+  const { atEnd } = (await shop.owner.get(`/reports/profit-loss?${period}`)).body;
+  expect(atEnd.suppliers).toEqual({ debtMinor: 60_000, advanceMinor: 0 });
+  const { lines } = (await shop.owner.get(`/suppliers/${supplierId}/statement?${period}`)).body;
+  expect(lines.map(({ balanceMinor }) => balanceMinor)).toEqual([100_000, 60_000]);
+});

@@ -1,0 +1,41 @@
+// What an offline till may still be selling on, once a row has changed. A save and a restore both ask this.
+import type { BooksView, RowKey } from '../books/collections';
+import type { Worksheet } from '../books/worksheet';
+import type { Customer, Product, Settings } from '../models';
+import { onSaleTerm, ownPriceTerm, vatTerm, withRetiredValue } from './pastTerms';
+import { isOnSale, priceFor } from './productKinds';
+
+export type Term = [id: string, value: number];
+
+/** `versions` are a row's terms before and after. */
+function lapsed(...[before = [], after = []]: Term[][]): Term[] {
+  return before.filter(([, value], index) => value !== after[index]?.[1]);
+}
+
+export function retiredOfSettings(...versions: [before: Settings, after: Settings]): Term[] {
+  const names = ['maxDiscountPct', 'cashStepMinor', 'vatPct'] as const;
+  return lapsed(...versions.map((settings) => names.map((name): Term => [name, settings[name] ?? 0])));
+}
+
+export function retiredOfProduct(before: Product, after: Product): Term[] {
+  const termsOf = ({ id, priceMinor, vatPct }: Product): Term[] => [
+    [id, priceMinor],
+    [vatTerm(id), vatPct ?? -1],
+  ];
+  const offSale: Term[] = isOnSale(before) && !isOnSale(after) ? [[onSaleTerm(before.id), 1]] : [];
+  return [...lapsed(termsOf(before), termsOf(after)), ...offSale];
+}
+
+export function retiredOfCustomer(books: BooksView, before: Customer, after: Pick<Customer, 'prices'>): Term[] {
+  const productIds = [...new Set([...before.prices, ...after.prices].map(({ productId }) => productId))];
+  books.willRead(productIds.map((id): RowKey => ['products', id]));
+  const products = productIds.flatMap((id) => books.get('products', id) ?? []);
+  const termsOf = (customer: Pick<Customer, 'prices'>): Term[] =>
+    products.map((product) => [ownPriceTerm(before.id, product.id), priceFor(product, customer)]);
+  return lapsed(termsOf(before), termsOf(after));
+}
+
+export function retireTerms(sheet: Worksheet, terms: Term[], now: string): void {
+  sheet.books.willRead(terms.map(([id]): RowKey => ['pastTerms', id]));
+  for (const [id, value] of terms) sheet.put('pastTerms', withRetiredValue(sheet.get('pastTerms', id), id, value, now));
+}
