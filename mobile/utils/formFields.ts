@@ -74,3 +74,13 @@ export function qtyOrBlank(qty: number | null | undefined, unit: Unit): string {
 export function typedVat(moneyDecimals: number): z.ZodType<number, string> {
   return blankOr(typedNumber(moneyDecimals, fields.money)).transform((vatMinor) => vatMinor ?? 0);
 }
+
+/** A line whose figures are read as kilograms or as pieces, by its `unit`. */
+export function byUnit<Shape extends z.ZodRawShape>(
+  shapeFor: (unit: Unit) => Shape,
+): z.ZodDiscriminatedUnion<[UnitLine<Shape>, UnitLine<Shape>]> {
+  const lineIn = (unit: Unit): UnitLine<Shape> => z.object({ ...shapeFor(unit), unit: z.literal(unit) });
+  return z.discriminatedUnion('unit', [lineIn('kg'), lineIn('piece')]);
+}
+
+type UnitLine<Shape extends z.ZodRawShape> = z.ZodObject<Shape & { unit: z.ZodLiteral<Unit> }>;

@@ -8,6 +8,7 @@ import { TotalsStrip } from '@/components/data/TotalsStrip';
 import { FirstDayChecklist } from '@/components/firstDay/FirstDayChecklist';
 import { OwnersOverview } from '@/components/home/OwnersOverview';
 import { ShortcutTile } from '@/components/home/ShortcutTile';
+import { BelowTheFold } from '@/components/layout/BelowTheFold';
 import { Row } from '@/components/layout/Row';
 import { Screen } from '@/components/layout/Screen';
 import { Section } from '@/components/layout/Section';
@@ -84,17 +85,23 @@ export default function Home(): ReactElement {
           />
         )}
       </Section>
-      {can('seeReports') && <OwnersOverview />}
-      <Row wrap>
-        {can('handleStock') && (
-          <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.navigate('/batches/create')} />
-        )}
-        <ShortcutTile icon="fridge-outline" label={t('menu.inventory')} onPress={() => router.navigate('/inventory')} />
-        <ShortcutTile icon="cash-register" label={t('menu.shift')} onPress={() => router.navigate('/shift')} />
-        {can('seeReports') && (
-          <ShortcutTile icon="chart-line" label={t('menu.reports')} onPress={() => router.navigate('/reports')} />
-        )}
-      </Row>
+      <BelowTheFold>
+        {can('seeReports') && <OwnersOverview />}
+        <Row wrap>
+          {can('handleStock') && (
+            <ShortcutTile icon="cow" label={t('home.slaughter')} onPress={() => router.navigate('/batches/create')} />
+          )}
+          <ShortcutTile
+            icon="fridge-outline"
+            label={t('menu.inventory')}
+            onPress={() => router.navigate('/inventory')}
+          />
+          <ShortcutTile icon="cash-register" label={t('menu.shift')} onPress={() => router.navigate('/shift')} />
+          {can('seeReports') && (
+            <ShortcutTile icon="chart-line" label={t('menu.reports')} onPress={() => router.navigate('/reports')} />
+          )}
+        </Row>
+      </BelowTheFold>
     </Screen>
   );
 }

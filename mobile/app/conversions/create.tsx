@@ -17,7 +17,7 @@ export default function NewConversion(): ReactElement {
     announceSaved();
     router.replace(`/conversions/${id}`);
   });
-  const { margins, total, lossG, hasBothSides } = useLiveConversion(form.control);
+  const { margins, total, lossG, hasBothSides } = useLiveConversion(form);
   const status = <SaveFault control={form.control} missing={!hasBothSides && t('conversions.needsBoth')} />;
   return (
     <DraftScreen title={t('conversions.add')} form={form} status={status}>

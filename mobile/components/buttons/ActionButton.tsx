@@ -1,7 +1,5 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { IconButton } from 'react-native-paper';
-import useLatestCallback from 'use-latest-callback';
 import { color, radius, size, space, tones } from '@/styles/tokens';
 import type { Action } from '@/utils/screenParts';
 import { AppText } from '../ui/AppText';
@@ -63,20 +61,12 @@ export function ActionButton({
   );
 }
 
-const StableIconButton = memo(IconButton);
-
 /** An icon alone. The label is for screen readers. */
 export function IconAction({ label, onPress, icon, tint }: Required<Action> & { tint?: string }): ReactElement {
-  const press = useLatestCallback(() => onPress());
   return (
-    <StableIconButton
-      icon={icon}
-      iconColor={tint ?? color.brand}
-      accessibilityLabel={label}
-      hitSlop={0}
-      onPress={press}
-      style={styles.iconOnly}
-    />
+    <Touchable aria-label={label} onPress={() => onPress()} style={styles.iconOnly}>
+      <Icon name={icon} color={tint} />
+    </Touchable>
   );
 }
 
@@ -90,5 +80,5 @@ const styles = StyleSheet.create({
   },
   small: { paddingHorizontal: space.xs + space.xs / 2 },
   label: { flexShrink: 1 },
-  iconOnly: { width: size.target, height: size.target, margin: 0, borderRadius: size.target / 2 },
+  iconOnly: { width: size.target, height: size.target, alignItems: 'center', borderRadius: size.target / 2 },
 });

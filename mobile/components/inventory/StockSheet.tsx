@@ -7,12 +7,15 @@ import type { LineLists, TypedLine } from '@/hooks/slaughter/cutLines';
 import { useFocusLine } from '@/hooks/slaughter/useFocusLine';
 import { skippedOffScreen } from '@/styles/longForm';
 import { color, space } from '@/styles/tokens';
+import { BelowTheFold } from '../layout/BelowTheFold';
 import { Row } from '../layout/Row';
 import { LineInputs } from '../slaughter/LineInputs';
 import type { LinePlace } from '../slaughter/Weighings';
 import { AppText } from '../ui/AppText';
 
 type Note = ComponentType<{ product: Product }>;
+
+const SCREENFUL = 12;
 
 const SheetRow = memo(function SheetRow({
   productId,
@@ -42,14 +45,20 @@ export function StockSheet<Typed extends { lines: TypedLine[] }>({
   form: SavingForm<Typed>;
   Note?: Note;
 }): ReactElement {
-  const { control, getValues, setFocus } = form as unknown as SavingForm<LineLists>;
+  const { control, getValues, setValue, setFocus } = form as unknown as SavingForm<LineLists>;
   const focusLine = useFocusLine(form);
   const [productIds] = useState(() => getValues('lines').map(({ productId }) => productId));
+  const rows = productIds.map((productId, index) => (
+    <SheetRow
+      key={productId}
+      {...{ control, getValues, setValue, setFocus, focusLine, productId, index, Note }}
+      list="lines"
+    />
+  ));
   return (
     <View>
-      {productIds.map((productId, index) => (
-        <SheetRow key={productId} {...{ control, setFocus, focusLine, productId, index, Note }} list="lines" />
-      ))}
+      {rows.slice(0, SCREENFUL)}
+      <BelowTheFold>{rows.slice(SCREENFUL)}</BelowTheFold>
     </View>
   );
 }

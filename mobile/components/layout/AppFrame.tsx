@@ -1,7 +1,7 @@
 import { parseCommand } from '@butcher/domain';
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { useEffect, type ComponentProps, type ReactElement, type ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 import { PaperProvider } from 'react-native-paper';
@@ -14,19 +14,13 @@ import { historyCache } from '@/services/core/historyCache';
 import { noteUse } from '@/services/core/idleLock';
 import { paperTheme } from '@/styles/paperTheme';
 import { color } from '@/styles/tokens';
-import type { IconName } from '@/utils/screenParts';
 import { direction } from '../ui/AppText';
-import { Icon } from '../ui/Icon';
 import { Notice } from '../ui/Notice';
 import { BannerForVoiceOver } from './SyncBanner';
 
 const TOASTS: ToastConfig = {
   notice: ({ text1, isVisible }) => <Notice tone="success" message={isVisible && text1} />,
   refusal: ({ text1, isVisible }) => <Notice message={isVisible && text1} />,
-};
-
-const PAPER_SETTINGS: ComponentProps<typeof PaperProvider>['settings'] = {
-  icon: ({ name, size, color }) => <Icon name={name as IconName} size={size} color={color} />,
 };
 
 const LOAD_RULES_AFTER_MS = 200;
@@ -51,9 +45,7 @@ export function AppFrame({ children }: { children: ReactNode }): ReactElement {
     <StageContext value={stage}>
       <QueryClientProvider client={historyCache}>
         <View style={styles.root} onStartShouldSetResponderCapture={noteUse} {...direction()}>
-          <PaperProvider theme={paperTheme} settings={PAPER_SETTINGS}>
-            {children}
-          </PaperProvider>
+          <PaperProvider theme={paperTheme}>{children}</PaperProvider>
           <View style={styles.toasts}>
             {/* Over the title, the one place that never holds a figure. */}
             <Toast config={TOASTS} position="top" topOffset={top + 2} swipeable={false} />

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, ScrollView, StyleSheet, View } from 'react-native';
 import { SafeAreaView } from 'react-native-safe-area-context';
 import type { Loadable } from '@/hooks/core/useHistory';
+import { paintedAlone } from '@/styles/longForm';
 import { color, size, space } from '@/styles/tokens';
 import type { Action } from '@/utils/screenParts';
 import { PersonInFront } from '../auth/PersonInFront';
@@ -60,7 +61,12 @@ function Body({ source, fixed, children }: ScreenProps): ReactNode {
   if (source?.loading) return <Spinner />;
   if (fixed) return children;
   return (
-    <ScrollView tabIndex={0} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.scrolled}>
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      style={styles.scroller}
+      contentContainerStyle={styles.scrolled}
+    >
       {children}
     </ScrollView>
   );
@@ -112,6 +118,7 @@ const styles = StyleSheet.create({
   title: { paddingHorizontal: space.md },
   body: { flex: 1 },
   narrow: { width: '100%', maxWidth: size.page, alignSelf: 'center' },
+  scroller: { ...paintedAlone, backgroundColor: color.surface },
   scrolled: { flexGrow: 1, gap: space.lg, padding: space.lg },
   footer: {
     gap: space.sm,

@@ -6,6 +6,7 @@ import { usePhotoCapture } from '@/hooks/photos/usePhotoCapture';
 import { useBatchForm } from '@/hooks/slaughter/useBatchForm';
 import { DraftScreen } from '../form/DraftScreen';
 import { TextField } from '../form/fields';
+import { BelowTheFold } from '../layout/BelowTheFold';
 import { PhotoField } from '../photos/PhotoField';
 import { announceSaved, Notice } from '../ui/Notice';
 import { AnimalFields } from './AnimalFields';
@@ -30,7 +31,7 @@ export function BatchEntry({ replacing, lotId }: { replacing?: SlaughterBatch; l
   const photo = usePhotoCapture(control, 'photoFileId');
 
   return (
-    <LiveBatchProvider control={control} replaced={replaced}>
+    <LiveBatchProvider form={form} replaced={replaced}>
       <DraftScreen
         title={t(correcting ? 'batches.correct' : replaced ? 'batches.reenter' : 'batches.add')}
         form={{ ...form, submit: () => photo.whenReady(form.submit) }}
@@ -40,15 +41,17 @@ export function BatchEntry({ replacing, lotId }: { replacing?: SlaughterBatch; l
         {correcting && <TextField control={control} name="voidReason" label={t('batches.correctReason')} required />}
         <DayAndBranch control={control} movable={!!replaced} />
         <AnimalFields form={form} correcting={!!replaced} />
-        <CutEditor form={form} list="cuts" sibling="byProducts" weighPieces Note={LiveMargin}>
-          <WeightFault code="CUTS_EXCEED_CARCASS" />
-        </CutEditor>
-        <CutEditor form={form} list="byProducts" sibling="cuts" weighPieces Note={LiveMargin}>
-          <WeightFault code="BY_PRODUCTS_EXCEED_LIVE" />
-        </CutEditor>
-        <LiveOutcome />
-        <PhotoField photo={photo} label={t('photos.photo')} />
-        <TextField control={control} name="notes" label={t('batches.notes')} multiline />
+        <BelowTheFold>
+          <CutEditor form={form} list="cuts" sibling="byProducts" weighPieces Note={LiveMargin}>
+            <WeightFault code="CUTS_EXCEED_CARCASS" />
+          </CutEditor>
+          <CutEditor form={form} list="byProducts" sibling="cuts" weighPieces Note={LiveMargin}>
+            <WeightFault code="BY_PRODUCTS_EXCEED_LIVE" />
+          </CutEditor>
+          <LiveOutcome />
+          <PhotoField photo={photo} label={t('photos.photo')} />
+          <TextField control={control} name="notes" label={t('batches.notes')} multiline />
+        </BelowTheFold>
       </DraftScreen>
     </LiveBatchProvider>
   );

@@ -26,7 +26,7 @@ export function CutEditor<Typed extends FieldValues>({
   ...row
 }: CutEditorProps<Typed>): ReactElement {
   const { t } = useTranslation();
-  const { control, getValues, setFocus } = form as unknown as SavingForm<LineLists>;
+  const { control, getValues, setValue, setFocus } = form as unknown as SavingForm<LineLists>;
   const focusLine = useFocusLine(form);
   const name: Exclude<ListName, 'lines'> = list;
 
@@ -43,7 +43,12 @@ export function CutEditor<Typed extends FieldValues>({
         {t(`cutEditor.${name}.hint`)}
       </AppText>
       {lines.map(({ id, productId }, index) => (
-        <CutRow key={id} {...row} {...{ control, setFocus, focusLine, productId, index, remove }} list={name} />
+        <CutRow
+          key={id}
+          {...row}
+          {...{ control, getValues, setValue, setFocus, focusLine, productId, index, remove }}
+          list={name}
+        />
       ))}
       {children}
       <ProductChooser label={t(`cutEditor.${name}.add`)} listedIds={listedIds} onChoose={add} />

@@ -29,15 +29,15 @@ const useLive = (): LiveBatch => useContext(LiveBatchContext)!;
 
 /** Follows the typing, so that only the figures below it redraw and the inputs do not. */
 export function LiveBatchProvider({
-  control,
+  form,
   replaced,
   children,
 }: {
-  control: Control<TypedBatch>;
+  form: BatchForm;
   replaced: SlaughterBatch | undefined;
   children: ReactNode;
 }): ReactElement {
-  const live = useLiveBatch(control, replaced);
+  const live = useLiveBatch(form, replaced);
   return (
     <LiveBatchContext value={live}>
       <MarginsContext value={live.margins}>{children}</MarginsContext>

@@ -55,20 +55,19 @@ export function useDraftForm<Typed extends { id: string }, Parsed extends { id: 
     },
   });
 
-  const { subscribe, wasSaved } = form;
+  const { subscribe, getValues, wasSaved } = form;
   useEffect(() => {
     let written = JSON.stringify(defaults);
-    return subscribe({
-      formState: { values: true },
-      callback({ values }) {
-        // The form changes its values in place, and also reports when nothing has changed.
-        const text = JSON.stringify(values);
-        if (text === written || wasSaved.current) return;
-        written = text;
-        useDraftStore.setState({ [draftName]: JSON.parse(text) as unknown });
-      },
-    });
-  }, [subscribe, wasSaved, defaults, draftName]);
+    function write(): void {
+      // The form changes its values in place, and also reports when nothing has changed.
+      const text = JSON.stringify(getValues());
+      if (text === written || wasSaved.current) return;
+      written = text;
+      useDraftStore.setState({ [draftName]: JSON.parse(text) as unknown });
+    }
+    // A timer lets the key be drawn first, and unlike a frame it also comes while the app is hidden.
+    return subscribe({ formState: { values: true }, callback: () => void setTimeout(write) });
+  }, [subscribe, getValues, wasSaved, defaults, draftName]);
 
   return { ...form, resumed, discard };
 }

@@ -14,7 +14,6 @@ export interface Saving {
   error: string | null;
   /** Resolves to whether it was saved. A second tap while it runs does nothing. */
   run(task: () => Promise<SaveResult | void>): Promise<boolean>;
-  clearError(): void;
 }
 
 const REFUSAL_TOAST_MS = 8000;
@@ -53,7 +52,7 @@ export function useSave(busyAfterMs?: number): Saving {
     return !result || result.ok;
   }
 
-  return { busy, running, error: failure && failureText(failure), run, clearError: () => setFailure(null) };
+  return { busy, running, error: failure && failureText(failure), run };
 }
 
 /** A new record gets its id when its form starts, so saving twice can only make one. */

@@ -1,9 +1,9 @@
-import { addDays, fields, linesOf, UNITS, type Order, type Unit } from '@butcher/domain';
+import { addDays, fields, linesOf, type Order, type Unit } from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
 import { qtyText } from '@/utils/format';
-import { typedQty } from '@/utils/formFields';
+import { byUnit, typedQty } from '@/utils/formFields';
 import { useTable } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -26,9 +26,6 @@ export function useOrderForm(
   const newId = useNewId();
   const customers = useTable('customers').rows;
   const idFor = (chosenId: string): string => (order?.customerId === chosenId ? order.id : newId);
-  const [byWeight, byPiece] = UNITS.map((unit) =>
-    z.object({ productId: fields.id, unit: z.literal(unit), qty: typedQty(unit) }),
-  );
   const lines = order?.lines.map(({ productId, qty }) => {
     const unit = products.get(productId)?.unit ?? 'kg';
     return { productId, unit, qty: qtyText(qty, unit) };
@@ -37,7 +34,7 @@ export function useOrderForm(
     schema: z.object({
       customerId: fields.id.refine((id) => !order?.heldMinor || id === order.customerId, t('orders.holdsDeposit')),
       dueDay: fields.day.refine((day) => day >= today || day === order?.dueDay, t('orders.pastDay')),
-      lines: linesOf(z.discriminatedUnion('unit', [byWeight!, byPiece!])),
+      lines: linesOf(byUnit((unit) => ({ productId: fields.id, qty: typedQty(unit) }))),
       note: fields.note,
     }),
     defaults: {

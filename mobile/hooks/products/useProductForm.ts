@@ -4,7 +4,6 @@ import {
   pluSchema,
   productWithBarcode,
   searchKey,
-  UNITS,
   westernDigits,
   type Product,
   type Unit,
@@ -13,7 +12,7 @@ import { z } from 'zod';
 import { i18n } from '@/locales';
 import { saveCommand } from '@/services/core/openBooks';
 import type { Formats } from '@/utils/format';
-import { blankOr, qtyOrBlank, typedNumber, typedPercent, typedQty } from '@/utils/formFields';
+import { blankOr, byUnit, qtyOrBlank, typedNumber, typedPercent, typedQty } from '@/utils/formFields';
 import { useRows } from '../core/useBooks';
 import { useNewId } from '../core/useSave';
 import { editedOnly, useSavingForm, type SavingForm } from '../core/useSavingForm';
@@ -51,26 +50,22 @@ function productSchema(decimals: number, others: Product[]): z.ZodType<ProductVa
     if (!barcodeSchema.safeParse(typed).success) context.addIssue(i18n.t('products.barcodeInvalid'));
     else if (holder) context.addIssue(i18n.t('products.barcodeTaken', { name: holder.name }));
   });
-  const [byWeight, byPiece] = UNITS.map((unit) =>
-    z.object({
-      unit: z.literal(unit),
-      name: fields.name.refine(
-        (name) => !others.some((other) => searchKey(other.name) === searchKey(name)),
-        i18n.t('products.nameTaken'),
-      ),
-      priceMinor: typedNumber(decimals, fields.money),
-      lowStockQty: blankOr(typedQty(unit, fields.qtyOrZero)).transform((qty) => qty ?? 0),
-      plu: blankOr(plu),
-      barcode: blankOr(barcode),
-      category: z.string(),
-      ownCategory: blankOr(fields.name),
-      stock: z.enum(STOCK_KINDS),
-      takesFromId: z.string(),
-      vatPct: blankOr(typedPercent()),
-    }),
-  );
-  return z
-    .discriminatedUnion('unit', [byWeight!, byPiece!])
+  const product = byUnit((unit) => ({
+    name: fields.name.refine(
+      (name) => !others.some((other) => searchKey(other.name) === searchKey(name)),
+      i18n.t('products.nameTaken'),
+    ),
+    priceMinor: typedNumber(decimals, fields.money),
+    lowStockQty: blankOr(typedQty(unit, fields.qtyOrZero)).transform((qty) => qty ?? 0),
+    plu: blankOr(plu),
+    barcode: blankOr(barcode),
+    category: z.string(),
+    ownCategory: blankOr(fields.name),
+    stock: z.enum(STOCK_KINDS),
+    takesFromId: z.string(),
+    vatPct: blankOr(typedPercent()),
+  }));
+  return product
     .refine(
       ({ stock, takesFromId, unit }) =>
         stock !== 'takesFrom' || others.some((other) => other.id === takesFromId && other.unit === unit),

@@ -1,9 +1,9 @@
-import { fields, linesOf, netCost, perUnit, sumBy, UNITS, type Unit } from '@butcher/domain';
+import { fields, linesOf, netCost, perUnit, sumBy, type Unit } from '@butcher/domain';
 import { useWatch } from 'react-hook-form';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
 import { newId } from '@/services/device/newId';
-import { typedNumber, typedQty, typedVat } from '@/utils/formFields';
+import { byUnit, typedNumber, typedQty, typedVat } from '@/utils/formFields';
 import { useTable } from '../core/useBooks';
 import { useDating } from '../core/useDating';
 import { useDraftForm, type DraftForm } from '../core/useDraftForm';
@@ -27,16 +27,12 @@ export function usePurchaseForm(supplierId: string | null, onSaved: () => void):
   // 20 typed as kilograms must not become 20,000 pieces.
   const stillFits = ({ productId, unit }: TypedLine): boolean => products.get(productId)?.unit === unit;
   const cost = typedNumber(formats.decimals, fields.money);
-  const [byWeight, byPiece] = UNITS.map((unit) =>
-    z.object({
-      productId: fields.id,
-      unit: z.literal(unit),
-      qty: typedQty(unit),
-      costMinor: cost,
-      vatMinor: typedVat(formats.decimals).optional(),
-    }),
-  );
-  const line = z.discriminatedUnion('unit', [byWeight!, byPiece!]);
+  const line = byUnit((unit) => ({
+    productId: fields.id,
+    qty: typedQty(unit),
+    costMinor: cost,
+    vatMinor: typedVat(formats.decimals).optional(),
+  }));
 
   const form = useDraftForm({
     // One begun on a supplier's page must not open on another's.

@@ -22,9 +22,9 @@ import {
   type StockLevel,
 } from '@butcher/domain';
 import { useMemo } from 'react';
-import { useWatch, type Control, type FieldValues } from 'react-hook-form';
-import { useAfterKey } from '../core/useAfterKey';
+import { useValuesAtPause } from '../core/useAfterKey';
 import { useTable } from '../core/useBooks';
+import type { SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
 import { billTotal } from './animalBill';
 import { cutsOf, type TypedBatch } from './batchSchema';
@@ -60,13 +60,6 @@ function liveMargins(
   };
 }
 
-const PAUSE_MS = 100;
-
-/** One key changes every cut's share, so the figures wait for a pause in the typing, and give way to the next key. */
-function useTypedSoFar<Typed extends FieldValues>(control: Control<Typed>): Typed {
-  return useAfterKey(useWatch({ control }) as Typed, PAUSE_MS);
-}
-
 /** The last head takes what is left of the lot's cost. */
 function costOfHead(lot: Lot, left: StockLevel | undefined, headCount: number): number {
   return left && left.qty >= headCount && left.qty > 0
@@ -84,12 +77,13 @@ export interface LiveBatch extends LiveMargins {
   faults: Refusal[];
 }
 
-export function useLiveBatch(control: Control<TypedBatch>, replaced: SlaughterBatch | undefined): LiveBatch {
+/** One key changes every cut's share, so the figures wait for a pause. */
+export function useLiveBatch(form: SavingForm<TypedBatch>, replaced: SlaughterBatch | undefined): LiveBatch {
   const { settings, formats } = useShop();
   const lots = useTable('lots');
   const levels = useTable('stockLevels');
   const products = useTable('products');
-  const typed = useTypedSoFar(control);
+  const typed = useValuesAtPause(form);
   return useMemo(() => {
     const cuts = weighedLines(typed.cuts, products.rows);
     const byProducts = weighedLines(typed.byProducts, products.rows);
@@ -123,11 +117,11 @@ export interface LiveConversion extends LiveMargins {
   hasBothSides: boolean;
 }
 
-export function useLiveConversion(control: Control<TypedConversion>): LiveConversion {
+export function useLiveConversion(form: SavingForm<TypedConversion>): LiveConversion {
   const products = useTable('products');
   const { settings } = useShop();
   const levels = useTable('stockLevels');
-  const typed = useTypedSoFar(control);
+  const typed = useValuesAtPause(form);
   return useMemo(() => {
     const inputs = weighedLines(typed.inputs, products.rows)
       .filter(({ qty }) => qty > 0)
