@@ -9,7 +9,7 @@ import { paymentSlip } from '@/utils/receipt';
 import { RecordCard } from '../data/RecordCard';
 import { FormDialog } from '../dialogs/FormDialog';
 import { ChoiceField, NumberField } from '../form/fields';
-import { Row } from '../layout/Row';
+import { SideBySide } from '../layout/SideBySide';
 import { ReverseButton, reversedPill } from '../records/Reversal';
 import { Printable } from '../sales/ReceiptActions';
 import { OpenShiftDialog } from '../shifts/OpenShiftDialog';
@@ -76,7 +76,7 @@ export function DepositCards({ order }: { order: Order }): ReactElement[] {
           ]}
         >
           {can('correctAnything') && (
-            <Row>
+            <SideBySide>
               <CorrectDepositButton order={order} deposit={deposit} />
               <ReverseButton
                 grow={1}
@@ -87,7 +87,7 @@ export function DepositCards({ order }: { order: Order }): ReactElement[] {
                   { collection: 'orders', row: order },
                 ]}
               />
-            </Row>
+            </SideBySide>
           )}
         </RecordCard>
       </Printable>

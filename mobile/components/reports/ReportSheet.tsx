@@ -9,6 +9,7 @@ import { FigureTable } from '../dashboard/FigureTable';
 import { ShareBars } from '../dashboard/ShareBars';
 import { TrendChart } from '../dashboard/TrendChart';
 import { Headline } from '../data/Headline';
+import { BelowTheFold } from '../layout/BelowTheFold';
 import { Section } from '../layout/Section';
 import { AppText } from '../ui/AppText';
 import { Notice } from '../ui/Notice';
@@ -54,37 +55,40 @@ export function ReportSheet({ report, ref, onPosed }: ReportSheetProps): ReactEl
       <Notice tone="info" message={report.empty && t('reports.empty')} />
       <Notice tone="warning" message={report.guess} />
       <FigureCard {...report.statement} />
-      {branches && (
-        <Section card title={t('reports.perBranch')}>
-          <FigureTable
-            headings={branches.names}
-            rows={branches.rows.map(({ label, total, figures }) => ({
-              key: label,
-              label,
-              bold: total,
-              cells: figures.map(({ amount, negative }) => ({ text: amount, tone: negative ? 'danger' : undefined })),
-            }))}
-          />
-        </Section>
-      )}
-      {trend && (
-        <Section card title={trend.title}>
-          <TrendChart description={trend.description} points={trend.points} formatValue={formats.amount} fromZero />
-        </Section>
-      )}
-      {report.standing.map((group) => (
-        <FigureCard key={group.title} {...group} />
-      ))}
-      {report.breakdowns.map(({ title, shares }) => (
-        <Section key={title} card title={title}>
-          <ShareBars bars={shares} />
-        </Section>
-      ))}
-      <ProductList report={report} pictured={pictured} />
-      <BatchList report={report} pictured={pictured} />
-      <AppText size="caption" tone="neutral" centred>
-        {t('reports.madeAt', { time: report.madeAt })}
-      </AppText>
+      <BelowTheFold>
+        {' '}
+        {branches && (
+          <Section card title={t('reports.perBranch')}>
+            <FigureTable
+              headings={branches.names}
+              rows={branches.rows.map(({ label, total, figures }) => ({
+                key: label,
+                label,
+                bold: total,
+                cells: figures.map(({ amount, negative }) => ({ text: amount, tone: negative ? 'danger' : undefined })),
+              }))}
+            />
+          </Section>
+        )}
+        {trend && (
+          <Section card title={trend.title}>
+            <TrendChart description={trend.description} points={trend.points} formatValue={formats.amount} fromZero />
+          </Section>
+        )}
+        {report.standing.map((group) => (
+          <FigureCard key={group.title} {...group} />
+        ))}
+        {report.breakdowns.map(({ title, shares }) => (
+          <Section key={title} card title={title}>
+            <ShareBars bars={shares} />
+          </Section>
+        ))}
+        <ProductList report={report} pictured={pictured} />
+        <BatchList report={report} pictured={pictured} />
+        <AppText size="caption" tone="neutral" centred>
+          {t('reports.madeAt', { time: report.madeAt })}
+        </AppText>
+      </BelowTheFold>
     </View>
   );
 }

@@ -13,6 +13,7 @@ import { UNKNOWN } from '@/utils/unknownFigure';
 import { ActionButton } from '../buttons/ActionButton';
 import { TotalsStrip } from '../data/TotalsStrip';
 import { TextBox } from '../form/TextBox';
+import { BelowTheFold } from '../layout/BelowTheFold';
 import { Screen } from '../layout/Screen';
 import { SideBySide, useIsCramped } from '../layout/SideBySide';
 import { EmptyState } from '../ui/EmptyState';
@@ -132,8 +133,10 @@ export function CloseShiftScreen({ shift, lookedUp }: { shift: Shift; lookedUp?:
             value={draft.note}
             onChangeText={(note) => closing.change({ note })}
           />
-          <LikelyCauses shift={shift} varianceMinor={varianceMinor ?? 0} />
-          <DrawerSum shift={shift} />
+          <BelowTheFold>
+            <LikelyCauses shift={shift} varianceMinor={varianceMinor ?? 0} />
+            <DrawerSum shift={shift} />
+          </BelowTheFold>
         </>
       )}
       {asking === 'handOver' && (

@@ -51,19 +51,21 @@ export function useCountSheet(onSaved: (id: string) => void): DraftForm<TypedCou
     onSaved,
   });
 
-  const { subscribe, setValue } = form;
-  useEffect(
-    () =>
-      subscribe({
-        formState: { values: true },
-        callback({ name, values: { lines, countedAt } }) {
-          const [list, index] = name?.split('.') ?? [];
-          const line = list === 'lines' ? lines[Number(index)] : undefined;
-          if (line && isBlankLine(line) === !!countedAt[line.productId])
-            setValue(`countedAt.${line.productId}`, isBlankLine(line) ? null : shopTime());
-        },
-      }),
-    [subscribe, setValue],
-  );
+  const { subscribe, getValues, setValue } = form;
+  useEffect(() => {
+    function noteTime(index: number): void {
+      const line = getValues(`lines.${index}`);
+      const field = `countedAt.${line.productId}` as const;
+      if (isBlankLine(line) === !!getValues(field)) setValue(field, isBlankLine(line) ? null : shopTime());
+    }
+    return subscribe({
+      formState: { values: true },
+      callback({ name }) {
+        const [list, index] = name?.split('.') ?? [];
+        // After the key is drawn.
+        if (list === 'lines' && index) setTimeout(() => noteTime(Number(index)));
+      },
+    });
+  }, [subscribe, getValues, setValue]);
   return form;
 }
