@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { color, radius, size, space, tones } from '@/styles/tokens';
 import type { Action } from '@/utils/screenParts';
 import { AppText } from '../ui/AppText';
@@ -61,13 +62,19 @@ export function ActionButton({
   );
 }
 
-/** An icon alone. The label is for screen readers. */
-export function IconAction({ label, onPress, icon, tint }: Required<Action> & { tint?: string }): ReactElement {
+type IconActionProps = Required<Action> & { tint?: string };
+
+const IconButton = memo(function IconButton({ label, onPress, icon, tint }: IconActionProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={() => onPress()} style={styles.iconOnly}>
+    <Touchable aria-label={label} onPress={onPress} style={styles.iconOnly}>
       <Icon name={icon} color={tint} />
     </Touchable>
   );
+});
+
+/** An icon alone. The label is for screen readers. Its handler keeps its identity, so a key beside it does not draw it. */
+export function IconAction({ onPress, ...action }: IconActionProps): ReactElement {
+  return <IconButton {...action} onPress={useLatestCallback(() => onPress())} />;
 }
 
 const styles = StyleSheet.create({

@@ -4,7 +4,7 @@ import { HttpProblem } from '../http/errors';
 import type { PeriodBooks, PostingCollection } from './periodBooks';
 
 /** The library holds every row, and this many keep the server under 300 MB. */
-const MOST_WORKBOOK_ROWS = 50_000;
+const MOST_WORKBOOK_ROWS = 44_000;
 
 /** These take a row for each of their lines too. */
 const WITH_LINES: PostingCollection[] = ['sales', 'purchases', 'takes'];

@@ -1,10 +1,10 @@
-import { invalidInput, parseCommand, pushItemSchema, type PushResult } from '@butcher/domain';
+import { invalidInput, parseCommand, pushItemSchema, type Command, type PushResult } from '@butcher/domain';
 import type { FastifyBaseLogger } from 'fastify';
 import { setImmediate as letOthersIn } from 'node:timers/promises';
 import type { Caller } from '../auth/caller';
 import type { ServerContext } from '../context';
 import { problemOf } from '../http/errors';
-import { watchBranches, WATCHED_AFTER } from '../watch/watchBranches';
+import { watchAfter, WATCHED_AFTER } from '../watch/watchBranches';
 import { bookInOrder, type Incoming } from './bookInOrder';
 import { decideAlike, decisionIn } from './ownersDecision';
 
@@ -25,13 +25,13 @@ export async function push(
   rawItems: unknown[],
   log: FastifyBaseLogger,
 ): Promise<PushResult[]> {
-  let isWorthALook = false;
+  const watched: Command[] = [];
   async function book(items: Incoming[]): Promise<PushResult[]> {
     const booked = await bookInOrder(context, caller, items, log);
-    isWorthALook ||= items.some(
-      (incoming, index) =>
-        'item' in incoming && booked[index]?.status !== 'rejected' && WATCHED_AFTER.has(incoming.item.type),
-    );
+    for (const [index, incoming] of items.entries()) {
+      if (!('item' in incoming) || !incoming.parsed.ok || booked[index]?.status === 'rejected') continue;
+      if (WATCHED_AFTER.has(incoming.item.type)) watched.push(incoming.parsed.command);
+    }
     return booked;
   }
   const results: PushResult[] = [];
@@ -48,6 +48,6 @@ export async function push(
   }
   results.push(...(await book(waiting)));
   // The items are booked whatever comes of this, and the next look finds all that this one would have.
-  if (isWorthALook) await watchBranches(context, caller).catch((error: unknown) => log.error(error));
+  if (watched.length > 0) await watchAfter(context, caller, watched).catch((error: unknown) => log.error(error));
   return results;
 }

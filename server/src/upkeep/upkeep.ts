@@ -31,7 +31,7 @@ async function doTheNightsWork(
 
   await takeBackup(context, { businessId, clientId, kind: 'nightly', createdBy: null });
   // Also once a night, since a shift may never be closed and a pay-out becomes overdue by itself.
-  await watchBranches(context, { businessId, role: 'owner', branchIds: [] });
+  await watchBranches(context, businessId);
 }
 
 /**

@@ -1,11 +1,11 @@
-import { watchBranch, worksIn, type Actor, type Alert, type CommandType } from '@butcher/domain';
+import { watchBranch, worksIn, type Actor, type Alert, type Command, type CommandType } from '@butcher/domain';
+import { setImmediate as letOthersIn } from 'node:timers/promises';
+import { isDeepStrictEqual } from 'node:util';
 import type { ServerContext } from '../context';
 import { readBooks } from '../costing/settledBooks';
 import { findRows } from '../db/bookRows';
 import { LockedBooks } from '../db/lockedBooks';
 import { readEvidence } from './readEvidence';
-import { isDeepStrictEqual } from 'node:util';
-import { setImmediate as letOthersIn } from 'node:timers/promises';
 
 /** Patterns are looked for after these commands, and each night. A sale is never among them. */
 export const WATCHED_AFTER: ReadonlySet<string> = new Set<CommandType>([
@@ -44,14 +44,22 @@ async function watchOne({ database, now }: ServerContext, businessId: string, br
   );
 }
 
-/** Brings the alerts about patterns up to date, in the branches where this person works. */
+/** Brings the alerts about patterns up to date. */
 export async function watchBranches(
   context: ServerContext,
-  person: Pick<Actor, 'businessId' | 'role' | 'branchIds'>,
+  businessId: string,
+  isWanted: (branchId: string) => boolean = () => true,
 ): Promise<void> {
-  for (const { id } of await findRows(context.database.queries, person.businessId, 'branches')) {
-    if (!worksIn(person, id)) continue;
-    await watchOne(context, person.businessId, id);
+  for (const { id } of await findRows(context.database.queries, businessId, 'branches')) {
+    if (!isWanted(id)) continue;
+    await watchOne(context, businessId, id);
     await letOthersIn();
   }
+}
+
+/** A command that names no branch may concern any in which its author works. */
+export function watchAfter(context: ServerContext, author: Actor, commands: Command[]): Promise<void> {
+  const mayConcern = (id: string): boolean =>
+    commands.some(({ payload }) => !('branchId' in payload) || payload.branchId === id);
+  return watchBranches(context, author.businessId, (id) => worksIn(author, id) && mayConcern(id));
 }
