@@ -15,8 +15,9 @@ function dreadfulDay() {
   const animal = { animalType: 'sheep', headCount: 1, liveWeightG: 100_000, carcassWeightG: 50_000 };
   const cuts = [{ productId: lamb.id, weightG: 20_000 }];
   shop.run('batch.record', { id: testId(), branchId, supplierId, ...animal, costMinor: 100_000, cuts });
-  const opening = { id: testId(), branchId, opening: true, lines: [{ productId: lamb.id, qty: 1, costMinor: 3 }] };
-  shop.run('purchase.record', opening, { offline: true });
+  const coal = [{ productId: shop.addProduct({ name: 'Coal', unit: 'piece' }).id, qty: 1, costMinor: 300 }];
+  for (const id of [testId(), testId()])
+    shop.run('purchase.record', { id, branchId, opening: true, lines: coal }, { offline: true });
   run('stock.waste', { branchId, productId: lamb.id, qty: 2000, reason: 'Spoiled' });
 
   const shift = shop.openShift(10_000);
