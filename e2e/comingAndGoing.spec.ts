@@ -47,7 +47,10 @@ test('a cashier sells offline, signs out and is removed, and the sales still rea
   await phone.snap('sign-out-offline');
   await phone.tap(t('auth.signOut'));
   await phone.role('button', t('auth.sendCode')).waitFor();
-  await expect.poll(() => storedKeys(phone)).toEqual(['queue/2', 'queue/3']);
+  // The shift is open, so its basket stays too.
+  await expect
+    .poll(() => storedKeys(phone))
+    .toEqual([expect.stringMatching('^draft/basket/'), 'draft/branchId', 'queue/2', 'queue/3']);
 
   const owner = await shop.ownerPhone();
   await owner.open('/settings/team');
