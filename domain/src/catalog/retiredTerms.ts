@@ -3,9 +3,12 @@ import type { BooksView, RowKey } from '../books/collections';
 import type { Worksheet } from '../books/worksheet';
 import type { Customer, Product, Settings } from '../models';
 import { onSaleTerm, ownPriceTerm, vatTerm, withRetiredValue } from './pastTerms';
-import { isOnSale, priceFor } from './productKinds';
+import { isOnSale } from './productKinds';
 
 export type Term = [id: string, value: number];
+
+/** No price is this. */
+const NOT_SOLD = -1;
 
 /** `versions` are a row's terms before and after. */
 function lapsed(...[before = [], after = []]: Term[][]): Term[] {
@@ -29,9 +32,12 @@ export function retiredOfProduct(before: Product, after: Product): Term[] {
 export function retiredOfCustomer(books: BooksView, before: Customer, after: Pick<Customer, 'prices'>): Term[] {
   const productIds = [...new Set([...before.prices, ...after.prices].map(({ productId }) => productId))];
   books.willRead(productIds.map((id): RowKey => ['products', id]));
-  const products = productIds.flatMap((id) => books.get('products', id) ?? []);
-  const termsOf = (customer: Pick<Customer, 'prices'>): Term[] =>
-    products.map((product) => [ownPriceTerm(before.id, product.id), priceFor(product, customer)]);
+  const termsOf = ({ prices }: Pick<Customer, 'prices'>): Term[] =>
+    productIds.map((id) => {
+      // A restore may have removed the product, which a queued sale brings back.
+      const listed = prices.find(({ productId }) => productId === id) ?? books.get('products', id);
+      return [ownPriceTerm(before.id, id), listed?.priceMinor ?? NOT_SOLD];
+    });
   return lapsed(termsOf(before), termsOf(after));
 }
 

@@ -14,10 +14,14 @@ export const saveOrder = defineRule({
     dueDay: fields.day,
     lines: linesOf(z.object({ productId: fields.id, qty: fields.qty })),
     note: fields.note.nullish(),
+    /** An order that was taken for the wrong customer. It is cancelled in the same step. */
+    replacesId: fields.id.nullish(),
+    cancelReason: fields.note.nullish(),
   }),
   needs: 'sell',
   saves: 'orders',
-  apply(draft, { note, ...given }) {
+  apply(draft, { note, replacesId, cancelReason, ...given }) {
+    if (replacesId) cancelOrder.apply(draft, { id: replacesId, reason: cancelReason || refuse('NOTE_REQUIRED') });
     const before = draft.get('orders', given.id);
     draft.requireBranch(given.branchId);
     draft.require('customers', given.customerId);

@@ -15,16 +15,39 @@ import { exceedsVarianceLimit, expectedCash } from './expectedCash';
 import { checkVoidCount } from './shiftAlerts';
 import { amendedFigure, isCounted } from './shiftFigures';
 
+const countSchema = z.object({
+  id: fields.id,
+  countedCashMinor: fields.money,
+  closeNote: fields.note.nullish(),
+  firstVarianceMinor: fields.signedMoney.nullish(),
+  toSafeMinor: fields.money.optional(),
+  terminalMinor: fields.money.nullish(),
+  transfersMinor: fields.money.nullish(),
+  /** What was taken off the till and not yet reported. */
+  baskets: basketTallySchema.optional(),
+  nextShiftId: fields.id.nullish(),
+  denominations: z
+    .array(z.object({ valueMinor: fields.positiveMoney, count: fields.qtyOrZero }))
+    .max(LIMITS.lines)
+    .nullish(),
+});
+
 /**
  * A cashier who was offline kept selling after someone else had counted their drawer, and then counted it too. That
  * count takes the place of the first only if the owner retries it, or any shortage could be overwritten.
  */
-function bookLaterCount(draft: Draft, shift: Shift, countedMinor: number, note: string | null | undefined): void {
+function bookLaterCount(draft: Draft, shift: Shift, count: z.output<typeof countSchema>): void {
   const { retriedBy, clientId: id } = draft.circumstances;
   if (!retriedBy || shift.closedBy === draft.actor.userId || draft.stamp.createdAt <= (shift.closedAt ?? ''))
     refuse('SHIFT_CLOSED');
-  const countedCashMinor = countedMinor + (amendedFigure(shift, 'toSafeMinor') ?? 0);
-  correctShift.apply(draft, { id, shiftId: shift.id, countedCashMinor, reason: note ?? '' });
+  const takenOutMinor = amendedFigure(shift, 'toSafeMinor') ?? 0;
+  correctShift.apply(draft, {
+    ...{ id, shiftId: shift.id, reason: count.closeNote ?? '' },
+    countedCashMinor: takenOutMinor + count.countedCashMinor,
+    toSafeMinor: takenOutMinor + (count.toSafeMinor ?? 0),
+    terminalMinor: count.terminalMinor ?? undefined,
+    transfersMinor: count.transfersMinor ?? undefined,
+  });
 }
 
 /** The shift was counted before the next one opened, and only the news of that came late. */
@@ -34,22 +57,7 @@ function closeUncountedAlert(draft: Draft, { id: refId }: Shift): void {
 }
 
 export const closeShift = defineRule({
-  schema: z.object({
-    id: fields.id,
-    countedCashMinor: fields.money,
-    closeNote: fields.note.nullish(),
-    firstVarianceMinor: fields.signedMoney.nullish(),
-    toSafeMinor: fields.money.optional(),
-    terminalMinor: fields.money.nullish(),
-    transfersMinor: fields.money.nullish(),
-    /** What was taken off the till and not yet reported. */
-    baskets: basketTallySchema.optional(),
-    nextShiftId: fields.id.nullish(),
-    denominations: z
-      .array(z.object({ valueMinor: fields.positiveMoney, count: fields.qtyOrZero }))
-      .max(LIMITS.lines)
-      .nullish(),
-  }),
+  schema: countSchema,
   needs: 'sell',
   changes: 'shifts',
   apply(draft, count) {
@@ -57,7 +65,7 @@ export const closeShift = defineRule({
     const shift = draft.require('shifts', id);
     if (shift.cashierId !== draft.actor.userId) draft.demand('closeAnyShift');
     draft.requireBranch(shift.branchId);
-    if (isCounted(shift)) return bookLaterCount(draft, shift, countedCashMinor, closeNote);
+    if (isCounted(shift)) return bookLaterCount(draft, shift, count);
     if (denominations?.length && denominationsTotal(denominations) !== countedCashMinor)
       refuse('AMOUNT_MISMATCH', { field: 'denominations' });
 

@@ -43,12 +43,11 @@ export function useOrderForm(
       lines: lines ?? [],
       note: order?.note ?? '',
     },
-    async save(values) {
+    save(values) {
       const id = idFor(values.customerId);
-      const saved = await saveCommand('order.save', { id, branchId: order?.branchId ?? branch.id, ...values });
-      if (!saved.ok || !order || id === order.id) return saved;
-      const reason = t('orders.givenTo', { name: customers.get(values.customerId)?.name ?? '' });
-      return saveCommand('order.cancel', { id: order.id, reason });
+      const cancelReason = t('orders.givenTo', { name: customers.get(values.customerId)?.name ?? '' });
+      const replacing = order && id !== order.id && { replacesId: order.id, cancelReason };
+      return saveCommand('order.save', { id, branchId: order?.branchId ?? branch.id, ...values, ...replacing });
     },
     onSaved: (values) => onSaved(idFor(values.customerId)),
   });

@@ -28,8 +28,12 @@ function retiredBy(
   before: Replaced[0],
   after: Replaced[0],
 ): Term[] {
-  // An older backup's row lacks the newer columns.
-  const restored = { ...before, ...after };
+  // An older backup's row lacks the newer columns, which the restore empties.
+  const restored = {
+    ...Object.fromEntries(Object.keys(before).map((column) => [column, null])),
+    prices: '[]',
+    ...after,
+  };
   if (table === 'settings') return retiredOfSettings(decodeRow(table, before), decodeRow(table, restored));
   if (table === 'products') return retiredOfProduct(decodeRow(table, before), decodeRow(table, restored));
   return retiredOfCustomer(books, decodeRow(table, before), decodeRow(table, restored));

@@ -1,4 +1,4 @@
-import { settledVariance } from '@butcher/domain';
+import { leftInDrawer, settledVariance } from '@butcher/domain';
 import { salePayload, testId } from '@butcher/domain/testing';
 import { afterAll, afterEach, beforeAll, beforeEach, expect, test } from 'vitest';
 import { bookDifferences } from '../testing/bookDifferences';
@@ -36,11 +36,17 @@ test("a cashier's later count clears what they sold after the owner's, once the 
   await shop.book('shift.close', { id: shop.shift.id, countedCashMinor: 4000, toSafeMinor: 3000 });
   await byCashier('sale.record', kilogram(), nextMinute());
   const count = { ...nextMinute(), clientId: testId() };
-  expect(await shop.attempt('shift.close', { id: shop.shift.id, countedCashMinor: 5000 }, shop.cashier, count)).toBe(
-    'SHIFT_CLOSED',
-  );
+  expect(
+    await shop.attempt(
+      'shift.close',
+      { id: shop.shift.id, countedCashMinor: 5000, toSafeMinor: 4000 },
+      shop.cashier,
+      count,
+    ),
+  ).toBe('SHIFT_CLOSED');
   expect(await varianceMinor()).toBe(-4000);
   await retry(count.clientId);
+  expect(leftInDrawer(await shop.row('shifts', shop.shift.id))).toBe(1000);
   expect(await varianceMinor()).toBe(0);
 });
 

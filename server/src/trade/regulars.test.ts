@@ -173,6 +173,14 @@ describe('an order with a deposit of 1,000, from a customer who owes 300', () =>
     expect(await shop.attempt('order.save', { ...(await order()), customerId })).toBe('INVALID');
   });
 
+  test('is not taken anew for another customer once it has been collected', async () => {
+    const customerId = await shop.book('customer.save', { name: 'Another' });
+    const { dueDay, lines } = await order();
+    await shop.book('sale.record', collecting(30_000), shop.cashier);
+    const anew = { customerId, dueDay, lines, replacesId: orderId, cancelReason: 'Wrong customer' };
+    expect(await shop.attempt('order.save', anew)).toBe('ORDER_CLOSED');
+  });
+
   test('becomes an advance when the goods come back', async () => {
     const sale = collecting(30_000);
     await shop.book('sale.record', sale, shop.cashier);
@@ -219,4 +227,12 @@ test('an opening debt comes before a payment that is dated to before the account
   expect(atEnd.suppliers).toEqual({ debtMinor: 60_000, advanceMinor: 0 });
   const { lines } = (await shop.owner.get(`/suppliers/${supplierId}/statement?${period}`)).body;
   expect(lines.map(({ balanceMinor }) => balanceMinor)).toEqual([100_000, 60_000]);
+});
+
+test("an offline sale on a customer's price outlives a restore that removes the product", async () => {
+  const backup = await shop.owner.post('/backups', {});
+  const id = await shop.book('product.save', { name: 'Veal', unit: 'kg', priceMinor: 4000 });
+  await setTerms({ prices: [{ productId: id, priceMinor: 3000 }] });
+  await shop.owner.post(`/backups/${backup.body.id}/restore`, {});
+  expect(await trySale(saleTo([[{ id, unit: 'kg', priceMinor: 3000 }, 1000]]), OFFLINE)).toBe('applied');
 });
