@@ -148,7 +148,9 @@ test('what is taken off the till is counted for the shift, offline too', async (
   await onServer(shop.owner, 'shifts').toMatchObject([{ baskets: { removedCount: 1, removedMinor: 4000 } }]);
 
   await phone.setOffline(true);
-  await phone.sees(t('banner.offline', { pending: 0 }));
+  // The server's answer to the first tally may not have arrived yet.
+  const [settled, unanswered] = [0, 1].map((pending) => phone.text(t('banner.offline', { pending })));
+  await expect(settled.or(unanswered)).toBeVisible();
   await remove('Lamb leg');
   await phone.tap(new RegExp(t('menu.shift')), 'tab');
   await phone.tap(t('closing.start'));

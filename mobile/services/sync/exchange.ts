@@ -30,6 +30,7 @@ export class Exchange {
   /** The last round failed on the phone's own storage. */
   storageFailing = false;
   waiter: Waiter | null = null;
+  private networkLosses = 0;
   private batchSize: number = LIMITS.pushItems;
   private roundsDone = 0;
 
@@ -43,6 +44,11 @@ export class Exchange {
     this.reachable = reachable;
     if (!reachable) this.releaseWaiter();
     this.onChange();
+  }
+
+  noteNetworkLost(): void {
+    this.networkLosses += 1;
+    this.setReachable(false);
   }
 
   noteFailure(error: unknown): void {
@@ -168,8 +174,10 @@ export class Exchange {
 
   private async request<Answer>(send: () => Promise<Answer>): Promise<Answer> {
     const cancelSlowTimer = this.surroundings.after(SLOW_AFTER_MS, () => this.setReachable(false));
+    const { networkLosses } = this;
     const answer = await send().finally(cancelSlowTimer);
-    if (!this.reachable) this.setReachable(true);
+    // An answer that was on its way when the network went says nothing of now.
+    if (!this.reachable && networkLosses === this.networkLosses) this.setReachable(true);
     return answer;
   }
 }

@@ -91,7 +91,7 @@ export class SyncEngine {
   }
 
   noteDisconnected(): void {
-    this.exchange.setReachable(false);
+    this.exchange.noteNetworkLost();
   }
 
   /** Resolves once the engine has made its last write, so that another may open the same store. */
@@ -138,7 +138,7 @@ export class SyncEngine {
 
   private awaitAnswer({ clientId }: QueuedCommand): Promise<SaveResult> {
     return new Promise((resolve) => {
-      const cancelTimer = this.surroundings.after(WAIT_MS, () => this.noteDisconnected());
+      const cancelTimer = this.surroundings.after(WAIT_MS, () => this.exchange.setReachable(false));
       this.exchange.waiter = {
         clientId,
         finish(refusal) {
