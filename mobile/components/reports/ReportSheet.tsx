@@ -56,7 +56,6 @@ export function ReportSheet({ report, ref, onPosed }: ReportSheetProps): ReactEl
       <Notice tone="warning" message={report.guess} />
       <FigureCard {...report.statement} />
       <BelowTheFold>
-        {' '}
         {branches && (
           <Section card title={t('reports.perBranch')}>
             <FigureTable
