@@ -166,6 +166,7 @@ export {
   isCounted,
   lastCount,
   leftInDrawer,
+  sentToSafe,
   settledTotals,
   settledVariance,
   shiftTakings,

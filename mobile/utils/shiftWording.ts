@@ -8,6 +8,7 @@ import {
   isCounted,
   leftInDrawer,
   PAYMENT_METHODS,
+  sentToSafe,
   settledTotals,
   settledVariance,
   shiftTakings,
@@ -145,7 +146,7 @@ function countSection(shift: Shift, formats: Formats): ShiftSection {
     { label: t('shifts.counted'), value: formats.amount(shift.countedCashMinor ?? 0), bold: true },
     verdictLine(t('shifts.variance'), shift.varianceMinor ?? 0, formats),
   ];
-  const toSafeMinor = amendedFigure(shift, 'toSafeMinor') ?? 0;
+  const toSafeMinor = sentToSafe(shift);
   if (toSafeMinor > 0)
     lines.push(
       { label: t('handOver.toSafe'), value: formats.amount(toSafeMinor) },

@@ -10,14 +10,15 @@ export type Term = [id: string, value: number];
 /** No price is this. */
 const NOT_SOLD = -1;
 
-/** `versions` are a row's terms before and after. */
-function lapsed(...[before = [], after = []]: Term[][]): Term[] {
+/** The two lists name the same terms in the same order. */
+function lapsed(before: Term[], after: Term[]): Term[] {
   return before.filter(([, value], index) => value !== after[index]?.[1]);
 }
 
-export function retiredOfSettings(...versions: [before: Settings, after: Settings]): Term[] {
+export function retiredOfSettings(before: Settings, after: Settings): Term[] {
   const names = ['maxDiscountPct', 'cashStepMinor', 'vatPct'] as const;
-  return lapsed(...versions.map((settings) => names.map((name): Term => [name, settings[name] ?? 0])));
+  const termsOf = (settings: Settings): Term[] => names.map((name) => [name, settings[name] ?? 0]);
+  return lapsed(termsOf(before), termsOf(after));
 }
 
 export function retiredOfProduct(before: Product, after: Product): Term[] {

@@ -2,7 +2,7 @@ import type { Collection } from '../books/collections';
 import type { Draft } from '../books/draft';
 import type { AlertRefType, Confirmation, Stamp, Tender } from '../models';
 import { tenderedBy } from '../sales/pricing';
-import { amendedFigure } from '../shifts/shiftFigures';
+import { sentToSafe } from '../shifts/shiftFigures';
 
 type Claim = Pick<Confirmation, 'kind' | 'refType' | 'amountMinor'> & Partial<Confirmation>;
 type Claimed = Stamp & { id: string; voidReason?: string | null };
@@ -93,12 +93,8 @@ export function listForOwner(draft: Draft): void {
   }
   for (const shift of draft.changedRows('shifts')) {
     const { id, branchId } = shift;
-    const before = draft.books.get('shifts', id);
-    const [amountMinor, wasMinor] = [shift, before].map((row) => (row && amendedFigure(row, 'toSafeMinor')) ?? 0) as [
-      number,
-      number,
-    ];
-    if (amountMinor !== wasMinor)
+    const amountMinor = sentToSafe(shift);
+    if (amountMinor !== sentToSafe(draft.books.get('shifts', id)))
       list(
         draft,
         false,

@@ -55,7 +55,7 @@ export function reportClosedChange(sheet: Worksheet, businessId: string, stamp: 
   if (!throughDay) return;
   const closedRows = <C extends 'dayTotals' | 'customerEntries' | 'supplierEntries'>(collection: C): Rows[C][] =>
     sheet.changedRows(collection).filter(({ day }) => day <= throughDay);
-  // An account's line is never changed, only added.
+  // In a closed day an account's lines are only ever added, so none of these was there before.
   const [days, ...entries] = [
     closedRows('dayTotals'),
     closedRows('customerEntries'),

@@ -13,7 +13,7 @@ import { correctShift } from './correctShift';
 import { denominationsTotal } from './denominations';
 import { exceedsVarianceLimit, expectedCash } from './expectedCash';
 import { checkVoidCount } from './shiftAlerts';
-import { amendedFigure, isCounted } from './shiftFigures';
+import { isCounted, sentToSafe } from './shiftFigures';
 
 const countSchema = z.object({
   id: fields.id,
@@ -40,7 +40,7 @@ function bookLaterCount(draft: Draft, shift: Shift, count: z.output<typeof count
   const { retriedBy, clientId: id } = draft.circumstances;
   if (!retriedBy || shift.closedBy === draft.actor.userId || draft.stamp.createdAt <= (shift.closedAt ?? ''))
     refuse('SHIFT_CLOSED');
-  const takenOutMinor = amendedFigure(shift, 'toSafeMinor') ?? 0;
+  const takenOutMinor = sentToSafe(shift);
   correctShift.apply(draft, {
     ...{ id, shiftId: shift.id, reason: count.closeNote ?? '' },
     countedCashMinor: takenOutMinor + count.countedCashMinor,

@@ -54,10 +54,15 @@ export function countVariance(shift: Shift, countedCashMinor: number): number {
   return countedCashMinor - expectedCash(shift);
 }
 
+/** As last corrected. */
+export function sentToSafe(shift: Shift | undefined): number {
+  return (shift && amendedFigure(shift, 'toSafeMinor')) ?? 0;
+}
+
 /** What the count left in the drawer, or null before the count. */
 export function leftInDrawer(shift: Shift): number | null {
   const countedMinor = amendedFigure(shift, 'countedCashMinor');
-  return countedMinor === null ? null : Math.max(countedMinor - (amendedFigure(shift, 'toSafeMinor') ?? 0), 0);
+  return countedMinor === null ? null : Math.max(countedMinor - sentToSafe(shift), 0);
 }
 
 /** What the latest of a branch's counts left, which is what the drawer holds unless someone has emptied it. */

@@ -1,10 +1,10 @@
 import type { Write } from '@butcher/domain';
 import { useState, type ReactElement } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useRecord } from '@/hooks/core/useHistory';
 import { useShop } from '@/hooks/core/useShop';
 import type { PartyEntry } from '@/hooks/parties/useParties';
 import { entryAsWrite, usePaymentCorrection } from '@/hooks/parties/usePaymentCorrection';
+import { useDrawerRecords } from '@/hooks/shifts/useDrawerRecords';
 import { FormDialog } from '../dialogs/FormDialog';
 import { QuestionDialog } from '../dialogs/QuestionDialog';
 import { ReverseDialog } from '../dialogs/ReverseDialog';
@@ -44,9 +44,7 @@ export function PaymentCorrection(props: PaymentCorrectionProps): ReactElement {
   const { t } = useTranslation();
   const { entry, subject, onClose } = props;
   const [way, setWay] = useState<unknown>(entry.kind === 'payback' ? 'reverse' : null);
-  const shift = useRecord('shifts', entry.shiftId);
-  const move = useRecord('drawerMoves', entry.shiftId && entry.method === 'cash' ? entry.id : null);
-  const lookedUp = [entryAsWrite(entry), ...(shift.lookedUp ?? []), ...(move.lookedUp ?? [])];
+  const lookedUp = [entryAsWrite(entry), ...useDrawerRecords(entry)];
 
   if (way === 'correct') return <CorrectDialog {...props} lookedUp={lookedUp} />;
   if (way === 'reverse')

@@ -3,10 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
 import { typedNumber } from '@/utils/formFields';
-import { useRecord } from '../core/useHistory';
 import { useNewId } from '../core/useSave';
 import { useSavingForm, type SavingForm } from '../core/useSavingForm';
 import { useShop } from '../core/useShop';
+import { useDrawerRecords } from '../shifts/useDrawerRecords';
 
 export function useDepositCorrection(
   order: Order,
@@ -17,13 +17,10 @@ export function useDepositCorrection(
   const { formats } = useShop();
   const id = useNewId();
   const { id: replacesId, shiftId } = deposit;
-  const shift = useRecord('shifts', shiftId);
-  const move = useRecord('drawerMoves', shiftId && deposit.method === 'cash' ? replacesId : null);
   const lookedUp: Write[] = [
     { collection: 'orders', row: order },
     { collection: 'deposits', row: deposit },
-    ...(shift.lookedUp ?? []),
-    ...(move.lookedUp ?? []),
+    ...useDrawerRecords(deposit),
   ];
   return useSavingForm({
     schema: z

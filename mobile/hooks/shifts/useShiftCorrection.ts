@@ -1,4 +1,11 @@
-import { amendedFigure, fields, type CashlessCheck, type Shift, type ShiftAmendment } from '@butcher/domain';
+import {
+  amendedFigure,
+  fields,
+  sentToSafe,
+  type CashlessCheck,
+  type Shift,
+  type ShiftAmendment,
+} from '@butcher/domain';
 import { useTranslation } from 'react-i18next';
 import { z } from 'zod';
 import { saveCommand } from '@/services/core/openBooks';
@@ -37,7 +44,7 @@ export function useShiftCorrection(
     defaults: {
       openingFloatMinor: formats.amountText(amendedFigure(shift, 'openingFloatMinor') ?? 0),
       countedCashMinor: formats.amountText(amendedFigure(shift, 'countedCashMinor') ?? 0),
-      toSafeMinor: formats.amountText(amendedFigure(shift, 'toSafeMinor') ?? 0),
+      toSafeMinor: formats.amountText(sentToSafe(shift)),
       terminalMinor: typedTotal('terminalMinor'),
       transfersMinor: typedTotal('transfersMinor'),
       reason: '',

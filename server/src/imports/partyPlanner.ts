@@ -68,8 +68,8 @@ export class PartyPlanner {
     enter(this.firstRows, ...keys, row.number);
     this.matchedIds.add(id);
 
-    // The file's figure may already include what has since been recorded here, which would then count twice.
     const isClosed = !!present?.openingDay && present.openingDay <= (this.closedThroughDay ?? '');
+    // The file's figure may already include what has since been recorded here, which would then count twice.
     const whyKept = this.usedIds.has(id) ? 'accountInUse' : isClosed && 'openingClosed';
     const values: ImportedPartyValues = {
       phone: present?.phone && phoneKey(present.phone) === keys[1] ? present.phone : phone,
